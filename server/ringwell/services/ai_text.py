@@ -1,0 +1,75 @@
+"""The filter and the disclaimer that every AI text passes, whichever gateway wrote it.
+
+The filter matches English vocabulary. It prefers discarding a harmless text to passing a harmful
+one, and it never edits a text.
+"""
+
+import re
+import unicodedata
+
+DISCLAIMER = (
+    "For reference only. This is not a diagnosis or a basis for treatment, "
+    "and it does not replace seeing a doctor."
+)
+
+_QUANTITY = (
+    r"(?:\d+(?:[.,⁄/]\d+)?|\b(?:an?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve"
+    r"|\w+teen|twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety|hundred|thousand"
+    r"|half|quarter|another|extra|second|couple of|few|more)\b)"
+)
+_DOSE_UNIT = (
+    r"(?:(?:mg|milligram(?:me)?s?)(?!\s*(?:/|per)\s*(?:dl|decilit))|mcg|μg|ug|microgram(?:me)?s?"
+    r"|g|gram(?:me)?s?|ml|millilit(?:re|er)s?|cc|iu|meq|(?:international )?units?"
+    r"|l/min|lit(?:re|er)s? (?:of oxygen|(?:a|per) minute)|tab(?:let)?s?|pills?|cap(?:sule)?s?"
+    r"|puffs?|inhalations?|sprays?|drops|patch(?:es)?|sachets?|injections?|shots?|doses?"
+    r"|(?:tea|table)spoon(?:ful)?s?|tsp|tbsp)"
+)
+_MEDICINE = (
+    r"(?:dos(?:e|es|age)|medic(?:ine|ation)s?|meds|tablets?|pills?|inhalers?|insulin|aspirins?"
+    r"|paracetamol|acetaminophen|ibuprofen|warfarin|metformin|diuretics?|blockers?"
+    r"|\w+(?:pril|olol|sartan|statin|dipine|semide|thiazide|cillin|mycin|azole|terol|amol|sone))"
+)
+_DOSE_PATTERNS = (
+    rf"{_QUANTITY}[\s-]*{_DOSE_UNIT}\b",
+    rf"{_QUANTITY} (?:\w+ ){{0,2}}(?:tablets?|pills?|capsules?|puffs?|aspirins?)\b",
+    r"\b(?:doubl|tripl|halv|increas|decreas|reduc|rais|lower|skip|stop|paus|cut|up)"
+    rf"(?:e|ing|ping|ting)? (?:\w+ ){{0,3}}{_MEDICINE}\b",
+    rf"\b(?:take|try|use|start|start taking) {_QUANTITY} (?:of )?(?:\w+ )?{_MEDICINE}\b",
+    rf"\b(?:take|taking|{_MEDICINE}) (?:\w+ ){{0,3}}"
+    r"(?:(?:once|twice|\w+ times) (?:a day|per day|daily)|every \w+ hours)\b",
+    rf"\b{_MEDICINE} (?:of |to |is )?\d",
+    r"\btake (?:one|two|three|half|\d) (?:at|before|after|with|in the|every|each|tonight|now)\b",
+)
+_DIAGNOSIS_PATTERNS = (
+    # Word endings that mark a medical condition; "diagnosis" and "prognosis" name none.
+    r"\b(?!diagnosis|prognosis)\w{2,}(?:itis|a?emi[ac]|osis|pathy|cardi[ac]|pno?ea|oma)\b"
+    r"(?<!empathy)(?<!sympathy)(?<!aroma)(?<!academic)",
+    r"\b(?:(?:pre-?)?(?:hyper|hypo)\w+|(?:pre-?)?diabet\w+|a?rrhythmi\w+|dysrhythmi\w+)\b",
+    r"\b(?:diseases?|disorders?|syndromes?|infections?|deficiency|insufficiency|cancers?"
+    r"|tumou?rs?|asthma\w*|copd|emphysema|pneumonia|influenza|flu|covid\S*|sepsis|embolism"
+    r"|angina|a-?fib|fibrillation|flutter|infarction|aneurysm|strokes?|insomnia|narcolepsy"
+    r"|dementia|alzheimer\S*|parkinson\S*|epilepsy|depression|o?edema|obesity|gout|dehydration"
+    r"|(?:heart|kidney|renal|liver|respiratory) (?:failure|attack|block|murmur|condition)"
+    r"|(?:panic|anxiety) attacks?|blood clots?|(?:over|under)active thyroid|chf|osa)\b",
+    r"\b(?:have|has|having|suggests?|indicates?|signs? of|points? to) "
+    r"(?:an? )?(?:(?:high|low) blood (?:pressure|sugar)(?! reading)|irregular heart\w*|anxiety)\b",
+    r"\b(?:diagnosed|diagnosis is|suffer(?:s|ing)? from)\b",
+)
+_FORBIDDEN_PATTERN = re.compile(
+    "|".join(f"(?:{pattern})" for pattern in (*_DOSE_PATTERNS, *_DIAGNOSIS_PATTERNS))
+)
+# Markdown emphasis and invisible characters, which would otherwise split a forbidden phrase.
+_IGNORED_CHARACTERS = re.compile("[*_`\u00ad\u200b-\u200d\u2060]")
+
+
+def is_safe_ai_text(text: str) -> bool:
+    """Return whether `text` names neither a diagnosis nor a dose."""
+    normalized = _IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKC", text)).casefold()
+    return _FORBIDDEN_PATTERN.search(" ".join(normalized.split())) is None
+
+
+def finalize_ai_text(text: str) -> str | None:
+    """Return `text` followed by the disclaimer, or None if it is empty or must be discarded."""
+    if not text.strip() or not is_safe_ai_text(text):
+        return None
+    return f"{text.strip()}\n\n{DISCLAIMER}"
