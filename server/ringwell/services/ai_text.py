@@ -42,9 +42,9 @@ _DOSE_PATTERNS = (
 )
 _DIAGNOSIS_PATTERNS = (
     # Word endings that mark a medical condition; "diagnosis" and "prognosis" name none.
-    r"\b(?!diagnosis|prognosis)\w{2,}(?:itis|a?emi[ac]|osis|pathy|cardi[ac]|pno?ea|oma)\b"
+    r"\b(?!diagnosis|prognosis)\w{2,}(?:itis|a?emi[ac]|osis|pathy|cardi[ac]|oma)\b"
     r"(?<!empathy)(?<!sympathy)(?<!aroma)(?<!academic)",
-    r"\b(?:(?:pre-?)?(?:hyper|hypo)\w+|(?:pre-?)?diabet\w+|a?rrhythmi\w+|dysrhythmi\w+)\b",
+    r"\b(?:(?:pre-?)?(?:hyper|hypo)\w+|(?:pre-?)?diabet\w+|\w+rhythmias?|\w+pno?eas?)\b",
     r"\b(?:diseases?|disorders?|syndromes?|infections?|deficiency|insufficiency|cancers?"
     r"|tumou?rs?|asthma\w*|copd|emphysema|pneumonia|influenza|flu|covid\S*|sepsis|embolism"
     r"|angina|a-?fib|fibrillation|flutter|infarction|aneurysm|strokes?|insomnia|narcolepsy"
