@@ -1,0 +1,40 @@
+import { Text } from 'react-native';
+import { colors, useDisplay } from '../../theme';
+
+const FONT_WEIGHTS = { regular: '400', medium: '500', bold: '700' };
+const SECONDARY_VARIANTS = ['caption', 'axis'];
+
+/**
+ * All text goes through this component, which applies the display mode's type scale.
+ * @param {object} props
+ * @param {'metric'|'title'|'headline'|'heading'|'label'|'body'|'caption'|'axis'} [props.variant]
+ * @param {string} [props.color] A value of `colors`.
+ * @param {'regular'|'medium'|'bold'} [props.weight]
+ * @param {'left'|'center'|'right'} [props.align]
+ */
+const AppText = ({
+  variant = 'body',
+  color,
+  weight,
+  align,
+  style,
+  ...textProps
+}) => {
+  const { typography } = useDisplay();
+  const defaultColor = SECONDARY_VARIANTS.includes(variant)
+    ? colors.textSecondary
+    : colors.text;
+  return (
+    <Text
+      style={[
+        typography[variant],
+        { color: color ?? defaultColor, textAlign: align },
+        weight && { fontWeight: FONT_WEIGHTS[weight] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
+
+export default AppText;

@@ -1,0 +1,85 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { colors, radii, spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errors';
+import AppText from './AppText';
+import Button from './Button';
+import Notice from './Notice';
+
+/** Asks before an action. `message` names the consequence; `error` is the failure of the last attempt. */
+const ConfirmDialog = ({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  destructive = false,
+  loading = false,
+  error,
+  onConfirm,
+  onCancel,
+  children,
+}) => (
+  <Portal>
+    <Modal
+      visible={visible}
+      dismissable={!loading}
+      onDismiss={onCancel}
+      overlayAccessibilityLabel="Close dialog"
+      contentContainerStyle={styles.dialog}
+    >
+      <ScrollView
+        role="dialog"
+        aria-label={title}
+        contentContainerStyle={styles.content}
+      >
+        <AppText
+          variant="heading"
+          role="heading"
+          color={destructive ? colors.danger : colors.primary}
+        >
+          {title}
+        </AppText>
+        {message ? (
+          <AppText color={colors.textSecondary}>{message}</AppText>
+        ) : null}
+        {children}
+        {error ? (
+          <Notice
+            tone="danger"
+            role="alert"
+            aria-live="polite"
+            message={getErrorMessage(error)}
+          />
+        ) : null}
+        <View style={styles.actions}>
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            loading={loading}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel}
+            variant="outline"
+            disabled={loading}
+            onPress={onCancel}
+          />
+        </View>
+      </ScrollView>
+    </Modal>
+  </Portal>
+);
+
+const styles = StyleSheet.create({
+  dialog: {
+    maxHeight: '92%',
+    marginHorizontal: spacing.lg,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+  actions: { gap: spacing.sm, paddingTop: spacing.sm },
+});
+
+export default ConfirmDialog;

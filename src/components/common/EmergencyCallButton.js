@@ -1,0 +1,22 @@
+import { useConfig } from '../../hooks/useConfig';
+import Button from './Button';
+import { callPhone } from './callPhone';
+
+/** Calls the configured emergency number, offline too. `prompt` precedes "Call 911". */
+const EmergencyCallButton = ({
+  prompt = 'Breathless or chest pain?',
+  style,
+}) => {
+  const { emergencyNumber } = useConfig();
+  return (
+    <Button
+      variant="danger"
+      icon="phone"
+      label={`${prompt} Call ${emergencyNumber}`.trim()}
+      onPress={() => callPhone(emergencyNumber)}
+      style={style}
+    />
+  );
+};
+
+export default EmergencyCallButton;

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, tones, useDisplay } from '../../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+
+/** A tinted note. `children` go under the message, for an action. */
+const Notice = ({
+  tone = 'accent',
+  icon = tone === 'danger' ? 'alert' : 'information-outline',
+  title,
+  message,
+  children,
+  style,
+  ...viewProps
+}) => {
+  const { isVeryNarrow } = useDisplay();
+  const { color, tint } = tones[tone];
+  return (
+    <View
+      style={[
+        styles.notice,
+        isVeryNarrow && styles.stacked,
+        { backgroundColor: tint },
+        style,
+      ]}
+      {...viewProps}
+    >
+      <Icon name={icon} size={22} color={color} />
+      <View style={[styles.texts, !isVeryNarrow && styles.besideIcon]}>
+        {title ? (
+          <AppText variant="label" color={color}>
+            {title}
+          </AppText>
+        ) : null}
+        {message ? (
+          <AppText variant="caption" color={color}>
+            {message}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: 10,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  stacked: { flexDirection: 'column', gap: spacing.xs },
+  texts: { gap: spacing.xs, justifyContent: 'center' },
+  besideIcon: { flex: 1 },
+});
+
+export default Notice;

@@ -1,0 +1,29 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import Card from './Card';
+import Divider from './Divider';
+
+/** A card with a divider between its children. It renders nothing when it has none. */
+const RowGroup = ({ children, style, ...cardProps }) => {
+  const rows = Children.toArray(children);
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <Card style={[styles.group, style]} {...cardProps}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  group: { gap: 0, paddingVertical: spacing.xs },
+});
+
+export default RowGroup;

@@ -1,0 +1,12 @@
+export { default as CheckboxField } from './CheckboxField';
+export { default as CodeField } from './CodeField';
+export { default as DateField } from './DateField';
+export { default as FieldFrame } from './FieldFrame';
+export { default as FormError } from './FormError';
+export { default as InputBox } from './InputBox';
+export { default as OptionsField } from './OptionsField';
+export { default as PhoneField } from './PhoneField';
+export { default as SwitchField } from './SwitchField';
+export { default as TextField } from './TextField';
+export { default as UnsavedChangesGuard } from './UnsavedChangesGuard';
+export { applyServerError, createSubmitHandler } from './submitForm';

@@ -1,0 +1,76 @@
+import { createContext, useContext, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { textVariants } from './tokens';
+
+const LARGE_TYPE_SCALE = 1.5;
+
+// Breakpoints, in points divided by the combined type scale.
+const NARROW_WIDTH = 300;
+const VERY_NARROW_WIDTH = 235;
+const SHORT_HEIGHT = 450;
+
+/**
+ * @typedef {object} Display
+ * @property {boolean} isLarge Large mode is on.
+ * @property {number} typeScale 1, or 1.5 in large mode.
+ * @property {number} fontScale The system font scale, which applies on top of `typeScale`.
+ * @property {number} minTapTarget 48, or 64 in large mode.
+ * @property {number} width The width of the app's frame.
+ * @property {boolean} isNarrow Two texts do not fit side by side.
+ * @property {boolean} isVeryNarrow A text needs the full width, so decoration is dropped.
+ * @property {boolean} isShort Fixed bars would leave too little space for content.
+ * @property {typeof textVariants} typography Text styles multiplied by `typeScale`.
+ */
+
+const scaleTypography = typeScale =>
+  Object.fromEntries(
+    Object.entries(textVariants).map(([name, variant]) => [
+      name,
+      {
+        ...variant,
+        fontSize: variant.fontSize * typeScale,
+        lineHeight: variant.lineHeight * typeScale,
+      },
+    ]),
+  );
+
+/** @returns {Display} */
+export const getDisplay = ({ displayMode, width, height, fontScale }) => {
+  const isLarge = displayMode === 'large';
+  const typeScale = isLarge ? LARGE_TYPE_SCALE : 1;
+  const combinedScale = typeScale * fontScale;
+  return {
+    isLarge,
+    typeScale,
+    fontScale,
+    width,
+    minTapTarget: isLarge ? 64 : 48,
+    isNarrow: width / combinedScale < NARROW_WIDTH,
+    isVeryNarrow: width / combinedScale < VERY_NARROW_WIDTH,
+    isShort: height / combinedScale < SHORT_HEIGHT,
+    typography: scaleTypography(typeScale),
+  };
+};
+
+const DisplayContext = createContext(
+  getDisplay({
+    displayMode: 'standard',
+    width: 390,
+    height: 844,
+    fontScale: 1,
+  }),
+);
+
+export const DisplayProvider = ({ displayMode, children }) => {
+  const { width, height } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  const display = useMemo(
+    () => getDisplay({ displayMode, width, height, fontScale }),
+    [displayMode, width, height, fontScale],
+  );
+  return <DisplayContext value={display}>{children}</DisplayContext>;
+};
+
+/** @returns {Display} */
+export const useDisplay = () => useContext(DisplayContext);

@@ -1,0 +1,2 @@
+export { DisplayProvider, useDisplay } from './display';
+export { colors, radii, shadows, spacing, textVariants, tones } from './tokens';

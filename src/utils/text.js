@@ -1,0 +1,29 @@
+/** Formats as "1 item" or "2 items". */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+
+/** Formats as "vitals, alerts and reports". */
+export const formatList = items =>
+  items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+
+export const capitalize = text => text.charAt(0).toUpperCase() + text.slice(1);
+
+const splitName = name =>
+  (name ?? '')
+    .trim()
+    .replace(/^(dr|mrs?|ms|prof)\.?\s+/i, '')
+    .split(/\s+/);
+
+export const getFirstName = name => splitName(name)[0];
+
+/** Returns "AO" for "Dr. Ada Okafor". */
+export const getInitials = name => {
+  const words = splitName(name);
+  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return outerWords
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+};
