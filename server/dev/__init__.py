@@ -1,0 +1,1 @@
+"""The development entry: fake gateways, sample data and a simulated care team."""

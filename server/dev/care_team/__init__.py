@@ -1,0 +1,1 @@
+"""Simulated staff. Every module here registers its actions with `dev.simulation`."""

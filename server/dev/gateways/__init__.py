@@ -1,0 +1,11 @@
+"""Stand-ins for outside services, used by the development entry and by the tests."""
+
+from dev.gateways.sms import FakeSmsGateway
+from ringwell.config import Settings
+from ringwell.gateways import Gateways
+
+
+def create_fake_gateways(settings: Settings) -> Gateways:
+    return Gateways(
+        sms=FakeSmsGateway(),
+    )

@@ -1,0 +1,66 @@
+"""Sample patients, one-tap sign-in and the SMS inbox."""
+
+import secrets
+from typing import Any, cast
+
+from flask import Blueprint, request
+
+from dev.gateways.sms import FakeSmsGateway
+from dev.seeding import create_sample_patient, patient_seeds
+from ringwell.errors import InvalidInputError, NotFoundError
+from ringwell.gateways import get_gateways
+from ringwell.models.profile import Profile
+from ringwell.schemas.auth import CodeRequestSchema, SignInSchema
+from ringwell.schemas.profile import ProfileUpdateSchema
+from ringwell.services.profiles import find_profile
+from ringwell.services.sessions import start_session
+from ringwell.services.sign_in import SignIn
+
+blueprint = Blueprint("accounts", __name__)
+
+
+def sign_in_profile(profile: Profile) -> Any:
+    return SignInSchema().dump(SignIn(start_session(profile, "Browser preview"), profile))
+
+
+def parse_phone(text: str) -> str:
+    # An unescaped "+" in a query string arrives as a space.
+    phone = "+" + text[1:] if text.startswith(" ") else text
+    return str(CodeRequestSchema().load({"phone": phone})["phone"])
+
+
+@blueprint.get("/sms")
+def list_sms() -> dict[str, Any]:
+    """List the sent messages, newest first; `?phone=` selects one recipient."""
+    messages = cast(FakeSmsGateway, get_gateways().sms).messages
+    phone = parse_phone(request.args["phone"]) if request.args.get("phone") else None
+    return {
+        "items": [
+            {"phone": message.phone, "text": message.text, "at": message.at.isoformat()}
+            for message in reversed(messages)
+            if phone in (None, message.phone)
+        ]
+    }
+
+
+@blueprint.post("/sign-in")
+def sign_in_without_code() -> Any:
+    """Start a session for the existing account `{phone}`."""
+    profile = find_profile(parse_phone(request.get_json()["phone"]))
+    if profile is None:
+        raise NotFoundError
+    return sign_in_profile(profile)
+
+
+@blueprint.post("/patients")
+def create_patient() -> Any:
+    """Create and sign in a patient from `{seeds?: names or "all", ...fields of PATCH /me}`."""
+    body = request.get_json(silent=True) or {}
+    seed_names = body.pop("seeds", [])
+    if seed_names == "all":
+        seed_names = list(patient_seeds)
+    if unknown_names := set(seed_names) - set(patient_seeds):
+        raise InvalidInputError({"seeds": f"Unknown seeds: {sorted(unknown_names)}"})
+    phone = f"+1555{2_000_000 + secrets.randbelow(8_000_000)}"
+    fields = ProfileUpdateSchema().load(body)
+    return sign_in_profile(create_sample_patient(phone, seed_names, **fields))

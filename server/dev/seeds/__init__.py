@@ -1,0 +1,1 @@
+"""Sample data. Every module here registers its seeds with `dev.seeding`."""

@@ -1,0 +1,366 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_table(
+        "code_failure",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_code_failure")),
+    )
+    op.create_index(
+        op.f("ix_code_failure_phone_hash"), "code_failure", ["phone_hash"], unique=False
+    )
+    op.create_table(
+        "heartbeat",
+        sa.Column("process_name", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("process_name", name=op.f("pk_heartbeat")),
+    )
+    op.create_table(
+        "one_time_code",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "sign_in",
+                "staff_sign_in",
+                "delete_account",
+                name="codepurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("is_usable", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_one_time_code")),
+    )
+    op.create_index(
+        op.f("ix_one_time_code_phone_hash"), "one_time_code", ["phone_hash"], unique=False
+    )
+    op.create_table(
+        "profile",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("birth_year", sa.Integer(), nullable=True),
+        sa.Column(
+            "sex",
+            sa.Enum("female", "male", "other", name="sex", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("conditions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("allergies", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "display_mode",
+            sa.Enum("standard", "large", name="displaymode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("is_viewer_only", sa.Boolean(), nullable=False),
+        sa.Column("accepted_notice_version", sa.Integer(), nullable=True),
+        sa.Column("credit_balance", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "credit_balance >= 0", name=op.f("ck_profile_credit_balance_not_negative")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_profile")),
+        sa.UniqueConstraint("phone", name=op.f("uq_profile_phone")),
+    )
+    op.create_table(
+        "staff_member",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "manager", "doctor", "pharmacist", name="staffrole", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_member")),
+        sa.UniqueConstraint("phone", name=op.f("uq_staff_member_phone")),
+    )
+    op.create_table(
+        "audit_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("viewer_id", sa.Uuid(), nullable=True),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum("read", "change", name="auditaction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "resource",
+            sa.Enum(
+                "profile",
+                "vitals",
+                "alerts",
+                "alert_limits",
+                "reports",
+                "manager_chat",
+                "records",
+                "follow_ups",
+                "medicines",
+                "consultation",
+                "order",
+                name="auditresource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("resource_id", sa.Uuid(), nullable=True),
+        sa.Column("is_repeat", sa.Boolean(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_member.id"], name=op.f("fk_audit_entry_staff_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_audit_entry_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["viewer_id"], ["profile.id"], name=op.f("fk_audit_entry_viewer_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entry")),
+    )
+    op.create_index(
+        "ix_audit_entry_shown",
+        "audit_entry",
+        ["user_id", "at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_repeat"),
+    )
+    op.create_index(op.f("ix_audit_entry_user_id"), "audit_entry", ["user_id"], unique=False)
+    op.create_index(op.f("ix_audit_entry_viewer_id"), "audit_entry", ["viewer_id"], unique=False)
+    op.create_table(
+        "auth_session",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.Column("device_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(user_id, staff_id) = 1", name=op.f("ck_auth_session_one_account")
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"],
+            ["staff_member.id"],
+            name=op.f("fk_auth_session_staff_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_auth_session_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_session")),
+    )
+    op.create_index(
+        op.f("ix_auth_session_expires_at"), "auth_session", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_auth_session_staff_id"), "auth_session", ["staff_id"], unique=False)
+    op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
+    op.create_table(
+        "consent",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("notice_version", sa.Integer(), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_consent_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_consent")),
+    )
+    op.create_index(op.f("ix_consent_user_id"), "consent", ["user_id"], unique=False)
+    op.create_table(
+        "credit_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("delta", sa.Integer(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "signup",
+                "consult",
+                "order",
+                "refund",
+                name="creditreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "ref_kind",
+            sa.Enum("consultation", "order", name="creditrefkind", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("delta <> 0", name=op.f("ck_credit_entry_delta_not_zero")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_credit_entry_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_credit_entry")),
+        sa.UniqueConstraint(
+            "user_id",
+            "reason",
+            "ref_id",
+            name=op.f("uq_credit_entry_user_id_reason_ref_id"),
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(
+        op.f("ix_credit_entry_user_id_at_id"), "credit_entry", ["user_id", "at", "id"], unique=False
+    )
+    op.create_table(
+        "notification",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "alerts",
+                "messages",
+                "reminders",
+                name="notificationchannel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.LargeBinary(), nullable=False),
+        sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("data", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["subject_id"],
+            ["profile.id"],
+            name=op.f("fk_notification_subject_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_notification_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
+    )
+    op.create_index(
+        op.f("ix_notification_created_at"), "notification", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notification_subject_id"), "notification", ["subject_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notification_user_id_created_at_id"),
+        "notification",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "pending_sms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("phone", sa.LargeBinary(), nullable=False),
+        sa.Column("text", sa.LargeBinary(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_pending_sms_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_sms")),
+    )
+    op.create_index(op.f("ix_pending_sms_user_id"), "pending_sms", ["user_id"], unique=False)
+    op.create_table(
+        "share_grant",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("viewer_phone", sa.Text(), nullable=False),
+        sa.Column("viewer_id", sa.Uuid(), nullable=True),
+        sa.Column("scopes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "expired",
+                "revoked",
+                name="grantstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["profile.id"], name=op.f("fk_share_grant_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["viewer_id"], ["profile.id"], name=op.f("fk_share_grant_viewer_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_share_grant")),
+    )
+    op.create_index(op.f("ix_share_grant_owner_id"), "share_grant", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_share_grant_viewer_id"), "share_grant", ["viewer_id"], unique=False)
+    op.create_index(
+        op.f("ix_share_grant_viewer_phone"), "share_grant", ["viewer_phone"], unique=False
+    )
+    op.create_index(
+        "uq_share_grant_unrevoked",
+        "share_grant",
+        ["owner_id", "viewer_phone"],
+        unique=True,
+        postgresql_where=sa.text("state <> 'revoked'"),
+    )
+    op.create_table(
+        "socket_connection",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_session.id"],
+            name=op.f("fk_socket_connection_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connection")),
+    )
+    op.create_index(
+        op.f("ix_socket_connection_session_id"), "socket_connection", ["session_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("socket_connection")
+    op.drop_table("share_grant")
+    op.drop_table("pending_sms")
+    op.drop_table("notification")
+    op.drop_table("credit_entry")
+    op.drop_table("consent")
+    op.drop_table("auth_session")
+    op.drop_table("audit_entry")
+    op.drop_table("staff_member")
+    op.drop_table("profile")
+    op.drop_table("one_time_code")
+    op.drop_table("heartbeat")
+    op.drop_table("code_failure")

@@ -1,0 +1,1 @@
+"""The Ringwell server."""

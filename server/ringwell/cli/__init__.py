@@ -1,0 +1,1 @@
+"""Flask CLI commands. Every module here exposes a `command_group`."""

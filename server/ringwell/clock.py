@@ -1,0 +1,7 @@
+"""The current time."""
+
+from datetime import UTC, datetime
+
+
+def get_now() -> datetime:
+    return datetime.now(UTC)

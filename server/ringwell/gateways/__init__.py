@@ -1,0 +1,17 @@
+"""Outside services. Each is a Protocol, and the entry point hands in the implementations."""
+
+from dataclasses import dataclass
+from typing import cast
+
+from flask import current_app
+
+from ringwell.gateways.sms import SmsGateway
+
+
+@dataclass(frozen=True)
+class Gateways:
+    sms: SmsGateway
+
+
+def get_gateways() -> Gateways:
+    return cast(Gateways, current_app.extensions["gateways"])

@@ -1,0 +1,1 @@
+"""SQLAlchemy models. Every module here is imported at start-up."""

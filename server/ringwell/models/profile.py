@@ -1,0 +1,70 @@
+"""An app account: a patient, a family viewer, or both."""
+
+import enum
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import CheckConstraint, Index, Text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ringwell.extensions import Base
+from ringwell.models.base import CreatedAt, OwnedMixin, UuidKey
+
+PRIVACY_NOTICE_VERSION = 1
+
+
+class Sex(enum.StrEnum):
+    FEMALE = "female"
+    MALE = "male"
+    OTHER = "other"
+
+
+class DisplayMode(enum.StrEnum):
+    STANDARD = "standard"
+    LARGE = "large"
+
+
+class Profile(Base):
+    __tablename__ = "profile"
+    __table_args__ = (CheckConstraint("credit_balance >= 0", name="credit_balance_not_negative"),)
+
+    id: Mapped[UuidKey]
+    phone: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str | None]
+    birth_year: Mapped[int | None]
+    sex: Mapped[Sex | None]
+    conditions: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    allergies: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    display_mode: Mapped[DisplayMode] = mapped_column(default=DisplayMode.STANDARD)
+    time_zone: Mapped[str] = mapped_column(default="UTC")
+    is_viewer_only: Mapped[bool] = mapped_column(default=False)
+    accepted_notice_version: Mapped[int | None]
+    credit_balance: Mapped[int] = mapped_column(default=0)
+    created_at: Mapped[CreatedAt]
+
+    @property
+    def zone(self) -> ZoneInfo:
+        return ZoneInfo(self.time_zone)
+
+    @property
+    def display_name(self) -> str:
+        """The name to show to other people, also before onboarding."""
+        return self.name or f"the number ending in {self.phone[-4:]}"
+
+    @property
+    def needs_consent(self) -> bool:
+        return self.accepted_notice_version != PRIVACY_NOTICE_VERSION
+
+    @property
+    def is_onboarded(self) -> bool:
+        return self.name is not None
+
+
+class Consent(OwnedMixin, Base):
+    """One acceptance of one version of the privacy notice."""
+
+    __tablename__ = "consent"
+    __table_args__ = (Index(None, "user_id"),)
+
+    notice_version: Mapped[int]
+    accepted_at: Mapped[CreatedAt]

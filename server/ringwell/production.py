@@ -1,0 +1,38 @@
+"""Builds the production application from environment variables, with the real gateways."""
+
+from typing import Literal
+
+from flask import Flask
+from pydantic import ValidationError
+
+from ringwell.app import create_app
+from ringwell.config import ProductionSettings
+from ringwell.gateways import Gateways
+from ringwell.gateways.kannel import KannelSmsGateway
+from ringwell.logs import configure_json_logging
+
+
+def load_production_settings() -> ProductionSettings:
+    """Return the settings, or exit with one line per missing or invalid variable."""
+    try:
+        return ProductionSettings()  # type: ignore[call-arg]
+    except ValidationError as error:
+        lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("Invalid settings:\n" + "\n".join(lines)) from None
+
+
+def create_production_gateways(settings: ProductionSettings) -> Gateways:
+    return Gateways(
+        sms=KannelSmsGateway(
+            settings.kannel_url,
+            settings.kannel_username,
+            settings.kannel_password,
+            settings.kannel_sender,
+        ),
+    )
+
+
+def create_production_app(async_mode: Literal["threading", "gevent"]) -> Flask:
+    settings = load_production_settings()
+    configure_json_logging(settings.log_level)
+    return create_app(settings, create_production_gateways(settings), async_mode)

@@ -1,0 +1,1 @@
+"""HTTP routes. Every module here exposes a `blueprint`, registered at start-up."""

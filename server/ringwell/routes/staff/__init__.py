@@ -1,0 +1,1 @@
+"""Routes for the staff, clinician and pharmacy consoles."""

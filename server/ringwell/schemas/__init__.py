@@ -1,0 +1,1 @@
+"""Request and response schemas, from which the OpenAPI file is generated."""

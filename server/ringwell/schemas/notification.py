@@ -1,0 +1,14 @@
+from marshmallow import fields
+
+from ringwell.models.notification import NotificationChannel
+from ringwell.schemas.base import ResponseSchema
+
+
+class NotificationSchema(ResponseSchema):
+    id = fields.UUID()
+    kind = fields.String(metadata={"description": "Selects the screen that a tap opens"})
+    channel = fields.Enum(NotificationChannel, by_value=True)
+    title = fields.String()
+    body = fields.String()
+    data = fields.Dict(keys=fields.String(), values=fields.String())
+    created_at = fields.DateTime()

@@ -1,0 +1,1 @@
+"""Business rules. A function that completes a use case commits; its parts do not."""

@@ -1,0 +1,1 @@
+"""Sections of the data export. Every module here exposes `write_export(archive, profile)`."""

@@ -1,0 +1,56 @@
+"""Creating and changing an app account."""
+
+import uuid
+from typing import Any
+
+from sqlalchemy import select
+
+from ringwell.errors import NotFoundError
+from ringwell.extensions import db
+from ringwell.models.profile import Consent, Profile
+from ringwell.services.credits import grant_signup_credits
+
+
+def find_profile(phone: str) -> Profile | None:
+    return db.session.scalar(select(Profile).filter_by(phone=phone))
+
+
+def lock_profile(user_id: uuid.UUID) -> Profile:
+    """Return the freshly read profile, locked FOR NO KEY UPDATE until the transaction ends."""
+    profile = db.session.get(
+        Profile, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if profile is None:
+        raise NotFoundError
+    return profile
+
+
+def create_profile(phone: str) -> Profile:
+    profile = Profile(phone=phone)
+    db.session.add(profile)
+    db.session.flush()
+    grant_signup_credits(profile.id)
+    return profile
+
+
+def remove_repeated_entries(entries: list[str]) -> list[str]:
+    """Return `entries` in order, keeping the first spelling of those that differ only in case."""
+    first_spellings: dict[str, str] = {}
+    for entry in entries:
+        first_spellings.setdefault(entry.casefold(), entry)
+    return list(first_spellings.values())
+
+
+def update_profile(profile: Profile, changes: dict[str, Any]) -> Profile:
+    for name, value in changes.items():
+        setattr(profile, name, remove_repeated_entries(value) if isinstance(value, list) else value)
+    db.session.commit()
+    return profile
+
+
+def record_consent(profile: Profile, notice_version: int) -> Profile:
+    if profile.accepted_notice_version != notice_version:
+        profile.accepted_notice_version = notice_version
+        db.session.add(Consent(user_id=profile.id, notice_version=notice_version))
+        db.session.commit()
+    return profile

@@ -1,0 +1,1 @@
+"""Celery tasks and periodic jobs. Every module here is imported at start-up."""

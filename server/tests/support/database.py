@@ -1,0 +1,35 @@
+"""Database helpers for tests."""
+
+from contextlib import contextmanager
+
+from sqlalchemy import event, func, select, text
+
+from ringwell.extensions import db
+
+
+def delete_all_rows():
+    # Ledger rows can only be deleted by the cascade from their profile.
+    tables = [
+        table for table in reversed(db.metadata.sorted_tables) if table.name != "credit_entry"
+    ]
+    db.session.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in tables)))
+    db.session.commit()
+
+
+def count_rows(model, **filters):
+    return db.session.scalar(select(func.count()).select_from(model).filter_by(**filters))
+
+
+@contextmanager
+def record_statements():
+    """Yield a list that collects the SQL statements executed inside the block."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(db.engine, "before_cursor_execute", record_statement)
+    try:
+        yield statements
+    finally:
+        event.remove(db.engine, "before_cursor_execute", record_statement)
