@@ -3,13 +3,22 @@ import { createObservable } from '../../src/services/createObservable';
 
 /** @import {DatePicker, ImagePicker, Photo} from '../../src/services/interfaces' */
 
-const PIXEL_PNG_BASE64 =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVQI12NgSAsHAAEnAL5AekePAAAAAElFTkSuQmCC';
+const PIXEL_PNG_URI =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVQI12NgSAsHAAEnAL5AekePAAAAAElFTkSuQmCC';
+
+/**
+ * @param {string} uri A base64 data URI.
+ * @returns {Blob} Its content.
+ */
+export const decodeDataUri = uri => {
+  const [, type, base64] = uri.match(/^data:([^;]*);base64,(.*)$/);
+  return new Blob([toByteArray(base64)], { type });
+};
 
 /** @returns {Photo} A one-pixel PNG whose upload part is a Blob. */
 export const createFakePhoto = () => ({
-  uri: `data:image/png;base64,${PIXEL_PNG_BASE64}`,
-  uploadPart: new Blob([toByteArray(PIXEL_PNG_BASE64)], { type: 'image/png' }),
+  uri: PIXEL_PNG_URI,
+  uploadPart: decodeDataUri(PIXEL_PNG_URI),
 });
 
 /**
@@ -32,6 +41,7 @@ export const createFakeImagePicker = () => {
 
   return {
     ...state,
+    createUploadPart: async uri => decodeDataUri(uri),
     takePhoto: () => selectPhotos('camera', 1),
     pickPhotos: ({ limit = 1 } = {}) => selectPhotos('library', limit),
   };

@@ -75,11 +75,12 @@
  */
 
 /**
- * Both methods resolve to an empty array on cancellation, and reject with an
+ * Picks resolve to an empty array on cancellation, and reject with an
  * error whose `code` is `camera_unavailable`, `permission` or `others`.
  * @typedef {object} ImagePicker
  * @property {() => Promise<Photo[]>} takePhoto Call `permissions.requestCamera` first.
  * @property {(options?: {limit?: number}) => Promise<Photo[]>} pickPhotos Needs no permission. `limit` defaults to 1.
+ * @property {(uri: string) => Promise<object>} createUploadPart Recreates a photo's `uploadPart` from its `uri`, after a restart too.
  */
 
 /**
@@ -99,7 +100,7 @@
 
 /**
  * @typedef {object} Speech
- * @property {(text: string) => Promise<void>} speak Interrupts current speech. Resolves when `text` has finished or is stopped.
+ * @property {(text: string) => Promise<void>} speak Interrupts current speech. Resolves when `text` has finished or is stopped; rejects if the phone has no speech engine.
  * @property {() => Promise<void>} stop Stops current speech.
  */
 

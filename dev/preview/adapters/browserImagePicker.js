@@ -1,3 +1,5 @@
+import { decodeDataUri } from '../../fakes/fakePickers';
+
 /** @import {ImagePicker} from '../../../src/services/interfaces' */
 
 const chooseFiles = limit =>
@@ -11,15 +13,23 @@ const chooseFiles = limit =>
     input.click();
   });
 
+// Unlike an object URL, a data URI is still valid after a reload.
+const readPhoto = file =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve({ uri: reader.result, uploadPart: file });
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(file);
+  });
+
 const pickPhotos = async ({ limit = 1 } = {}) => {
   const files = await chooseFiles(limit);
-  return files
-    .slice(0, limit)
-    .map(file => ({ uri: URL.createObjectURL(file), uploadPart: file }));
+  return Promise.all(files.slice(0, limit).map(readPhoto));
 };
 
-/** @returns {ImagePicker} Both methods open the browser's file chooser. */
+/** @returns {ImagePicker} Both picks open the browser's file chooser. */
 export const createBrowserImagePicker = () => ({
   pickPhotos,
   takePhoto: () => pickPhotos(),
+  createUploadPart: async uri => decodeDataUri(uri),
 });
