@@ -1,0 +1,103 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  getDayStart,
+} from '../../../src/services/ring/wallTime';
+
+/** @import {RingLogs} from './colmiLogPackets' */
+
+const HISTORY_MS = 3 * DAY_MS;
+const SLOT_MINUTES = 5;
+const STEADY_BPM = 72;
+const STEADY_DURATION_MS = 30 * MINUTE_MS;
+const WALK_HOUR = 10;
+const BEDTIME_MS = 22 * HOUR_MS + 48 * MINUTE_MS;
+const NIGHT_STAGES = [
+  ['light', 24],
+  ['deep', 46],
+  ['light', 38],
+  ['rem', 17],
+  ['light', 52],
+  ['deep', 31],
+  ['awake', 14],
+  ['light', 61],
+  ['rem', 33],
+  ['light', 49],
+  ['awake', 12],
+  ['rem', 36],
+  ['light', 35],
+];
+const NIGHT_MS =
+  NIGHT_STAGES.reduce((sum, [, minutes]) => sum + minutes, 0) * MINUTE_MS;
+
+// A value from 0 to 1 that depends only on the time, so that every read of a log agrees.
+function getNoise(wallTime) {
+  return Math.abs(Math.sin((wallTime / MINUTE_MS) * 12.9898) * 43758.5453) % 1;
+}
+
+function isAsleep(wallTime) {
+  return (wallTime - BEDTIME_MS) % DAY_MS < NIGHT_MS;
+}
+
+function isWalking(wallTime) {
+  return new Date(wallTime).getUTCHours() === WALK_HOUR;
+}
+
+function isLogged(wallTime, ringNow) {
+  return wallTime <= ringNow && wallTime > ringNow - HISTORY_MS;
+}
+
+function getHeartRate(wallTime, ringNow) {
+  if (!isLogged(wallTime, ringNow) || wallTime % (SLOT_MINUTES * MINUTE_MS)) {
+    return 0;
+  }
+  if (ringNow - wallTime < STEADY_DURATION_MS) {
+    return STEADY_BPM;
+  }
+  const baseBpm = isAsleep(wallTime) ? 56 : 69;
+  const walkingBpm = isWalking(wallTime) ? 24 : 0;
+  const drift = 3 * Math.sin(wallTime / HOUR_MS);
+  return Math.round(baseBpm + walkingBpm + drift + 8 * getNoise(wallTime));
+}
+
+function getSteps(wallTime, ringNow) {
+  if (!isLogged(wallTime, ringNow) || isAsleep(wallTime)) {
+    return 0;
+  }
+  return Math.round(
+    (isWalking(wallTime) ? 2200 : 60) + 300 * getNoise(wallTime),
+  );
+}
+
+function listNights(ringNow) {
+  return [3, 2, 1]
+    .map(daysAgo => getDayStart(ringNow) - daysAgo * DAY_MS + BEDTIME_MS)
+    .filter(start => start + NIGHT_MS <= ringNow)
+    .map(start => ({ start, stages: NIGHT_STAGES }));
+}
+
+/**
+ * Three days of a healthy wearer, whose heart rate has been 72 for the last half hour.
+ *
+ * @type {RingLogs}
+ */
+export const LIFELIKE_LOGS = {
+  getHeartRate,
+  getSteps,
+  listNights,
+  getSpo2: (wallTime, ringNow) =>
+    isLogged(wallTime, ringNow) ? 96 + Math.floor(3 * getNoise(wallTime)) : 0,
+  getSlotMinutes: () => SLOT_MINUTES,
+  measureSpo2: () => 97,
+};
+
+/** @type {RingLogs} */
+export const EMPTY_LOGS = {
+  getHeartRate: () => 0,
+  getSpo2: () => 0,
+  getSteps: () => 0,
+  listNights: () => [],
+  getSlotMinutes: () => SLOT_MINUTES,
+  measureSpo2: () => null,
+};

@@ -1,0 +1,68 @@
+import { HOUR_MS, MINUTE_MS } from '../../../src/services/ring/wallTime';
+import { EMPTY_LOGS, LIFELIKE_LOGS } from './lifelikeLogs';
+
+const LOW_SPO2_PERCENT = 88;
+const EPISODE_MS = 11 * MINUTE_MS;
+// Just within what the app and the server accept from a ring whose clock runs fast.
+const CLOCK_LEAD_MS = 10 * MINUTE_MS - 1000;
+
+function createLowSpo2Logs(startedAt) {
+  return {
+    ...LIFELIKE_LOGS,
+    getSpo2: (wallTime, ringNow) =>
+      wallTime > startedAt - HOUR_MS && wallTime <= ringNow
+        ? LOW_SPO2_PERCENT
+        : LIFELIKE_LOGS.getSpo2(wallTime, ringNow),
+    measureSpo2: () => LOW_SPO2_PERCENT,
+  };
+}
+
+// An alert needs ten minutes of readings, and earlier slots have already been uploaded. So the
+// ring logs once a minute, and the episode's first ten minutes ahead of time.
+function createHeartRateEpisodeLogs(startedAt, bpm) {
+  function isInEpisode(wallTime, ringNow) {
+    const leadEnd = Math.min(startedAt + EPISODE_MS, ringNow + CLOCK_LEAD_MS);
+    return (
+      wallTime > startedAt - 5 * MINUTE_MS &&
+      wallTime <= Math.max(ringNow, leadEnd)
+    );
+  }
+
+  return {
+    ...LIFELIKE_LOGS,
+    getSlotMinutes: () => 1,
+    getSteps: () => 0,
+    getHeartRate: (wallTime, ringNow) =>
+      isInEpisode(wallTime, ringNow)
+        ? bpm
+        : LIFELIKE_LOGS.getHeartRate(wallTime, ringNow),
+  };
+}
+
+export const DEFAULT_SCENARIO = {
+  bluetoothState: 'on',
+  devices: 'rings',
+  batteryPercent: 82,
+  createLogs: () => LIFELIKE_LOGS,
+};
+
+// Each scenario overrides DEFAULT_SCENARIO. `createLogs` takes the wall time of its start.
+export const SCENARIOS = {
+  normal: { label: 'Normal' },
+  lowSpo2: { label: 'Low SpO₂', createLogs: createLowSpo2Logs },
+  highHeartRate: {
+    label: 'High heart rate',
+    createLogs: startedAt => createHeartRateEpisodeLogs(startedAt, 134),
+  },
+  lowHeartRate: {
+    label: 'Low heart rate',
+    createLogs: startedAt => createHeartRateEpisodeLogs(startedAt, 41),
+  },
+  notWorn: { label: 'Records nothing', createLogs: () => EMPTY_LOGS },
+  lowBattery: { label: 'Low battery', batteryPercent: 12 },
+  outOfRange: { label: 'Out of range', devices: 'none' },
+  noRingFound: { label: 'No ring found', devices: 'headphones' },
+  bluetoothOff: { label: 'Bluetooth off', bluetoothState: 'off' },
+  unsupportedRing: { label: 'Unsupported ring', devices: 'unsupportedRing' },
+  oximeter: { label: 'Standard oximeter', devices: 'oximeter' },
+};

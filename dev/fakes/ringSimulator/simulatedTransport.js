@@ -1,0 +1,154 @@
+import { createObservable } from '../../../src/services/createObservable';
+import {
+  RingError,
+  assertBluetoothOn,
+} from '../../../src/services/ring/RingError';
+
+/** @import {BluetoothTransport} from '../../../src/services/ring/bluetoothTransport' */
+
+/**
+ * @typedef {object} SimulatedPeripheral
+ * @property {{bleId: string, name: string, rssi: number, serviceUuids: string[]}} advertisement What a scan reports.
+ * @property {string[]} characteristicUuids What discovery finds.
+ * @property {(central: {notify: (uuid: string, bytes: Uint8Array) => void, disconnect: () => void}) => void} [attach] A central has subscribed.
+ * @property {() => void} [detach] The central has disconnected.
+ * @property {(uuid: string, bytes: Uint8Array) => void} [write] Handles a write.
+ * @property {(uuid: string) => Uint8Array} [read] Handles a read.
+ */
+
+const DISCOVERY_INTERVAL_MS = 700;
+const CONNECT_DURATION_MS = 600;
+
+const wait = durationMs =>
+  new Promise(resolve => setTimeout(resolve, durationMs));
+
+function createConnection(peripheral, onClose) {
+  const disconnectListeners = [onClose];
+  let isOpen = true;
+
+  function assertOpen() {
+    if (!isOpen) {
+      throw new RingError('disconnected', 'The simulated connection is closed');
+    }
+  }
+
+  async function disconnect() {
+    if (isOpen) {
+      isOpen = false;
+      peripheral.detach?.();
+      disconnectListeners.forEach(listener => listener());
+    }
+  }
+
+  return {
+    disconnect,
+    hasCharacteristic: uuid => peripheral.characteristicUuids.includes(uuid),
+    onDisconnect: listener => disconnectListeners.push(listener),
+    async read(uuid) {
+      assertOpen();
+      return peripheral.read(uuid);
+    },
+    async write(uuid, bytes) {
+      assertOpen();
+      peripheral.write(uuid, bytes);
+    },
+    async subscribe(listeners) {
+      assertOpen();
+      peripheral.attach({
+        disconnect,
+        notify: (uuid, bytes) => isOpen && listeners[uuid]?.(bytes),
+      });
+    },
+  };
+}
+
+/**
+ * A Bluetooth adapter whose surroundings are set with `setEnvironment`, which takes
+ * `bluetoothState` and the `peripherals` that are in range.
+ *
+ * @param {SimulatedPeripheral[]} peripherals Those in range at first.
+ * @returns {BluetoothTransport} The transport, with `setEnvironment` and `isConnected`.
+ */
+export function createSimulatedTransport(peripherals) {
+  const environment = createObservable({ bluetoothState: 'on', peripherals });
+  const connections = new Map();
+  const getBluetoothState = () => environment.getState().bluetoothState;
+
+  function listReachable() {
+    return getBluetoothState() === 'on'
+      ? environment.getState().peripherals
+      : [];
+  }
+
+  function findReachable(bleId) {
+    return listReachable().find(item => item.advertisement.bleId === bleId);
+  }
+
+  function startScan({ onPeripheral }) {
+    let advertisementCount = 0;
+    const interval = setInterval(() => {
+      const reachable = listReachable();
+      if (reachable.length > 0) {
+        const peripheral = reachable[advertisementCount % reachable.length];
+        advertisementCount += 1;
+        onPeripheral(peripheral.advertisement);
+      }
+    }, DISCOVERY_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }
+
+  async function connect(bleId) {
+    if (!connections.has(bleId)) {
+      await wait(CONNECT_DURATION_MS);
+      assertBluetoothOn(getBluetoothState());
+      const peripheral = findReachable(bleId);
+      if (!peripheral) {
+        throw new RingError('connectionFailed', `${bleId} is not in range`);
+      }
+      connections.set(
+        bleId,
+        createConnection(peripheral, () => connections.delete(bleId)),
+      );
+    }
+    return connections.get(bleId);
+  }
+
+  function watchPeripheral(bleId, onInRange) {
+    const interval = setInterval(() => {
+      if (findReachable(bleId)) {
+        clearInterval(interval);
+        onInRange();
+      }
+    }, DISCOVERY_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }
+
+  function onStateChange(listener) {
+    let lastState = getBluetoothState();
+    return environment.subscribe(() => {
+      if (getBluetoothState() !== lastState) {
+        lastState = getBluetoothState();
+        listener(lastState);
+      }
+    });
+  }
+
+  function setEnvironment(changes) {
+    environment.setState(changes);
+    for (const [bleId, connection] of connections) {
+      if (!findReachable(bleId)) {
+        connection.disconnect();
+      }
+    }
+  }
+
+  return {
+    startScan,
+    connect,
+    watchPeripheral,
+    onStateChange,
+    setEnvironment,
+    getState: async () => getBluetoothState(),
+    isConnected: bleId => connections.has(bleId),
+  };
+}

@@ -1,0 +1,149 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createObservable } from '../createObservable';
+import { readJson, writeJson } from '../jsonStorage';
+import { createMutex } from '../taskScheduling';
+import { sortByStart } from './createReading';
+import { NO_LATEST_READINGS, mergeLatestReadings } from './latestReadings';
+
+export const MAX_BATCH_SIZE = 500;
+// Bounds the reads for one batch when many small syncs have been queued offline.
+const MAX_CHUNKS_PER_BATCH = 100;
+
+// Chunks from `head` up to `tail` are queued. Those from `previousHead` up to `head` are
+// confirmed, and may still be stored if the app was killed before deleting them.
+const EMPTY_INDEX = {
+  previousHead: 0,
+  head: 0,
+  tail: 0,
+  unsentCount: 0,
+  latestReadings: NO_LATEST_READINGS,
+};
+
+function splitIntoChunks(readings) {
+  const chunkCount = Math.max(1, Math.ceil(readings.length / MAX_BATCH_SIZE));
+  return Array.from({ length: chunkCount }, (_, index) =>
+    readings.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
+  );
+}
+
+/**
+ * One account's durable first-in, first-out queue of readings. Readings are stored in immutable
+ * chunks, and each change is committed by one write of a small index. So an operation costs the
+ * same at any queue length, and a kill leaves either the old state or the new one.
+ *
+ * @param {string} userId The account that owns the readings.
+ * @returns {object} The queue. Its observable state is the index.
+ */
+export function createReadingQueue(userId) {
+  const keyPrefix = `readings/${userId}/`;
+  const indexKey = `${keyPrefix}index`;
+  const getChunkKey = chunkIndex => `${keyPrefix}chunk/${chunkIndex}`;
+  const { getState, setState, subscribe } = createObservable(EMPTY_INDEX);
+  const runExclusive = createMutex();
+  let isLoaded = false;
+
+  async function deleteConfirmedChunks() {
+    const { previousHead, head } = getState();
+    const keys = Array.from({ length: head - previousHead }, (_, offset) =>
+      getChunkKey(previousHead + offset),
+    );
+    if (keys.length > 0) {
+      await AsyncStorage.removeMany(keys);
+    }
+  }
+
+  function runLoaded(operation) {
+    return runExclusive(async () => {
+      if (!isLoaded) {
+        setState((await readJson(indexKey)) ?? EMPTY_INDEX);
+        await deleteConfirmedChunks();
+        isLoaded = true;
+      }
+      return operation(getState());
+    });
+  }
+
+  async function commitIndex(changes) {
+    await writeJson(indexKey, { ...getState(), ...changes });
+    setState(changes);
+  }
+
+  // An entry without readings records a sync.
+  function enqueue({ deviceId, readings, battery }) {
+    return runLoaded(async ({ tail, unsentCount, latestReadings }) => {
+      const sorted = sortByStart(readings);
+      const entries = splitIntoChunks(sorted).map((chunk, offset) => [
+        getChunkKey(tail + offset),
+        JSON.stringify({ deviceId, battery, readings: chunk }),
+      ]);
+      await AsyncStorage.setMany(Object.fromEntries(entries));
+      await commitIndex({
+        tail: tail + entries.length,
+        unsentCount: unsentCount + readings.length,
+        latestReadings: mergeLatestReadings(latestReadings, sorted, Date.now()),
+      });
+    });
+  }
+
+  // Joins the oldest chunks of one device into an upload body. Null when the queue is empty.
+  function peekBatch() {
+    return runLoaded(async ({ head, tail }) => {
+      if (head === tail) {
+        return null;
+      }
+      const body = await readJson(getChunkKey(head));
+      const limit = Math.min(tail, head + MAX_CHUNKS_PER_BATCH);
+      let nextHead = head + 1;
+      for (; nextHead < limit; nextHead += 1) {
+        const chunk = await readJson(getChunkKey(nextHead));
+        if (
+          chunk.deviceId !== body.deviceId ||
+          body.readings.length + chunk.readings.length > MAX_BATCH_SIZE
+        ) {
+          break;
+        }
+        body.readings.push(...chunk.readings);
+        body.battery = chunk.battery ?? body.battery;
+      }
+      return { body, nextHead };
+    });
+  }
+
+  async function removeBatch({ body, nextHead }) {
+    const { head, unsentCount } = getState();
+    await commitIndex({
+      previousHead: head,
+      head: nextHead,
+      unsentCount: unsentCount - body.readings.length,
+    });
+    await deleteConfirmedChunks();
+  }
+
+  function deadLetterBatch(batch) {
+    return runLoaded(async ({ head }) => {
+      await writeJson(`${keyPrefix}deadLetter/${head}`, batch.body);
+      await removeBatch(batch);
+    });
+  }
+
+  function clear() {
+    return runLoaded(async () => {
+      await commitIndex(EMPTY_INDEX);
+      const keys = await AsyncStorage.getAllKeys();
+      await AsyncStorage.removeMany(
+        keys.filter(key => key.startsWith(keyPrefix)),
+      );
+    });
+  }
+
+  return {
+    getState,
+    subscribe,
+    enqueue,
+    peekBatch,
+    deadLetterBatch,
+    clear,
+    load: () => runLoaded(() => {}),
+    confirmBatch: batch => runLoaded(() => removeBatch(batch)),
+  };
+}

@@ -1,0 +1,47 @@
+import { RingError } from './RingError';
+
+// Reads little-endian fields in order. Reading past the end throws a "length" RingError.
+export function createByteReader(bytes) {
+  let offset = 0;
+
+  function readBytes(byteCount) {
+    if (offset + byteCount > bytes.length) {
+      throw new RingError(
+        'length',
+        `Value has ${bytes.length} bytes, expected at least ${offset + byteCount}`,
+      );
+    }
+    offset += byteCount;
+    return bytes.subarray(offset - byteCount, offset);
+  }
+
+  function readUnsigned(byteCount) {
+    return readBytes(byteCount).reduceRight((sum, byte) => sum * 256 + byte, 0);
+  }
+
+  return {
+    readBytes,
+    readUint8: () => readUnsigned(1),
+    readUint16: () => readUnsigned(2),
+    readUint24: () => readUnsigned(3),
+    readUint32: () => readUnsigned(4),
+    readInt16: () => toSigned(readUnsigned(2), 16),
+    getRemainingCount: () => bytes.length - offset,
+  };
+}
+
+// Interprets `value` as a two's complement integer of `bitCount` bits.
+export function toSigned(value, bitCount) {
+  return value >= 2 ** (bitCount - 1) ? value - 2 ** bitCount : value;
+}
+
+export function encodeLittleEndian(value, byteCount) {
+  return Array.from(
+    { length: byteCount },
+    (_, index) => Math.floor(value / 256 ** index) % 256,
+  );
+}
+
+export function isBitSet(value, bitIndex) {
+  return Math.floor(value / 2 ** bitIndex) % 2 === 1;
+}

@@ -1,0 +1,128 @@
+import { ignoreReplyError } from '../RingError';
+import { createSleepLogCollector, createSpo2LogCollector } from './bigDataLogs';
+import { openChannel } from './channel';
+import {
+  createActivityLogCollector,
+  createHeartRateLogCollector,
+} from './dayLogs';
+import { encodeFrame } from './framing';
+import { BIG_DATA_TYPE, REAL_TIME_NOT_WORN } from './protocol';
+import { decodeReply } from './replies';
+import * as requests from './requests';
+
+const HEART_RATE_INTERVAL_MINUTES = 5;
+const MEASUREMENT_TIMEOUT_MS = 60 * 1000;
+// The first values of a measurement are warm-up values, so only the last one counts.
+const MEASUREMENT_VALUE_COUNT = 5;
+const SPO2_LOG_PAYLOAD = [0xff];
+// Firmware versions answer different forms of the sleep request.
+const SLEEP_LOG_PAYLOAD = [0x06, 0x01];
+const FALLBACK_SLEEP_LOG_PAYLOAD = [0xff];
+
+async function retryOnce(sendRequest) {
+  return (await ignoreReplyError(sendRequest())) ?? sendRequest();
+}
+
+// The commands of a Colmi ring. Call one at a time.
+export async function openColmiClient(connection, onNotification) {
+  const channel = await openChannel(connection, onNotification);
+
+  function sendCommand(packet) {
+    return retryOnce(() =>
+      channel.sendCommand(packet, { addPacket: decodeReply }),
+    );
+  }
+
+  // Returns whether the ring reports both logs as enabled afterwards.
+  async function enableLogging() {
+    await sendCommand(
+      requests.encodeWriteHeartRateSettings({
+        enabled: true,
+        intervalMinutes: HEART_RATE_INTERVAL_MINUTES,
+      }),
+    );
+    await sendCommand(requests.encodeWriteSpo2Settings({ enabled: true }));
+    const heartRate = await sendCommand(requests.encodeReadHeartRateSettings());
+    const spo2 = await sendCommand(requests.encodeReadSpo2Settings());
+    return (
+      heartRate.enabled &&
+      heartRate.intervalMinutes === HEART_RATE_INTERVAL_MINUTES &&
+      spo2.enabled
+    );
+  }
+
+  async function readSleepLog(today) {
+    const sendRequest = payload =>
+      channel.sendBigData(
+        encodeFrame(BIG_DATA_TYPE.sleep, payload),
+        createSleepLogCollector(today),
+      );
+    return (
+      (await ignoreReplyError(sendRequest(SLEEP_LOG_PAYLOAD))) ??
+      sendRequest(FALLBACK_SLEEP_LOG_PAYLOAD)
+    );
+  }
+
+  // Returns null when the ring is not worn or produces no value in time.
+  async function measureSpo2() {
+    let values = [];
+    function addPacket(packet) {
+      const { kind, errorCode, value } = decodeReply(packet);
+      if (kind === 'spo2' && errorCode === REAL_TIME_NOT_WORN) {
+        values = [];
+        return values;
+      }
+      if (kind === 'spo2' && value !== null) {
+        values.push(value);
+      }
+      return values.length >= MEASUREMENT_VALUE_COUNT ? values : null;
+    }
+
+    await ignoreReplyError(
+      channel.sendCommand(
+        requests.encodeStartRealTime('spo2'),
+        { addPacket },
+        { timeoutMs: MEASUREMENT_TIMEOUT_MS, isDeadline: true },
+      ),
+    );
+    await channel.writeCommand(requests.encodeStopRealTime('spo2'));
+    return values.at(-1) ?? null;
+  }
+
+  return {
+    enableLogging,
+    measureSpo2,
+    readSleepLog,
+    // Some firmware never acknowledges the name, and nothing depends on the reply.
+    writeClientName: name =>
+      channel.writeCommand(requests.encodeClientName(name)),
+    setTime: getWallTime =>
+      retryOnce(() =>
+        channel.sendCommand(requests.encodeSetTime(getWallTime()), {
+          addPacket: decodeReply,
+        }),
+      ),
+    readBattery: () => sendCommand(requests.encodeReadBattery()),
+    readHeartRateLog: dayStart =>
+      retryOnce(() =>
+        channel.sendCommand(
+          requests.encodeReadHeartRateLog(dayStart),
+          createHeartRateLogCollector(),
+        ),
+      ),
+    readActivityLog: daysAgo =>
+      retryOnce(() =>
+        channel.sendCommand(
+          requests.encodeReadActivityLog(daysAgo),
+          createActivityLogCollector(),
+        ),
+      ),
+    readSpo2Log: today =>
+      retryOnce(() =>
+        channel.sendBigData(
+          encodeFrame(BIG_DATA_TYPE.spo2, SPO2_LOG_PAYLOAD),
+          createSpo2LogCollector(today),
+        ),
+      ),
+  };
+}

@@ -1,0 +1,188 @@
+import { createSpotReading, isPlausible } from '../../readings/createReading';
+import { ignoreReplyError } from '../RingError';
+import {
+  HOUR_MS,
+  convertToWallTime,
+  getPhoneUtcOffsetMinutes,
+} from '../wallTime';
+import { openColmiClient } from './client';
+import {
+  COMMAND_NOTIFY_UUID,
+  COMMAND_SERVICE_UUID,
+  COMMAND_WRITE_UUID,
+} from './protocol';
+import { INITIAL_CURSORS, createHistoryReader } from './readHistory';
+import {
+  createRingClock,
+  invalidateClock,
+  isClockWriteDue,
+  recordClockWrite,
+} from './ringClock';
+
+/** @import {RingDriver} from '../drivers' */
+
+const MODEL_NAME_PATTERN = /^(?:COLMI )?(R\d\d)/i;
+const REBRANDED_NAME_PATTERN =
+  /^(VK-5098|MERLIN|Hello Ring|RING1|boAtring|TR-R02|SE(?![a-z])|EVOLVEO|GL-SR2|Blaupunkt|KSIX RING)/i;
+
+const CLIENT_NAME = 'Ringwell';
+const LOW_SPO2_PERCENT = 90;
+const RECHECK_COUNT = 2;
+const RECHECK_WINDOW_MS = 2 * HOUR_MS;
+const NOTHING_RECORDED_AFTER_MS = 2 * HOUR_MS;
+
+function findNewestInstant(readings, previousInstant) {
+  return readings.reduce(
+    (newest, reading) => Math.max(newest, Date.parse(reading.startAt)),
+    previousInstant,
+  );
+}
+
+function isLowSpo2(reading) {
+  return (
+    reading.kind === 'spo2' &&
+    reading.value < LOW_SPO2_PERCENT &&
+    isPlausible(reading)
+  );
+}
+
+function getLocalWallTime() {
+  const now = Date.now();
+  return convertToWallTime(now, getPhoneUtcOffsetMinutes(now));
+}
+
+async function openSession(connection, host) {
+  let state = host.driverState ?? {
+    clock: createRingClock(Date.now()),
+    cursors: INITIAL_CURSORS,
+    lastHeartRateAt: 0,
+    lastLowSpo2At: 0,
+    remainingRecheckCount: 0,
+  };
+  let isLoggingConfirmed = false;
+  let isCharging = false;
+
+  function reportBattery({ percent, charging }) {
+    isCharging = charging;
+    host.reportBattery({ percent, isCharging });
+  }
+
+  function handleNotification(notification) {
+    if (notification.type === 'battery') {
+      reportBattery(notification);
+    } else if (['hr', 'spo2'].includes(notification.kind)) {
+      host.requestSync();
+    }
+  }
+
+  const client = await openColmiClient(connection, handleNotification);
+  await client.writeClientName(CLIENT_NAME);
+
+  async function saveState(changes, readings = []) {
+    const nextState = { ...state, ...changes };
+    await host.saveReadings(readings, nextState);
+    state = nextState;
+  }
+
+  function saveHistory({ readings, cursors, isClockWrong }, now) {
+    if (isClockWrong) {
+      return saveState({ clock: invalidateClock(now) });
+    }
+    const lowReadings = readings.filter(isLowSpo2);
+    const changes = {
+      cursors,
+      lastHeartRateAt: findNewestInstant(
+        readings.filter(reading => reading.kind === 'hr'),
+        state.lastHeartRateAt,
+      ),
+      lastLowSpo2At: findNewestInstant(lowReadings, state.lastLowSpo2At),
+      ...(lowReadings.length > 0 && { remainingRecheckCount: RECHECK_COUNT }),
+    };
+    return saveState(changes, readings);
+  }
+
+  async function syncHistory(onProgress) {
+    const now = Date.now();
+    const { clock, cursors } = state;
+    const reader = createHistoryReader(client, {
+      clock,
+      cursors,
+      now,
+      onProgress,
+    });
+    let result;
+    try {
+      await reader.readLogs();
+    } finally {
+      // The logs read before a disconnection are kept.
+      result = reader.getResult();
+      await saveHistory(result, now);
+    }
+    return result;
+  }
+
+  async function configureRing(hasRecordedNothing) {
+    const needsSetup = !isLoggingConfirmed || hasRecordedNothing;
+    if (needsSetup || isClockWriteDue(state.clock, Date.now())) {
+      await client.setTime(getLocalWallTime);
+      await saveState({ clock: recordClockWrite(state.clock, Date.now()) });
+    }
+    if (needsSetup) {
+      isLoggingConfirmed = Boolean(
+        await ignoreReplyError(client.enableLogging()),
+      );
+    }
+  }
+
+  // The ring logs SpO2 hourly, so three low values in its log would take two hours.
+  async function recheckLowSpo2() {
+    while (
+      state.remainingRecheckCount > 0 &&
+      Date.now() - state.lastLowSpo2At <= RECHECK_WINDOW_MS &&
+      !isCharging
+    ) {
+      const value = await client.measureSpo2();
+      const readings =
+        value === null || isCharging
+          ? []
+          : [createSpotReading('spo2', value, Date.now())];
+      await saveState(
+        { remainingRecheckCount: state.remainingRecheckCount - 1 },
+        readings,
+      );
+    }
+  }
+
+  // The logs are read before the time is set, while their times still match the stored offset.
+  async function sync(onProgress) {
+    const battery = await ignoreReplyError(client.readBattery());
+    if (battery) {
+      reportBattery(battery);
+    }
+    const { isSleepUnavailable } = await syncHistory(onProgress);
+    const hasRecordedNothing =
+      Date.now() - state.lastHeartRateAt > NOTHING_RECORDED_AFTER_MS;
+    await configureRing(hasRecordedNothing);
+    await recheckLowSpo2();
+    return { hasRecordedNothing, isSleepUnavailable };
+  }
+
+  return { sync };
+}
+
+/** @type {RingDriver} */
+export const colmiDriver = {
+  serviceUuids: [COMMAND_SERVICE_UUID],
+  // These rings do not reliably advertise their service, so the name identifies them.
+  matchesPeripheral: ({ name }) =>
+    name !== null &&
+    (MODEL_NAME_PATTERN.test(name) || REBRANDED_NAME_PATTERN.test(name)),
+  supportsConnection: connection =>
+    connection.hasCharacteristic(COMMAND_WRITE_UUID) &&
+    connection.hasCharacteristic(COMMAND_NOTIFY_UUID),
+  async readModel(connection, name) {
+    const model = name?.match(MODEL_NAME_PATTERN)?.[1];
+    return model ? `Colmi ${model.toUpperCase()}` : 'Smart ring';
+  },
+  openSession,
+};
