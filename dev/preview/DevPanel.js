@@ -1,0 +1,50 @@
+import { useSyncExternalStore } from 'react';
+import { useObservedState } from './PanelControls';
+import CarePanel from './panels/CarePanel';
+import ConsultPanel from './panels/ConsultPanel';
+import FamilyPanel from './panels/FamilyPanel';
+import MedicationsPanel from './panels/MedicationsPanel';
+import PharmacyPanel from './panels/PharmacyPanel';
+import PhonePanel from './panels/PhonePanel';
+import ReportsPanel from './panels/ReportsPanel';
+import RingPanel from './panels/RingPanel';
+import VitalsPanel from './panels/VitalsPanel';
+
+// Keep this equal to the breakpoint in preview.css.
+const wideScreenQuery = window.matchMedia('(min-width: 820px)');
+
+const subscribeToWidth = listener => {
+  wideScreenQuery.addEventListener('change', listener);
+  return () => wideScreenQuery.removeEventListener('change', listener);
+};
+
+const DevPanel = ({ services, network }) => {
+  const isWide = useSyncExternalStore(
+    subscribeToWidth,
+    () => wideScreenQuery.matches,
+  );
+  const { status } = useObservedState(services.session);
+  if (!isWide) {
+    return null;
+  }
+  return (
+    <>
+      <h1>Ringwell preview</h1>
+      <PhonePanel services={services} network={network} />
+      {status === 'signedIn' && (
+        <>
+          <RingPanel services={services} />
+          <VitalsPanel services={services} />
+          <ReportsPanel services={services} />
+          <CarePanel services={services} />
+          <ConsultPanel services={services} />
+          <PharmacyPanel services={services} />
+          <MedicationsPanel services={services} />
+          <FamilyPanel services={services} />
+        </>
+      )}
+    </>
+  );
+};
+
+export default DevPanel;

@@ -1,0 +1,3 @@
+const CarePanel = () => null;
+
+export default CarePanel;

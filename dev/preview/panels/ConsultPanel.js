@@ -1,0 +1,3 @@
+const ConsultPanel = () => null;
+
+export default ConsultPanel;

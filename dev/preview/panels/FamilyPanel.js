@@ -1,0 +1,3 @@
+const FamilyPanel = () => null;
+
+export default FamilyPanel;

@@ -1,0 +1,3 @@
+const MedicationsPanel = () => null;
+
+export default MedicationsPanel;

@@ -1,0 +1,3 @@
+const PharmacyPanel = () => null;
+
+export default PharmacyPanel;

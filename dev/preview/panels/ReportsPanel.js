@@ -1,0 +1,3 @@
+const ReportsPanel = () => null;
+
+export default ReportsPanel;

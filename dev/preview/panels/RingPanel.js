@@ -1,0 +1,3 @@
+const RingPanel = () => null;
+
+export default RingPanel;

@@ -1,0 +1,3 @@
+const VitalsPanel = () => null;
+
+export default VitalsPanel;

@@ -1,0 +1,115 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { renewToken, revokeToken } from '../api/auth';
+import { checkHealth } from '../api/config';
+import { createHttpClient } from '../api/httpClient';
+import { fetchProfile } from '../api/profile';
+import { createSocket } from '../api/socket';
+import { createStore } from '../store/createStore';
+import { ApiError } from '../utils/errors';
+import { createConnectivity } from './connectivity';
+import { createPushService } from './PushService';
+import { createQueryCacheHandler, createQueryClient } from './queryCache';
+import { createSession } from './session';
+
+/**
+ * Builds the services of one JavaScript runtime. It needs no React, so a background run can use it.
+ * Await `ready` before reading the session.
+ * @param {import('./interfaces').Adapters} adapters
+ * @param {{apiUrl: string}} config
+ * @param {{httpAdapter?: import('axios').AxiosAdapter, openSocket?: typeof import('socket.io-client').io}} [transports] Default to the network.
+ */
+export const createServices = (adapters, config, transports = {}) => {
+  const { crashReporter, notifications, secureStorage } = adapters;
+
+  // A failed request is an expected condition, and its message may hold personal data.
+  const reportError = error => {
+    if (!(error instanceof ApiError)) {
+      crashReporter.notify(error);
+    }
+  };
+
+  const { store, persistor, rehydrated } = createStore();
+  const queryClient = createQueryClient();
+  const connectivity = createConnectivity({
+    checkHealth: () => checkHealth(http),
+  });
+  const session = createSession({
+    store,
+    persistor,
+    rehydrated,
+    secureStorage,
+    reportError,
+    authApi: {
+      renewToken: () => renewToken(http),
+      revokeToken: token => revokeToken(http, token),
+    },
+  });
+  const http = createHttpClient({
+    apiUrl: config.apiUrl,
+    session,
+    onUnreachable: connectivity.probeServer,
+    adapter: transports.httpAdapter,
+  });
+  const socket = createSocket({
+    apiUrl: config.apiUrl,
+    getToken: session.getToken,
+    // A revoked session answers this request with 401, which signs the app out.
+    onRejected: () => fetchProfile(http).catch(reportError),
+    openSocket: transports.openSocket,
+  });
+  const push = createPushService({
+    http,
+    socket,
+    store,
+    persistor,
+    notifications,
+    reportError,
+  });
+
+  const catchUp = () => {
+    if (session.getUserId()) {
+      push.catchUp().catch(reportError);
+      session.renewTokenIfDue().catch(reportError);
+    }
+  };
+
+  const subscriptions = [
+    push.register(),
+    socket.on('connect', () => {
+      queryClient.invalidateQueries();
+      catchUp();
+    }),
+    socket.on('connect_error', connectivity.probeServer),
+    focusManager.subscribe(isFocused => isFocused && catchUp()),
+    onlineManager.subscribe(isOnline => isOnline && catchUp()),
+  ];
+
+  session.addAccountHandler(createQueryCacheHandler(queryClient));
+  session.addAccountHandler({
+    start: userId => crashReporter.setUserId(userId),
+    stop: () => crashReporter.setUserId(null),
+  });
+  session.addAccountHandler({ start: socket.connect, stop: socket.disconnect });
+  session.addAccountHandler({ stop: () => notifications.cancelAll() });
+
+  return {
+    ...adapters,
+    config,
+    http,
+    persistor,
+    push,
+    queryClient,
+    reportError,
+    session,
+    socket,
+    store,
+    ready: session.restore(),
+    /** Releases the timers, listeners and connections. */
+    dispose: () => {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      connectivity.stop();
+      socket.disconnect();
+      queryClient.clear();
+    },
+  };
+};

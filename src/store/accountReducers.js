@@ -1,0 +1,9 @@
+import { notificationsReducer } from './notificationsSlice';
+
+/**
+ * The slices of `state.account`. They are persisted and belong to the signed-in account: sign-out
+ * erases them, and after a 401 they are kept aside until the same account signs in again.
+ */
+export const accountReducers = {
+  notifications: notificationsReducer,
+};

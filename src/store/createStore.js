@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configureStore } from '@reduxjs/toolkit';
+import {
+  FLUSH,
+  PAUSE,
+  PERSIST,
+  persistReducer,
+  persistStore,
+  PURGE,
+  REGISTER,
+  REHYDRATE,
+} from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+import { rootReducer } from './rootReducer';
+
+// With a timeout, a slow read would start from the initial state and overwrite unsent data.
+const persistConfig = {
+  key: 'root',
+  storage: AsyncStorage,
+  stateReconciler: autoMergeLevel2,
+  timeout: 0,
+};
+
+/** Returns the store, its persistor, and `rehydrated`, which resolves once the saved state is loaded. */
+export const createStore = () => {
+  const store = configureStore({
+    reducer: persistReducer(persistConfig, rootReducer),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        serializableCheck: {
+          ignoredActions: [FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE],
+        },
+      }),
+  });
+  let persistor;
+  const rehydrated = new Promise(resolve => {
+    persistor = persistStore(store, null, resolve);
+  });
+  return { store, persistor, rehydrated };
+};
