@@ -1,10 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 // Resolves to null for a missing key.
-export async function readJson(key) {
-  return JSON.parse(await AsyncStorage.getItem(key));
-}
+export const readJson = async key =>
+  JSON.parse(await AsyncStorage.getItem(key));
 
-export function writeJson(key, value) {
-  return AsyncStorage.setItem(key, JSON.stringify(value));
-}
+export const writeJson = (key, value) =>
+  AsyncStorage.setItem(key, JSON.stringify(value));

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { env } from 'node:process';
 import { runVector } from './vectorCodecs';
 
-function readVectors() {
+const readVectors = () => {
   if (!env.REFERENCE_DATA_DIR) {
     throw new Error(
       'Set REFERENCE_DATA_DIR to the directory that holds ring-vectors.json',
@@ -11,7 +11,7 @@ function readVectors() {
   }
   const path = join(env.REFERENCE_DATA_DIR, 'ring-vectors.json');
   return JSON.parse(readFileSync(path, 'utf8')).vectors;
-}
+};
 
 test.each(readVectors())('$codec: $id', vector => {
   expect(runVector(vector)).toEqual(vector.expected);

@@ -48,16 +48,16 @@ const REQUEST_ENCODERS = {
   bigData: input => encodeFrame(input.type, parseHex(input.payload)),
 };
 
-function encodeRequest({ input }) {
+const encodeRequest = ({ input }) => {
   if (!Object.hasOwn(REQUEST_ENCODERS, input.request)) {
     throw new Error(`Unknown request "${input.request}"`);
   }
   const packet = REQUEST_ENCODERS[input.request](input);
   return { packet: Buffer.from(packet).toString('hex') };
-}
+};
 
 // A reply that is still open after its last packet times out in the app.
-function collectReply(collector, packets) {
+const collectReply = (collector, packets) => {
   for (const packet of packets) {
     const result = collector.addPacket(parseHex(packet));
     if (result !== null) {
@@ -65,9 +65,9 @@ function collectReply(collector, packets) {
     }
   }
   throw new RingError('incomplete', 'The packets end before the reply does');
-}
+};
 
-function decodeHeartRateLog({ packets, context }) {
+const decodeHeartRateLog = ({ packets, context }) => {
   const { dayStart, slotMinutes, samples } = collectReply(
     createHeartRateLogCollector(),
     packets,
@@ -90,9 +90,9 @@ function decodeHeartRateLog({ packets, context }) {
       bpm,
     ]),
   };
-}
+};
 
-function decodeActivityLog({ packets }) {
+const decodeActivityLog = ({ packets }) => {
   const rows = collectReply(createActivityLogCollector(), packets).map(
     ({ wallTime, ...counts }) => ({
       date: formatDate(wallTime),
@@ -101,9 +101,9 @@ function decodeActivityLog({ packets }) {
     }),
   );
   return rows.length === 0 ? { noData: true } : { rows };
-}
+};
 
-function decodeSpo2Log({ packets, context }) {
+const decodeSpo2Log = ({ packets, context }) => {
   const collector = createSpo2LogCollector(Date.parse(context.ringDate));
   const days = collectReply(collector, packets).map(({ dayStart, hours }) => ({
     date: formatDate(dayStart),
@@ -114,9 +114,9 @@ function decodeSpo2Log({ packets, context }) {
     ]),
   }));
   return { days };
-}
+};
 
-function decodeSleepLog({ packets, context }) {
+const decodeSleepLog = ({ packets, context }) => {
   const collector = createSleepLogCollector(Date.parse(context.ringDate));
   const nights = collectReply(collector, packets).map(record => ({
     start: formatMinute(record.start),
@@ -131,24 +131,24 @@ function decodeSleepLog({ packets, context }) {
     ]),
   }));
   return { nights };
-}
+};
 
-function renameWallTime({ wallTime, ...fields }) {
+const renameWallTime = ({ wallTime, ...fields }) => {
   if (wallTime === undefined) {
     return fields;
   }
   const timestamp = wallTime === null ? null : formatTime(wallTime, 19);
   return { ...fields, timestamp };
-}
+};
 
-function adaptValueDecoder(decodeValue) {
-  return ({ packets }) => {
+const adaptValueDecoder =
+  decodeValue =>
+  ({ packets }) => {
     if (packets.length !== 1) {
       throw new Error(`Vector has ${packets.length} packets, expected 1`);
     }
     return renameWallTime(decodeValue(parseHex(packets[0])));
   };
-}
 
 const CODECS = {
   colmiRequest: encodeRequest,
@@ -172,7 +172,7 @@ const CODECS = {
   sigGlucose: adaptValueDecoder(decodeGlucose),
 };
 
-export function runVector(vector) {
+export const runVector = vector => {
   if (!Object.hasOwn(CODECS, vector.codec)) {
     throw new Error(`Unknown codec "${vector.codec}"`);
   }
@@ -184,4 +184,4 @@ export function runVector(vector) {
     }
     throw error;
   }
-}
+};

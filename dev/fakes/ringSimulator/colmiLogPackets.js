@@ -35,21 +35,18 @@ const SLOTS_PER_PACKET = 13;
 const FRAGMENT_LENGTH = 20;
 const SPO2_DAYS_AGO = [6, 5, 4, 3, 2, 1, 0];
 
-function splitIntoChunks(items, chunkLength) {
-  return Array.from(
-    { length: Math.ceil(items.length / chunkLength) },
-    (_, index) => items.slice(index * chunkLength, (index + 1) * chunkLength),
+const splitIntoChunks = (items, chunkLength) =>
+  Array.from({ length: Math.ceil(items.length / chunkLength) }, (_, index) =>
+    items.slice(index * chunkLength, (index + 1) * chunkLength),
   );
-}
 
-function listSlotTimes(dayStart, slotMs) {
-  return Array.from(
+const listSlotTimes = (dayStart, slotMs) =>
+  Array.from(
     { length: DAY_MS / slotMs },
     (_, index) => dayStart + index * slotMs,
   );
-}
 
-export function encodeHeartRateLog(logs, dayStart, ringNow) {
+export const encodeHeartRateLog = (logs, dayStart, ringNow) => {
   const slotMinutes = logs.getSlotMinutes();
   const slots = listSlotTimes(dayStart, slotMinutes * MINUTE_MS).map(wallTime =>
     logs.getHeartRate(wallTime, ringNow),
@@ -64,9 +61,9 @@ export function encodeHeartRateLog(logs, dayStart, ringNow) {
   return [[chunks.length + 1, slotMinutes], ...chunks].map((data, index) =>
     encodePacket(COMMAND.heartRateLog, [index, ...data]),
   );
-}
+};
 
-export function encodeActivityLog(logs, daysAgo, ringNow) {
+export const encodeActivityLog = (logs, daysAgo, ringNow) => {
   const dayStart = getDayStart(ringNow) - daysAgo * DAY_MS;
   const date = new Date(dayStart);
   const dateBytes = [
@@ -95,9 +92,9 @@ export function encodeActivityLog(logs, daysAgo, ringNow) {
       ...encodeLittleEndian(Math.round(steps * 0.7), 2),
     ]),
   ].map(data => encodePacket(COMMAND.activityLog, data));
-}
+};
 
-export function encodeSpo2Log(logs, ringNow) {
+export const encodeSpo2Log = (logs, ringNow) => {
   const payload = SPO2_DAYS_AGO.flatMap(daysAgo => [
     daysAgo,
     ...listSlotTimes(getDayStart(ringNow) - daysAgo * DAY_MS, HOUR_MS).flatMap(
@@ -108,10 +105,10 @@ export function encodeSpo2Log(logs, ringNow) {
     encodeFrame(BIG_DATA_TYPE.spo2, payload),
     FRAGMENT_LENGTH,
   );
-}
+};
 
 // A night's optional `trailingBytes` imitates firmware that appends invalid pairs.
-function encodeNight({ start, stages, trailingBytes = [] }, ringNow) {
+const encodeNight = ({ start, stages, trailingBytes = [] }, ringNow) => {
   const totalMinutes = stages.reduce((sum, [, minutes]) => sum + minutes, 0);
   const end = start + totalMinutes * MINUTE_MS;
   const body = [
@@ -122,9 +119,9 @@ function encodeNight({ start, stages, trailingBytes = [] }, ringNow) {
   ];
   const daysAgo = (getDayStart(ringNow) - getDayStart(end)) / DAY_MS;
   return [daysAgo, body.length, ...body];
-}
+};
 
-export function encodeSleepLog(logs, ringNow) {
+export const encodeSleepLog = (logs, ringNow) => {
   const nights = logs.listNights(ringNow);
   const payload = [
     nights.length,
@@ -134,4 +131,4 @@ export function encodeSleepLog(logs, ringNow) {
     encodeFrame(BIG_DATA_TYPE.sleep, payload),
     FRAGMENT_LENGTH,
   );
-}
+};

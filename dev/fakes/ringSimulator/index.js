@@ -11,19 +11,17 @@ const RINGS = [
   { bleId: 'sim-r06-91f0', name: 'R06_91F0', rssi: -86 },
 ];
 
-function createForeignDevice(bleId, name) {
-  return {
-    advertisement: { bleId, name, rssi: -60, serviceUuids: [] },
-    characteristicUuids: [],
-  };
-}
+const createForeignDevice = (bleId, name) => ({
+  advertisement: { bleId, name, rssi: -60, serviceUuids: [] },
+  characteristicUuids: [],
+});
 
 /**
  * A Bluetooth transport with simulated devices, whose packets the real drivers decode.
  *
  * @returns {object} The transport, with `setScenario(name)` and the observable `scenario`.
  */
-export function createRingSimulator() {
+export const createRingSimulator = () => {
   const logs = { ...LIFELIKE_LOGS };
   const rings = RINGS.map(ring => createSimulatedColmiRing({ ...ring, logs }));
   const deviceSets = {
@@ -36,7 +34,7 @@ export function createRingSimulator() {
   const transport = createSimulatedTransport(rings);
   const scenario = createObservable({ name: 'normal' });
 
-  function setScenario(name) {
+  const setScenario = name => {
     const { bluetoothState, devices, batteryPercent, createLogs } = {
       ...DEFAULT_SCENARIO,
       ...SCENARIOS[name],
@@ -51,7 +49,7 @@ export function createRingSimulator() {
       ring.setBattery({ percent: batteryPercent, isCharging: false });
       ring.announceData('hr');
     }
-  }
+  };
 
   return { ...transport, scenario, setScenario };
-}
+};

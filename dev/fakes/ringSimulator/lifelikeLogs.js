@@ -32,23 +32,17 @@ const NIGHT_MS =
   NIGHT_STAGES.reduce((sum, [, minutes]) => sum + minutes, 0) * MINUTE_MS;
 
 // A value from 0 to 1 that depends only on the time, so that every read of a log agrees.
-function getNoise(wallTime) {
-  return Math.abs(Math.sin((wallTime / MINUTE_MS) * 12.9898) * 43758.5453) % 1;
-}
+const getNoise = wallTime =>
+  Math.abs(Math.sin((wallTime / MINUTE_MS) * 12.9898) * 43758.5453) % 1;
 
-function isAsleep(wallTime) {
-  return (wallTime - BEDTIME_MS) % DAY_MS < NIGHT_MS;
-}
+const isAsleep = wallTime => (wallTime - BEDTIME_MS) % DAY_MS < NIGHT_MS;
 
-function isWalking(wallTime) {
-  return new Date(wallTime).getUTCHours() === WALK_HOUR;
-}
+const isWalking = wallTime => new Date(wallTime).getUTCHours() === WALK_HOUR;
 
-function isLogged(wallTime, ringNow) {
-  return wallTime <= ringNow && wallTime > ringNow - HISTORY_MS;
-}
+const isLogged = (wallTime, ringNow) =>
+  wallTime <= ringNow && wallTime > ringNow - HISTORY_MS;
 
-function getHeartRate(wallTime, ringNow) {
+const getHeartRate = (wallTime, ringNow) => {
   if (!isLogged(wallTime, ringNow) || wallTime % (SLOT_MINUTES * MINUTE_MS)) {
     return 0;
   }
@@ -59,23 +53,22 @@ function getHeartRate(wallTime, ringNow) {
   const walkingBpm = isWalking(wallTime) ? 24 : 0;
   const drift = 3 * Math.sin(wallTime / HOUR_MS);
   return Math.round(baseBpm + walkingBpm + drift + 8 * getNoise(wallTime));
-}
+};
 
-function getSteps(wallTime, ringNow) {
+const getSteps = (wallTime, ringNow) => {
   if (!isLogged(wallTime, ringNow) || isAsleep(wallTime)) {
     return 0;
   }
   return Math.round(
     (isWalking(wallTime) ? 2200 : 60) + 300 * getNoise(wallTime),
   );
-}
+};
 
-function listNights(ringNow) {
-  return [3, 2, 1]
+const listNights = ringNow =>
+  [3, 2, 1]
     .map(daysAgo => getDayStart(ringNow) - daysAgo * DAY_MS + BEDTIME_MS)
     .filter(start => start + NIGHT_MS <= ringNow)
     .map(start => ({ start, stages: NIGHT_STAGES }));
-}
 
 /**
  * Three days of a healthy wearer, whose heart rate has been 72 for the last half hour.

@@ -6,27 +6,25 @@ const EPISODE_MS = 11 * MINUTE_MS;
 // Just within what the app and the server accept from a ring whose clock runs fast.
 const CLOCK_LEAD_MS = 10 * MINUTE_MS - 1000;
 
-function createLowSpo2Logs(startedAt) {
-  return {
-    ...LIFELIKE_LOGS,
-    getSpo2: (wallTime, ringNow) =>
-      wallTime > startedAt - HOUR_MS && wallTime <= ringNow
-        ? LOW_SPO2_PERCENT
-        : LIFELIKE_LOGS.getSpo2(wallTime, ringNow),
-    measureSpo2: () => LOW_SPO2_PERCENT,
-  };
-}
+const createLowSpo2Logs = startedAt => ({
+  ...LIFELIKE_LOGS,
+  getSpo2: (wallTime, ringNow) =>
+    wallTime > startedAt - HOUR_MS && wallTime <= ringNow
+      ? LOW_SPO2_PERCENT
+      : LIFELIKE_LOGS.getSpo2(wallTime, ringNow),
+  measureSpo2: () => LOW_SPO2_PERCENT,
+});
 
 // An alert needs ten minutes of readings, and earlier slots have already been uploaded. So the
 // ring logs once a minute, and the episode's first ten minutes ahead of time.
-function createHeartRateEpisodeLogs(startedAt, bpm) {
-  function isInEpisode(wallTime, ringNow) {
+const createHeartRateEpisodeLogs = (startedAt, bpm) => {
+  const isInEpisode = (wallTime, ringNow) => {
     const leadEnd = Math.min(startedAt + EPISODE_MS, ringNow + CLOCK_LEAD_MS);
     return (
       wallTime > startedAt - 5 * MINUTE_MS &&
       wallTime <= Math.max(ringNow, leadEnd)
     );
-  }
+  };
 
   return {
     ...LIFELIKE_LOGS,
@@ -37,7 +35,7 @@ function createHeartRateEpisodeLogs(startedAt, bpm) {
         ? bpm
         : LIFELIKE_LOGS.getHeartRate(wallTime, ringNow),
   };
-}
+};
 
 export const DEFAULT_SCENARIO = {
   bluetoothState: 'on',

@@ -35,7 +35,7 @@ const CAPABILITIES = [1, 0, 0, 2, 0, 0, 0, 0, 1];
  * @param {object} options `bleId`, `name`, `rssi`, and its RingLogs as `logs`.
  * @returns {object} A SimulatedPeripheral with `firmware`, `getWallTime`, `announceData` and `setBattery`.
  */
-export function createSimulatedColmiRing({ bleId, name, rssi, logs }) {
+export const createSimulatedColmiRing = ({ bleId, name, rssi, logs }) => {
   const firmware = {
     clockOffsetMs: getPhoneUtcOffsetMinutes(Date.now()) * MINUTE_MS,
     battery: { percent: 82, isCharging: false },
@@ -56,7 +56,7 @@ export function createSimulatedColmiRing({ bleId, name, rssi, logs }) {
     Number(firmware.battery.isCharging),
   ];
 
-  function setTime(packet) {
+  const setTime = packet => {
     const [year, month, ...rest] = [...packet.subarray(1, 7)].map(decodeBcd);
     firmware.clockOffsetMs =
       Date.UTC(2000 + year, month - 1, ...rest) - Date.now();
@@ -64,17 +64,17 @@ export function createSimulatedColmiRing({ bleId, name, rssi, logs }) {
       encodePacket(COMMAND.packetSize, [0xf1]),
       encodePacket(COMMAND.setTime, CAPABILITIES),
     ];
-  }
+  };
 
-  function handleSettings([command, action, ...data]) {
+  const handleSettings = ([command, action, ...data]) => {
     if (action === SETTINGS_ACTION.write) {
       firmware.settings[command] = data.slice(0, 2);
       return [encodePacket(command, [action])];
     }
     return [encodePacket(command, [action, ...firmware.settings[command]])];
-  }
+  };
 
-  function startMeasurement([command, kind]) {
+  const startMeasurement = ([command, kind]) => {
     measurementInterval = setInterval(() => {
       const value = logs.measureSpo2();
       sendPacket(
@@ -83,12 +83,12 @@ export function createSimulatedColmiRing({ bleId, name, rssi, logs }) {
       );
     }, MEASUREMENT_INTERVAL_MS);
     return [encodePacket(command, [kind])];
-  }
+  };
 
-  function stopMeasurement() {
+  const stopMeasurement = () => {
     clearInterval(measurementInterval);
     return [];
-  }
+  };
 
   const commandHandlers = {
     [COMMAND.clientName]: () => [encodePacket(COMMAND.clientName)],
@@ -106,13 +106,13 @@ export function createSimulatedColmiRing({ bleId, name, rssi, logs }) {
     },
   };
 
-  function buildBigDataReply(frame) {
+  const buildBigDataReply = frame => {
     const encodeLog =
       frame[1] === BIG_DATA_TYPE.spo2 ? encodeSpo2Log : encodeSleepLog;
     return encodeLog(logs, getWallTime());
-  }
+  };
 
-  function write(uuid, request) {
+  const write = (uuid, request) => {
     const isBigData = uuid === BIG_DATA_WRITE_UUID;
     const notifyUuid = isBigData ? BIG_DATA_NOTIFY_UUID : COMMAND_NOTIFY_UUID;
     const packets = firmware.transformReply(
@@ -131,7 +131,7 @@ export function createSimulatedColmiRing({ bleId, name, rssi, logs }) {
         }
       }
     }, REPLY_DELAY_MS);
-  }
+  };
 
   return {
     advertisement: { bleId, name, rssi, serviceUuids: [] },
@@ -161,4 +161,4 @@ export function createSimulatedColmiRing({ bleId, name, rssi, logs }) {
       ]);
     },
   };
-}
+};

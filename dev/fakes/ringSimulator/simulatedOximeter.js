@@ -9,7 +9,7 @@ const STREAM_INTERVAL_MS = 1000;
 const MEASUREMENT = Uint8Array.from([0, 97, 0, 72, 0]);
 
 // A device with the standard Pulse Oximeter profile, which streams one value a second.
-export function createSimulatedOximeter() {
+export const createSimulatedOximeter = () => {
   let interval;
   return {
     advertisement: {
@@ -28,4 +28,4 @@ export function createSimulatedOximeter() {
     },
     detach: () => clearInterval(interval),
   };
-}
+};

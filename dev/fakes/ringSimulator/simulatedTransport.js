@@ -22,23 +22,23 @@ const CONNECT_DURATION_MS = 600;
 const wait = durationMs =>
   new Promise(resolve => setTimeout(resolve, durationMs));
 
-function createConnection(peripheral, onClose) {
+const createConnection = (peripheral, onClose) => {
   const disconnectListeners = [onClose];
   let isOpen = true;
 
-  function assertOpen() {
+  const assertOpen = () => {
     if (!isOpen) {
       throw new RingError('disconnected', 'The simulated connection is closed');
     }
-  }
+  };
 
-  async function disconnect() {
+  const disconnect = async () => {
     if (isOpen) {
       isOpen = false;
       peripheral.detach?.();
       disconnectListeners.forEach(listener => listener());
     }
-  }
+  };
 
   return {
     disconnect,
@@ -60,7 +60,7 @@ function createConnection(peripheral, onClose) {
       });
     },
   };
-}
+};
 
 /**
  * A Bluetooth adapter whose surroundings are set with `setEnvironment`, which takes
@@ -69,22 +69,18 @@ function createConnection(peripheral, onClose) {
  * @param {SimulatedPeripheral[]} peripherals Those in range at first.
  * @returns {BluetoothTransport} The transport, with `setEnvironment` and `isConnected`.
  */
-export function createSimulatedTransport(peripherals) {
+export const createSimulatedTransport = peripherals => {
   const environment = createObservable({ bluetoothState: 'on', peripherals });
   const connections = new Map();
   const getBluetoothState = () => environment.getState().bluetoothState;
 
-  function listReachable() {
-    return getBluetoothState() === 'on'
-      ? environment.getState().peripherals
-      : [];
-  }
+  const listReachable = () =>
+    getBluetoothState() === 'on' ? environment.getState().peripherals : [];
 
-  function findReachable(bleId) {
-    return listReachable().find(item => item.advertisement.bleId === bleId);
-  }
+  const findReachable = bleId =>
+    listReachable().find(item => item.advertisement.bleId === bleId);
 
-  function startScan({ onPeripheral }) {
+  const startScan = ({ onPeripheral }) => {
     let advertisementCount = 0;
     const interval = setInterval(() => {
       const reachable = listReachable();
@@ -95,9 +91,9 @@ export function createSimulatedTransport(peripherals) {
       }
     }, DISCOVERY_INTERVAL_MS);
     return () => clearInterval(interval);
-  }
+  };
 
-  async function connect(bleId) {
+  const connect = async bleId => {
     if (!connections.has(bleId)) {
       await wait(CONNECT_DURATION_MS);
       assertBluetoothOn(getBluetoothState());
@@ -111,9 +107,9 @@ export function createSimulatedTransport(peripherals) {
       );
     }
     return connections.get(bleId);
-  }
+  };
 
-  function watchPeripheral(bleId, onInRange) {
+  const watchPeripheral = (bleId, onInRange) => {
     const interval = setInterval(() => {
       if (findReachable(bleId)) {
         clearInterval(interval);
@@ -121,9 +117,9 @@ export function createSimulatedTransport(peripherals) {
       }
     }, DISCOVERY_INTERVAL_MS);
     return () => clearInterval(interval);
-  }
+  };
 
-  function onStateChange(listener) {
+  const onStateChange = listener => {
     let lastState = getBluetoothState();
     return environment.subscribe(() => {
       if (getBluetoothState() !== lastState) {
@@ -131,16 +127,16 @@ export function createSimulatedTransport(peripherals) {
         listener(lastState);
       }
     });
-  }
+  };
 
-  function setEnvironment(changes) {
+  const setEnvironment = changes => {
     environment.setState(changes);
     for (const [bleId, connection] of connections) {
       if (!findReachable(bleId)) {
         connection.disconnect();
       }
     }
-  }
+  };
 
   return {
     startScan,
@@ -151,4 +147,4 @@ export function createSimulatedTransport(peripherals) {
     getState: async () => getBluetoothState(),
     isConnected: bleId => connections.has(bleId),
   };
-}
+};

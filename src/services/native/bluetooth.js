@@ -26,77 +26,73 @@ const RING_ERROR_CODES = {
 };
 
 // The library's messages can hold device addresses, so only the code is kept.
-function toRingError(error, defaultCode) {
-  return new RingError(
+const toRingError = (error, defaultCode) =>
+  new RingError(
     RING_ERROR_CODES[error.errorCode] ?? defaultCode,
     `Bluetooth operation failed with errorCode ${error.errorCode}`,
   );
-}
 
-function toPeripheral(device) {
-  return {
-    bleId: device.id,
-    name: device.localName ?? device.name ?? null,
-    rssi: device.rssi ?? null,
-    serviceUuids: device.serviceUUIDs ?? [],
-  };
-}
+const toPeripheral = device => ({
+  bleId: device.id,
+  name: device.localName ?? device.name ?? null,
+  rssi: device.rssi ?? null,
+  serviceUuids: device.serviceUUIDs ?? [],
+});
 
 // Cancelling rejects when the device is already disconnected, which is the intended state.
-function cancelConnection(manager, bleId) {
-  return manager.cancelDeviceConnection(bleId).catch(() => {});
-}
+const cancelConnection = (manager, bleId) =>
+  manager.cancelDeviceConnection(bleId).catch(() => {});
 
-async function discoverCharacteristics(manager, bleId) {
+const discoverCharacteristics = async (manager, bleId) => {
   await manager.discoverAllServicesAndCharacteristicsForDevice(bleId);
   const services = await manager.servicesForDevice(bleId);
   const lists = await Promise.all(
     services.map(service => service.characteristics()),
   );
   return new Map(lists.flat().map(item => [item.uuid, item]));
-}
+};
 
-function createConnection(manager, bleId, characteristics) {
+const createConnection = (manager, bleId, characteristics) => {
   const disconnectListeners = [];
-  const subscriptions = [manager.onDeviceDisconnected(bleId, handleDisconnect)];
+  const subscriptions = [];
   let isOpen = true;
 
-  function handleDisconnect() {
+  const handleDisconnect = () => {
     isOpen = false;
     subscriptions.splice(0).forEach(subscription => subscription.remove());
     disconnectListeners.splice(0).forEach(listener => listener());
-  }
+  };
 
-  async function disconnect() {
+  const disconnect = async () => {
     if (isOpen) {
       isOpen = false;
       await cancelConnection(manager, bleId);
       handleDisconnect();
     }
-  }
+  };
 
-  function throwDisconnected(error) {
+  const throwDisconnected = error => {
     throw toRingError(error, 'disconnected');
-  }
+  };
 
-  async function read(uuid) {
+  const read = async uuid => {
     const { value } = await characteristics
       .get(uuid)
       .read()
       .catch(throwDisconnected);
     return toByteArray(value ?? '');
-  }
+  };
 
-  async function write(uuid, bytes) {
+  const write = async (uuid, bytes) => {
     const characteristic = characteristics.get(uuid);
     const value = fromByteArray(bytes);
     const request = characteristic.isWritableWithResponse
       ? characteristic.writeWithResponse(value)
       : characteristic.writeWithoutResponse(value);
     await request.catch(throwDisconnected);
-  }
+  };
 
-  async function subscribe(listeners) {
+  const subscribe = async listeners => {
     for (const [uuid, listener] of Object.entries(listeners)) {
       const subscription = characteristics
         .get(uuid)
@@ -111,8 +107,9 @@ function createConnection(manager, bleId, characteristics) {
       subscriptions.push(subscription);
     }
     await new Promise(resolve => setTimeout(resolve, SUBSCRIBE_DELAY_MS));
-  }
+  };
 
+  subscriptions.push(manager.onDeviceDisconnected(bleId, handleDisconnect));
   return {
     read,
     write,
@@ -121,34 +118,34 @@ function createConnection(manager, bleId, characteristics) {
     hasCharacteristic: uuid => characteristics.has(uuid),
     onDisconnect: listener => disconnectListeners.push(listener),
   };
-}
+};
 
 /** @returns {BluetoothTransport} The transport on react-native-ble-plx. */
-export function createBluetoothTransport() {
+export const createBluetoothTransport = () => {
   let manager = null;
   let watchCancellation = Promise.resolve();
 
   // Creating the manager makes iOS ask for permission, so it waits for the first use. With a
   // ring paired, that is at launch, as state restoration requires.
-  function getManager() {
+  const getManager = () => {
     manager ??= new BleManager({
       restoreStateIdentifier: RESTORE_STATE_IDENTIFIER,
       // The library needs both options. `connect` adopts a restored connection by its id.
       restoreStateFunction: () => {},
     });
     return manager;
-  }
+  };
 
-  function subscribeToState(listener, emitCurrentState) {
+  const subscribeToState = (listener, emitCurrentState) => {
     const subscription = getManager().onStateChange(state => {
       if (state in BLUETOOTH_STATES) {
         listener(BLUETOOTH_STATES[state]);
       }
     }, emitCurrentState);
     return () => subscription.remove();
-  }
+  };
 
-  async function getState() {
+  const getState = async () => {
     let timer;
     let unsubscribe;
     const state = await new Promise(resolve => {
@@ -158,9 +155,9 @@ export function createBluetoothTransport() {
     clearTimeout(timer);
     unsubscribe();
     return state;
-  }
+  };
 
-  function startScan({ connectedServiceUuids, onPeripheral, onError }) {
+  const startScan = ({ connectedServiceUuids, onPeripheral, onError }) => {
     const reportDevice = device => onPeripheral(toPeripheral(device));
     const reportError = error => onError(toRingError(error, 'scanFailed'));
     getManager()
@@ -177,9 +174,9 @@ export function createBluetoothTransport() {
         .stopDeviceScan()
         .catch(() => {});
     };
-  }
+  };
 
-  async function connect(bleId) {
+  const connect = async bleId => {
     await watchCancellation;
     // The check rejects on iOS for a peripheral that the system no longer knows.
     const isConnected = await getManager()
@@ -195,10 +192,10 @@ export function createBluetoothTransport() {
       await cancelConnection(manager, bleId);
       throw toRingError(error, 'connectionFailed');
     }
-  }
+  };
 
   // A connection request without a timeout stays pending in the system, and wakes the app on iOS.
-  function watchPeripheral(bleId, onInRange) {
+  const watchPeripheral = (bleId, onInRange) => {
     let isPending = true;
     getManager()
       .connectToDevice(bleId, { autoConnect: true })
@@ -219,7 +216,7 @@ export function createBluetoothTransport() {
         watchCancellation = cancelConnection(manager, bleId);
       }
     };
-  }
+  };
 
   return {
     getState,
@@ -228,4 +225,4 @@ export function createBluetoothTransport() {
     watchPeripheral,
     onStateChange: listener => subscribeToState(listener, false),
   };
-}
+};

@@ -13,28 +13,25 @@
 // The server drops and counts values outside these ranges. The app uploads them, but never acts on them.
 const PLAUSIBLE_RANGES = { hr: [30, 220], spo2: [70, 100] };
 
-export function createSpotReading(kind, value, instant) {
+export const createSpotReading = (kind, value, instant) => {
   const at = new Date(instant).toISOString();
   return { kind, value, startAt: at, endAt: at };
-}
+};
 
-export function createSleepReading(sleepStage, start, end) {
-  return {
-    kind: 'sleep',
-    value: (end - start) / 60_000,
-    startAt: new Date(start).toISOString(),
-    endAt: new Date(end).toISOString(),
-    sleepStage,
-  };
-}
+export const createSleepReading = (sleepStage, start, end) => ({
+  kind: 'sleep',
+  value: (end - start) / 60_000,
+  startAt: new Date(start).toISOString(),
+  endAt: new Date(end).toISOString(),
+  sleepStage,
+});
 
-export function isPlausible({ kind, value }) {
+export const isPlausible = ({ kind, value }) => {
   const [minimum, maximum] = PLAUSIBLE_RANGES[kind] ?? [0, Infinity];
   return value >= minimum && value <= maximum;
-}
+};
 
-export function sortByStart(readings) {
-  return [...readings].sort(
+export const sortByStart = readings =>
+  [...readings].sort(
     (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt),
   );
-}

@@ -16,7 +16,7 @@ const SLEEP_PERIOD_GAP_MS = 60 * 60 * 1000;
 const MAX_FUTURE_MS = 10 * 60 * 1000;
 
 // `readings` must be sorted oldest first.
-export function mergeLatestReadings(latest, readings, now) {
+export const mergeLatestReadings = (latest, readings, now) => {
   const merged = { ...latest };
   const sleepSegments = [...latest.sleepSegments];
   const validReadings = readings.filter(
@@ -37,9 +37,9 @@ export function mergeLatestReadings(latest, readings, now) {
     segment => now - Date.parse(segment.endAt) <= SLEEP_RETENTION_MS,
   );
   return merged;
-}
+};
 
-function groupSleepPeriods(sleepSegments) {
+const groupSleepPeriods = sleepSegments => {
   const periods = [];
   for (const segment of sleepSegments) {
     const previous = periods.at(-1)?.at(-1);
@@ -53,9 +53,9 @@ function groupSleepPeriods(sleepSegments) {
     }
   }
   return periods;
-}
+};
 
-function summarizeSleepPeriod(segments) {
+const summarizeSleepPeriod = segments => {
   const stageMinutes = { awake: 0, light: 0, deep: 0, rem: 0 };
   for (const { sleepStage, value } of segments) {
     stageMinutes[sleepStage] += value;
@@ -66,13 +66,13 @@ function summarizeSleepPeriod(segments) {
     asleepMinutes: stageMinutes.light + stageMinutes.deep + stageMinutes.rem,
     stageMinutes,
   };
-}
+};
 
 // Last night is the longest sleep period that ends today, as on the server. Null without one.
-export function findLastNight(sleepSegments, isToday) {
+export const findLastNight = (sleepSegments, isToday) => {
   const [longest = null] = groupSleepPeriods(sleepSegments)
     .map(summarizeSleepPeriod)
     .filter(period => isToday(period.endAt))
     .sort((first, second) => second.asleepMinutes - first.asleepMinutes);
   return longest;
-}
+};

@@ -19,12 +19,12 @@ const EMPTY_INDEX = {
   latestReadings: NO_LATEST_READINGS,
 };
 
-function splitIntoChunks(readings) {
+const splitIntoChunks = readings => {
   const chunkCount = Math.max(1, Math.ceil(readings.length / MAX_BATCH_SIZE));
   return Array.from({ length: chunkCount }, (_, index) =>
     readings.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
   );
-}
+};
 
 /**
  * One account's durable first-in, first-out queue of readings. Readings are stored in immutable
@@ -34,7 +34,7 @@ function splitIntoChunks(readings) {
  * @param {string} userId The account that owns the readings.
  * @returns {object} The queue. Its observable state is the index.
  */
-export function createReadingQueue(userId) {
+export const createReadingQueue = userId => {
   const keyPrefix = `readings/${userId}/`;
   const indexKey = `${keyPrefix}index`;
   const getChunkKey = chunkIndex => `${keyPrefix}chunk/${chunkIndex}`;
@@ -42,7 +42,7 @@ export function createReadingQueue(userId) {
   const runExclusive = createMutex();
   let isLoaded = false;
 
-  async function deleteConfirmedChunks() {
+  const deleteConfirmedChunks = async () => {
     const { previousHead, head } = getState();
     const keys = Array.from({ length: head - previousHead }, (_, offset) =>
       getChunkKey(previousHead + offset),
@@ -50,10 +50,10 @@ export function createReadingQueue(userId) {
     if (keys.length > 0) {
       await AsyncStorage.removeMany(keys);
     }
-  }
+  };
 
-  function runLoaded(operation) {
-    return runExclusive(async () => {
+  const runLoaded = operation =>
+    runExclusive(async () => {
       if (!isLoaded) {
         setState((await readJson(indexKey)) ?? EMPTY_INDEX);
         await deleteConfirmedChunks();
@@ -61,16 +61,15 @@ export function createReadingQueue(userId) {
       }
       return operation(getState());
     });
-  }
 
-  async function commitIndex(changes) {
+  const commitIndex = async changes => {
     await writeJson(indexKey, { ...getState(), ...changes });
     setState(changes);
-  }
+  };
 
   // An entry without readings records a sync.
-  function enqueue({ deviceId, readings, battery }) {
-    return runLoaded(async ({ tail, unsentCount, latestReadings }) => {
+  const enqueue = ({ deviceId, readings, battery }) =>
+    runLoaded(async ({ tail, unsentCount, latestReadings }) => {
       const sorted = sortByStart(readings);
       const entries = splitIntoChunks(sorted).map((chunk, offset) => [
         getChunkKey(tail + offset),
@@ -83,11 +82,10 @@ export function createReadingQueue(userId) {
         latestReadings: mergeLatestReadings(latestReadings, sorted, Date.now()),
       });
     });
-  }
 
   // Joins the oldest chunks of one device into an upload body. Null when the queue is empty.
-  function peekBatch() {
-    return runLoaded(async ({ head, tail }) => {
+  const peekBatch = () =>
+    runLoaded(async ({ head, tail }) => {
       if (head === tail) {
         return null;
       }
@@ -107,9 +105,8 @@ export function createReadingQueue(userId) {
       }
       return { body, nextHead };
     });
-  }
 
-  async function removeBatch({ body, nextHead }) {
+  const removeBatch = async ({ body, nextHead }) => {
     const { head, unsentCount } = getState();
     await commitIndex({
       previousHead: head,
@@ -117,24 +114,22 @@ export function createReadingQueue(userId) {
       unsentCount: unsentCount - body.readings.length,
     });
     await deleteConfirmedChunks();
-  }
+  };
 
-  function deadLetterBatch(batch) {
-    return runLoaded(async ({ head }) => {
+  const deadLetterBatch = batch =>
+    runLoaded(async ({ head }) => {
       await writeJson(`${keyPrefix}deadLetter/${head}`, batch.body);
       await removeBatch(batch);
     });
-  }
 
-  function clear() {
-    return runLoaded(async () => {
+  const clear = () =>
+    runLoaded(async () => {
       await commitIndex(EMPTY_INDEX);
       const keys = await AsyncStorage.getAllKeys();
       await AsyncStorage.removeMany(
         keys.filter(key => key.startsWith(keyPrefix)),
       );
     });
-  }
 
   return {
     getState,
@@ -146,4 +141,4 @@ export function createReadingQueue(userId) {
     load: () => runLoaded(() => {}),
     confirmBatch: batch => runLoaded(() => removeBatch(batch)),
   };
-}
+};

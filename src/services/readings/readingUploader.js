@@ -5,9 +5,8 @@ export const RETRY_DELAY_MS = 30 * 1000;
 const UNPROCESSABLE_STATUS = 422;
 
 // The server will never accept the batch: it is malformed, or its device does not exist.
-function isPermanentRefusal(error) {
-  return error.status === UNPROCESSABLE_STATUS || error.code === 'not_found';
-}
+const isPermanentRefusal = error =>
+  error.status === UNPROCESSABLE_STATUS || error.code === 'not_found';
 
 /**
  * Drains one account's reading queue, oldest batch first.
@@ -16,13 +15,13 @@ function isPermanentRefusal(error) {
  * @returns {{upload: () => Promise<void>, stop: () => void}} `upload` never rejects. After
  *   `stop` nothing is sent, so that no reading leaves under another account's token.
  */
-export function createReadingUploader(options) {
+export const createReadingUploader = options => {
   const { queue, http, crashReporter, onUploaded } = options;
   const abortController = new AbortController();
   const { signal } = abortController;
   let retryTimer;
 
-  async function sendBatch(batch) {
+  const sendBatch = async batch => {
     try {
       await postReadings(http, batch.body, { signal });
     } catch (error) {
@@ -41,9 +40,9 @@ export function createReadingUploader(options) {
     if (!signal.aborted) {
       await queue.confirmBatch(batch);
     }
-  }
+  };
 
-  async function drainQueue() {
+  const drainQueue = async () => {
     clearTimeout(retryTimer);
     let sentCount = 0;
     try {
@@ -61,14 +60,14 @@ export function createReadingUploader(options) {
     if (sentCount > 0 && !signal.aborted) {
       onUploaded();
     }
-  }
+  };
 
   const drain = createSingleFlight(drainQueue);
 
-  function stop() {
+  const stop = () => {
     abortController.abort();
     clearTimeout(retryTimer);
-  }
+  };
 
   return { upload: drain.runAgain, stop };
-}
+};

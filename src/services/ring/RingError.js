@@ -33,12 +33,11 @@ export class RingError extends Error {
 }
 
 // A reply error fails one request and leaves the connection usable.
-export function isReplyError(error) {
-  return error instanceof RingError && REPLY_ERROR_CODES.includes(error.code);
-}
+export const isReplyError = error =>
+  error instanceof RingError && REPLY_ERROR_CODES.includes(error.code);
 
 // Resolves to null when `request` rejects with a reply error.
-export async function ignoreReplyError(request) {
+export const ignoreReplyError = async request => {
   try {
     return await request;
   } catch (error) {
@@ -47,13 +46,13 @@ export async function ignoreReplyError(request) {
     }
     throw error;
   }
-}
+};
 
-export function assertBluetoothOn(state) {
+export const assertBluetoothOn = state => {
   if (state !== 'on') {
     throw new RingError(
       ERROR_CODE_BY_BLUETOOTH_STATE[state],
       `Bluetooth state is "${state}", expected "on"`,
     );
   }
-}
+};

@@ -66,16 +66,15 @@ const PAIRED_STATUSES = [
   'syncFailed',
 ];
 
-export function isPairedOnThisPhone({ status }) {
-  return PAIRED_STATUSES.includes(status);
-}
+export const isPairedOnThisPhone = ({ status }) =>
+  PAIRED_STATUSES.includes(status);
 
 /**
  * @param {object} options `adapters`, the `http` client, and `onServerChange()`, which is called
  *   after an upload, a pairing or an unpairing.
  * @returns {RingService} The service.
  */
-export function createRingService({ adapters, http, onServerChange }) {
+export const createRingService = ({ adapters, http, onServerChange }) => {
   const { getState, setState, subscribe } =
     createObservable(INITIAL_RING_STATE);
   // One queue per account for the life of the process, so that its writes never interleave.
@@ -84,11 +83,11 @@ export function createRingService({ adapters, http, onServerChange }) {
   let account = null;
   let appStateSubscription = null;
 
-  async function sync() {
+  const sync = async () => {
     await account?.sync();
-  }
+  };
 
-  function setAccount(userId) {
+  const setAccount = userId => {
     if (userId === currentUserId) {
       return;
     }
@@ -115,7 +114,7 @@ export function createRingService({ adapters, http, onServerChange }) {
       }
     });
     sync();
-  }
+  };
 
   return {
     getState,
@@ -128,4 +127,4 @@ export function createRingService({ adapters, http, onServerChange }) {
     uploadReadings: async () => account?.upload(),
     clearAccountData: async () => account?.clearData(),
   };
-}
+};

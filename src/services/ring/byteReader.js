@@ -1,10 +1,10 @@
 import { RingError } from './RingError';
 
 // Reads little-endian fields in order. Reading past the end throws a "length" RingError.
-export function createByteReader(bytes) {
+export const createByteReader = bytes => {
   let offset = 0;
 
-  function readBytes(byteCount) {
+  const readBytes = byteCount => {
     if (offset + byteCount > bytes.length) {
       throw new RingError(
         'length',
@@ -13,11 +13,10 @@ export function createByteReader(bytes) {
     }
     offset += byteCount;
     return bytes.subarray(offset - byteCount, offset);
-  }
+  };
 
-  function readUnsigned(byteCount) {
-    return readBytes(byteCount).reduceRight((sum, byte) => sum * 256 + byte, 0);
-  }
+  const readUnsigned = byteCount =>
+    readBytes(byteCount).reduceRight((sum, byte) => sum * 256 + byte, 0);
 
   return {
     readBytes,
@@ -28,20 +27,17 @@ export function createByteReader(bytes) {
     readInt16: () => toSigned(readUnsigned(2), 16),
     getRemainingCount: () => bytes.length - offset,
   };
-}
+};
 
 // Interprets `value` as a two's complement integer of `bitCount` bits.
-export function toSigned(value, bitCount) {
-  return value >= 2 ** (bitCount - 1) ? value - 2 ** bitCount : value;
-}
+export const toSigned = (value, bitCount) =>
+  value >= 2 ** (bitCount - 1) ? value - 2 ** bitCount : value;
 
-export function encodeLittleEndian(value, byteCount) {
-  return Array.from(
+export const encodeLittleEndian = (value, byteCount) =>
+  Array.from(
     { length: byteCount },
     (_, index) => Math.floor(value / 256 ** index) % 256,
   );
-}
 
-export function isBitSet(value, bitIndex) {
-  return Math.floor(value / 2 ** bitIndex) % 2 === 1;
-}
+export const isBitSet = (value, bitIndex) =>
+  Math.floor(value / 2 ** bitIndex) % 2 === 1;

@@ -35,7 +35,7 @@ import { standardDriver } from './standard/standardDriver';
 /** @type {RingDriver[]} */
 export const DRIVERS = [colmiDriver, standardDriver];
 
-export function findDriver(connection) {
+export const findDriver = connection => {
   const driver = DRIVERS.find(item => item.supportsConnection(connection));
   if (!driver) {
     throw new RingError(
@@ -44,4 +44,4 @@ export function findDriver(connection) {
     );
   }
   return driver;
-}
+};

@@ -10,16 +10,13 @@ export const LOW_BATTERY_NOTIFICATION = {
   channel: 'reminders',
 };
 
-export function isBatteryLow(battery) {
-  return (
-    battery !== null &&
-    !battery.isCharging &&
-    battery.percent <= LOW_BATTERY_PERCENT
-  );
-}
+export const isBatteryLow = battery =>
+  battery !== null &&
+  !battery.isCharging &&
+  battery.percent <= LOW_BATTERY_PERCENT;
 
 // Stores a battery level, and notifies once per discharge when it is low.
-export async function recordBattery(battery, pairingStore, notifications) {
+export const recordBattery = async (battery, pairingStore, notifications) => {
   const wasNotified = pairingStore.getPairing()?.isLowBatteryNotified;
   const hasRecovered =
     battery.isCharging || battery.percent >= RECOVERED_BATTERY_PERCENT;
@@ -33,4 +30,4 @@ export async function recordBattery(battery, pairingStore, notifications) {
   } else if (wasNotified && hasRecovered) {
     await notifications.cancel(LOW_BATTERY_NOTIFICATION.id);
   }
-}
+};

@@ -17,29 +17,27 @@ import { createMutex } from '../taskScheduling';
  * @property {boolean} isLowBatteryNotified The current discharge has been announced.
  */
 
-export function createPairing({ id, name, model }, bleId) {
-  return {
-    device: { id, name, model },
-    bleId,
-    driverState: null,
-    battery: null,
-    lastSyncAt: null,
-    hasRecordedNothing: false,
-    isSleepUnavailable: false,
-    isLowBatteryNotified: false,
-  };
-}
+export const createPairing = ({ id, name, model }, bleId) => ({
+  device: { id, name, model },
+  bleId,
+  driverState: null,
+  battery: null,
+  lastSyncAt: null,
+  hasRecordedNothing: false,
+  isSleepUnavailable: false,
+  isLowBatteryNotified: false,
+});
 
 // Persists one account's Pairing. The observable state is `{pairing}`.
-export function createPairingStore(userId) {
+export const createPairingStore = userId => {
   const key = `ring/${userId}/pairing`;
   const { getState, setState, subscribe } = createObservable({ pairing: null });
   const runExclusive = createMutex();
 
-  async function writePairing(pairing) {
+  const writePairing = async pairing => {
     await (pairing ? writeJson(key, pairing) : AsyncStorage.removeItem(key));
     setState({ pairing });
-  }
+  };
 
   return {
     subscribe,
@@ -53,4 +51,4 @@ export function createPairingStore(userId) {
         return writePairing(pairing && { ...pairing, ...changes });
       }),
   };
-}
+};

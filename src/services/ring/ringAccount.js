@@ -13,7 +13,7 @@ import { startRingLink } from './ringLink';
  *   `onState(changes)`, which receives parts of the RingState.
  * @returns {object} The account's operations.
  */
-export function openRingAccount(options) {
+export const openRingAccount = options => {
   const { userId, queue, adapters, http, onServerChange, onState } = options;
   const { bluetooth, permissions, crashReporter } = adapters;
   const pairingStore = createPairingStore(userId);
@@ -27,13 +27,13 @@ export function openRingAccount(options) {
   let link = null;
   let isClosed = false;
 
-  function publishState(changes) {
+  const publishState = changes => {
     if (!isClosed) {
       onState(changes);
     }
-  }
+  };
 
-  function publishPairing() {
+  const publishPairing = () => {
     const pairing = pairingStore.getPairing();
     publishState({
       device: pairing?.device ?? null,
@@ -42,20 +42,20 @@ export function openRingAccount(options) {
       hasRecordedNothing: pairing?.hasRecordedNothing ?? false,
       isSleepUnavailable: pairing?.isSleepUnavailable ?? false,
     });
-  }
+  };
 
-  function publishQueue() {
+  const publishQueue = () => {
     const { unsentCount, latestReadings } = queue.getState();
     publishState({ unsentCount, latestReadings });
-  }
+  };
 
-  function assertOpen() {
+  const assertOpen = () => {
     if (isClosed) {
       throw new RingError('disconnected', 'The account has signed out');
     }
-  }
+  };
 
-  function startLink() {
+  const startLink = () => {
     if (pairingStore.getPairing() && !isClosed) {
       publishState({ status: 'connecting', progress: 0 });
       link = startRingLink({
@@ -66,23 +66,23 @@ export function openRingAccount(options) {
         onStatus: publishState,
       });
     }
-  }
+  };
 
-  async function stopLink() {
+  const stopLink = async () => {
     const stopped = link;
     link = null;
     await stopped?.stop();
-  }
+  };
 
-  async function removePairing() {
+  const removePairing = async () => {
     await stopLink();
     await pairingStore.replace(null);
     publishState({ status: 'unpaired' });
-  }
+  };
 
   // Connects, has `getDevice(model)` resolve the server's Device, and stores the pairing.
   // The connection stays open for the link to take over.
-  async function storePairing({ bleId, name }, getDevice) {
+  const storePairing = async ({ bleId, name }, getDevice) => {
     assertBluetoothOn(await bluetooth.getState());
     const connection = await bluetooth.connect(bleId);
     try {
@@ -100,11 +100,11 @@ export function openRingAccount(options) {
       await connection.disconnect();
       throw error;
     }
-  }
+  };
 
   // After a sign-out or a reinstallation, the server's bleId still works on this phone.
   // On a new iPhone it does not, and the user has to scan for the ring.
-  async function adoptDevice(device) {
+  const adoptDevice = async device => {
     try {
       if ((await permissions.checkBluetooth()) === 'granted') {
         await storePairing(device, () => device);
@@ -121,10 +121,10 @@ export function openRingAccount(options) {
         lastSyncAt: device.lastSyncAt,
       });
     }
-  }
+  };
 
   // The server decides which ring is paired, since another phone can pair or unpair.
-  async function reconcileWithServer() {
+  const reconcileWithServer = async () => {
     let device;
     try {
       assertOpen();
@@ -143,20 +143,19 @@ export function openRingAccount(options) {
       await removePairing();
       await adoptDevice(device);
     }
-  }
+  };
 
-  function refreshPairing() {
-    return runExclusive(reconcileWithServer).catch(crashReporter.notify);
-  }
+  const refreshPairing = () =>
+    runExclusive(reconcileWithServer).catch(crashReporter.notify);
 
-  async function loadAccount() {
+  const loadAccount = async () => {
     await Promise.all([queue.load(), pairingStore.load()]);
     publishQueue();
     startLink();
-  }
+  };
 
   // Readings that are already queued do not wait for the ring, nor the ring for the server.
-  async function sync() {
+  const sync = async () => {
     await loading;
     const pendingWork = [refreshPairing(), uploader.upload()];
     if (link === null) {
@@ -164,11 +163,11 @@ export function openRingAccount(options) {
     }
     await Promise.all([link?.sync(), ...pendingWork]);
     await uploader.upload();
-  }
+  };
 
   // A failure leaves the previous ring paired.
-  function pair({ bleId, name }) {
-    return runExclusive(async () => {
+  const pair = ({ bleId, name }) =>
+    runExclusive(async () => {
       await stopLink();
       try {
         await storePairing({ bleId, name }, model =>
@@ -179,31 +178,29 @@ export function openRingAccount(options) {
         startLink();
       }
     });
-  }
 
-  function unpair(deviceId) {
-    return runExclusive(async () => {
+  const unpair = deviceId =>
+    runExclusive(async () => {
       await unpairDevice(http, deviceId);
       await removePairing();
       onServerChange();
     });
-  }
 
-  function close() {
+  const close = () => {
     isClosed = true;
     uploader.stop();
     unsubscribeFromQueue();
     stopLink();
-  }
+  };
 
-  async function clearData() {
+  const clearData = async () => {
     close();
     await Promise.all([queue.clear(), pairingStore.replace(null)]);
-  }
+  };
 
   pairingStore.subscribe(publishPairing);
   const unsubscribeFromQueue = queue.subscribe(publishQueue);
   const loading = runExclusive(loadAccount).catch(crashReporter.notify);
 
   return { sync, pair, unpair, close, clearData, upload: uploader.upload };
-}
+};

@@ -22,11 +22,10 @@ const STATUS_BY_ERROR_CODE = {
  *   `onStatus({status, progress})`.
  * @returns {{sync: () => Promise<void>, stop: () => Promise<void>}} Neither rejects.
  */
-export function startRingLink(options) {
+export const startRingLink = options => {
   const { adapters, pairingStore, queue, uploadReadings, onStatus } = options;
   const { bluetooth, permissions, notifications, crashReporter } = adapters;
   const { bleId, device } = pairingStore.getPairing();
-  const syncTask = createSingleFlight(runSync);
   let connection = null;
   let session = null;
   let cancelWatch = null;
@@ -34,46 +33,46 @@ export function startRingLink(options) {
   let reconnectCount = 0;
   let isStopped = false;
 
-  function reportStatus(status, progress = 0) {
+  const reportStatus = (status, progress = 0) => {
     if (!isStopped) {
       onStatus({ status, progress });
     }
-  }
+  };
 
-  function assertRunning() {
+  const assertRunning = () => {
     if (isStopped) {
       throw new RingError('disconnected', 'The ring link has been stopped');
     }
-  }
+  };
 
-  function reportUnexpectedError(error) {
+  const reportUnexpectedError = error => {
     if (!(error instanceof RingError)) {
       crashReporter.notify(error);
     }
-  }
+  };
 
-  async function enqueueReadings(readings, battery) {
+  const enqueueReadings = async (readings, battery) => {
     assertRunning();
     await queue.enqueue({ deviceId: device.id, readings, battery });
     uploadReadings();
-  }
+  };
 
   // The cursors are stored after their readings: a kill in between repeats readings, which
   // the server ignores, and loses none.
-  async function saveReadings(readings, driverState) {
+  const saveReadings = async (readings, driverState) => {
     if (readings.length > 0) {
       await enqueueReadings(readings);
     }
     assertRunning();
     await pairingStore.update({ driverState });
-  }
+  };
 
-  function stopWatching() {
+  const stopWatching = () => {
     cancelWatch?.();
     cancelWatch = null;
-  }
+  };
 
-  function watchForRing() {
+  const watchForRing = () => {
     if (isStopped || reconnectCount >= MAX_RECONNECTS_PER_INTERVAL) {
       return;
     }
@@ -81,16 +80,16 @@ export function startRingLink(options) {
       reconnectCount += 1;
       syncTask.runAgain();
     });
-  }
+  };
 
-  async function releaseConnection() {
+  const releaseConnection = async () => {
     const released = connection;
     connection = null;
     session = null;
     await released?.disconnect();
-  }
+  };
 
-  async function openSession() {
+  const openSession = async () => {
     reportStatus('connecting');
     stopWatching();
     const opened = await bluetooth.connect(bleId);
@@ -121,19 +120,19 @@ export function startRingLink(options) {
         'Ring disconnected while subscribing',
       );
     }
-  }
+  };
 
   // The permission is checked first, because any use of the transport can prompt on iOS.
-  async function assertBluetoothUsable() {
+  const assertBluetoothUsable = async () => {
     if ((await permissions.checkBluetooth()) !== 'granted') {
       throw new RingError('permissionDenied', 'Bluetooth is not permitted');
     }
     assertRunning();
     unsubscribeFromState ??= bluetooth.onStateChange(syncTask.runAgain);
     assertBluetoothOn(await bluetooth.getState());
-  }
+  };
 
-  async function syncRing() {
+  const syncRing = async () => {
     await assertBluetoothUsable();
     if (session === null) {
       await openSession();
@@ -149,9 +148,9 @@ export function startRingLink(options) {
     });
     reconnectCount = 0;
     reportStatus(session ? 'synced' : 'outOfRange', 1);
-  }
+  };
 
-  async function runSync() {
+  const runSync = async () => {
     try {
       await syncRing();
     } catch (error) {
@@ -164,22 +163,23 @@ export function startRingLink(options) {
         watchForRing();
       }
     }
-  }
+  };
 
+  const syncTask = createSingleFlight(runSync);
   const interval = setInterval(() => {
     reconnectCount = 0;
     syncTask.run();
   }, SYNC_INTERVAL_MS);
 
-  async function stop() {
+  const stop = async () => {
     isStopped = true;
     clearInterval(interval);
     unsubscribeFromState?.();
     stopWatching();
     await releaseConnection();
     await syncTask.waitUntilIdle();
-  }
+  };
 
   syncTask.run();
   return { sync: syncTask.run, stop };
-}
+};

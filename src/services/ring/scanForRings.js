@@ -14,14 +14,14 @@ export const SCAN_DURATION_MS = 15 * 1000;
  * @param {AbortSignal} options.signal Ends the scan early.
  * @returns {Promise<Peripheral[]>} The rings found.
  */
-export async function scanForRings(bluetooth, { onRings, signal }) {
+export const scanForRings = async (bluetooth, { onRings, signal }) => {
   assertBluetoothOn(await bluetooth.getState());
   if (signal.aborted) {
     return [];
   }
   const ringsById = new Map();
 
-  function handlePeripheral(peripheral) {
+  const handlePeripheral = peripheral => {
     // The name and the services can arrive in separate advertisements.
     const known = ringsById.get(peripheral.bleId);
     if (known || DRIVERS.some(driver => driver.matchesPeripheral(peripheral))) {
@@ -29,7 +29,7 @@ export async function scanForRings(bluetooth, { onRings, signal }) {
       ringsById.set(peripheral.bleId, { ...peripheral, name });
       onRings([...ringsById.values()]);
     }
-  }
+  };
 
   let timer;
   let stopScan;
@@ -48,4 +48,4 @@ export async function scanForRings(bluetooth, { onRings, signal }) {
     stopScan?.();
   }
   return [...ringsById.values()];
-}
+};

@@ -6,18 +6,13 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // Returns the wall time of the midnight that starts the day of `wallTime`.
-export function getDayStart(wallTime) {
-  return Math.floor(wallTime / DAY_MS) * DAY_MS;
-}
+export const getDayStart = wallTime => Math.floor(wallTime / DAY_MS) * DAY_MS;
 
-export function getPhoneUtcOffsetMinutes(instant) {
-  return -new Date(instant).getTimezoneOffset();
-}
+export const getPhoneUtcOffsetMinutes = instant =>
+  -new Date(instant).getTimezoneOffset();
 
-export function convertToInstant(wallTime, utcOffsetMinutes) {
-  return wallTime - utcOffsetMinutes * MINUTE_MS;
-}
+export const convertToInstant = (wallTime, utcOffsetMinutes) =>
+  wallTime - utcOffsetMinutes * MINUTE_MS;
 
-export function convertToWallTime(instant, utcOffsetMinutes) {
-  return instant + utcOffsetMinutes * MINUTE_MS;
-}
+export const convertToWallTime = (instant, utcOffsetMinutes) =>
+  instant + utcOffsetMinutes * MINUTE_MS;

@@ -16,7 +16,7 @@ import { BIG_DATA_TYPE, SLEEP_STAGE, findCodeName } from './protocol';
 
 const SPO2_BLOCK_LENGTH = 49;
 
-function decodeSpo2Day(reader, today) {
+const decodeSpo2Day = (reader, today) => {
   const dayStart = today - reader.readUint8() * DAY_MS;
   const hours = [];
   for (let hour = 0; hour < 24; hour += 1) {
@@ -31,20 +31,20 @@ function decodeSpo2Day(reader, today) {
     }
   }
   return { dayStart, hours };
-}
+};
 
-function decodeSpo2Log(payload, today) {
+const decodeSpo2Log = (payload, today) => {
   const reader = createByteReader(payload);
   const days = [];
   while (reader.getRemainingCount() >= SPO2_BLOCK_LENGTH) {
     days.push(decodeSpo2Day(reader, today));
   }
   return days;
-}
+};
 
 // A frame with a valid CRC can end in invalid pairs, so segments are clipped at the
 // record's end. An unknown stage advances the time and yields no segment.
-function decodeSleepSegments(reader, totalMinutes) {
+const decodeSleepSegments = (reader, totalMinutes) => {
   const segments = [];
   let offsetMinutes = 0;
   while (reader.getRemainingCount() >= 2 && offsetMinutes < totalMinutes) {
@@ -59,9 +59,9 @@ function decodeSleepSegments(reader, totalMinutes) {
     offsetMinutes += durationMinutes;
   }
   return segments;
-}
+};
 
-function decodeSleepRecord(logReader, today) {
+const decodeSleepRecord = (logReader, today) => {
   const wakingDay = today - logReader.readUint8() * DAY_MS;
   const reader = createByteReader(logReader.readBytes(logReader.readUint8()));
   const startMinute = reader.readInt16();
@@ -71,32 +71,30 @@ function decodeSleepRecord(logReader, today) {
   const end = wakingDay + endMinute * MINUTE_MS;
   const segments = decodeSleepSegments(reader, (end - start) / MINUTE_MS);
   return { start, end, segments };
-}
+};
 
-function decodeSleepLog(payload, today) {
+const decodeSleepLog = (payload, today) => {
   const reader = createByteReader(payload);
   const recordCount = payload.length > 0 ? reader.readUint8() : 0;
   return Array.from({ length: recordCount }, () =>
     decodeSleepRecord(reader, today),
   );
-}
+};
 
 /**
  * @param {number} today Wall time of the ring's last midnight.
  * @returns {ReplyCollector<Spo2Day[]>} A collector for the hourly SpO2 log.
  */
-export function createSpo2LogCollector(today) {
-  return createFrameCollector(BIG_DATA_TYPE.spo2, payload =>
+export const createSpo2LogCollector = today =>
+  createFrameCollector(BIG_DATA_TYPE.spo2, payload =>
     decodeSpo2Log(payload, today),
   );
-}
 
 /**
  * @param {number} today Wall time of the ring's last midnight.
  * @returns {ReplyCollector<SleepRecord[]>} A collector for the sleep log.
  */
-export function createSleepLogCollector(today) {
-  return createFrameCollector(BIG_DATA_TYPE.sleep, payload =>
+export const createSleepLogCollector = today =>
+  createFrameCollector(BIG_DATA_TYPE.sleep, payload =>
     decodeSleepLog(payload, today),
   );
-}

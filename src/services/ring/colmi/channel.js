@@ -12,13 +12,13 @@ import {
 
 export const REPLY_TIMEOUT_MS = 5000;
 
-function decodeValidReply(packet) {
+const decodeValidReply = packet => {
   try {
     return decodeReply(packet);
   } catch {
     return null;
   }
-}
+};
 
 /**
  * Pairs requests with their replies. Replies carry no request id, so the caller must
@@ -29,10 +29,10 @@ function decodeValidReply(packet) {
  * @param {(notification: object) => void} onNotification Receives unsolicited packets, decoded.
  * @returns {Promise<object>} `sendCommand`, `sendBigData` and `writeCommand`.
  */
-export async function openChannel(connection, onNotification) {
+export const openChannel = async (connection, onNotification) => {
   let pending = null;
 
-  function handleCommandPacket(packet) {
+  const handleCommandPacket = packet => {
     const reply = decodeValidReply(packet);
     // A corrupt packet counts as lost: its request fails as incomplete or times out.
     if (reply === null) {
@@ -55,28 +55,28 @@ export async function openChannel(connection, onNotification) {
         ),
       );
     }
-  }
+  };
 
-  function handleBigDataFragment(fragment) {
+  const handleBigDataFragment = fragment => {
     if (pending?.writeUuid === BIG_DATA_WRITE_UUID) {
       pending.addPacket(fragment);
     }
-  }
+  };
 
   // `timeoutMs` is an inactivity timeout unless `isDeadline` makes it a total limit.
-  function sendRequest(writeUuid, bytes, collector, options = {}) {
+  const sendRequest = (writeUuid, bytes, collector, options = {}) => {
     const { timeoutMs = REPLY_TIMEOUT_MS, isDeadline = false } = options;
     let timer;
     const reply = new Promise((resolve, reject) => {
-      function restartTimer() {
+      const restartTimer = () => {
         clearTimeout(timer);
         timer = setTimeout(() => {
           const message = `No reply to command ${bytes[0]} within ${timeoutMs} ms`;
           reject(new RingError('timeout', message));
         }, timeoutMs);
-      }
+      };
 
-      function addPacket(packet) {
+      const addPacket = packet => {
         if (!isDeadline) {
           restartTimer();
         }
@@ -88,7 +88,7 @@ export async function openChannel(connection, onNotification) {
         } catch (error) {
           reject(error);
         }
-      }
+      };
 
       pending = { writeUuid, command: bytes[0], addPacket, fail: reject };
       restartTimer();
@@ -98,14 +98,14 @@ export async function openChannel(connection, onNotification) {
       clearTimeout(timer);
       pending = null;
     });
-  }
+  };
 
-  async function sendBigData(frame, collector) {
+  const sendBigData = async (frame, collector) => {
     if (!connection.hasCharacteristic(BIG_DATA_WRITE_UUID)) {
       throw new RingError('commandRefused', 'Ring has no big-data service');
     }
     return sendRequest(BIG_DATA_WRITE_UUID, frame, collector);
-  }
+  };
 
   connection.onDisconnect(() =>
     pending?.fail(
@@ -125,4 +125,4 @@ export async function openChannel(connection, onNotification) {
       sendRequest(COMMAND_WRITE_UUID, packet, collector, options),
     writeCommand: packet => connection.write(COMMAND_WRITE_UUID, packet),
   };
-}
+};

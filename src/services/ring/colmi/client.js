@@ -19,22 +19,18 @@ const SPO2_LOG_PAYLOAD = [0xff];
 const SLEEP_LOG_PAYLOAD = [0x06, 0x01];
 const FALLBACK_SLEEP_LOG_PAYLOAD = [0xff];
 
-async function retryOnce(sendRequest) {
-  return (await ignoreReplyError(sendRequest())) ?? sendRequest();
-}
+const retryOnce = async sendRequest =>
+  (await ignoreReplyError(sendRequest())) ?? sendRequest();
 
 // The commands of a Colmi ring. Call one at a time.
-export async function openColmiClient(connection, onNotification) {
+export const openColmiClient = async (connection, onNotification) => {
   const channel = await openChannel(connection, onNotification);
 
-  function sendCommand(packet) {
-    return retryOnce(() =>
-      channel.sendCommand(packet, { addPacket: decodeReply }),
-    );
-  }
+  const sendCommand = packet =>
+    retryOnce(() => channel.sendCommand(packet, { addPacket: decodeReply }));
 
   // Returns whether the ring reports both logs as enabled afterwards.
-  async function enableLogging() {
+  const enableLogging = async () => {
     await sendCommand(
       requests.encodeWriteHeartRateSettings({
         enabled: true,
@@ -49,9 +45,9 @@ export async function openColmiClient(connection, onNotification) {
       heartRate.intervalMinutes === HEART_RATE_INTERVAL_MINUTES &&
       spo2.enabled
     );
-  }
+  };
 
-  async function readSleepLog(today) {
+  const readSleepLog = async today => {
     const sendRequest = payload =>
       channel.sendBigData(
         encodeFrame(BIG_DATA_TYPE.sleep, payload),
@@ -61,12 +57,12 @@ export async function openColmiClient(connection, onNotification) {
       (await ignoreReplyError(sendRequest(SLEEP_LOG_PAYLOAD))) ??
       sendRequest(FALLBACK_SLEEP_LOG_PAYLOAD)
     );
-  }
+  };
 
   // Returns null when the ring is not worn or produces no value in time.
-  async function measureSpo2() {
+  const measureSpo2 = async () => {
     let values = [];
-    function addPacket(packet) {
+    const addPacket = packet => {
       const { kind, errorCode, value } = decodeReply(packet);
       if (kind === 'spo2' && errorCode === REAL_TIME_NOT_WORN) {
         values = [];
@@ -76,7 +72,7 @@ export async function openColmiClient(connection, onNotification) {
         values.push(value);
       }
       return values.length >= MEASUREMENT_VALUE_COUNT ? values : null;
-    }
+    };
 
     await ignoreReplyError(
       channel.sendCommand(
@@ -87,7 +83,7 @@ export async function openColmiClient(connection, onNotification) {
     );
     await channel.writeCommand(requests.encodeStopRealTime('spo2'));
     return values.at(-1) ?? null;
-  }
+  };
 
   return {
     enableLogging,
@@ -125,4 +121,4 @@ export async function openColmiClient(connection, onNotification) {
         ),
       ),
   };
-}
+};

@@ -31,27 +31,23 @@ const RECHECK_COUNT = 2;
 const RECHECK_WINDOW_MS = 2 * HOUR_MS;
 const NOTHING_RECORDED_AFTER_MS = 2 * HOUR_MS;
 
-function findNewestInstant(readings, previousInstant) {
-  return readings.reduce(
+const findNewestInstant = (readings, previousInstant) =>
+  readings.reduce(
     (newest, reading) => Math.max(newest, Date.parse(reading.startAt)),
     previousInstant,
   );
-}
 
-function isLowSpo2(reading) {
-  return (
-    reading.kind === 'spo2' &&
-    reading.value < LOW_SPO2_PERCENT &&
-    isPlausible(reading)
-  );
-}
+const isLowSpo2 = reading =>
+  reading.kind === 'spo2' &&
+  reading.value < LOW_SPO2_PERCENT &&
+  isPlausible(reading);
 
-function getLocalWallTime() {
+const getLocalWallTime = () => {
   const now = Date.now();
   return convertToWallTime(now, getPhoneUtcOffsetMinutes(now));
-}
+};
 
-async function openSession(connection, host) {
+const openSession = async (connection, host) => {
   let state = host.driverState ?? {
     clock: createRingClock(Date.now()),
     cursors: INITIAL_CURSORS,
@@ -62,29 +58,29 @@ async function openSession(connection, host) {
   let isLoggingConfirmed = false;
   let isCharging = false;
 
-  function reportBattery({ percent, charging }) {
+  const reportBattery = ({ percent, charging }) => {
     isCharging = charging;
     host.reportBattery({ percent, isCharging });
-  }
+  };
 
-  function handleNotification(notification) {
+  const handleNotification = notification => {
     if (notification.type === 'battery') {
       reportBattery(notification);
     } else if (['hr', 'spo2'].includes(notification.kind)) {
       host.requestSync();
     }
-  }
+  };
 
   const client = await openColmiClient(connection, handleNotification);
   await client.writeClientName(CLIENT_NAME);
 
-  async function saveState(changes, readings = []) {
+  const saveState = async (changes, readings = []) => {
     const nextState = { ...state, ...changes };
     await host.saveReadings(readings, nextState);
     state = nextState;
-  }
+  };
 
-  function saveHistory({ readings, cursors, isClockWrong }, now) {
+  const saveHistory = ({ readings, cursors, isClockWrong }, now) => {
     if (isClockWrong) {
       return saveState({ clock: invalidateClock(now) });
     }
@@ -99,9 +95,9 @@ async function openSession(connection, host) {
       ...(lowReadings.length > 0 && { remainingRecheckCount: RECHECK_COUNT }),
     };
     return saveState(changes, readings);
-  }
+  };
 
-  async function syncHistory(onProgress) {
+  const syncHistory = async onProgress => {
     const now = Date.now();
     const { clock, cursors } = state;
     const reader = createHistoryReader(client, {
@@ -119,9 +115,9 @@ async function openSession(connection, host) {
       await saveHistory(result, now);
     }
     return result;
-  }
+  };
 
-  async function configureRing(hasRecordedNothing) {
+  const configureRing = async hasRecordedNothing => {
     const needsSetup = !isLoggingConfirmed || hasRecordedNothing;
     if (needsSetup || isClockWriteDue(state.clock, Date.now())) {
       await client.setTime(getLocalWallTime);
@@ -132,10 +128,10 @@ async function openSession(connection, host) {
         await ignoreReplyError(client.enableLogging()),
       );
     }
-  }
+  };
 
   // The ring logs SpO2 hourly, so three low values in its log would take two hours.
-  async function recheckLowSpo2() {
+  const recheckLowSpo2 = async () => {
     while (
       state.remainingRecheckCount > 0 &&
       Date.now() - state.lastLowSpo2At <= RECHECK_WINDOW_MS &&
@@ -151,10 +147,10 @@ async function openSession(connection, host) {
         readings,
       );
     }
-  }
+  };
 
   // The logs are read before the time is set, while their times still match the stored offset.
-  async function sync(onProgress) {
+  const sync = async onProgress => {
     const battery = await ignoreReplyError(client.readBattery());
     if (battery) {
       reportBattery(battery);
@@ -165,10 +161,10 @@ async function openSession(connection, host) {
     await configureRing(hasRecordedNothing);
     await recheckLowSpo2();
     return { hasRecordedNothing, isSleepUnavailable };
-  }
+  };
 
   return { sync };
-}
+};
 
 /** @type {RingDriver} */
 export const colmiDriver = {

@@ -18,9 +18,7 @@ import { ACTIVITY_HEADER, COMMAND, NO_DATA } from './protocol';
 
 const ACTIVITY_INDEX_MINUTES = 15;
 
-export function decodeBcd(byte) {
-  return Math.floor(byte / 16) * 10 + (byte % 16);
-}
+export const decodeBcd = byte => Math.floor(byte / 16) * 10 + (byte % 16);
 
 /**
  * Collects a header packet and the numbered packets that follow it. A missing packet is
@@ -30,11 +28,11 @@ export function decodeBcd(byte) {
  * @param {object} layout The log's packet layout and decoder.
  * @returns {ReplyCollector<Result>} The collector.
  */
-function createSequenceCollector(layout) {
+const createSequenceCollector = layout => {
   let header = null;
   let packets = [];
 
-  function addPacket(packet) {
+  const addPacket = packet => {
     if (packet[0] !== layout.command) {
       return null;
     }
@@ -62,12 +60,12 @@ function createSequenceCollector(layout) {
       );
     }
     return layout.decodeLog(header, packets);
-  }
+  };
 
   return { addPacket };
-}
+};
 
-function decodeHeartRateLog(header, [firstPacket, ...laterPackets]) {
+const decodeHeartRateLog = (header, [firstPacket, ...laterPackets]) => {
   const slotMinutes = header[3];
   if (slotMinutes === 0) {
     throw new RingError('length', 'Heart-rate log has a slot length of 0');
@@ -86,9 +84,9 @@ function decodeHeartRateLog(header, [firstPacket, ...laterPackets]) {
     }))
     .filter(({ wallTime, bpm }) => bpm > 0 && wallTime < dayStart + DAY_MS);
   return { dayStart, slotMinutes, samples };
-}
+};
 
-function decodeActivityRow(packet) {
+const decodeActivityRow = packet => {
   const [year, month, day] = [...packet.subarray(1, 4)].map(decodeBcd);
   const minuteOfDay = packet[4] * ACTIVITY_INDEX_MINUTES;
   const reader = createByteReader(packet.subarray(9));
@@ -97,11 +95,11 @@ function decodeActivityRow(packet) {
     steps: reader.readUint16(),
     distanceMeters: reader.readUint16(),
   };
-}
+};
 
 /** @returns {ReplyCollector<HeartRateLog>} A collector for one day of heart rate. */
-export function createHeartRateLogCollector() {
-  return createSequenceCollector({
+export const createHeartRateLogCollector = () =>
+  createSequenceCollector({
     command: COMMAND.heartRateLog,
     headerMarker: 0,
     emptyLog: { dayStart: null, slotMinutes: null, samples: [] },
@@ -110,11 +108,10 @@ export function createHeartRateLogCollector() {
     getPacketIndex: packet => packet[1] - 1,
     decodeLog: decodeHeartRateLog,
   });
-}
 
 /** @returns {ReplyCollector<ActivityRow[]>} A collector for one day of hourly steps. */
-export function createActivityLogCollector() {
-  return createSequenceCollector({
+export const createActivityLogCollector = () =>
+  createSequenceCollector({
     command: COMMAND.activityLog,
     headerMarker: ACTIVITY_HEADER,
     emptyLog: [],
@@ -122,4 +119,3 @@ export function createActivityLogCollector() {
     getPacketIndex: packet => packet[5],
     decodeLog: (header, packets) => packets.map(decodeActivityRow),
   });
-}

@@ -7,13 +7,13 @@ const CHECKSUM_INDEX = 15;
 const FRAME_MARKER = 0xbc;
 const FRAME_HEADER_LENGTH = 6;
 
-function computeChecksum(packet) {
+const computeChecksum = packet => {
   const body = packet.subarray(0, CHECKSUM_INDEX);
   return body.reduce((sum, byte) => sum + byte, 0) % 256;
-}
+};
 
 // CRC-16/MODBUS.
-function computeCrc(payload) {
+const computeCrc = payload => {
   let crc = 0xffff;
   for (const byte of payload) {
     crc ^= byte;
@@ -22,17 +22,17 @@ function computeCrc(payload) {
     }
   }
   return crc;
-}
+};
 
 // Builds a 16-byte command packet: command, zero-padded data, checksum.
-export function encodePacket(command, data = []) {
+export const encodePacket = (command, data = []) => {
   const packet = new Uint8Array(PACKET_LENGTH);
   packet.set([command, ...data]);
   packet[CHECKSUM_INDEX] = computeChecksum(packet);
   return packet;
-}
+};
 
-export function validatePacket(packet) {
+export const validatePacket = packet => {
   if (packet.length !== PACKET_LENGTH) {
     throw new RingError(
       'length',
@@ -45,18 +45,17 @@ export function validatePacket(packet) {
       `Checksum mismatch in a packet of command ${packet[0]}`,
     );
   }
-}
+};
 
 // Builds a big-data frame: marker, type, payload length, CRC, payload.
-export function encodeFrame(type, payload) {
-  return Uint8Array.from([
+export const encodeFrame = (type, payload) =>
+  Uint8Array.from([
     FRAME_MARKER,
     type,
     ...encodeLittleEndian(payload.length, 2),
     ...encodeLittleEndian(computeCrc(payload), 2),
     ...payload,
   ]);
-}
 
 /**
  * Collects the fragments of one reply. `addPacket` returns the result when the reply is
@@ -75,10 +74,10 @@ export function encodeFrame(type, payload) {
  * @param {(payload: Uint8Array) => Result} decodePayload Called once the CRC matches.
  * @returns {ReplyCollector<Result>} The collector.
  */
-export function createFrameCollector(type, decodePayload) {
+export const createFrameCollector = (type, decodePayload) => {
   const received = [];
 
-  function addPacket(fragment) {
+  const addPacket = fragment => {
     const isFirstFragment =
       fragment[0] === FRAME_MARKER && fragment[1] === type;
     if (received.length === 0 && !isFirstFragment) {
@@ -99,7 +98,7 @@ export function createFrameCollector(type, decodePayload) {
       throw new RingError('crc', `CRC mismatch in a frame of type ${type}`);
     }
     return decodePayload(payload);
-  }
+  };
 
   return { addPacket };
-}
+};

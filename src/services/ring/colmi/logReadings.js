@@ -10,12 +10,11 @@ const ACTIVE_STEPS_PER_HOUR = 600;
 // Allows for a ring clock that runs slightly fast.
 export const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
 
-function isCredibleInstant(instant, { clock, now }) {
-  return instant >= clock.validFrom && instant <= now + CLOCK_TOLERANCE_MS;
-}
+const isCredibleInstant = (instant, { clock, now }) =>
+  instant >= clock.validFrom && instant <= now + CLOCK_TOLERANCE_MS;
 
-function listSleepIntervals(sleepRecords, clock) {
-  return sleepRecords
+const listSleepIntervals = (sleepRecords, clock) =>
+  sleepRecords
     .flatMap(record => {
       const recordStart = getRecordInstant(clock, record.start);
       return record.segments.map(segment => {
@@ -25,17 +24,16 @@ function listSleepIntervals(sleepRecords, clock) {
       });
     })
     .sort((first, second) => first.start - second.start);
-}
 
-function countStepsInHour(activityRows, wallTime) {
+const countStepsInHour = (activityRows, wallTime) => {
   const hourIndex = Math.floor(wallTime / HOUR_MS);
   return activityRows
     .filter(row => Math.floor(row.wallTime / HOUR_MS) === hourIndex)
     .reduce((sum, row) => sum + row.steps, 0);
-}
+};
 
 // Without the day's steps (`activityRows` is null), `isActive` is left out as unknown.
-export function convertHeartRateSamples(samples, logs, context) {
+export const convertHeartRateSamples = (samples, logs, context) => {
   const { activityRows, sleepRecords } = logs;
   const asleepIntervals = listSleepIntervals(
     sleepRecords,
@@ -58,11 +56,11 @@ export function convertHeartRateSamples(samples, logs, context) {
       );
     return [{ ...reading, isActive }];
   });
-}
+};
 
 // Uses each hour's minimum. `lastQueued` is the newest hour already queued. If its minimum has
 // since fallen, the lower value gets a later time, since the server ignores a repeated `startAt`.
-export function convertSpo2Log(days, lastQueued, context) {
+export const convertSpo2Log = (days, lastQueued, context) => {
   const hours = days
     .flatMap(day => day.hours)
     .map(hour => ({
@@ -85,10 +83,10 @@ export function convertSpo2Log(days, lastQueued, context) {
     }
   }
   return { readings, cursor };
-}
+};
 
 // A night is read again at every sync; only the minutes after `queuedUntil` are new.
-export function convertSleepLog(sleepRecords, queuedUntil, context) {
+export const convertSleepLog = (sleepRecords, queuedUntil, context) => {
   const credibleRecords = sleepRecords.filter(
     ({ start, end }) =>
       isCredibleInstant(getRecordInstant(context.clock, start), context) &&
@@ -105,4 +103,4 @@ export function convertSleepLog(sleepRecords, queuedUntil, context) {
     }
   }
   return { readings, cursor };
-}
+};

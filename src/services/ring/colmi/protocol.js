@@ -39,6 +39,5 @@ export const NOTIFICATION = {
 };
 
 // Returns the key of `codes` whose value is `code`, or undefined.
-export function findCodeName(codes, code) {
-  return Object.keys(codes).find(name => codes[name] === code);
-}
+export const findCodeName = (codes, code) =>
+  Object.keys(codes).find(name => codes[name] === code);

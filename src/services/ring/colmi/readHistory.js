@@ -24,16 +24,12 @@ const HISTORY_DAY_COUNT = 7;
 // This close to midnight, the ring and the phone can disagree on which day is "today".
 const MIDNIGHT_MARGIN_MS = 3 * MINUTE_MS;
 
-function isNearMidnight(wallTime) {
-  return (
-    getDayStart(wallTime - MIDNIGHT_MARGIN_MS) !==
-    getDayStart(wallTime + MIDNIGHT_MARGIN_MS)
-  );
-}
+const isNearMidnight = wallTime =>
+  getDayStart(wallTime - MIDNIGHT_MARGIN_MS) !==
+  getDayStart(wallTime + MIDNIGHT_MARGIN_MS);
 
-function hasOtherDate(records, dayStart) {
-  return records.some(record => getDayStart(record.wallTime) !== dayStart);
-}
+const hasOtherDate = (records, dayStart) =>
+  records.some(record => getDayStart(record.wallTime) !== dayStart);
 
 /**
  * Reads what the ring has logged since `cursors`. A log whose reply is corrupt or missing
@@ -43,7 +39,7 @@ function hasOtherDate(records, dayStart) {
  * @param {object} options `clock`, `cursors`, `now` and `onProgress(fraction)`.
  * @returns {object} `readLogs()`, and `getResult()`, which is valid after a failure too.
  */
-export function createHistoryReader(client, options) {
+export const createHistoryReader = (client, options) => {
   const { clock, now, onProgress } = options;
   const context = { clock, now };
   const ringNow = getRingWallTime(clock, now);
@@ -61,7 +57,7 @@ export function createHistoryReader(client, options) {
   let spo2Days = [];
   let sleepRecords = [];
 
-  async function readDay(dayStart) {
+  const readDay = async dayStart => {
     const activityRows = await ignoreReplyError(
       client.readActivityLog((today - dayStart) / DAY_MS),
     );
@@ -71,9 +67,9 @@ export function createHistoryReader(client, options) {
       ? heartRateRequest
       : ignoreReplyError(heartRateRequest));
     return { dayStart, activityRows, samples: log?.samples ?? null };
-  }
+  };
 
-  function isClockWrong({ activityRows, samples }) {
+  const isClockWrong = ({ activityRows, samples }) => {
     const hasFutureSample = samples.some(
       ({ wallTime }) =>
         getRecordInstant(clock, wallTime) > now + CLOCK_TOLERANCE_MS,
@@ -81,16 +77,16 @@ export function createHistoryReader(client, options) {
     const hasWrongActivityDate =
       !isNearMidnight(ringNow) && hasOtherDate(activityRows ?? [], today);
     return hasFutureSample || hasWrongActivityDate;
-  }
+  };
 
-  async function readBigDataLogs() {
+  const readBigDataLogs = async () => {
     spo2Days = (await ignoreReplyError(client.readSpo2Log(today))) ?? [];
     const records = await ignoreReplyError(client.readSleepLog(today));
     result.isSleepUnavailable = records === null;
     sleepRecords = records ?? [];
-  }
+  };
 
-  async function readLogs() {
+  const readLogs = async () => {
     const earlierDays = dayStarts
       .slice(1)
       .filter(day => heartRateCursors[day] < day + DAY_MS);
@@ -111,9 +107,9 @@ export function createHistoryReader(client, options) {
       days.push(await readDay(dayStart));
     }
     onProgress(1);
-  }
+  };
 
-  function convertDay({ dayStart, activityRows, samples }) {
+  const convertDay = ({ dayStart, activityRows, samples }) => {
     if (samples === null || hasOtherDate(samples, dayStart)) {
       return { readings: [], cursor: heartRateCursors[dayStart] };
     }
@@ -132,9 +128,9 @@ export function createHistoryReader(client, options) {
         ? dayEnd
         : (newSamples.at(-1)?.wallTime ?? heartRateCursors[dayStart]),
     };
-  }
+  };
 
-  function getResult() {
+  const getResult = () => {
     const spo2 = convertSpo2Log(spo2Days, cursors.spo2, context);
     const sleep = convertSleepLog(sleepRecords, cursors.sleep, context);
     const readings = [...spo2.readings, ...sleep.readings];
@@ -149,7 +145,7 @@ export function createHistoryReader(client, options) {
       readings,
       cursors: { heartRate, spo2: spo2.cursor, sleep: sleep.cursor },
     };
-  }
+  };
 
   return { readLogs, getResult };
-}
+};

@@ -11,30 +11,27 @@ import {
 
 const IGNORED = { type: 'ignored' };
 
-function decodeBattery(packet, offset) {
-  return {
-    type: 'battery',
-    percent: packet[offset],
-    charging: packet[offset + 1] === 1,
-  };
-}
+const decodeBattery = (packet, offset) => ({
+  type: 'battery',
+  percent: packet[offset],
+  charging: packet[offset + 1] === 1,
+});
 
 // Step totals are the protocol's only big-endian fields.
-function decodeStepTotal(packet, offset) {
+const decodeStepTotal = (packet, offset) => {
   const steps = packet
     .subarray(offset, offset + 3)
     .reduce((sum, byte) => sum * 256 + byte, 0);
   return { type: 'stepTotal', steps };
-}
+};
 
 // The acknowledgement of a write carries no settings.
-function decodeSettings(packet, settings) {
-  return packet[1] === SETTINGS_ACTION.write
+const decodeSettings = (packet, settings) =>
+  packet[1] === SETTINGS_ACTION.write
     ? { type: 'writeAck', command: packet[0] }
     : { ...settings, enabled: packet[2] === 1 };
-}
 
-function decodeRealTime(packet) {
+const decodeRealTime = packet => {
   const [, kindCode, errorCode, value] = packet;
   const kind = findCodeName(REAL_TIME_KIND, kindCode);
   if (!kind) {
@@ -43,9 +40,9 @@ function decodeRealTime(packet) {
   // A value of 0 means that the measurement is still running.
   const hasValue = errorCode === 0 && value > 0;
   return { type: 'realTime', kind, errorCode, value: hasValue ? value : null };
-}
+};
 
-function decodeNotification(packet) {
+const decodeNotification = packet => {
   const kind = findCodeName(NOTIFICATION, packet[1]);
   if (kind === 'battery') {
     return decodeBattery(packet, 2);
@@ -54,7 +51,7 @@ function decodeNotification(packet) {
     return decodeStepTotal(packet, 2);
   }
   return kind ? { type: 'newData', kind } : IGNORED;
-}
+};
 
 const DECODER_BY_COMMAND = {
   [COMMAND.setTime]: packet => ({
@@ -80,10 +77,10 @@ const DECODER_BY_COMMAND = {
 };
 
 // Decodes a single-packet reply or notification. Throws a RingError when it is corrupt.
-export function decodeReply(packet) {
+export const decodeReply = packet => {
   validatePacket(packet);
   if (packet[0] >= ERROR_FLAG) {
     return { type: 'commandError', command: packet[0] - ERROR_FLAG };
   }
   return DECODER_BY_COMMAND[packet[0]]?.(packet) ?? IGNORED;
-}
+};

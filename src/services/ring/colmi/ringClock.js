@@ -18,46 +18,39 @@ import {
 const OFFSET_HISTORY_LENGTH = 10;
 
 // Until the app has set it, a ring is assumed to keep local time, as the maker's app sets it.
-export function createRingClock(now) {
+export const createRingClock = now => {
   const utcOffsetMinutes = getPhoneUtcOffsetMinutes(now);
   return {
     offsets: [{ fromWallTime: 0, utcOffsetMinutes }],
     validFrom: 0,
     setAt: null,
   };
-}
+};
 
-export function getRingWallTime(clock, now) {
-  return convertToWallTime(now, clock.offsets.at(-1).utcOffsetMinutes);
-}
+export const getRingWallTime = (clock, now) =>
+  convertToWallTime(now, clock.offsets.at(-1).utcOffsetMinutes);
 
 // Converts with the offset under which the ring recorded `wallTime`, not the phone's current one.
-export function getRecordInstant(clock, wallTime) {
+export const getRecordInstant = (clock, wallTime) => {
   const applicable = clock.offsets.filter(
     offset => offset.fromWallTime <= wallTime,
   );
   const { utcOffsetMinutes } = applicable.at(-1) ?? clock.offsets[0];
   return convertToInstant(wallTime, utcOffsetMinutes);
-}
+};
 
-function hasOffsetChanged(clock, now) {
-  return (
-    clock.offsets.at(-1).utcOffsetMinutes !== getPhoneUtcOffsetMinutes(now)
-  );
-}
+const hasOffsetChanged = (clock, now) =>
+  clock.offsets.at(-1).utcOffsetMinutes !== getPhoneUtcOffsetMinutes(now);
 
-export function isClockWriteDue(clock, now) {
-  return (
-    clock.setAt === null ||
-    now - clock.setAt > DAY_MS ||
-    hasOffsetChanged(clock, now)
-  );
-}
+export const isClockWriteDue = (clock, now) =>
+  clock.setAt === null ||
+  now - clock.setAt > DAY_MS ||
+  hasOffsetChanged(clock, now);
 
 // Returns the clock after the phone's local time was written at `now`. When the clock goes
 // back, the repeated slots keep the old offset: whether a ring overwrites them is unknown,
 // and a gap is safer than old values presented as new.
-export function recordClockWrite(clock, now) {
+export const recordClockWrite = (clock, now) => {
   if (!hasOffsetChanged(clock, now)) {
     return { ...clock, setAt: now };
   }
@@ -67,9 +60,10 @@ export function recordClockWrite(clock, now) {
   };
   const offsets = [...clock.offsets, offset].slice(-OFFSET_HISTORY_LENGTH);
   return { ...clock, offsets, setAt: now };
-}
+};
 
 // Returns the clock after the ring reported an impossible date at `now`.
-export function invalidateClock(now) {
-  return { ...createRingClock(now), validFrom: now };
-}
+export const invalidateClock = now => ({
+  ...createRingClock(now),
+  validFrom: now,
+});

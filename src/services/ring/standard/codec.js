@@ -10,7 +10,7 @@ const RECORD_COUNT_RESPONSE = 0x05;
 
 export const REPORT_ALL_RECORDS = Uint8Array.from([0x01, 0x01]);
 
-export function decodeHeartRate(bytes) {
+export const decodeHeartRate = bytes => {
   const { reader, hasFlag, readIf } = openFlaggedValue(bytes);
   const bpm = hasFlag(0) ? reader.readUint16() : reader.readUint8();
   const energyKilojoules = readIf(3, reader.readUint16);
@@ -20,14 +20,15 @@ export function decodeHeartRate(bytes) {
   }
   const contact = hasFlag(2) ? hasFlag(1) : null;
   return { bpm, contact, energyKilojoules, rrIntervals };
-}
+};
 
-function readOximeterPair(reader) {
-  return { spo2: readSfloat(reader), pulse: readSfloat(reader) };
-}
+const readOximeterPair = reader => ({
+  spo2: readSfloat(reader),
+  pulse: readSfloat(reader),
+});
 
 // Both oximeter characteristics end with the same three optional fields.
-function readOximeterStatus({ reader, readIf }, firstFlagIndex, spo2) {
+const readOximeterStatus = ({ reader, readIf }, firstFlagIndex, spo2) => {
   const measurementStatus = readIf(firstFlagIndex, reader.readUint16);
   const sensorStatus = readIf(firstFlagIndex + 1, reader.readUint24);
   readIf(firstFlagIndex + 2, readSfloat); // Pulse amplitude index.
@@ -38,17 +39,17 @@ function readOximeterStatus({ reader, readIf }, firstFlagIndex, spo2) {
     (sensorStatus & UNUSABLE_SENSOR_BITS) === 0;
   /* eslint-enable no-bitwise */
   return { measurementStatus, sensorStatus, usable };
-}
+};
 
-export function decodeContinuousOximetry(bytes) {
+export const decodeContinuousOximetry = bytes => {
   const value = openFlaggedValue(bytes);
   const pair = readOximeterPair(value.reader);
   value.readIf(0, readOximeterPair); // Fast response.
   value.readIf(1, readOximeterPair); // Slow response.
   return { ...pair, ...readOximeterStatus(value, 2, pair.spo2) };
-}
+};
 
-export function decodeSpotCheck(bytes) {
+export const decodeSpotCheck = bytes => {
   const value = openFlaggedValue(bytes);
   const pair = readOximeterPair(value.reader);
   const wallTime = value.readIf(0, readDateTime);
@@ -58,24 +59,24 @@ export function decodeSpotCheck(bytes) {
     wallTime: isClockSet ? wallTime : null,
     ...readOximeterStatus(value, 1, pair.spo2),
   };
-}
+};
 
-export function decodeRecordAccessResponse(bytes) {
+export const decodeRecordAccessResponse = bytes => {
   const reader = createByteReader(bytes);
   const [opCode] = reader.readBytes(2);
   return opCode === RECORD_COUNT_RESPONSE
     ? { recordCount: reader.readUint16() }
     : { requestOpCode: reader.readUint8(), responseCode: reader.readUint8() };
-}
+};
 
-export function decodeBatteryLevel(bytes) {
-  return { percent: createByteReader(bytes).readUint8() };
-}
+export const decodeBatteryLevel = bytes => ({
+  percent: createByteReader(bytes).readUint8(),
+});
 
 // Hermes has no TextDecoder; decodeURIComponent is its UTF-8 decoder. Devices pad with NUL.
-export function decodeDeviceString(bytes) {
+export const decodeDeviceString = bytes => {
   const escaped = [...bytes]
     .filter(byte => byte !== 0)
     .map(byte => `%${byte.toString(16).padStart(2, '0')}`);
   return decodeURIComponent(escaped.join('')).trim();
-}
+};

@@ -5,7 +5,7 @@ import { openFlaggedValue, readDateTime, readSfloat } from './fields';
 // Powers of ten from kg/L to mg/dL and from mol/L to mmol/L.
 const GLUCOSE_SCALE_BY_UNIT = { 'mg/dL': 5, 'mmol/L': 3 };
 
-export function decodeBloodPressure(bytes) {
+export const decodeBloodPressure = bytes => {
   const { reader, hasFlag, readIf } = openFlaggedValue(bytes);
   return {
     unit: hasFlag(0) ? 'kPa' : 'mmHg',
@@ -17,9 +17,9 @@ export function decodeBloodPressure(bytes) {
     userId: readIf(3, reader.readUint8),
     status: readIf(4, reader.readUint16),
   };
-}
+};
 
-export function decodeGlucose(bytes) {
+export const decodeGlucose = bytes => {
   const { reader, hasFlag, readIf } = openFlaggedValue(bytes);
   const sequenceNumber = reader.readUint16();
   const baseTime = readDateTime(reader);
@@ -38,4 +38,4 @@ export function decodeGlucose(bytes) {
     sampleType: sample === null ? null : sample % 16,
     sampleLocation: sample === null ? null : Math.floor(sample / 16),
   };
-}
+};

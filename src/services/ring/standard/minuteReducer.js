@@ -1,23 +1,22 @@
 import { createSpotReading, isPlausible } from '../../readings/createReading';
 import { MINUTE_MS } from '../wallTime';
 
-export function getMinuteStart(instant) {
-  return Math.floor(instant / MINUTE_MS) * MINUTE_MS;
-}
+export const getMinuteStart = instant =>
+  Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 
-function getMedian(values) {
+const getMedian = values => {
   const sorted = [...values].sort((first, second) => first - second);
   return sorted[Math.floor(sorted.length / 2)];
-}
+};
 
 // Reduces a stream to one reading per kind and minute. The median keeps warm-up values
 // and single glitches out of the reading.
-export function createMinuteReducer(onReadings) {
+export const createMinuteReducer = onReadings => {
   let minuteStart = null;
   let valuesByKind = {};
   let timer;
 
-  function flushMinute() {
+  const flushMinute = () => {
     clearTimeout(timer);
     const readings = Object.entries(valuesByKind).map(([kind, values]) =>
       createSpotReading(kind, getMedian(values), minuteStart),
@@ -27,9 +26,9 @@ export function createMinuteReducer(onReadings) {
     if (readings.length > 0) {
       onReadings(readings);
     }
-  }
+  };
 
-  function addValue(kind, value) {
+  const addValue = (kind, value) => {
     if (value === null || !isPlausible({ kind, value })) {
       return;
     }
@@ -42,7 +41,7 @@ export function createMinuteReducer(onReadings) {
     }
     valuesByKind[kind] ??= [];
     valuesByKind[kind].push(value);
-  }
+  };
 
   return { addValue, flushMinute };
-}
+};

@@ -1,8 +1,6 @@
 // UUIDs assigned by the Bluetooth SIG.
 
-function expandUuid(shortUuid) {
-  return `0000${shortUuid}-0000-1000-8000-00805f9b34fb`;
-}
+const expandUuid = shortUuid => `0000${shortUuid}-0000-1000-8000-00805f9b34fb`;
 
 export const HEART_RATE_SERVICE_UUID = expandUuid('180d');
 export const PULSE_OXIMETER_SERVICE_UUID = expandUuid('1822');

@@ -27,40 +27,38 @@ import {
 const SERVICE_UUIDS = [HEART_RATE_SERVICE_UUID, PULSE_OXIMETER_SERVICE_UUID];
 const MEASUREMENT_UUIDS = [HEART_RATE_UUID, CONTINUOUS_UUID, SPOT_CHECK_UUID];
 
-function createListener(decodeValue, handleValue) {
-  return bytes => {
-    let value;
-    try {
-      value = decodeValue(bytes);
-    } catch {
-      // A truncated value yields no reading.
-      return;
-    }
-    handleValue(value);
-  };
-}
+const createListener = (decodeValue, handleValue) => bytes => {
+  let value;
+  try {
+    value = decodeValue(bytes);
+  } catch {
+    // A truncated value yields no reading.
+    return;
+  }
+  handleValue(value);
+};
 
-async function openSession(connection, host) {
+const openSession = async (connection, host) => {
   const reducer = createMinuteReducer(host.saveStreamedReadings);
   const hasStoredRecords =
     connection.hasCharacteristic(SPOT_CHECK_UUID) &&
     connection.hasCharacteristic(RECORD_ACCESS_UUID);
   let isTransferringRecords = hasStoredRecords;
 
-  function handleHeartRate({ bpm, contact }) {
+  const handleHeartRate = ({ bpm, contact }) => {
     if (contact !== false) {
       reducer.addValue('hr', bpm);
     }
-  }
+  };
 
-  function handleContinuousOximetry({ spo2, pulse, usable }) {
+  const handleContinuousOximetry = ({ spo2, pulse, usable }) => {
     if (usable) {
       reducer.addValue('spo2', spo2);
       reducer.addValue('hr', pulse);
     }
-  }
+  };
 
-  function handleSpotCheck({ spo2, pulse, wallTime, usable }) {
+  const handleSpotCheck = ({ spo2, pulse, wallTime, usable }) => {
     // A stored record without a time could be of any age.
     if (!usable || (wallTime === null && isTransferringRecords)) {
       return;
@@ -76,7 +74,7 @@ async function openSession(connection, host) {
           createSpotReading(kind, value, getMinuteStart(instant)),
         ),
     );
-  }
+  };
 
   const listeners = {
     [HEART_RATE_UUID]: createListener(decodeHeartRate, handleHeartRate),
@@ -102,7 +100,7 @@ async function openSession(connection, host) {
   }
 
   // Measurements arrive by themselves, so a sync only reads the battery.
-  async function sync() {
+  const sync = async () => {
     if (connection.hasCharacteristic(BATTERY_LEVEL_UUID)) {
       const battery = await ignoreReplyError(
         connection.read(BATTERY_LEVEL_UUID).then(decodeBatteryLevel),
@@ -112,12 +110,12 @@ async function openSession(connection, host) {
       }
     }
     return { hasRecordedNothing: false, isSleepUnavailable: false };
-  }
+  };
 
   return { sync };
-}
+};
 
-async function readModel(connection) {
+const readModel = async connection => {
   const model = connection.hasCharacteristic(MODEL_NUMBER_UUID)
     ? await connection
         .read(MODEL_NUMBER_UUID)
@@ -128,7 +126,7 @@ async function readModel(connection) {
     connection.hasCharacteristic(CONTINUOUS_UUID) ||
     connection.hasCharacteristic(SPOT_CHECK_UUID);
   return model || (isOximeter ? 'Pulse oximeter' : 'Heart rate monitor');
-}
+};
 
 /** @type {RingDriver} */
 export const standardDriver = {
