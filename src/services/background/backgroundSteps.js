@@ -1,0 +1,17 @@
+const showNotifications = ({ push }) => push.catchUp();
+
+const syncRing = async services => {
+  await services.ring.sync();
+  // The upload may have raised an alert.
+  await showNotifications(services);
+};
+
+const renewToken = ({ session }) => session.renewTokenIfDue();
+
+/**
+ * The work of a background run. Each step receives the services, and runs only
+ * while an account is signed in. Steps run concurrently, because iOS ends a run
+ * after about 30 seconds and a ring sync can take longer.
+ * @type {Array<(services: object) => Promise<unknown>>}
+ */
+export const backgroundSteps = [showNotifications, syncRing, renewToken];
