@@ -1,4 +1,10 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  plugins: [
+    [
+      'transform-inline-environment-variables',
+      { include: ['RINGWELL_API_URL', 'RINGWELL_RING'] },
+    ],
+    'react-native-worklets/plugin',
+  ],
 };

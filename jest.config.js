@@ -1,5 +1,7 @@
 const untranspiledPackages = [
   'react-native',
+  '@bugsnag',
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
