@@ -21,6 +21,78 @@ def upgrade() -> None:
         op.f("ix_code_failure_phone_hash"), "code_failure", ["phone_hash"], unique=False
     )
     op.create_table(
+        "drug",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column("product_key", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("generic_name", sa.Text(), nullable=False),
+        sa.Column("brand_name", sa.Text(), nullable=True),
+        sa.Column("active_ingredients", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("strength", sa.Text(), nullable=False),
+        sa.Column("dosage_form", sa.Text(), nullable=False),
+        sa.Column("route", sa.Text(), server_default="", nullable=False),
+        sa.Column("pack", sa.Text(), nullable=False),
+        sa.Column("rx_only", sa.Boolean(), nullable=False),
+        sa.Column("is_controlled", sa.Boolean(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("label_set_id", sa.Text(), nullable=True),
+        sa.Column("label_summary", sa.Text(), server_default="", nullable=False),
+        sa.Column("labeler", sa.Text(), server_default="", nullable=False),
+        sa.Column("price", sa.Integer(), nullable=True),
+        sa.Column("stock", sa.Integer(), nullable=False),
+        sa.CheckConstraint("price > 0", name=op.f("ck_drug_price_positive")),
+        sa.CheckConstraint("stock >= 0", name=op.f("ck_drug_stock_not_negative")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_drug")),
+        sa.UniqueConstraint("sku", name=op.f("uq_drug_sku")),
+    )
+    op.create_index(op.f("ix_drug_product_key"), "drug", ["product_key"], unique=False)
+    op.create_table(
+        "drug_category",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("product_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_drug_category")),
+    )
+    op.create_table(
+        "drug_product",
+        sa.Column("sort_index", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("product_key", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("first_word", sa.Text(), nullable=False),
+        sa.Column("words", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("amounts", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("sort_index", name=op.f("pk_drug_product")),
+    )
+    op.create_index(
+        op.f("ix_drug_product_category_sort_index"),
+        "drug_product",
+        ["category", "sort_index"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_drug_product_words"),
+        "drug_product",
+        ["words"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "drug_word",
+        sa.Column("word", sa.Text(collation="C"), nullable=False),
+        sa.Column("product_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("word", name=op.f("pk_drug_word")),
+    )
+    op.create_index(
+        op.f("ix_drug_word_word"),
+        "drug_word",
+        ["word"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"word": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
         "heartbeat",
         sa.Column("process_name", sa.Text(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
@@ -95,6 +167,31 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_member")),
         sa.UniqueConstraint("phone", name=op.f("uq_staff_member_phone")),
+    )
+    op.create_table(
+        "address",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recipient", sa.LargeBinary(), nullable=False),
+        sa.Column("phone", sa.LargeBinary(), nullable=False),
+        sa.Column("line", sa.LargeBinary(), nullable=False),
+        sa.Column("city", sa.LargeBinary(), nullable=False),
+        sa.Column("postcode", sa.LargeBinary(), nullable=False),
+        sa.Column("delivery_note", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_address_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_address")),
+    )
+    op.create_index(op.f("ix_address_user_id"), "address", ["user_id"], unique=False)
+    op.create_index(
+        "uq_address_default",
+        "address",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("is_default"),
     )
     op.create_table(
         "audit_entry",
@@ -334,6 +431,71 @@ def upgrade() -> None:
         postgresql_where=sa.text("state <> 'revoked'"),
     )
     op.create_table(
+        "order",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("prescription_id", sa.Uuid(), nullable=True),
+        sa.Column("address_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "unpaid",
+                "paid",
+                "packed",
+                "shipped",
+                "delivered",
+                "cancelled",
+                "refunded",
+                name="orderstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_reserved", sa.Boolean(), nullable=False),
+        sa.Column("subtotal", sa.Integer(), nullable=False),
+        sa.Column("credits_used", sa.Integer(), nullable=False),
+        sa.Column("total", sa.Integer(), nullable=False),
+        sa.Column("cancellation_reason", sa.LargeBinary(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("packed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("shipped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("total = subtotal - credits_used", name=op.f("ck_order_total_matches")),
+        sa.ForeignKeyConstraint(
+            ["address_id"], ["address.id"], name=op.f("fk_order_address_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_order_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order")),
+    )
+    op.create_index(op.f("ix_order_address_id"), "order", ["address_id"], unique=False)
+    op.create_index(op.f("ix_order_prescription_id"), "order", ["prescription_id"], unique=False)
+    op.create_index(
+        "ix_order_queue",
+        "order",
+        ["paid_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('paid', 'packed', 'shipped')"),
+    )
+    op.create_index(
+        "ix_order_unpaid",
+        "order",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'unpaid'"),
+    )
+    op.create_index(
+        op.f("ix_order_user_id_created_at_id"),
+        "order",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "socket_connection",
         sa.Column("socket_id", sa.Text(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -348,10 +510,41 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_socket_connection_session_id"), "socket_connection", ["session_id"], unique=False
     )
+    op.create_table(
+        "order_address",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.LargeBinary(), nullable=False),
+        sa.Column("phone", sa.LargeBinary(), nullable=False),
+        sa.Column("line", sa.LargeBinary(), nullable=False),
+        sa.Column("city", sa.LargeBinary(), nullable=False),
+        sa.Column("postcode", sa.LargeBinary(), nullable=False),
+        sa.Column("delivery_note", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["order.id"], name=op.f("fk_order_address_order_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_order_address")),
+    )
+    op.create_table(
+        "order_item",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("drug_id", sa.Uuid(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("price", sa.Integer(), nullable=False),
+        sa.CheckConstraint("qty > 0", name=op.f("ck_order_item_qty_positive")),
+        sa.ForeignKeyConstraint(["drug_id"], ["drug.id"], name=op.f("fk_order_item_drug_id")),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["order.id"], name=op.f("fk_order_item_order_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("order_id", "drug_id", name=op.f("pk_order_item")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("order_item")
+    op.drop_table("order_address")
     op.drop_table("socket_connection")
+    op.drop_table("order")
     op.drop_table("share_grant")
     op.drop_table("pending_sms")
     op.drop_table("notification")
@@ -359,8 +552,13 @@ def downgrade() -> None:
     op.drop_table("consent")
     op.drop_table("auth_session")
     op.drop_table("audit_entry")
+    op.drop_table("address")
     op.drop_table("staff_member")
     op.drop_table("profile")
     op.drop_table("one_time_code")
     op.drop_table("heartbeat")
+    op.drop_table("drug_word")
+    op.drop_table("drug_product")
+    op.drop_table("drug_category")
+    op.drop_table("drug")
     op.drop_table("code_failure")

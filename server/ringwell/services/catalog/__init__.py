@@ -1,0 +1,1 @@
+"""The medicine catalogue: CSV import, search index and search."""
