@@ -11,7 +11,7 @@ export const SCAN_DURATION_MS = 15 * 1000;
  * @param {BluetoothTransport} bluetooth The transport.
  * @param {object} options Scan options.
  * @param {(rings: Peripheral[]) => void} options.onRings Receives all rings found so far.
- * @param {AbortSignal} options.signal Ends the scan early.
+ * @param {globalThis.AbortSignal} options.signal Ends the scan early.
  * @returns {Promise<Peripheral[]>} The rings found.
  */
 export const scanForRings = async (bluetooth, { onRings, signal }) => {

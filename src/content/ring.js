@@ -1,0 +1,130 @@
+/** Why pairing failed, by RingError code. */
+export const PAIRING_PROBLEMS = {
+  permissionDenied: {
+    icon: 'bluetooth-off',
+    title: 'Ringwell needs Bluetooth',
+    message:
+      'Your ring sends its readings over Bluetooth. In Settings, allow Ringwell to use Bluetooth (it may be called Nearby devices or Location), then come back.',
+  },
+  bluetoothOff: {
+    icon: 'bluetooth-off',
+    title: 'Bluetooth is off',
+    message:
+      'Turn on Bluetooth in your phone’s settings. We’ll look for your ring as soon as it’s on.',
+  },
+  locationOff: {
+    icon: 'map-marker-off-outline',
+    title: 'Location is off',
+    message:
+      'This phone can only find Bluetooth devices while Location is on. Ringwell never uses your location.',
+  },
+  bluetoothUnsupported: {
+    icon: 'cellphone-off',
+    title: 'This phone can’t connect to a ring',
+    message:
+      'It doesn’t have the kind of Bluetooth that rings use. You can still use the rest of Ringwell.',
+  },
+  scanFailed: {
+    icon: 'bluetooth-off',
+    title: 'We couldn’t look for rings',
+    message: 'Turn Bluetooth off and on again, then retry.',
+  },
+  unsupportedRing: {
+    icon: 'help-circle-outline',
+    title: 'This ring isn’t supported',
+    message:
+      'Ringwell works with Colmi rings that use the QRing app, such as the R02, R06, R09 and R10, and with standard Bluetooth heart rate monitors and oximeters.',
+  },
+  connectionFailed: {
+    icon: 'link-variant-off',
+    title: 'We couldn’t connect',
+    message:
+      'Put the ring on its charger for a moment, keep it next to your phone and close the QRing app. Then retry.',
+  },
+};
+
+export const RING_HELP_STEPS = [
+  {
+    icon: 'battery-charging',
+    title: 'Wake it up',
+    text: 'Put the ring on its charger until it lights up, then take it off.',
+  },
+  {
+    icon: 'cellphone-wireless',
+    title: 'Bring it close',
+    text: 'Hold the ring next to your phone.',
+  },
+  {
+    icon: 'close-box-outline',
+    title: 'Close other ring apps',
+    text: 'A ring talks to one app at a time. Close QRing here and on any other phone.',
+  },
+  {
+    icon: 'timer-sand',
+    title: 'Give it a minute',
+    text: 'A ring can stay hidden for a minute after another app has used it.',
+  },
+];
+
+/** The label of each RingStatus in which a ring is shown, with advice when it cannot sync. */
+export const RING_STATUSES = {
+  connecting: { label: 'Connecting…', icon: 'bluetooth', tone: 'neutral' },
+  syncing: { label: 'Syncing…', icon: 'sync', tone: 'primary' },
+  synced: { label: 'Connected', icon: 'check-circle', tone: 'primary' },
+  needsReconnect: {
+    label: 'Not connected',
+    icon: 'link-variant-off',
+    tone: 'accent',
+    title: 'Reconnect your ring',
+    message: 'It isn’t connected to this phone yet. Your history is safe.',
+    needsPairingScreen: true,
+  },
+  outOfRange: {
+    label: 'Out of range',
+    icon: 'access-point-off',
+    tone: 'accent',
+    title: 'We can’t reach your ring',
+    message: 'Make sure it’s charged and nearby. It reconnects by itself.',
+  },
+  bluetoothOff: {
+    label: 'Not connected',
+    icon: 'bluetooth-off',
+    tone: 'accent',
+    title: 'Bluetooth is off',
+    message: 'Turn it on so that readings and alerts can come through.',
+  },
+  permissionDenied: {
+    label: 'Not connected',
+    icon: 'bluetooth-off',
+    tone: 'accent',
+    title: 'Ringwell can’t use Bluetooth',
+    message: 'Allow it so that readings and alerts can come through.',
+    needsPairingScreen: true,
+  },
+  syncFailed: {
+    label: 'Sync didn’t finish',
+    icon: 'sync-alert',
+    tone: 'accent',
+    title: 'Your ring stopped answering',
+    message:
+      'We’ll try again in a few minutes. A moment on its charger often helps.',
+  },
+};
+
+export const NOTHING_RECORDED_NOTICE = {
+  icon: 'heart-off-outline',
+  title: 'Your ring has recorded nothing lately',
+  message: 'Wear it snugly, with the sensors on the palm side of your finger.',
+};
+
+export const SLEEP_UNAVAILABLE_NOTICE = {
+  icon: 'sleep-off',
+  title: 'Your ring didn’t send its sleep record',
+  message: 'We’ll ask for it again at the next sync.',
+};
+
+export const NOTIFICATIONS_OFF_NOTICE = {
+  icon: 'bell-off-outline',
+  title: 'Notifications are off',
+  message: 'You could miss a health alert.',
+};

@@ -1,0 +1,65 @@
+import {
+  EmptyState,
+  ErrorState,
+  RingIllustration,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+} from '../../components/common';
+import { RING_STATUSES } from '../../content/ring';
+import { useRingState } from '../../hooks/useRing';
+import { useServices } from '../../hooks/useServices';
+import { radii } from '../../theme';
+import PairedRing from './PairedRing';
+
+const DevicesScreen = ({ navigation }) => {
+  const { ring } = useServices();
+  const ringState = useRingState();
+  const { status, device } = ringState;
+  const openPairing = () => navigation.navigate('RingPairing');
+
+  const renderContent = () => {
+    if (device && RING_STATUSES[status]) {
+      return <PairedRing ringState={ringState} onPair={openPairing} />;
+    }
+    if (status === 'loadFailed') {
+      return (
+        <ErrorState
+          title="We couldn’t check for your ring"
+          message="Check your connection and try again."
+          onRetry={ring.sync}
+        />
+      );
+    }
+    if (status === 'unpaired') {
+      return (
+        <EmptyState
+          illustration={<RingIllustration />}
+          title="No ring paired"
+          message="A ring measures your heart rate, blood oxygen and sleep, day and night."
+          actionLabel="Pair your ring"
+          actionIcon="bluetooth"
+          onAction={openPairing}
+        />
+      );
+    }
+    return (
+      <>
+        <Skeleton height={232} radius={radii.card} />
+        <SkeletonRows count={2} />
+      </>
+    );
+  };
+
+  return (
+    <Screen
+      title="Devices"
+      onRefresh={ring.sync}
+      offlineMessage="Your ring still syncs. Pairing and unpairing need a connection."
+    >
+      {renderContent()}
+    </Screen>
+  );
+};
+
+export default DevicesScreen;

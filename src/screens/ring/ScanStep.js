@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { Button, Notice } from '../../components/common';
+import FoundRings from '../../components/ring/FoundRings';
+import RingHelpSheet from '../../components/ring/RingHelpSheet';
+import ScanProgress from '../../components/ring/ScanProgress';
+import { useRingState } from '../../hooks/useRing';
+import PairingFrame from './PairingFrame';
+
+const SCANNING = {
+  title: 'Looking for your ring…',
+  message: 'Keep it close to your phone.',
+};
+const FOUND = {
+  title: 'Tap your ring',
+  message: 'The closest ring usually has the strongest signal.',
+};
+const NONE_FOUND = {
+  icon: 'magnify-close',
+  tone: 'accent',
+  title: 'No ring found',
+  message: 'Make sure the ring is charged and nearby.',
+};
+
+const ScanStep = ({ step, rings, startScan, pairRing }) => {
+  const { device } = useRingState();
+  const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const isScanning = step === 'scanning';
+  const outcome = rings.length > 0 ? FOUND : NONE_FOUND;
+
+  const handleSearchAgain = () => {
+    setIsHelpVisible(false);
+    if (!isScanning) {
+      startScan();
+    }
+  };
+
+  return (
+    <PairingFrame
+      {...(isScanning ? SCANNING : outcome)}
+      progress={isScanning && <ScanProgress />}
+      footer={
+        <>
+          {!isScanning && rings.length === 0 && (
+            <Button label="Retry" icon="refresh" onPress={startScan} />
+          )}
+          <Button
+            label="I can’t see my ring"
+            variant="outline"
+            onPress={() => setIsHelpVisible(true)}
+          />
+        </>
+      }
+    >
+      {rings.length > 0 && <FoundRings rings={rings} onSelect={pairRing} />}
+      {rings.length > 0 && device && (
+        <Notice
+          message={`Your ring is ${device.name ?? device.model}. Choosing another one replaces it, and keeps your history.`}
+        />
+      )}
+      <RingHelpSheet
+        visible={isHelpVisible}
+        onClose={() => setIsHelpVisible(false)}
+        onSearchAgain={handleSearchAgain}
+      />
+    </PairingFrame>
+  );
+};
+
+export default ScanStep;
