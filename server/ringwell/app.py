@@ -88,7 +88,7 @@ def create_app(
         app.cli.add_command(module.command_group)
 
     import_submodules(tasks)
-    app.extensions["celery"] = create_celery(app, config.redis_url or "memory://")
+    app.extensions["celery"] = create_celery(app, config.redis_url or "memory://localhost")
 
     # Sockets authenticate with a token, never a cookie, so any origin is safe.
     socketio.init_app(

@@ -330,6 +330,33 @@ def upgrade() -> None:
         op.f("ix_credit_entry_user_id_at_id"), "credit_entry", ["user_id", "at", "id"], unique=False
     )
     op.create_table(
+        "encouragement",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.LargeBinary(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sender_id"],
+            ["profile.id"],
+            name=op.f("fk_encouragement_sender_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_encouragement_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_encouragement")),
+    )
+    op.create_index(
+        op.f("ix_encouragement_sender_id"), "encouragement", ["sender_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_encouragement_user_id_at_id"),
+        "encouragement",
+        ["user_id", "at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "notification",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -548,6 +575,7 @@ def downgrade() -> None:
     op.drop_table("share_grant")
     op.drop_table("pending_sms")
     op.drop_table("notification")
+    op.drop_table("encouragement")
     op.drop_table("credit_entry")
     op.drop_table("consent")
     op.drop_table("auth_session")

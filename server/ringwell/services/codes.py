@@ -90,3 +90,9 @@ def delete_old_codes(now: datetime) -> None:
     db.session.execute(delete(OneTimeCode).where(OneTimeCode.created_at < now - SEND_WINDOW))
     db.session.execute(delete(CodeFailure).where(CodeFailure.created_at < now - FAILURE_WINDOW))
     db.session.commit()
+
+
+def delete_codes(phone: str) -> None:
+    phone_hash = compute_keyed_hash(phone)
+    db.session.execute(delete(OneTimeCode).filter_by(phone_hash=phone_hash))
+    db.session.execute(delete(CodeFailure).filter_by(phone_hash=phone_hash))

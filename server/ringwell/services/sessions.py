@@ -1,5 +1,7 @@
 """Sessions: their tokens, their sockets and their end."""
 
+import uuid
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import partial
 
@@ -8,12 +10,23 @@ from sqlalchemy import ColumnElement, delete, select
 
 from ringwell.after_commit import run_after_commit
 from ringwell.clock import get_now
+from ringwell.errors import NotFoundError
 from ringwell.extensions import db, socketio
 from ringwell.models.auth import AuthSession, SocketConnection
 from ringwell.models.profile import Profile
 from ringwell.models.staff import StaffMember
+from ringwell.pagination import Page, PageQuery, paginate
 
 SESSION_LIFETIME = timedelta(days=30)
+
+
+@dataclass(frozen=True)
+class SignedInPhone:
+    id: uuid.UUID
+    device_name: str | None
+    is_current: bool
+    created_at: datetime
+    last_active_at: datetime
 
 
 def create_token(auth_session: AuthSession) -> str:
@@ -68,3 +81,28 @@ def record_socket(auth_session: AuthSession, socket_id: str) -> None:
 def remove_socket(socket_id: str) -> None:
     db.session.execute(delete(SocketConnection).filter_by(socket_id=socket_id))
     db.session.commit()
+
+
+def list_signed_in_phones(current_session: AuthSession, query: PageQuery) -> Page[SignedInPhone]:
+    statement = select(AuthSession).where(
+        AuthSession.user_id == current_session.user_id, AuthSession.expires_at > get_now()
+    )
+    page = paginate(statement, query, (AuthSession.created_at, AuthSession.id))
+    phones = [
+        SignedInPhone(
+            id=auth_session.id,
+            device_name=auth_session.device_name,
+            is_current=auth_session.id == current_session.id,
+            created_at=auth_session.created_at,
+            last_active_at=auth_session.last_active_at,
+        )
+        for auth_session in page.items
+    ]
+    return Page(phones, page.next_cursor)
+
+
+def end_own_session(profile: Profile, session_id: uuid.UUID) -> None:
+    auth_session = db.session.get(AuthSession, session_id)
+    if auth_session is None or auth_session.user_id != profile.id:
+        raise NotFoundError
+    end_session(auth_session)

@@ -7,6 +7,7 @@ from ringwell.models.profile import Profile
 from ringwell.services.codes import consume_code
 from ringwell.services.profiles import create_profile, find_profile
 from ringwell.services.sessions import start_session
+from ringwell.services.share_grants import accept_invites
 
 
 @dataclass(frozen=True)
@@ -23,4 +24,5 @@ def sign_in_patient(
     profile = find_profile(phone) or create_profile(phone)
     if time_zone is not None:
         profile.time_zone = time_zone
+    accept_invites(profile)
     return SignIn(start_session(profile, device_name), profile)
