@@ -9,25 +9,11 @@ from datetime import date
 from typing import Protocol
 
 from ringwell.gateways.chat_facts import ChatFacts
+from ringwell.measure_statistics import MeasureStatistics
 
 
 class AiGatewayError(Exception):
     """The gateway produced no usable text. The message contains no patient data."""
-
-
-@dataclass(frozen=True)
-class MeasureFacts:
-    """Statistics of one measure over a report's period."""
-
-    min: float
-    avg: float
-    max: float
-    # The local dates on which `min` and `max` first occurred.
-    min_date: date
-    max_date: date
-    # The number of readings; for sleep, the number of nights.
-    count: int
-    previous_avg: float | None = None
 
 
 @dataclass(frozen=True)
@@ -43,12 +29,12 @@ class ReportFacts:
     heart_rate_low_limit: float
     heart_rate_high_limit: float
     blood_oxygen_low_limit: float
-    heart_rate_bpm: MeasureFacts | None = None
-    blood_oxygen_percent: MeasureFacts | None = None
-    sleep_minutes_per_night: MeasureFacts | None = None
-    systolic_mmhg: MeasureFacts | None = None
-    diastolic_mmhg: MeasureFacts | None = None
-    glucose: MeasureFacts | None = None
+    heart_rate_bpm: MeasureStatistics | None = None
+    blood_oxygen_percent: MeasureStatistics | None = None
+    sleep_minutes_per_night: MeasureStatistics | None = None
+    systolic_mmhg: MeasureStatistics | None = None
+    diastolic_mmhg: MeasureStatistics | None = None
+    glucose: MeasureStatistics | None = None
     glucose_unit: str | None = None
 
 

@@ -2,13 +2,10 @@
 
 from datetime import date
 
-from ringwell.gateways.ai import MeasureFacts, ReportFacts
+from ringwell.gateways.ai import ReportFacts
 from ringwell.gateways.wording import format_count, format_duration, format_number, round_half_up
+from ringwell.measure_statistics import Change, MeasureStatistics
 
-# An average that differs from the previous period's by less than this is "about the same".
-HEART_RATE_TOLERANCE_BPM = 3
-BLOOD_OXYGEN_TOLERANCE_PERCENT = 2
-SLEEP_TOLERANCE_MINUTES = 15
 SHORT_SLEEP_MINUTES = 6 * 60
 
 FOLLOW_UP_ADVICE = "that is worth raising with your health manager."
@@ -29,7 +26,7 @@ def _describe_heart_rate(facts: ReportFacts) -> list[str]:
     heart_rate = facts.heart_rate_bpm
     if heart_rate is None:
         return []
-    comparison = _compare_averages(facts, heart_rate, HEART_RATE_TOLERANCE_BPM, "beat")
+    comparison = _compare_averages(facts, heart_rate, "beat")
     sentences = [
         f"Your heart rate averaged {format_number(heart_rate.avg)} beats a minute{comparison}."
     ]
@@ -55,7 +52,7 @@ def _describe_blood_oxygen(facts: ReportFacts) -> list[str]:
     oxygen = facts.blood_oxygen_percent
     if oxygen is None:
         return []
-    comparison = _compare_averages(facts, oxygen, BLOOD_OXYGEN_TOLERANCE_PERCENT, "point")
+    comparison = _compare_averages(facts, oxygen, "point")
     lowest = f"{format_number(oxygen.min)}%"
     return [
         f"Your blood oxygen averaged {format_number(oxygen.avg)}%{comparison}.",
@@ -73,7 +70,7 @@ def _describe_sleep(facts: ReportFacts) -> list[str]:
     if sleep.previous_avg is not None:
         difference = round_half_up(sleep.avg) - round_half_up(sleep.previous_avg)
         previous_period = "the night before" if facts.period == "day" else _name_previous(facts)
-        if abs(difference) < SLEEP_TOLERANCE_MINUTES:
+        if sleep.change == Change.STEADY:
             comparison = f", about the same as {previous_period}"
         else:
             direction = "more" if difference > 0 else "less"
@@ -132,15 +129,14 @@ def _describe_manual_average(measure_name: str, reading_count: int, average: str
     return f"Your {reading_count} {measure_name} readings averaged {average}."
 
 
-def _compare_averages(facts: ReportFacts, measure: MeasureFacts, tolerance: int, unit: str) -> str:
+def _compare_averages(facts: ReportFacts, measure: MeasureStatistics, unit: str) -> str:
     """Return a clause that compares the rounded averages, or "" without a previous period."""
     if measure.previous_avg is None:
         return ""
-    difference = round_half_up(measure.avg) - round_half_up(measure.previous_avg)
-    if abs(difference) < tolerance:
+    if measure.change == Change.STEADY:
         return f", about the same as {_name_previous(facts)}"
-    direction = "higher" if difference > 0 else "lower"
-    return f", {format_count(abs(difference), unit)} {direction} than {_name_previous(facts)}"
+    difference = abs(round_half_up(measure.avg) - round_half_up(measure.previous_avg))
+    return f", {format_count(difference, unit)} {measure.change} than {_name_previous(facts)}"
 
 
 def _name_previous(facts: ReportFacts) -> str:

@@ -6,13 +6,14 @@ from datetime import date
 
 import pytest
 
-from ringwell.gateways.ai import AiGatewayError, MeasureFacts, ReportFacts
+from ringwell.gateways.ai import AiGatewayError, ReportFacts
 from ringwell.gateways.chat_completions import ChatCompletionsAiGateway
 from ringwell.gateways.chat_facts import ChatFacts
+from ringwell.measure_statistics import MeasureStatistics
 
 PATH = "/v1/chat/completions"
 DAY = date(2026, 1, 5)
-FACTS = ReportFacts("day", DAY, DAY, 45, 120, 90, MeasureFacts(52, 71, 102, DAY, DAY, 288))
+FACTS = ReportFacts("day", DAY, DAY, 45, 120, 90, MeasureStatistics(52, 71, 102, DAY, DAY, 288))
 
 
 def build_completion(content, finish_reason="stop", **message_fields):
