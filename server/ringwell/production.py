@@ -8,7 +8,10 @@ from pydantic import ValidationError
 from ringwell.app import create_app
 from ringwell.config import ProductionSettings
 from ringwell.gateways import Gateways
+from ringwell.gateways.ai import AiGateway
+from ringwell.gateways.chat_completions import ChatCompletionsAiGateway
 from ringwell.gateways.kannel import KannelSmsGateway
+from ringwell.gateways.rule_based_ai import RuleBasedAiGateway
 from ringwell.logs import configure_json_logging
 
 
@@ -21,8 +24,17 @@ def load_production_settings() -> ProductionSettings:
         raise SystemExit("Invalid settings:\n" + "\n".join(lines)) from None
 
 
+def create_ai_gateway(settings: ProductionSettings) -> AiGateway:
+    if settings.ai_base_url is None:
+        return RuleBasedAiGateway()
+    return ChatCompletionsAiGateway(
+        settings.ai_base_url, settings.ai_model, settings.ai_api_key, settings.ai_timeout_seconds
+    )
+
+
 def create_production_gateways(settings: ProductionSettings) -> Gateways:
     return Gateways(
+        ai=create_ai_gateway(settings),
         sms=KannelSmsGateway(
             settings.kannel_url,
             settings.kannel_username,

@@ -1,5 +1,6 @@
 """Stand-ins for outside services, used by the development entry and by the tests."""
 
+from dev.gateways.ai import FakeAiGateway
 from dev.gateways.sms import FakeSmsGateway
 from ringwell.config import Settings
 from ringwell.gateways import Gateways
@@ -8,4 +9,5 @@ from ringwell.gateways import Gateways
 def create_fake_gateways(settings: Settings) -> Gateways:
     return Gateways(
         sms=FakeSmsGateway(),
+        ai=FakeAiGateway(),
     )

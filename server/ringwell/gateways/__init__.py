@@ -5,12 +5,14 @@ from typing import cast
 
 from flask import current_app
 
+from ringwell.gateways.ai import AiGateway
 from ringwell.gateways.sms import SmsGateway
 
 
 @dataclass(frozen=True)
 class Gateways:
     sms: SmsGateway
+    ai: AiGateway
 
 
 def get_gateways() -> Gateways:
