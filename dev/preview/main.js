@@ -6,6 +6,7 @@ import App from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { createServices } from '../../src/services/createServices';
 import { openRoute } from '../../src/utils/routes';
+import { createRingSimulator } from '../fakes/ringSimulator';
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import DevPanel from './DevPanel';
 import { createSwitchableNetwork } from './switchableNetwork';
@@ -17,7 +18,7 @@ enableScreens();
 const config = { apiUrl: `${window.location.origin}/api` };
 const network = createSwitchableNetwork();
 const services = createServices(
-  createPreviewAdapters(),
+  createPreviewAdapters({ bluetooth: createRingSimulator() }),
   config,
   network.transports,
 );

@@ -9,14 +9,17 @@ import { ApiError } from '../utils/errors';
 import { createConnectivity } from './connectivity';
 import { createPushService } from './PushService';
 import { createQueryCacheHandler, createQueryClient } from './queryCache';
+import { createRingService } from './ring/RingService';
 import { createSession } from './session';
+
+const RING_QUERY_KEYS = [['home'], ['trends'], ['alerts']];
 
 /**
  * Builds the services of one JavaScript runtime. It needs no React, so a background run can use it.
  * Await `ready` before reading the session.
  * @param {import('./interfaces').Adapters} adapters
  * @param {{apiUrl: string}} config
- * @param {{httpAdapter?: import('axios').AxiosAdapter, openSocket?: typeof import('socket.io-client').io}} [transports] Default to the network.
+ * @param {{httpAdapter?: import('axios').AxiosAdapter, openSocket?: typeof import('socket.io-client').io, ring?: import('./ring/RingService').RingService}} [transports] Default to the network and Bluetooth.
  */
 export const createServices = (adapters, config, transports = {}) => {
   const { crashReporter, notifications, secureStorage } = adapters;
@@ -66,6 +69,17 @@ export const createServices = (adapters, config, transports = {}) => {
     reportError,
   });
 
+  const ring =
+    transports.ring ??
+    createRingService({
+      adapters,
+      http,
+      onServerChange: () =>
+        RING_QUERY_KEYS.forEach(queryKey =>
+          queryClient.invalidateQueries({ queryKey }),
+        ),
+    });
+
   const catchUp = () => {
     if (session.getUserId()) {
       push.catchUp().catch(reportError);
@@ -82,6 +96,7 @@ export const createServices = (adapters, config, transports = {}) => {
     socket.on('connect_error', connectivity.probeServer),
     focusManager.subscribe(isFocused => isFocused && catchUp()),
     onlineManager.subscribe(isOnline => isOnline && catchUp()),
+    onlineManager.subscribe(isOnline => isOnline && ring.sync()),
   ];
 
   session.addAccountHandler(createQueryCacheHandler(queryClient));
@@ -90,6 +105,12 @@ export const createServices = (adapters, config, transports = {}) => {
     stop: () => crashReporter.setUserId(null),
   });
   session.addAccountHandler({ start: socket.connect, stop: socket.disconnect });
+  session.addAccountHandler({
+    start: ring.setAccount,
+    stop: () => ring.setAccount(null),
+    clear: ring.clearAccountData,
+    countUnsent: () => ring.getState().unsentCount,
+  });
   session.addAccountHandler({ stop: () => notifications.cancelAll() });
 
   return {
@@ -100,6 +121,7 @@ export const createServices = (adapters, config, transports = {}) => {
     push,
     queryClient,
     reportError,
+    ring,
     session,
     socket,
     store,
@@ -108,6 +130,7 @@ export const createServices = (adapters, config, transports = {}) => {
     dispose: () => {
       subscriptions.forEach(unsubscribe => unsubscribe());
       connectivity.stop();
+      ring.setAccount(null);
       socket.disconnect();
       queryClient.clear();
     },

@@ -46,21 +46,58 @@ export const DEFAULT_SCENARIO = {
 
 // Each scenario overrides DEFAULT_SCENARIO. `createLogs` takes the wall time of its start.
 export const SCENARIOS = {
-  normal: { label: 'Normal' },
-  lowSpo2: { label: 'Low SpO₂', createLogs: createLowSpo2Logs },
+  normal: {
+    label: 'Normal',
+    hint: 'Heart rate 72, with three days of history.',
+  },
+  lowSpo2: {
+    label: 'Low SpO₂',
+    hint: 'Logs 88%. The app measures twice more, which raises the alert.',
+    createLogs: createLowSpo2Logs,
+  },
   highHeartRate: {
     label: 'High heart rate',
+    hint: '134 bpm. The next ten minutes are logged ahead, so the alert comes within a minute, and other heart rates follow only after them.',
     createLogs: startedAt => createHeartRateEpisodeLogs(startedAt, 134),
   },
   lowHeartRate: {
     label: 'Low heart rate',
+    hint: '41 bpm, logged ahead like the high heart rate.',
     createLogs: startedAt => createHeartRateEpisodeLogs(startedAt, 41),
   },
-  notWorn: { label: 'Records nothing', createLogs: () => EMPTY_LOGS },
-  lowBattery: { label: 'Low battery', batteryPercent: 12 },
-  outOfRange: { label: 'Out of range', devices: 'none' },
-  noRingFound: { label: 'No ring found', devices: 'headphones' },
-  bluetoothOff: { label: 'Bluetooth off', bluetoothState: 'off' },
-  unsupportedRing: { label: 'Unsupported ring', devices: 'unsupportedRing' },
-  oximeter: { label: 'Standard oximeter', devices: 'oximeter' },
+  notWorn: {
+    label: 'Records nothing',
+    hint: 'Empty logs. Pair a ring for the first time to see the notice.',
+    createLogs: () => EMPTY_LOGS,
+  },
+  lowBattery: {
+    label: 'Low battery',
+    hint: '12%, with one notification.',
+    batteryPercent: 12,
+  },
+  outOfRange: {
+    label: 'Out of range',
+    hint: 'Choose Normal to see the ring reconnect by itself.',
+    devices: 'none',
+  },
+  noRingFound: {
+    label: 'No ring found',
+    hint: 'A scan finds only headphones.',
+    devices: 'headphones',
+  },
+  bluetoothOff: {
+    label: 'Bluetooth off',
+    hint: 'Choose Normal to turn it back on.',
+    bluetoothState: 'off',
+  },
+  unsupportedRing: {
+    label: 'Unsupported ring',
+    hint: 'A scan finds an R11, which uses another protocol.',
+    devices: 'unsupportedRing',
+  },
+  oximeter: {
+    label: 'Standard oximeter',
+    hint: 'A scan also finds an oximeter, which gives one reading a minute.',
+    devices: 'oximeter',
+  },
 };
