@@ -8,7 +8,7 @@ import phonenumbers
 from cryptography.fernet import Fernet
 from flask import current_app
 from limits import parse_many
-from pydantic import AfterValidator, Field, field_validator
+from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -68,6 +68,10 @@ class Settings(BaseSettings):
     care_team_time_zone: ZoneInfo = ZoneInfo("America/New_York")
     care_team_start_hour: int = Field(default=8, ge=0, le=23)
     care_team_end_hour: int = Field(default=20, ge=1, le=24)
+    # ISO weekday numbers (Monday is 1), as a JSON list.
+    care_team_weekdays: frozenset[Annotated[int, Field(ge=1, le=7)]] = Field(
+        default=frozenset({1, 2, 3, 4, 5}), min_length=1
+    )
 
     mail_server: str = "localhost"
     mail_port: int = 25
@@ -87,7 +91,15 @@ class Settings(BaseSettings):
     default_rate_limit: RateLimit = "600 per minute"
     invite_rate_limit: RateLimit = "10 per day"
     encouragement_rate_limit: RateLimit = "20 per hour"
+    upload_rate_limit: RateLimit = "120 per hour"
     export_rate_limit: RateLimit = "10 per hour"
+
+    @field_validator("care_team_end_hour")
+    @classmethod
+    def validate_end_hour(cls, end_hour: int, info: ValidationInfo) -> int:
+        if end_hour <= info.data.get("care_team_start_hour", 0):
+            raise ValueError("must be greater than CARE_TEAM_START_HOUR")
+        return end_hour
 
     @field_validator("encryption_keys", mode="before")
     @classmethod

@@ -12,6 +12,7 @@ from ringwell.gateways.ai import AiGateway
 from ringwell.gateways.chat_completions import ChatCompletionsAiGateway
 from ringwell.gateways.kannel import KannelSmsGateway
 from ringwell.gateways.rule_based_ai import RuleBasedAiGateway
+from ringwell.gateways.storage import LocalDiskStorageGateway
 from ringwell.logs import configure_json_logging
 
 
@@ -34,6 +35,7 @@ def create_ai_gateway(settings: ProductionSettings) -> AiGateway:
 
 def create_production_gateways(settings: ProductionSettings) -> Gateways:
     return Gateways(
+        storage=LocalDiskStorageGateway(settings.storage_directory),
         ai=create_ai_gateway(settings),
         sms=KannelSmsGateway(
             settings.kannel_url,

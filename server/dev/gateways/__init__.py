@@ -4,10 +4,12 @@ from dev.gateways.ai import FakeAiGateway
 from dev.gateways.sms import FakeSmsGateway
 from ringwell.config import Settings
 from ringwell.gateways import Gateways
+from ringwell.gateways.storage import LocalDiskStorageGateway
 
 
 def create_fake_gateways(settings: Settings) -> Gateways:
     return Gateways(
+        storage=LocalDiskStorageGateway(settings.storage_directory),
         sms=FakeSmsGateway(),
         ai=FakeAiGateway(),
     )

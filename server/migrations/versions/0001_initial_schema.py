@@ -123,6 +123,11 @@ def upgrade() -> None:
         op.f("ix_one_time_code_phone_hash"), "one_time_code", ["phone_hash"], unique=False
     )
     op.create_table(
+        "pending_image_deletion",
+        sa.Column("image_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("image_id", name=op.f("pk_pending_image_deletion")),
+    )
+    op.create_table(
         "profile",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
@@ -276,6 +281,35 @@ def upgrade() -> None:
     op.create_index(op.f("ix_auth_session_staff_id"), "auth_session", ["staff_id"], unique=False)
     op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
     op.create_table(
+        "care_team_notice",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "urgent_chat",
+                "urgent_complaint",
+                "new_alert",
+                "overdue_reply",
+                name="noticereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["profile.id"],
+            name=op.f("fk_care_team_notice_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_care_team_notice")),
+    )
+    op.create_index(
+        op.f("ix_care_team_notice_user_id"), "care_team_notice", ["user_id"], unique=False
+    )
+    op.create_table(
         "consent",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -354,6 +388,47 @@ def upgrade() -> None:
         op.f("ix_encouragement_user_id_at_id"),
         "encouragement",
         ["user_id", "at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "medical_record",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "lab",
+                "imaging",
+                "discharge",
+                "prescription",
+                "other",
+                name="recordtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("title", sa.LargeBinary(), nullable=True),
+        sa.Column("staff_summary", sa.LargeBinary(), nullable=True),
+        sa.Column("summarized_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_medical_record_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_medical_record")),
+    )
+    op.create_index(
+        "ix_medical_record_unsummarized",
+        "medical_record",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("summarized_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_medical_record_user_id_date_created_at_id"),
+        "medical_record",
+        ["user_id", "date", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -457,6 +532,37 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("state <> 'revoked'"),
     )
+    op.create_table(
+        "image",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("original_name", sa.LargeBinary(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("is_attached", sa.Boolean(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
+        sa.Column("page_index", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["record_id"],
+            ["medical_record.id"],
+            name=op.f("fk_image_record_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_image_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_image")),
+    )
+    op.create_index(op.f("ix_image_record_id"), "image", ["record_id"], unique=False)
+    op.create_index(
+        "ix_image_unattached",
+        "image",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_attached"),
+    )
+    op.create_index(op.f("ix_image_user_id"), "image", ["user_id"], unique=False)
     op.create_table(
         "order",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -572,17 +678,21 @@ def downgrade() -> None:
     op.drop_table("order_address")
     op.drop_table("socket_connection")
     op.drop_table("order")
+    op.drop_table("image")
     op.drop_table("share_grant")
     op.drop_table("pending_sms")
     op.drop_table("notification")
+    op.drop_table("medical_record")
     op.drop_table("encouragement")
     op.drop_table("credit_entry")
     op.drop_table("consent")
+    op.drop_table("care_team_notice")
     op.drop_table("auth_session")
     op.drop_table("audit_entry")
     op.drop_table("address")
     op.drop_table("staff_member")
     op.drop_table("profile")
+    op.drop_table("pending_image_deletion")
     op.drop_table("one_time_code")
     op.drop_table("heartbeat")
     op.drop_table("drug_word")

@@ -7,11 +7,13 @@ from flask import current_app
 
 from ringwell.gateways.ai import AiGateway
 from ringwell.gateways.sms import SmsGateway
+from ringwell.gateways.storage import StorageGateway
 
 
 @dataclass(frozen=True)
 class Gateways:
     sms: SmsGateway
+    storage: StorageGateway
     ai: AiGateway
 
 

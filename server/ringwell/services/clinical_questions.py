@@ -2,7 +2,7 @@
 
 from enum import StrEnum
 
-from ringwell.services.text_matching import PhraseMatcher
+from ringwell.text_matching import PhraseMatcher
 
 
 class ClinicalQuestion(StrEnum):

@@ -6,7 +6,7 @@ The patterns favour recall: a false positive shows advice, a false negative dela
 import re
 from enum import StrEnum
 
-from ringwell.services.text_matching import PhraseMatcher
+from ringwell.text_matching import PhraseMatcher
 
 
 class RedFlag(StrEnum):

@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from ringwell.config import get_settings
+
 REPLY_WINDOW = timedelta(hours=12)
 
 
@@ -50,3 +52,13 @@ class WorkingHours:
     def _to_utc(self, day: date, hour: int) -> datetime:
         midnight = datetime.combine(day, time(), self.time_zone)
         return (midnight + timedelta(hours=hour)).astimezone(UTC)
+
+
+def get_working_hours() -> WorkingHours:
+    settings = get_settings()
+    return WorkingHours(
+        settings.care_team_time_zone,
+        settings.care_team_weekdays,
+        settings.care_team_start_hour,
+        settings.care_team_end_hour,
+    )
