@@ -20,9 +20,12 @@ const untranspiledPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  testTimeout: 30_000,
   testMatch: ['**/*.test.js'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/reference/'],
-  modulePathIgnorePatterns: ['<rootDir>/server/'],
+  modulePathIgnorePatterns: ['<rootDir>/server/.venv/'],
   transform: {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },

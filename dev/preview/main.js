@@ -5,6 +5,7 @@ import { enableScreens } from 'react-native-screens';
 import App from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { createServices } from '../../src/services/createServices';
+import { displayModeChosen } from '../../src/store/preferencesSlice';
 import { openRoute } from '../../src/utils/routes';
 import { createRingSimulator } from '../fakes/ringSimulator';
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
@@ -27,6 +28,7 @@ const services = createServices(
 window.ringwell = {
   services,
   navigationRef,
+  setDisplayMode: mode => services.store.dispatch(displayModeChosen(mode)),
   openRoute: (name, params) => openRoute(navigationRef, name, params),
 };
 

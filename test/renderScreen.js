@@ -1,0 +1,90 @@
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, render, userEvent } from '@testing-library/react-native';
+import AppProviders from '../src/AppProviders';
+import ToastHost from '../src/components/common/ToastHost';
+import NavigationRoot from '../src/navigation/NavigationRoot';
+import { navigationRef } from '../src/navigation/navigationRef';
+import StackNavigator from '../src/navigation/StackNavigator';
+import { displayModeReceived } from '../src/store/preferencesSlice';
+import { createTestServices } from './createTestServices';
+import { createFakeApi } from './fakes/createFakeApi';
+
+// Query results arrive outside any user event, so their renders need their own act().
+notifyManager.setNotifyFunction(notify => act(notify));
+
+const PreviousScreen = () => null;
+
+/**
+ * Renders one screen, or any component, inside the app's providers and a stack.
+ * @param {import('react').ComponentType} Component
+ * @param {object} [options]
+ * @param {object} [options.params] The route's params.
+ * @param {object} [options.profile] Fields that differ from the default profile.
+ * @param {(context: {api: object, services: object}) => unknown} [options.setUp] Runs after sign-in, before the first render.
+ */
+export const renderScreen = async (
+  Component,
+  {
+    params,
+    profile,
+    displayMode = 'standard',
+    isOnline = true,
+    isSignedIn = true,
+    api = createFakeApi(),
+    adapters,
+    setUp,
+  } = {},
+) => {
+  Object.assign(api.state.profile, { displayMode }, profile);
+  const context = await createTestServices({ api, adapters, isSignedIn });
+  const { services, socket } = context;
+  await setUp?.(context);
+  services.store.dispatch(displayModeReceived(displayMode));
+  services.queryClient.setQueryData(['config'], { ...api.state.config });
+  if (isSignedIn) {
+    services.queryClient.setQueryData(['me'], { ...api.state.profile });
+  }
+
+  const applyOnline = nextIsOnline => {
+    api.isReachable = nextIsOnline;
+    onlineManager.setOnline(nextIsOnline);
+  };
+  applyOnline(isOnline);
+
+  let openedRoute;
+  const recordOpenedRoute = ({ payload }) => {
+    const isTab = payload?.name === 'Tabs';
+    openedRoute = {
+      name: isTab ? payload.params.screen : payload?.name,
+      params: isTab ? payload.params.params : payload?.params,
+    };
+  };
+
+  render(
+    <AppProviders services={services}>
+      <NavigationRoot
+        initialState={{
+          routes: [{ name: 'Previous' }, { name: 'Tested', params }],
+        }}
+        onUnhandledAction={recordOpenedRoute}
+      >
+        <StackNavigator
+          screens={{ Previous: PreviousScreen, Tested: Component }}
+        />
+      </NavigationRoot>
+      <ToastHost autoHide={false} />
+    </AppProviders>,
+  );
+  await act(async () => {});
+
+  return {
+    ...context,
+    user: userEvent.setup(),
+    /** Returns `{name, params}` of the last route that the screen opened. */
+    getOpenedRoute: () => openedRoute,
+    hasGoneBack: () => navigationRef.getCurrentRoute().name === 'Previous',
+    setOnline: nextIsOnline => act(async () => applyOnline(nextIsOnline)),
+    emitSocketEvent: (event, payload) =>
+      act(async () => socket.emit(event, payload)),
+  };
+};

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// @react-navigation/stack logs this warning on import.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).includes('InteractionManager has been deprecated')) {
+    logWarning(message, ...details);
+  }
+};
+
+beforeEach(() => AsyncStorage.clear());
