@@ -10,6 +10,7 @@ from ringwell.config import ProductionSettings
 from ringwell.gateways import Gateways
 from ringwell.gateways.ai import AiGateway
 from ringwell.gateways.chat_completions import ChatCompletionsAiGateway
+from ringwell.gateways.hyperswitch import HyperswitchGateway
 from ringwell.gateways.kannel import KannelSmsGateway
 from ringwell.gateways.rule_based_ai import RuleBasedAiGateway
 from ringwell.gateways.storage import LocalDiskStorageGateway
@@ -42,6 +43,13 @@ def create_production_gateways(settings: ProductionSettings) -> Gateways:
             settings.kannel_username,
             settings.kannel_password,
             settings.kannel_sender,
+        ),
+        payment=HyperswitchGateway(
+            settings.hyperswitch_url,
+            settings.hyperswitch_api_key,
+            settings.hyperswitch_webhook_key,
+            return_url=f"{settings.public_url}/payment-return",
+            profile_id=settings.hyperswitch_profile_id,
         ),
     )
 

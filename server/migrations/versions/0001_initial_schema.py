@@ -364,6 +364,17 @@ def upgrade() -> None:
         op.f("ix_credit_entry_user_id_at_id"), "credit_entry", ["user_id", "at", "id"], unique=False
     )
     op.create_table(
+        "doctor",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("areas", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("fee", sa.Integer(), nullable=False),
+        sa.Column("online", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("fee > 0", name=op.f("ck_doctor_fee_positive")),
+        sa.ForeignKeyConstraint(["id"], ["staff_member.id"], name=op.f("fk_doctor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_doctor")),
+    )
+    op.create_table(
         "encouragement",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -389,6 +400,18 @@ def upgrade() -> None:
         "encouragement",
         ["user_id", "at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "idempotency_key",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_idempotency_key_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_key")),
     )
     op.create_table(
         "medical_record",
@@ -533,6 +556,73 @@ def upgrade() -> None:
         postgresql_where=sa.text("state <> 'revoked'"),
     )
     op.create_table(
+        "consultation",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("doctor_id", sa.Uuid(), nullable=False),
+        sa.Column("complaint", sa.LargeBinary(), nullable=False),
+        sa.Column("include_health_summary", sa.Boolean(), nullable=False),
+        sa.Column("red_flag", sa.Text(), nullable=True),
+        sa.Column("needs_reply", sa.Boolean(), nullable=False),
+        sa.Column("fee", sa.Integer(), nullable=False),
+        sa.Column("credits_used", sa.Integer(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "unpaid",
+                "waiting",
+                "active",
+                "closed",
+                "cancelled",
+                "refunded",
+                name="consultationstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_reply_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unread_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_unread_announced", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["doctor_id"], ["doctor.id"], name=op.f("fk_consultation_doctor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_consultation_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_consultation")),
+    )
+    op.create_index(
+        op.f("ix_consultation_doctor_id_state_opened_at_id"),
+        "consultation",
+        ["doctor_id", "state", "opened_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_consultation_unannounced",
+        "consultation",
+        ["unread_since"],
+        unique=False,
+        postgresql_where=sa.text("unread_since IS NOT NULL AND NOT is_unread_announced"),
+    )
+    op.create_index(
+        op.f("ix_consultation_user_id_opened_at_id"),
+        "consultation",
+        ["user_id", "opened_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_consultation_waiting",
+        "consultation",
+        ["paid_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'waiting'"),
+    )
+    op.create_table(
         "image",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -644,6 +734,64 @@ def upgrade() -> None:
         op.f("ix_socket_connection_session_id"), "socket_connection", ["session_id"], unique=False
     )
     op.create_table(
+        "consult_message",
+        sa.Column("consultation_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "sender",
+            sa.Enum("patient", "doctor", name="consultsender", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("text", sa.LargeBinary(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["consultation_id"],
+            ["consultation.id"],
+            name=op.f("fk_consult_message_consultation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"],
+            ["image.id"],
+            name=op.f("fk_consult_message_image_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("consultation_id", "id", name=op.f("pk_consult_message")),
+    )
+    op.create_index(
+        op.f("ix_consult_message_consultation_id_at_id"),
+        "consult_message",
+        ["consultation_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_consult_message_image_id"), "consult_message", ["image_id"], unique=False
+    )
+    op.create_table(
+        "consultation_record",
+        sa.Column("consultation_id", sa.Uuid(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["consultation_id"],
+            ["consultation.id"],
+            name=op.f("fk_consultation_record_consultation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["record_id"],
+            ["medical_record.id"],
+            name=op.f("fk_consultation_record_record_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "consultation_id", "record_id", name=op.f("pk_consultation_record")
+        ),
+    )
+    op.create_index(
+        op.f("ix_consultation_record_record_id"), "consultation_record", ["record_id"], unique=False
+    )
+    op.create_table(
         "order_address",
         sa.Column("order_id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.LargeBinary(), nullable=False),
@@ -671,19 +819,172 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("order_id", "drug_id", name=op.f("pk_order_item")),
     )
+    op.create_table(
+        "payment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("consultation_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "declined",
+                "expired",
+                "refunded",
+                name="paymentstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("credits_used", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_reconciled", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "consultation_id IS NULL OR order_id IS NULL", name=op.f("ck_payment_one_payable")
+        ),
+        sa.CheckConstraint(
+            "credits_used BETWEEN 0 AND amount", name=op.f("ck_payment_credits_at_most_half")
+        ),
+        sa.ForeignKeyConstraint(
+            ["consultation_id"],
+            ["consultation.id"],
+            name=op.f("fk_payment_consultation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["order.id"], name=op.f("fk_payment_order_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_payment_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment")),
+    )
+    op.create_index(
+        op.f("ix_payment_consultation_id"), "payment", ["consultation_id"], unique=False
+    )
+    op.create_index(op.f("ix_payment_order_id"), "payment", ["order_id"], unique=False)
+    op.create_index(
+        "ix_payment_unreconciled",
+        "payment",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_reconciled"),
+    )
+    op.create_index(op.f("ix_payment_user_id"), "payment", ["user_id"], unique=False)
+    op.create_index(
+        "uq_payment_consultation",
+        "payment",
+        ["consultation_id"],
+        unique=True,
+        postgresql_where=sa.text("state IN ('pending', 'succeeded')"),
+    )
+    op.create_index(
+        "uq_payment_order",
+        "payment",
+        ["order_id"],
+        unique=True,
+        postgresql_where=sa.text("state IN ('pending', 'succeeded')"),
+    )
+    op.create_table(
+        "prescription",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("consultation_id", sa.Uuid(), nullable=False),
+        sa.Column("doctor_id", sa.Uuid(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reissued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["consultation_id"],
+            ["consultation.id"],
+            name=op.f("fk_prescription_consultation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["doctor_id"], ["doctor.id"], name=op.f("fk_prescription_doctor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_prescription_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_prescription")),
+    )
+    op.create_index(
+        op.f("ix_prescription_consultation_id"), "prescription", ["consultation_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_prescription_user_id_issued_at_id"),
+        "prescription",
+        ["user_id", "issued_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "prescription_item",
+        sa.Column("prescription_id", sa.Uuid(), nullable=False),
+        sa.Column("drug_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("dose", sa.LargeBinary(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.CheckConstraint("qty > 0", name=op.f("ck_prescription_item_qty_positive")),
+        sa.ForeignKeyConstraint(
+            ["drug_id"], ["drug.id"], name=op.f("fk_prescription_item_drug_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["prescription_id"],
+            ["prescription.id"],
+            name=op.f("fk_prescription_item_prescription_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("prescription_id", "drug_id", name=op.f("pk_prescription_item")),
+    )
+    op.create_table(
+        "refund",
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["payment_id"], ["payment.id"], name=op.f("fk_refund_payment_id")),
+        sa.PrimaryKeyConstraint("payment_id", name=op.f("pk_refund")),
+    )
+    op.create_index(
+        "ix_refund_unconfirmed",
+        "refund",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("confirmed_at IS NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("refund")
+    op.drop_table("prescription_item")
+    op.drop_table("prescription")
+    op.drop_table("payment")
     op.drop_table("order_item")
     op.drop_table("order_address")
+    op.drop_table("consultation_record")
+    op.drop_table("consult_message")
     op.drop_table("socket_connection")
     op.drop_table("order")
     op.drop_table("image")
+    op.drop_table("consultation")
     op.drop_table("share_grant")
     op.drop_table("pending_sms")
     op.drop_table("notification")
     op.drop_table("medical_record")
+    op.drop_table("idempotency_key")
     op.drop_table("encouragement")
+    op.drop_table("doctor")
     op.drop_table("credit_entry")
     op.drop_table("consent")
     op.drop_table("care_team_notice")

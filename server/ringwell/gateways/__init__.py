@@ -6,6 +6,7 @@ from typing import cast
 from flask import current_app
 
 from ringwell.gateways.ai import AiGateway
+from ringwell.gateways.payment import PaymentGateway
 from ringwell.gateways.sms import SmsGateway
 from ringwell.gateways.storage import StorageGateway
 
@@ -13,6 +14,7 @@ from ringwell.gateways.storage import StorageGateway
 @dataclass(frozen=True)
 class Gateways:
     sms: SmsGateway
+    payment: PaymentGateway
     storage: StorageGateway
     ai: AiGateway
 

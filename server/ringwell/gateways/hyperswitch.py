@@ -89,6 +89,7 @@ class HyperswitchGateway:
         api_key: str,
         webhook_key: str,
         return_url: str,
+        profile_id: str | None = None,
         timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS,
     ) -> None:
         self._client = httpx.Client(
@@ -96,6 +97,7 @@ class HyperswitchGateway:
         )
         self._webhook_key = webhook_key.encode()
         self._return_url = return_url
+        self._profile_id = profile_id
 
     def create_charge(self, request: ChargeRequest) -> Charge:
         response = self._send_request(
@@ -108,6 +110,7 @@ class HyperswitchGateway:
                 "description": request.description,
                 "payment_link": True,
                 "return_url": self._return_url,
+                "profile_id": self._profile_id,
                 "session_expiry": request.expires_in_seconds,
             },
         )

@@ -1,0 +1,59 @@
+"""Makes a repeated creation request return the row that the first one created."""
+
+import hashlib
+import json
+from collections.abc import Callable, Mapping
+from typing import Protocol, TypeVar
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped
+
+from ringwell.errors import ApiError
+from ringwell.extensions import db
+from ringwell.models.idempotency_key import IdempotencyKey
+from ringwell.services.profiles import lock_profile
+
+
+class IdentifiedRow(Protocol):
+    id: Mapped[UUID]
+
+
+RowT = TypeVar("RowT", bound=IdentifiedRow)
+
+
+def create_once(
+    model: type[RowT],
+    user_id: UUID,
+    key: str | None,
+    request: Mapping[str, object],
+    create: Callable[[], RowT],
+) -> RowT:
+    """Call `create` under the profile's lock, unless `user_id` has already used `key`.
+
+    The key is stored in the caller's transaction, so a request that fails does not use it up.
+    """
+    lock_profile(user_id)
+    request_hash = _hash_request(model, request)
+    stored_key = db.session.get(IdempotencyKey, (user_id, key)) if key else None
+    if stored_key is not None:
+        if stored_key.request_hash != request_hash:
+            raise ApiError(
+                409,
+                "idempotency_key_reused",
+                "This request was already sent with different details. Please start again.",
+            )
+        return db.session.get_one(model, stored_key.resource_id, populate_existing=True)
+
+    row = create()
+    db.session.add(row)
+    db.session.flush()
+    if key:
+        db.session.add(
+            IdempotencyKey(user_id=user_id, key=key, request_hash=request_hash, resource_id=row.id)
+        )
+    return row
+
+
+def _hash_request(model: type, request: Mapping[str, object]) -> bytes:
+    serialized = json.dumps([model.__name__, request], sort_keys=True, default=str)
+    return hashlib.sha256(serialized.encode()).digest()
