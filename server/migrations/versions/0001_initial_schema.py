@@ -654,71 +654,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_image_user_id"), "image", ["user_id"], unique=False)
     op.create_table(
-        "order",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=True),
-        sa.Column("prescription_id", sa.Uuid(), nullable=True),
-        sa.Column("address_id", sa.Uuid(), nullable=True),
-        sa.Column("payment_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "state",
-            sa.Enum(
-                "unpaid",
-                "paid",
-                "packed",
-                "shipped",
-                "delivered",
-                "cancelled",
-                "refunded",
-                name="orderstate",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("is_reserved", sa.Boolean(), nullable=False),
-        sa.Column("subtotal", sa.Integer(), nullable=False),
-        sa.Column("credits_used", sa.Integer(), nullable=False),
-        sa.Column("total", sa.Integer(), nullable=False),
-        sa.Column("cancellation_reason", sa.LargeBinary(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("packed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("shipped_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint("total = subtotal - credits_used", name=op.f("ck_order_total_matches")),
-        sa.ForeignKeyConstraint(
-            ["address_id"], ["address.id"], name=op.f("fk_order_address_id"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["profile.id"], name=op.f("fk_order_user_id"), ondelete="SET NULL"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_order")),
-    )
-    op.create_index(op.f("ix_order_address_id"), "order", ["address_id"], unique=False)
-    op.create_index(op.f("ix_order_prescription_id"), "order", ["prescription_id"], unique=False)
-    op.create_index(
-        "ix_order_queue",
-        "order",
-        ["paid_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("state IN ('paid', 'packed', 'shipped')"),
-    )
-    op.create_index(
-        "ix_order_unpaid",
-        "order",
-        ["created_at"],
-        unique=False,
-        postgresql_where=sa.text("state = 'unpaid'"),
-    )
-    op.create_index(
-        op.f("ix_order_user_id_created_at_id"),
-        "order",
-        ["user_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_table(
         "socket_connection",
         sa.Column("socket_id", sa.Text(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -790,6 +725,129 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_consultation_record_record_id"), "consultation_record", ["record_id"], unique=False
+    )
+    op.create_table(
+        "prescription",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("consultation_id", sa.Uuid(), nullable=False),
+        sa.Column("doctor_id", sa.Uuid(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reissued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["consultation_id"],
+            ["consultation.id"],
+            name=op.f("fk_prescription_consultation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["doctor_id"], ["doctor.id"], name=op.f("fk_prescription_doctor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_prescription_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_prescription")),
+    )
+    op.create_index(
+        op.f("ix_prescription_consultation_id"), "prescription", ["consultation_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_prescription_user_id_issued_at_id"),
+        "prescription",
+        ["user_id", "issued_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "order",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("prescription_id", sa.Uuid(), nullable=True),
+        sa.Column("address_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "unpaid",
+                "paid",
+                "packed",
+                "shipped",
+                "delivered",
+                "cancelled",
+                "refunded",
+                name="orderstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_reserved", sa.Boolean(), nullable=False),
+        sa.Column("subtotal", sa.Integer(), nullable=False),
+        sa.Column("credits_used", sa.Integer(), nullable=False),
+        sa.Column("total", sa.Integer(), nullable=False),
+        sa.Column("cancellation_reason", sa.LargeBinary(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("packed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("shipped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("total = subtotal - credits_used", name=op.f("ck_order_total_matches")),
+        sa.ForeignKeyConstraint(
+            ["address_id"], ["address.id"], name=op.f("fk_order_address_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["prescription_id"],
+            ["prescription.id"],
+            name=op.f("fk_order_prescription_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_order_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order")),
+    )
+    op.create_index(op.f("ix_order_address_id"), "order", ["address_id"], unique=False)
+    op.create_index(op.f("ix_order_prescription_id"), "order", ["prescription_id"], unique=False)
+    op.create_index(
+        "ix_order_queue",
+        "order",
+        ["paid_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('paid', 'packed', 'shipped')"),
+    )
+    op.create_index(
+        "ix_order_unpaid",
+        "order",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'unpaid'"),
+    )
+    op.create_index(
+        op.f("ix_order_user_id_created_at_id"),
+        "order",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "prescription_item",
+        sa.Column("prescription_id", sa.Uuid(), nullable=False),
+        sa.Column("drug_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("dose", sa.LargeBinary(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.CheckConstraint("qty > 0", name=op.f("ck_prescription_item_qty_positive")),
+        sa.ForeignKeyConstraint(
+            ["drug_id"], ["drug.id"], name=op.f("fk_prescription_item_drug_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["prescription_id"],
+            ["prescription.id"],
+            name=op.f("fk_prescription_item_prescription_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("prescription_id", "drug_id", name=op.f("pk_prescription_item")),
     )
     op.create_table(
         "order_address",
@@ -894,58 +952,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("state IN ('pending', 'succeeded')"),
     )
     op.create_table(
-        "prescription",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("consultation_id", sa.Uuid(), nullable=False),
-        sa.Column("doctor_id", sa.Uuid(), nullable=False),
-        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("reissued_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["consultation_id"],
-            ["consultation.id"],
-            name=op.f("fk_prescription_consultation_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["doctor_id"], ["doctor.id"], name=op.f("fk_prescription_doctor_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["profile.id"], name=op.f("fk_prescription_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_prescription")),
-    )
-    op.create_index(
-        op.f("ix_prescription_consultation_id"), "prescription", ["consultation_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_prescription_user_id_issued_at_id"),
-        "prescription",
-        ["user_id", "issued_at", "id"],
-        unique=False,
-    )
-    op.create_table(
-        "prescription_item",
-        sa.Column("prescription_id", sa.Uuid(), nullable=False),
-        sa.Column("drug_id", sa.Uuid(), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column("dose", sa.LargeBinary(), nullable=False),
-        sa.Column("qty", sa.Integer(), nullable=False),
-        sa.CheckConstraint("qty > 0", name=op.f("ck_prescription_item_qty_positive")),
-        sa.ForeignKeyConstraint(
-            ["drug_id"], ["drug.id"], name=op.f("fk_prescription_item_drug_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["prescription_id"],
-            ["prescription.id"],
-            name=op.f("fk_prescription_item_prescription_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("prescription_id", "drug_id", name=op.f("pk_prescription_item")),
-    )
-    op.create_table(
         "refund",
         sa.Column("payment_id", sa.Uuid(), nullable=False),
         sa.Column("amount", sa.Integer(), nullable=False),
@@ -967,15 +973,15 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("refund")
-    op.drop_table("prescription_item")
-    op.drop_table("prescription")
     op.drop_table("payment")
     op.drop_table("order_item")
     op.drop_table("order_address")
+    op.drop_table("prescription_item")
+    op.drop_table("order")
+    op.drop_table("prescription")
     op.drop_table("consultation_record")
     op.drop_table("consult_message")
     op.drop_table("socket_connection")
-    op.drop_table("order")
     op.drop_table("image")
     op.drop_table("consultation")
     op.drop_table("share_grant")

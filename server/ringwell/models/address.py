@@ -6,6 +6,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from ringwell.extensions import Base
 from ringwell.models.base import CreatedAt, EncryptedText, OwnedMixin
 
+ADDRESS_FIELD_NAMES = ("recipient", "phone", "line", "city", "postcode", "delivery_note")
+
 
 class AddressFieldsMixin:
     recipient: Mapped[str] = mapped_column(EncryptedText)

@@ -72,7 +72,9 @@ class Order(OwnedMixin, Base):
     user_id: Mapped[uuid.UUID | None] = mapped_column(  # type: ignore[assignment]
         ForeignKey("profile.id", ondelete="SET NULL")
     )
-    prescription_id: Mapped[uuid.UUID | None] = mapped_column(index=True)
+    prescription_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("prescription.id", ondelete="SET NULL"), index=True
+    )
     address_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("address.id", ondelete="SET NULL"), index=True
     )

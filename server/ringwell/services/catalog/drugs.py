@@ -11,7 +11,7 @@ from ringwell.errors import InvalidInputError, NotFoundError
 from ringwell.extensions import db
 from ringwell.models.drug import MAX_STOCK, Drug
 from ringwell.models.drug_index import DrugCategory
-from ringwell.services.catalog.tokens import parse_leading_amount
+from ringwell.services.catalog.tokens import parse_amounts
 
 
 def get_drug(drug_id: uuid.UUID) -> Drug:
@@ -39,7 +39,7 @@ def list_product_items(drug: Drug) -> list[Drug]:
         .where(Drug.product_key == drug.product_key)
         .order_by(Drug.price.is_(None), Drug.stock == 0, Drug.price, Drug.sku)
     )
-    return sorted(items, key=lambda item: (parse_leading_amount(item.pack), item.pack))
+    return sorted(items, key=lambda item: (parse_amounts(item.pack), item.pack))
 
 
 def list_packs(drug: Drug, preferred_drug_ids: Collection[uuid.UUID]) -> list[Drug]:

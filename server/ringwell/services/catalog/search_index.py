@@ -17,7 +17,7 @@ _PRODUCT_COLUMNS = ("product_key", "sort_index", "category", "first_word", "word
 
 _extract_words = lru_cache(maxsize=4096)(tokens.extract_words)
 _extract_amounts = lru_cache(maxsize=4096)(tokens.extract_amounts)
-_parse_leading_amount = lru_cache(maxsize=4096)(tokens.parse_leading_amount)
+_parse_amounts = lru_cache(maxsize=4096)(tokens.parse_amounts)
 
 
 def rebuild_search_index() -> None:
@@ -87,7 +87,7 @@ def _get_sort_key(product: Any) -> tuple[Any, ...]:
         product.name.casefold().split()[0],
         not product.dosage_form.startswith(("tablet", "capsule")),
         "extended" in product.dosage_form,
-        _parse_leading_amount(product.strength),
+        _parse_amounts(product.strength),
         product.name.casefold(),
         product.dosage_form,
         product.product_key,

@@ -9,11 +9,12 @@ MAX_QUERY_WORD_COUNT = 8
 
 _NUMBER = r"(?:[1-9]\d{0,2}(?:,\d{3})+(?!\d)|\d+[.,]\d+|(?<!\w)\.\d+|\d+)"
 _UNIT = r"(?:%|(?:milligrams?|micrograms?|grams?|mgs?|mcg|μg|ug|gm?|ml|meq|iu|units?)(?![^\W\d_]))"
-_AMOUNT = re.compile(rf"({_NUMBER})\s*({_UNIT})?")
+# The digits of "B12" and "D3" belong to the word.
+_AMOUNT = re.compile(rf"(?<!\b[a-z])(?<!\b[a-z]\d)({_NUMBER})\s*({_UNIT})?")
 _CONCENTRATION = re.compile(rf"({_NUMBER})\s*({_UNIT})\s*/\s*({_NUMBER})?\s*(?:g|ml)\b")
 _DENOMINATOR = re.compile(rf"/\s*(?:{_NUMBER})?\s*(?:g|ml|h|d|min)\b")
 _THOUSANDS = re.compile(r"[1-9]\d{0,2}(?:,\d{3})+")
-_WORD = re.compile(r"[^\W\d_]+")
+_WORD = re.compile(r"\b[a-z]\d{1,2}\b|[^\W\d_]+")
 _APOSTROPHE = re.compile(r"['’`]")
 
 _MILLIGRAMS_PER_UNIT = {
@@ -80,12 +81,12 @@ def extract_amounts(strength: str) -> list[str]:
     return list(dict.fromkeys(amounts))
 
 
-def parse_leading_amount(strength: str) -> Decimal:
-    """Return the first amount in `strength`, in milligrams if it is a mass, or 0 without one."""
-    match = _AMOUNT.search(_normalize_text(strength))
-    if match is None:
-        return Decimal(0)
-    return _parse_number(match[1]) * _MILLIGRAMS_PER_UNIT.get(match[2], Decimal(1))
+def parse_amounts(text: str) -> list[Decimal]:
+    """Return the amounts in `text` for sorting, with masses in milligrams."""
+    return [
+        _parse_number(number) * _MILLIGRAMS_PER_UNIT.get(unit, 1)
+        for number, unit in _AMOUNT.findall(_normalize_text(text))
+    ]
 
 
 def _normalize_text(text: str) -> str:
