@@ -1,7 +1,6 @@
 """The development application: the real server with fake gateways and the /dev routes."""
 
 from flask import Flask
-from flask_cors import CORS
 
 from dev import care_team, routes, seeds
 from dev.gateways import create_fake_gateways
@@ -11,14 +10,10 @@ from ringwell.app import create_app
 from ringwell.config import Settings
 from ringwell.discovery import import_submodules
 
-LOOPBACK_ORIGIN = r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"
-
 
 def create_dev_app(settings: Settings | None = None) -> Flask:
     settings = settings or create_dev_settings()
     app = create_app(settings, create_fake_gateways(settings))
-    # The browser preview runs on another port.
-    CORS(app, origins=[LOOPBACK_ORIGIN], max_age=3600)
 
     import_submodules(seeds)
     import_submodules(care_team)
