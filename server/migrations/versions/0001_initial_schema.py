@@ -199,6 +199,102 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_default"),
     )
     op.create_table(
+        "alert",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "hr_high",
+                "hr_low",
+                "spo2_low",
+                "no_data",
+                "bp_high",
+                "glucose_low",
+                "glucose_high",
+                name="alertkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "acknowledged", "handled", name="alertstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.Column("secondary_value", sa.Double(), nullable=True),
+        sa.Column("limit", sa.Integer(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("notified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_deferred_notification", sa.Boolean(), nullable=False),
+        sa.Column("sms_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("handled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("handled_by_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["handled_by_id"],
+            ["staff_member.id"],
+            name=op.f("fk_alert_handled_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_alert_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert")),
+    )
+    op.create_index(
+        op.f("ix_alert_sms_due_at"),
+        "alert",
+        ["sms_due_at"],
+        unique=False,
+        postgresql_where=sa.text("sms_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_alert_unhandled",
+        "alert",
+        ["notified_at"],
+        unique=False,
+        postgresql_where=sa.text("state <> 'handled'"),
+    )
+    op.create_index(
+        op.f("ix_alert_user_id_notified_at_id"),
+        "alert",
+        ["user_id", "notified_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_alert_open",
+        "alert",
+        ["user_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_table(
+        "alert_limits",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("spo2_low", sa.Integer(), nullable=False),
+        sa.Column("hr_high", sa.Integer(), nullable=False),
+        sa.Column("hr_low", sa.Integer(), nullable=False),
+        sa.Column("set_by_id", sa.Uuid(), nullable=True),
+        sa.Column("set_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["set_by_id"],
+            ["staff_member.id"],
+            name=op.f("fk_alert_limits_set_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_alert_limits_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_alert_limits")),
+    )
+    op.create_table(
         "audit_entry",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -362,6 +458,33 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_credit_entry_user_id_at_id"), "credit_entry", ["user_id", "at", "id"], unique=False
+    )
+    op.create_table(
+        "device",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("ble_id", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("paired_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unpaired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("battery", sa.Integer(), nullable=True),
+        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_reading_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_no_data_alert", sa.Boolean(), nullable=False),
+        sa.Column("reports_stale_from", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_device_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device")),
+        sa.UniqueConstraint("user_id", "ble_id", name=op.f("uq_device_user_id_ble_id")),
+    )
+    op.create_index(
+        "uq_device_paired",
+        "device",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("unpaired_at IS NULL"),
     )
     op.create_table(
         "doctor",
@@ -556,6 +679,40 @@ def upgrade() -> None:
         postgresql_where=sa.text("state <> 'revoked'"),
     )
     op.create_table(
+        "alert_episode",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.Column("secondary_value", sa.Double(), nullable=True),
+        sa.Column("acknowledged_value", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["alert_id"], ["alert.id"], name=op.f("fk_alert_episode_alert_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_episode")),
+    )
+    op.create_index(
+        op.f("ix_alert_episode_alert_id_end_at"),
+        "alert_episode",
+        ["alert_id", "end_at"],
+        unique=False,
+    )
+    op.create_table(
+        "alert_view",
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"], ["alert.id"], name=op.f("fk_alert_view_alert_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_alert_view_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("alert_id", "user_id", name=op.f("pk_alert_view")),
+    )
+    op.create_index(op.f("ix_alert_view_user_id"), "alert_view", ["user_id"], unique=False)
+    op.create_table(
         "consultation",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -653,6 +810,32 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_attached"),
     )
     op.create_index(op.f("ix_image_user_id"), "image", ["user_id"], unique=False)
+    op.create_table(
+        "reading",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("hr", "spo2", "sleep", name="readingkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.Column(
+            "sleep_stage",
+            sa.Enum(
+                "awake", "light", "deep", "rem", name="sleepstage", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_active", sa.Boolean(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["device.id"], name=op.f("fk_reading_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_id", "kind", "start_at", name=op.f("pk_reading")),
+    )
     op.create_table(
         "socket_connection",
         sa.Column("socket_id", sa.Text(), nullable=False),
@@ -982,8 +1165,11 @@ def downgrade() -> None:
     op.drop_table("consultation_record")
     op.drop_table("consult_message")
     op.drop_table("socket_connection")
+    op.drop_table("reading")
     op.drop_table("image")
     op.drop_table("consultation")
+    op.drop_table("alert_view")
+    op.drop_table("alert_episode")
     op.drop_table("share_grant")
     op.drop_table("pending_sms")
     op.drop_table("notification")
@@ -991,11 +1177,14 @@ def downgrade() -> None:
     op.drop_table("idempotency_key")
     op.drop_table("encouragement")
     op.drop_table("doctor")
+    op.drop_table("device")
     op.drop_table("credit_entry")
     op.drop_table("consent")
     op.drop_table("care_team_notice")
     op.drop_table("auth_session")
     op.drop_table("audit_entry")
+    op.drop_table("alert_limits")
+    op.drop_table("alert")
     op.drop_table("address")
     op.drop_table("staff_member")
     op.drop_table("profile")

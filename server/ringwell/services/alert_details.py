@@ -1,0 +1,121 @@
+"""What surrounds one alert: its chart, the latest reading since, and who has seen it."""
+
+import uuid
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import datetime, timedelta
+from typing import Any
+
+from sqlalchemy import Row, func, select
+
+from ringwell.access import list_viewer_ids
+from ringwell.extensions import db
+from ringwell.models.alert import Alert, AlertEpisode, AlertKind, AlertView
+from ringwell.models.profile import Profile
+from ringwell.models.reading import Reading, ReadingKind
+from ringwell.models.share_grant import Scope
+from ringwell.schemas.vitals import ValueStatus
+from ringwell.services.alert_limits import get_alert_limits
+from ringwell.services.vitals import get_latest_values
+
+READING_KINDS = {
+    AlertKind.HR_HIGH: ReadingKind.HR,
+    AlertKind.HR_LOW: ReadingKind.HR,
+    AlertKind.SPO2_LOW: ReadingKind.SPO2,
+}
+# A ring logs SpO2 hourly, so its margin reaches one reading on each side.
+CHART_MARGINS = {ReadingKind.HR: timedelta(minutes=30), ReadingKind.SPO2: timedelta(minutes=65)}
+CHART_BUCKET_COUNT = 150
+MAX_EARLIER_EPISODE_COUNT = 10
+
+
+@dataclass(frozen=True)
+class LatestReading:
+    at: datetime
+    is_in_range: bool
+    value: float | None
+    secondary_value: float | None = None
+
+
+@dataclass(frozen=True)
+class AlertViewer:
+    id: uuid.UUID
+    name: str
+    phone: str
+    seen_at: datetime | None
+
+
+def build_alert_detail(alert: Alert, *, includes_vitals: bool = True) -> dict[str, Any]:
+    """Return the alert's columns and context; other readings' values need `includes_vitals`."""
+    latest = find_latest_reading(alert)
+    if latest is not None and not includes_vitals:
+        latest = replace(latest, value=None, secondary_value=None)
+    patient_view = db.session.get(AlertView, (alert.id, alert.user_id))
+    return {
+        **{column.key: getattr(alert, column.key) for column in Alert.__table__.columns},
+        "points": _list_chart_points(alert) if includes_vitals else [],
+        "latest": latest,
+        "earlier_episodes": _list_earlier_episodes(alert),
+        "viewers": list_alert_viewers(alert),
+        "patient_seen_at": patient_view and patient_view.seen_at,
+        "handled_by_name": alert.handled_by and alert.handled_by.name,
+    }
+
+
+def find_latest_reading(alert: Alert) -> LatestReading | None:
+    """Return the patient's newest reading of the quantity that `alert` is about."""
+    if alert.kind not in READING_KINDS:
+        return None
+    latest_values = get_latest_values(alert.user_id, get_alert_limits(alert.user_id))
+    latest = latest_values.get(READING_KINDS[alert.kind])
+    if latest is None:
+        return None
+    is_in_range = latest.status in (ValueStatus.IN_RANGE, ValueStatus.ACTIVE)
+    return LatestReading(latest.at, is_in_range, latest.value)
+
+
+def list_alert_viewers(alert: Alert) -> list[AlertViewer]:
+    """Return the viewers who have the alerts scope now, and when each saw `alert`."""
+    rows = db.session.execute(
+        select(Profile, AlertView.seen_at)
+        .outerjoin(AlertView, (AlertView.user_id == Profile.id) & (AlertView.alert_id == alert.id))
+        .where(Profile.id.in_(list_viewer_ids(alert.user_id, Scope.ALERTS)))
+        .order_by(Profile.name, Profile.id)
+    )
+    return [
+        AlertViewer(viewer.id, viewer.display_name, viewer.phone, seen_at)
+        for viewer, seen_at in rows
+    ]
+
+
+def _list_chart_points(alert: Alert) -> Sequence[Row[datetime, Any, float, float]]:
+    if alert.kind not in READING_KINDS:
+        return []
+    reading_kind = READING_KINDS[alert.kind]
+    margin = max(CHART_MARGINS[reading_kind], (alert.end_at - alert.at) / 2)
+    start_at, end_at = alert.at - margin, alert.end_at + margin
+    bucket_width = (end_at - start_at) / CHART_BUCKET_COUNT
+    return db.session.execute(
+        select(
+            func.min(Reading.start_at).label("at"),
+            func.avg(Reading.value).label("value"),
+            func.min(Reading.value).label("min"),
+            func.max(Reading.value).label("max"),
+        )
+        .where(
+            Reading.belongs_to(alert.user_id),
+            Reading.kind == reading_kind,
+            Reading.start_at.between(start_at, end_at),
+        )
+        .group_by(func.date_bin(bucket_width, Reading.start_at, start_at))
+        .order_by("at")
+    ).all()
+
+
+def _list_earlier_episodes(alert: Alert) -> Sequence[AlertEpisode]:
+    return db.session.scalars(
+        select(AlertEpisode)
+        .where(AlertEpisode.alert_id == alert.id, AlertEpisode.end_at < alert.at)
+        .order_by(AlertEpisode.end_at.desc())
+        .limit(MAX_EARLIER_EPISODE_COUNT)
+    ).all()

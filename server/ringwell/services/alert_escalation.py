@@ -1,0 +1,64 @@
+"""Follows up on alerts by SMS, since a notification cannot wake a suspended phone."""
+
+from collections.abc import Iterator
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement, select
+
+from ringwell.config import get_settings
+from ringwell.extensions import db
+from ringwell.models.alert import Alert, AlertKind, AlertState
+from ringwell.services.alert_details import find_latest_reading, list_alert_viewers
+from ringwell.services.alert_notifications import REPEAT_INTERVAL, build_public_text, notify_alert
+from ringwell.services.alerts import lock_alerts
+from ringwell.services.sms import send_sms
+
+MAX_EPISODE_AGE = timedelta(hours=24)
+
+
+def escalate_alerts(now: datetime) -> None:
+    """Decide once for each notification, ten minutes after it, whether it goes by SMS."""
+    for alert in _claim_alerts(Alert.sms_due_at <= now):
+        alert.sms_due_at = None
+        if _needs_sms(alert, now):
+            _send_alert_sms(alert)
+
+
+def send_deferred_notifications(now: datetime) -> None:
+    """Notify the new episodes that the hourly limit held back."""
+    is_due = (
+        (Alert.state == AlertState.OPEN)
+        & Alert.has_deferred_notification
+        & (Alert.notified_at <= now - REPEAT_INTERVAL)
+    )
+    for alert in _claim_alerts(is_due):
+        notify_alert(alert, now)
+
+
+def _claim_alerts(condition: ColumnElement[bool]) -> Iterator[Alert]:
+    """Yield each alert that still meets `condition` under its lock, and commit after each."""
+    candidates = db.session.execute(select(Alert.id, Alert.user_id).where(condition)).all()
+    for alert_id, user_id in candidates:
+        lock_alerts(user_id)
+        if alert := db.session.scalar(select(Alert).where(Alert.id == alert_id, condition)):
+            yield alert
+        db.session.commit()
+
+
+def _needs_sms(alert: Alert, now: datetime) -> bool:
+    if alert.state == AlertState.HANDLED or now - alert.end_at > MAX_EPISODE_AGE:
+        return False
+    if alert.state == AlertState.ACKNOWLEDGED:
+        latest = find_latest_reading(alert)
+        return latest is None or not latest.is_in_range
+    return True
+
+
+def _send_alert_sms(alert: Alert) -> None:
+    title, body = build_public_text(alert)
+    viewer_phones = [viewer.phone for viewer in list_alert_viewers(alert) if not viewer.seen_at]
+    for phone in [alert.patient.phone, *viewer_phones]:
+        send_sms(phone, f"{title}. {body}", user_id=alert.user_id)
+    if alert.kind != AlertKind.NO_DATA:
+        text = f"{title} is waiting in the Ringwell staff queue."
+        send_sms(get_settings().on_call_number, text, user_id=alert.user_id)

@@ -1,0 +1,35 @@
+"""A patient's alert limits."""
+
+import uuid
+
+from sqlalchemy.dialects.postgresql import insert
+
+from ringwell.clock import get_now
+from ringwell.extensions import db
+from ringwell.models.alert_limits import DEFAULT_LIMITS, AlertLimits
+from ringwell.models.staff import StaffMember
+
+
+def get_alert_limits(user_id: uuid.UUID) -> AlertLimits:
+    """Return the patient's limits, or an unsaved row with the defaults."""
+    return db.session.get(AlertLimits, user_id) or AlertLimits(user_id=user_id, **DEFAULT_LIMITS)
+
+
+def set_alert_limits(
+    user_id: uuid.UUID, staff_member: StaffMember, *, spo2_low: int, hr_high: int, hr_low: int
+) -> AlertLimits:
+    """Replace the limits in the caller's transaction. They apply to readings uploaded later."""
+    values = {
+        "spo2_low": spo2_low,
+        "hr_high": hr_high,
+        "hr_low": hr_low,
+        "set_by_id": staff_member.id,
+        "set_at": get_now(),
+    }
+    return db.session.scalars(
+        insert(AlertLimits)
+        .values(user_id=user_id, **values)
+        .on_conflict_do_update(index_elements=[AlertLimits.user_id], set_=values)
+        .returning(AlertLimits),
+        execution_options={"populate_existing": True},
+    ).one()

@@ -1,0 +1,101 @@
+"""Lists alerts and changes their state."""
+
+import uuid
+from collections.abc import Sequence
+
+from sqlalchemy import func, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from ringwell.clock import get_now
+from ringwell.errors import NotFoundError
+from ringwell.extensions import db
+from ringwell.models.alert import Alert, AlertEpisode, AlertState, AlertView
+from ringwell.models.staff import StaffMember
+from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.services.alert_notifications import emit_alert_event
+
+
+class AlertQuery(PageQuery):
+    state: AlertState | None
+
+
+def lock_alerts(user_id: uuid.UUID) -> None:
+    """Serialise changes to the patient's alerts until the transaction ends.
+
+    The lock is advisory because a first alert has no row to lock. Take it after any device lock.
+    """
+    key = func.hashtextextended(f"alerts:{user_id}", 0)
+    db.session.execute(select(func.pg_advisory_xact_lock(key)))
+
+
+def lock_alert(alert: Alert) -> None:
+    """Take the patient's alert lock and reload `alert`."""
+    lock_alerts(alert.user_id)
+    db.session.refresh(alert)
+
+
+def get_alert(user_id: uuid.UUID, alert_id: uuid.UUID) -> Alert:
+    alert = db.session.scalar(select(Alert).filter_by(id=alert_id, user_id=user_id))
+    if alert is None:
+        raise NotFoundError
+    return alert
+
+
+def list_alerts(user_id: uuid.UUID, query: AlertQuery) -> Page[Alert]:
+    statement = select(Alert).filter_by(user_id=user_id)
+    if query["state"] is not None:
+        statement = statement.filter_by(state=query["state"])
+    return paginate(statement, query, (Alert.notified_at, Alert.id))
+
+
+def list_open_alerts(user_id: uuid.UUID) -> Sequence[Alert]:
+    return db.session.scalars(
+        select(Alert)
+        .where(Alert.user_id == user_id, Alert.state == AlertState.OPEN)
+        .order_by(Alert.notified_at.desc())
+    ).all()
+
+
+def acknowledge_alert(alert: Alert) -> Alert:
+    """Acknowledge an open `alert` and commit. In any other state it is left unchanged."""
+    lock_alert(alert)
+    if alert.state == AlertState.OPEN:
+        alert.acknowledged_at = get_now()
+        _change_state(alert, AlertState.ACKNOWLEDGED)
+    db.session.commit()
+    return alert
+
+
+def mark_alert_handled(alert: Alert, staff_member: StaffMember | None) -> None:
+    """Mark `alert` handled in the caller's transaction; `staff_member` is None for the system."""
+    lock_alert(alert)
+    if alert.state != AlertState.HANDLED:
+        alert.handled_at = get_now()
+        alert.handled_by = staff_member
+        _change_state(alert, AlertState.HANDLED)
+
+
+def mark_alert_seen(alert: Alert, user_id: uuid.UUID) -> None:
+    """Record the first view by `user_id` since the last notification, and commit."""
+    lock_alert(alert)
+    is_first_view = db.session.scalar(
+        insert(AlertView)
+        .values(alert_id=alert.id, user_id=user_id, seen_at=get_now())
+        .on_conflict_do_nothing()
+        .returning(AlertView.seen_at)
+    )
+    if is_first_view:
+        emit_alert_event(alert)
+    db.session.commit()
+
+
+def _change_state(alert: Alert, state: AlertState) -> None:
+    if alert.state == AlertState.OPEN:
+        db.session.execute(
+            update(AlertEpisode)
+            .filter_by(alert_id=alert.id)
+            .values(acknowledged_value=AlertEpisode.value)
+        )
+    alert.state = state
+    alert.has_deferred_notification = False
+    emit_alert_event(alert)

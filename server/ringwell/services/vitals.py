@@ -1,0 +1,130 @@
+"""The latest ring values of a patient. Nothing here reads an alert."""
+
+import uuid
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+from statistics import median
+
+from sqlalchemy import DateTime, Integer, bindparam, case, cast, func, select, true, union_all
+
+from ringwell.extensions import db
+from ringwell.local_time import get_local_date
+from ringwell.models.alert_limits import AlertLimits
+from ringwell.models.device import Device
+from ringwell.models.profile import Profile
+from ringwell.models.reading import Reading, ReadingKind
+from ringwell.schemas.vitals import ValueStatus
+from ringwell.services.devices import find_paired_device
+from ringwell.services.sleep import SleepPeriod, list_sleep_periods
+
+SAMPLED_KINDS = (ReadingKind.HR, ReadingKind.SPO2)
+SPARKLINE_HOUR_COUNT = 24
+USUAL_SLEEP_DAY_COUNT = 7
+USUAL_SLEEP_MIN_NIGHT_COUNT = 3
+
+# One index probe per device and kind, however long the history is.
+_newest_readings = union_all(
+    *(
+        select(Reading.kind, Reading.value, Reading.start_at, Reading.is_active)
+        .where(Reading.device_id == Device.id, Reading.kind == kind)
+        .order_by(Reading.start_at.desc())
+        .limit(1)
+        .correlate(Device)
+        for kind in SAMPLED_KINDS
+    )
+).lateral()
+SELECT_NEWEST_READINGS = (
+    select(_newest_readings)
+    .join_from(Device, _newest_readings, true())
+    .where(Device.user_id == bindparam("user_id"))
+    .order_by(_newest_readings.c.start_at)
+)
+
+_since = bindparam("since", type_=DateTime(timezone=True))
+_hour_index = cast(
+    func.floor(func.date_part("epoch", Reading.start_at - _since) / 3600), Integer
+).label("hour_index")
+# SpO2 takes the minimum of each hour, so that a dip stays visible.
+_hour_value = case(
+    (Reading.kind == ReadingKind.SPO2, func.min(Reading.value)), else_=func.avg(Reading.value)
+)
+SELECT_HOURLY_VALUES = (
+    select(Reading.kind, _hour_index, _hour_value)
+    .where(
+        Reading.belongs_to(bindparam("user_id")),
+        Reading.kind.in_(SAMPLED_KINDS),
+        Reading.start_at >= _since,
+    )
+    .group_by(Reading.kind, "hour_index")
+)
+
+
+@dataclass
+class LatestValue:
+    value: float
+    at: datetime
+    status: ValueStatus
+    sparkline: list[float | None] = field(default_factory=lambda: [None] * SPARKLINE_HOUR_COUNT)
+
+
+@dataclass(frozen=True)
+class Vitals:
+    ring: Device | None
+    hr: LatestValue | None
+    spo2: LatestValue | None
+    last_night: SleepPeriod | None
+    naps: list[SleepPeriod]
+    usual_minutes_asleep: float | None
+
+
+def get_vitals(profile: Profile, limits: AlertLimits, now: datetime) -> Vitals:
+    latest_values = get_latest_values(profile.id, limits)
+    _fill_sparklines(profile.id, latest_values, now)
+
+    today = get_local_date(now, profile.time_zone)
+    first_date = today - timedelta(days=USUAL_SLEEP_DAY_COUNT)
+    periods = list_sleep_periods(profile.id, profile.time_zone, first_date, today)
+    nights = {period.local_date: period for period in periods if not period.is_nap}
+    last_night = nights.pop(today, None)
+    has_usual_sleep = len(nights) >= USUAL_SLEEP_MIN_NIGHT_COUNT
+
+    return Vitals(
+        ring=find_paired_device(profile.id),
+        hr=latest_values.get(ReadingKind.HR),
+        spo2=latest_values.get(ReadingKind.SPO2),
+        last_night=last_night,
+        naps=[period for period in periods if period.is_nap and period.local_date == today],
+        usual_minutes_asleep=(
+            median(night.minutes_asleep for night in nights.values()) if has_usual_sleep else None
+        ),
+    )
+
+
+def get_latest_values(user_id: uuid.UUID, limits: AlertLimits) -> dict[ReadingKind, LatestValue]:
+    """Return the newest heart rate and SpO2 across the patient's rings, with empty sparklines."""
+    rows = db.session.execute(SELECT_NEWEST_READINGS, {"user_id": user_id})
+    return {
+        kind: LatestValue(value, start_at, get_value_status(kind, value, is_active, limits))
+        for kind, value, start_at, is_active in rows
+    }
+
+
+def get_value_status(
+    kind: ReadingKind, value: float, is_active: bool | None, limits: AlertLimits
+) -> ValueStatus:
+    if value < (limits.hr_low if kind == ReadingKind.HR else limits.spo2_low):
+        return ValueStatus.LOW
+    if kind == ReadingKind.HR and value > limits.hr_high:
+        return ValueStatus.ACTIVE if is_active else ValueStatus.HIGH
+    return ValueStatus.IN_RANGE
+
+
+def _fill_sparklines(
+    user_id: uuid.UUID, latest_values: dict[ReadingKind, LatestValue], now: datetime
+) -> None:
+    since = now - timedelta(hours=SPARKLINE_HOUR_COUNT)
+    rows = db.session.execute(SELECT_HOURLY_VALUES, {"user_id": user_id, "since": since})
+    for kind, hour_index, value in rows:
+        # A concurrent first upload can add a kind, and a reading can be slightly in the future.
+        if kind in latest_values and hour_index < SPARKLINE_HOUR_COUNT:
+            latest_values[kind].sparkline[hour_index] = round(value, 1)
