@@ -7,10 +7,12 @@ import { createSocket } from '../api/socket';
 import { createStore } from '../store/createStore';
 import { ApiError } from '../utils/errors';
 import { createConnectivity } from './connectivity';
+import { createOutbox } from './outbox';
 import { createPushService } from './PushService';
 import { createQueryCacheHandler, createQueryClient } from './queryCache';
 import { createRingService } from './ring/RingService';
 import { createSession } from './session';
+import { cacheMessage } from './threadCache';
 
 const RING_QUERY_KEYS = [['home'], ['trends'], ['alerts']];
 
@@ -80,8 +82,19 @@ export const createServices = (adapters, config, transports = {}) => {
         ),
     });
 
+  const outbox = createOutbox({
+    http,
+    store,
+    persistor,
+    imagePicker: adapters.imagePicker,
+    onDelivered: (threadPath, message) =>
+      cacheMessage(queryClient, threadPath, message),
+    reportError,
+  });
+
   const catchUp = () => {
     if (session.getUserId()) {
+      outbox.flush();
       push.catchUp().catch(reportError);
       session.renewTokenIfDue().catch(reportError);
     }
@@ -93,6 +106,9 @@ export const createServices = (adapters, config, transports = {}) => {
       queryClient.invalidateQueries();
       catchUp();
     }),
+    socket.on('message:new', ({ threadPath, message }) =>
+      cacheMessage(queryClient, threadPath, message),
+    ),
     socket.on('connect_error', connectivity.probeServer),
     focusManager.subscribe(isFocused => isFocused && catchUp()),
     onlineManager.subscribe(isOnline => isOnline && catchUp()),
@@ -111,12 +127,14 @@ export const createServices = (adapters, config, transports = {}) => {
     clear: ring.clearAccountData,
     countUnsent: () => ring.getState().unsentCount,
   });
+  session.addAccountHandler(outbox);
   session.addAccountHandler({ stop: () => notifications.cancelAll() });
 
   return {
     ...adapters,
     config,
     http,
+    outbox,
     persistor,
     push,
     queryClient,
@@ -130,6 +148,7 @@ export const createServices = (adapters, config, transports = {}) => {
     dispose: () => {
       subscriptions.forEach(unsubscribe => unsubscribe());
       connectivity.stop();
+      outbox.stop();
       ring.setAccount(null);
       socket.disconnect();
       queryClient.clear();

@@ -1,4 +1,5 @@
 import { notificationsReducer } from './notificationsSlice';
+import { outboxReducer } from './outboxSlice';
 
 /**
  * The slices of `state.account`. They are persisted and belong to the signed-in account: sign-out
@@ -6,4 +7,5 @@ import { notificationsReducer } from './notificationsSlice';
  */
 export const accountReducers = {
   notifications: notificationsReducer,
+  outbox: outboxReducer,
 };

@@ -6,6 +6,8 @@ const syncRing = async services => {
   await showNotifications(services);
 };
 
+const sendMessages = ({ outbox }) => outbox.flush();
+
 const renewToken = ({ session }) => session.renewTokenIfDue();
 
 /**
@@ -14,4 +16,9 @@ const renewToken = ({ session }) => session.renewTokenIfDue();
  * after about 30 seconds and a ring sync can take longer.
  * @type {Array<(services: object) => Promise<unknown>>}
  */
-export const backgroundSteps = [showNotifications, syncRing, renewToken];
+export const backgroundSteps = [
+  showNotifications,
+  syncRing,
+  sendMessages,
+  renewToken,
+];

@@ -1,0 +1,113 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
+import { spacing } from '../../theme';
+import { formatDay } from '../../utils/dates';
+import { AppText } from '../common';
+import Composer from './Composer';
+import MessageBubble from './MessageBubble';
+import ThreadHeader from './ThreadHeader';
+
+disableMaintenanceNotice();
+
+const PATIENT = { _id: 'patient' };
+const KEYBOARD_AVOIDANCE = { automaticOffset: true, keyboardVerticalOffset: 0 };
+
+const toGiftedMessage = message => ({
+  _id: message.id,
+  text: message.text,
+  createdAt: new Date(message.at),
+  user: { _id: message.sender },
+  message,
+});
+
+const renderDay = ({ createdAt }) => (
+  <AppText variant="caption" align="center" style={styles.day}>
+    {formatDay(createdAt)}
+  </AppText>
+);
+
+// GiftedChat passes its own props on to the toolbar, and its `onSend` scrolls to the newest message.
+const Toolbar = ({ composerProps, onSend }) =>
+  composerProps && (
+    <Composer {...composerProps} onSend={content => onSend({ content })} />
+  );
+
+/**
+ * A chat with older pages, delivery states and a composer, inside `<Screen scroll={false}>`.
+ * @param {object} props
+ * @param {ReturnType<typeof import('../../hooks/useThread').useThread>} props.thread
+ * @param {(message: object) => {label: string, icon: string, tone?: string}} [props.getSenderLabel] Names the sender of a message that is not the patient's.
+ * @param {(message: object) => import('react').ReactElement} [props.renderMessage] Replaces the plain `MessageBubble`.
+ * @param {import('react').ReactNode} [props.header] Scrolls above the oldest message.
+ * @param {import('react').ReactNode} [props.footer] Scrolls below the newest message.
+ * @param {import('react').ReactNode} [props.accessory] Stays above the text box.
+ * @param {string} [props.fallbackText] Is sent when nothing is typed.
+ * @param {boolean} [props.readOnly] Hides the composer.
+ * @param {(content: {text: string, photoUri?: string}) => void} [props.onSend] Defaults to `thread.sendMessage`.
+ */
+const ChatThread = ({
+  thread,
+  getSenderLabel,
+  renderMessage = message => (
+    <MessageBubble message={message} senderLabel={getSenderLabel(message)} />
+  ),
+  header,
+  footer,
+  accessory,
+  fallbackText,
+  readOnly = false,
+  onSend = thread.sendMessage,
+}) => {
+  const { threadPath, query, messages } = thread;
+  const giftedMessages = useMemo(
+    () => messages.map(toGiftedMessage),
+    [messages],
+  );
+
+  return (
+    <GiftedChat
+      messages={giftedMessages}
+      user={PATIENT}
+      colorScheme="light"
+      isAlignedTop="auto"
+      isDayAnimationEnabled={false}
+      disableKeyboardProvider
+      keyboardAvoidingViewProps={KEYBOARD_AVOIDANCE}
+      loadEarlierMessagesProps={{
+        isAvailable: query.hasNextPage && !query.isFetchNextPageError,
+        isLoading: query.isFetching,
+        isInfiniteScrollEnabled: true,
+        onPress: query.fetchNextPage,
+      }}
+      listProps={{
+        // The list is inverted, so its footer is at the top.
+        ListFooterComponent: (
+          <ThreadHeader query={query}>{header}</ThreadHeader>
+        ),
+        ListHeaderComponent: footer ? (
+          <View style={styles.footer}>{footer}</View>
+        ) : null,
+        ListEmptyComponent: null,
+      }}
+      renderDay={renderDay}
+      renderMessage={({ currentMessage }) =>
+        renderMessage(currentMessage.message)
+      }
+      renderInputToolbar={Toolbar}
+      composerProps={readOnly ? null : { threadPath, accessory, fallbackText }}
+      onSend={([{ content }]) => onSend(content)}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  day: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+});
+
+export default ChatThread;

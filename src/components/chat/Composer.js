@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { Image, Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { MAX_MESSAGE_LENGTH } from '../../api/messages';
+import { useDraft } from '../../hooks/useDraft';
+import { colors, radii, spacing, useDisplay } from '../../theme';
+import { formatCount } from '../../utils/text';
+import { AppText, IconButton, Sheet } from '../common';
+import PhotoSourceButtons from '../photos/PhotoSourceButtons';
+import ComposerAttachment from './ComposerAttachment';
+
+const MAX_VISIBLE_LINE_COUNT = 4;
+
+/**
+ * The text box with its photo and send buttons. `accessory` goes above it, and `fallbackText` is
+ * the placeholder and the message when nothing is typed.
+ */
+const Composer = ({ threadPath, accessory, fallbackText = '', onSend }) => {
+  const { typography, minTapTarget, fontScale, isNarrow } = useDisplay();
+  const [text, setText] = useDraft(threadPath);
+  const [photoUri, setPhotoUri] = useState();
+  const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
+
+  const messageText = text.trim() || fallbackText;
+  const excessLength = [...messageText].length - MAX_MESSAGE_LENGTH;
+  const canSend = Boolean(messageText || photoUri) && excessLength <= 0;
+  const lineHeight = typography.body.lineHeight * fontScale;
+  const paddingVertical = Math.max((minTapTarget - lineHeight) / 2, spacing.sm);
+  const defaultPlaceholder = isNarrow ? 'Message' : 'Write a message';
+
+  const handleSend = () => {
+    onSend({ text: messageText, photoUri });
+    setText('');
+    setPhotoUri(undefined);
+  };
+
+  const handleAddPhoto = () => {
+    Keyboard.dismiss();
+    setIsChoosingPhoto(true);
+  };
+
+  const handlePicked = ([photo]) => {
+    setPhotoUri(photo.uri);
+    setIsChoosingPhoto(false);
+  };
+
+  return (
+    <View style={styles.composer}>
+      {accessory}
+      {photoUri && (
+        <ComposerAttachment
+          leading={<Image source={{ uri: photoUri }} style={styles.preview} />}
+          label="Photo ready to send"
+          removeLabel="Remove photo"
+          onRemove={() => setPhotoUri(undefined)}
+        />
+      )}
+      {excessLength > 0 && (
+        <AppText variant="caption" color={colors.danger} role="alert">
+          {`This message is ${formatCount(excessLength, 'character')} too long.`}
+        </AppText>
+      )}
+      <View style={styles.bar}>
+        <IconButton
+          icon="camera-outline"
+          label="Add a photo"
+          onPress={handleAddPhoto}
+        />
+        <TextInput
+          aria-label="Message"
+          placeholder={fallbackText || defaultPlaceholder}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.primaryBorder}
+          cursorColor={colors.primary}
+          multiline
+          value={text}
+          onChangeText={setText}
+          style={[
+            typography.body,
+            styles.input,
+            {
+              paddingTop: paddingVertical,
+              paddingBottom: paddingVertical,
+              maxHeight:
+                lineHeight * MAX_VISIBLE_LINE_COUNT + 2 * paddingVertical,
+            },
+          ]}
+        />
+        <IconButton
+          icon="send"
+          label="Send"
+          variant="primary"
+          haptic="medium"
+          disabled={!canSend}
+          onPress={handleSend}
+        />
+      </View>
+      <Sheet
+        visible={isChoosingPhoto}
+        title="Add a photo"
+        onClose={() => setIsChoosingPhoto(false)}
+      >
+        <PhotoSourceButtons onPicked={handlePicked} />
+      </Sheet>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  composer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    backgroundColor: colors.background,
+  },
+  bar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.tile,
+    color: colors.text,
+    backgroundColor: colors.surface,
+  },
+  preview: { width: 44, height: 44, borderRadius: radii.badge },
+});
+
+export default Composer;

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+import { AppText, IconButton } from '../common';
+
+/** Something that will be sent with the next message. `leading` is its picture or icon. */
+const ComposerAttachment = ({ leading, label, removeLabel, onRemove }) => (
+  <View style={styles.attachment}>
+    {leading}
+    <AppText weight="medium" numberOfLines={2} style={styles.label}>
+      {label}
+    </AppText>
+    <IconButton
+      icon="close"
+      label={removeLabel}
+      variant="plain"
+      onPress={onRemove}
+    />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  attachment: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xs,
+    paddingLeft: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  label: { flex: 1 },
+});
+
+export default ComposerAttachment;

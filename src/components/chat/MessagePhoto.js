@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { radii } from '../../theme';
+import { Touchable } from '../common';
+import PhotoGallery from '../photos/PhotoGallery';
+import SignedImage from '../photos/SignedImage';
+
+/** The photo of a stored message, which opens full screen, or the local photo of an unsent one. */
+const MessagePhoto = ({ message: { image, photoUri } }) => {
+  const [isOpen, setIsOpen] = useState(false);
+  if (!image) {
+    return (
+      <Image
+        source={{ uri: photoUri }}
+        alt="Your photo"
+        accessibilityIgnoresInvertColors
+        style={styles.photo}
+      />
+    );
+  }
+  return (
+    <>
+      <Touchable aria-label="Open photo" onPress={() => setIsOpen(true)}>
+        <SignedImage image={image} style={styles.photo} />
+      </Touchable>
+      {isOpen && (
+        <PhotoGallery images={[image]} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  photo: { width: 200, height: 200, borderRadius: radii.badge },
+});
+
+export default MessagePhoto;
