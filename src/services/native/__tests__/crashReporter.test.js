@@ -26,6 +26,7 @@ const captureReport = error =>
 beforeAll(() => {
   jest.spyOn(console, 'debug').mockImplementation(() => {});
   NativeModules.BugsnagReactNative = nativeClient;
+  NativeModules.BugsnagReactNativeEmitter = { addListener: jest.fn(), removeListeners: jest.fn() };
   crashReporter = require('../crashReporter').startCrashReporter();
 });
 
