@@ -3,6 +3,7 @@ import { createFakeAdapters } from '../dev/fakes/createFakeAdapters';
 import { createServices } from '../src/services/createServices';
 import { createFakeApi } from './fakes/createFakeApi';
 import { createFakeSocket } from './fakes/createFakeSocket';
+import { createFakeRingService } from './fakes/fakeRingService';
 
 const createdContexts = [];
 
@@ -17,6 +18,7 @@ afterEach(() => {
 
 /**
  * Builds the real services on the fake adapters, API and socket, signed in as `api.state.profile`.
+ * The ring service is the fake one unless `adapters` has a `bluetooth` transport.
  * A second call in one test, with the first call's `api` and `adapters`, acts as an app restart.
  * @returns {Promise<{services: ReturnType<typeof createServices>, api: object, socket: object, adapters: object}>}
  */
@@ -31,7 +33,11 @@ export const createTestServices = async ({
   const services = createServices(
     adapters,
     { apiUrl: 'https://api.test' },
-    { httpAdapter: api.adapter, openSocket: () => socket },
+    {
+      httpAdapter: api.adapter,
+      openSocket: () => socket,
+      ring: adapters.bluetooth ? undefined : createFakeRingService(),
+    },
   );
   const { queryClient, session } = services;
   const context = { services, api, socket, adapters };

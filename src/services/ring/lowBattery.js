@@ -17,6 +17,10 @@ export const isBatteryLow = battery =>
 
 // Stores a battery level, and notifies once per discharge when it is low.
 export const recordBattery = async (battery, pairingStore, notifications) => {
+  // Devices report an unknown level as 255, which the server would refuse along with its batch.
+  if (battery.percent > 100) {
+    return;
+  }
   const wasNotified = pairingStore.getPairing()?.isLowBatteryNotified;
   const hasRecovered =
     battery.isCharging || battery.percent >= RECOVERED_BATTERY_PERCENT;

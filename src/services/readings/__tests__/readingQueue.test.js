@@ -108,15 +108,13 @@ describe('a batch refused with 422', () => {
   const refuseFirstBatch = async () => {
     const app = launchApp();
     await app.enqueue(createReadings(501));
-    jest
-      .spyOn(app.http, 'post')
-      .mockRejectedValueOnce(
-        new ApiError({
-          status: 422,
-          code: 'invalid',
-          message: 'Bad value 137',
-        }),
-      );
+    jest.spyOn(app.http, 'post').mockRejectedValueOnce(
+      new ApiError({
+        status: 422,
+        code: 'invalid',
+        message: 'Bad value 137',
+      }),
+    );
     await app.upload();
     return app;
   };

@@ -75,6 +75,13 @@ test('a revoked permission is reported', async () => {
   expect(service.getState().status).toBe('permissionDenied');
 });
 
+test('a battery level above 100 is not uploaded', async () => {
+  const { ring, sync, http } = await createPairedFixture();
+  ring.setBattery({ percent: 255, isCharging: false });
+  await sync();
+  expect(http.batches.at(-1).battery).toBe(82);
+});
+
 describe('a low battery', () => {
   const countNotifications = async levels => {
     const { ring, adapters } = await createPairedFixture();

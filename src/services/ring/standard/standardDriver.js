@@ -26,6 +26,8 @@ import {
 
 const SERVICE_UUIDS = [HEART_RATE_SERVICE_UUID, PULSE_OXIMETER_SERVICE_UUID];
 const MEASUREMENT_UUIDS = [HEART_RATE_UUID, CONTINUOUS_UUID, SPOT_CHECK_UUID];
+// The limit of POST /devices.
+const MAX_MODEL_LENGTH = 64;
 
 const createListener = (decodeValue, handleValue) => bytes => {
   let value;
@@ -125,7 +127,10 @@ const readModel = async connection => {
   const isOximeter =
     connection.hasCharacteristic(CONTINUOUS_UUID) ||
     connection.hasCharacteristic(SPOT_CHECK_UUID);
-  return model || (isOximeter ? 'Pulse oximeter' : 'Heart rate monitor');
+  return (
+    model.slice(0, MAX_MODEL_LENGTH) ||
+    (isOximeter ? 'Pulse oximeter' : 'Heart rate monitor')
+  );
 };
 
 /** @type {RingDriver} */
