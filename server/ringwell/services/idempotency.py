@@ -6,8 +6,6 @@ from collections.abc import Callable, Mapping
 from typing import Protocol, TypeVar
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped
-
 from ringwell.errors import ApiError
 from ringwell.extensions import db
 from ringwell.models.idempotency_key import IdempotencyKey
@@ -15,7 +13,8 @@ from ringwell.services.profiles import lock_profile
 
 
 class IdentifiedRow(Protocol):
-    id: Mapped[UUID]
+    @property
+    def id(self) -> UUID: ...
 
 
 RowT = TypeVar("RowT", bound=IdentifiedRow)

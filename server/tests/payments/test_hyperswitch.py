@@ -10,15 +10,9 @@ from ringwell.gateways.payment import (
     InvalidWebhookError,
     PaymentGatewayError,
 )
-from tests.fakes.hyperswitch import API_KEY, WEBHOOK_KEY, run_fake_hyperswitch
+from tests.fakes.hyperswitch import API_KEY, WEBHOOK_KEY
 
 RETURN_URL = "https://ringwell.example/payments/return"
-
-
-@pytest.fixture
-def hyperswitch():
-    with run_fake_hyperswitch() as fake:
-        yield fake
 
 
 @pytest.fixture
@@ -85,7 +79,9 @@ def test_repeated_refund_returns_the_money_once(gateway, hyperswitch, charge_req
     hyperswitch.complete_checkout(gateway.create_charge(charge_request).checkout_url)
     refund_id = uuid4()
 
-    statuses = [gateway.refund_charge(charge_request.payment_id, refund_id, amount) for _ in "12"]
+    statuses = [
+        gateway.refund_charge(charge_request.payment_id, refund_id, amount) for _ in range(2)
+    ]
 
     assert statuses == [GatewayStatus.SUCCEEDED, GatewayStatus.SUCCEEDED]
     assert len(hyperswitch.refunds) == 1

@@ -1,0 +1,104 @@
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import delete
+
+from dev.gateways.payment import PaymentMode
+from ringwell.clock import get_now
+from ringwell.extensions import db
+from ringwell.gateways.payment import GatewayStatus
+from ringwell.models.consultation import ConsultationState
+from ringwell.models.payment import Payment
+from ringwell.models.profile import Profile
+from ringwell.services.consultations import refund_waiting_consultations
+from ringwell.services.payments import has_pending_payment
+from tests.support.database import count_rows
+from tests.support.jobs import run_job
+from tests.support.payments import create_waiting_consultation, list_ledger_deltas, send_payment
+
+
+@pytest.fixture
+def waiting(client, patient):
+    return create_waiting_consultation(client, patient)
+
+
+def test_consultation_unanswered_for_24_hours_is_refunded(patient, waiting, gateways):
+    run_job("refund_unanswered_consultations", waiting.paid_at + timedelta(hours=24))
+
+    assert waiting.state is ConsultationState.REFUNDED
+    assert patient.credit_balance == 100
+    assert gateways.payment.compute_net_amount() == 0
+
+
+def test_24_hours_count_from_the_payment(client, patient):
+    opened_at = get_now() - timedelta(days=2)
+    consultation = create_waiting_consultation(client, patient, opened_at=opened_at)
+
+    run_job("refund_unanswered_consultations", get_now() + timedelta(hours=23, minutes=59))
+
+    assert consultation.state is ConsultationState.WAITING
+
+
+def test_patient_is_told_of_the_automatic_refund(client, waiting):
+    run_job("refund_unanswered_consultations", get_now() + timedelta(days=1))
+
+    (notification,) = client.get("/notifications").json["items"]
+    assert notification["data"] == {"consultationId": str(waiting.id)}
+
+
+def test_cancelling_twice_refunds_once(client, patient, waiting, gateways):
+    states = [client.post(f"/consultations/{waiting.id}/cancel").json["state"] for _ in range(2)]
+
+    assert states == ["refunded", "refunded"]
+    assert list_ledger_deltas(patient) == [100, -100, 100]
+    assert gateways.payment.compute_net_amount() == 0
+
+
+def test_refund_is_retried_until_the_gateway_confirms(client, waiting, gateways):
+    gateways.payment.is_available = False
+    refund = client.post(f"/consultations/{waiting.id}/cancel").json["refund"]
+    assert refund == {"amount": 1700, "confirmedAt": None}
+    gateways.payment.is_available = True
+
+    run_job("retry_refunds")
+
+    assert client.get(f"/consultations/{waiting.id}").json["refund"]["confirmedAt"] is not None
+    assert gateways.payment.compute_net_amount() == 0
+
+
+@pytest.mark.parametrize(("hours_later", "net_amount"), [(5, 1700), (6, 0)])
+def test_failed_refund_is_retried_after_six_hours(
+    client, waiting, gateways, hours_later, net_amount
+):
+    gateways.payment.refund_status = GatewayStatus.FAILED
+    client.post(f"/consultations/{waiting.id}/cancel")
+    gateways.payment.refund_status = GatewayStatus.SUCCEEDED
+
+    run_job("retry_refunds", get_now() + timedelta(hours=hours_later))
+
+    assert gateways.payment.compute_net_amount() == net_amount
+
+
+def test_refund_completes_after_the_account_is_deleted(patient, waiting, gateways):
+    gateways.payment.is_available = False
+    refund_waiting_consultations(patient.id, get_now())
+    db.session.execute(delete(Profile).filter_by(id=patient.id))
+    db.session.commit()
+    gateways.payment.is_available = True
+
+    run_job("retry_refunds")
+
+    assert count_rows(Payment, user_id=None, consultation_id=None) == 1
+    assert gateways.payment.compute_net_amount() == 0
+
+
+@pytest.mark.parametrize(
+    ("mode", "expected"), [(PaymentMode.PENDING, True), (PaymentMode.APPROVE, False)]
+)
+def test_only_a_pending_payment_counts_as_pending(
+    client, patient, consultation, gateways, mode, expected
+):
+    gateways.payment.mode = mode
+    send_payment(client, consultation)
+
+    assert has_pending_payment(patient.id) is expected
