@@ -1,5 +1,6 @@
 """Runs the seeds: shared ones once per database, patient ones per sample patient."""
 
+import secrets
 from collections.abc import Callable, Collection
 from typing import Any
 
@@ -43,6 +44,11 @@ def patient_seed(name: str, order: int) -> Callable[[PatientSeed], PatientSeed]:
         return seed
 
     return register_seed
+
+
+def create_sample_phone() -> str:
+    """Return a random number in area code 555, which no carrier serves."""
+    return f"+1555{2_000_000 + secrets.randbelow(8_000_000)}"
 
 
 def create_sample_patient(phone: str, seed_names: Collection[str], **fields: Any) -> Profile:

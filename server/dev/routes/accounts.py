@@ -1,12 +1,11 @@
 """Sample patients, one-tap sign-in and the SMS inbox."""
 
-import secrets
 from typing import Any, cast
 
 from flask import Blueprint, request
 
 from dev.gateways.sms import FakeSmsGateway
-from dev.seeding import create_sample_patient, patient_seeds
+from dev.seeding import create_sample_patient, create_sample_phone, patient_seeds
 from ringwell.errors import InvalidInputError, NotFoundError
 from ringwell.gateways import get_gateways
 from ringwell.models.profile import Profile
@@ -61,6 +60,6 @@ def create_patient() -> Any:
         seed_names = list(patient_seeds)
     if unknown_names := set(seed_names) - set(patient_seeds):
         raise InvalidInputError({"seeds": f"Unknown seeds: {sorted(unknown_names)}"})
-    phone = f"+1555{2_000_000 + secrets.randbelow(8_000_000)}"
+    phone = create_sample_phone()
     fields = ProfileUpdateSchema().load(body)
     return sign_in_profile(create_sample_patient(phone, seed_names, **fields))

@@ -1,9 +1,11 @@
 """Records what the signed-in viewer or staff member reads or changes."""
 
 import uuid
+from collections.abc import Sequence
 from datetime import timedelta
+from typing import NamedTuple
 
-from sqlalchemy import exists, insert, select
+from sqlalchemy import select, text
 from sqlalchemy.orm import joinedload
 
 from ringwell.access import get_current_session, get_viewer_grant
@@ -16,6 +18,51 @@ from ringwell.pagination import Page, PageQuery, paginate
 
 REPEAT_WINDOW = timedelta(hours=1)
 
+# One statement for any number of entries, since a list route audits every patient on its page.
+INSERT_ENTRIES = text(
+    """
+    INSERT INTO audit_entry
+        (id, user_id, viewer_id, staff_id, action, resource, resource_id, at, is_repeat)
+    SELECT gen_random_uuid(), target.user_id, :viewer_id, :staff_id, :action, target.resource,
+        target.resource_id, :now, EXISTS (
+            SELECT FROM audit_entry AS earlier
+            WHERE earlier.user_id = target.user_id AND NOT earlier.is_repeat
+                AND earlier.at > :window_start
+                AND coalesce(earlier.viewer_id, earlier.staff_id) = :actor_id
+                AND earlier.action = CAST(:action AS varchar) AND earlier.resource = target.resource
+        )
+    FROM unnest(
+        CAST(:user_ids AS uuid[]), CAST(:resources AS text[]), CAST(:resource_ids AS uuid[])
+    ) AS target(user_id, resource, resource_id)
+    """
+)
+
+
+class AuditTarget(NamedTuple):
+    user_id: uuid.UUID
+    resource: AuditResource
+    resource_id: uuid.UUID | None = None
+
+
+def add_audit_entries(action: AuditAction, targets: Sequence[AuditTarget]) -> None:
+    """Record the access to each of `targets` in the caller's transaction."""
+    if not targets:
+        return
+    actor = get_current_session()
+    now = get_now()
+    parameters = {
+        "viewer_id": actor.user_id,
+        "staff_id": actor.staff_id,
+        "actor_id": actor.user_id or actor.staff_id,
+        "action": action.value,
+        "now": now,
+        "window_start": now - REPEAT_WINDOW,
+        "user_ids": [target.user_id for target in targets],
+        "resources": [target.resource.value for target in targets],
+        "resource_ids": [target.resource_id for target in targets],
+    }
+    db.session.execute(INSERT_ENTRIES, parameters)
+
 
 def add_audit_entry(
     user_id: uuid.UUID,
@@ -23,31 +70,19 @@ def add_audit_entry(
     resource: AuditResource,
     resource_id: uuid.UUID | None = None,
 ) -> None:
-    """Record the access to `user_id`'s data in the caller's transaction."""
-    actor = get_current_session()
-    identity = {
-        "user_id": user_id,
-        "viewer_id": actor.user_id,
-        "staff_id": actor.staff_id,
-        "action": action,
-        "resource": resource,
-    }
-    is_repeat = exists(
-        select(AuditEntry.id)
-        .filter_by(**identity)
-        .where(~AuditEntry.is_repeat, AuditEntry.at > get_now() - REPEAT_WINDOW)
-    )
-    db.session.execute(
-        insert(AuditEntry).values(**identity, resource_id=resource_id, is_repeat=is_repeat)
-    )
+    add_audit_entries(action, [AuditTarget(user_id, resource, resource_id)])
+
+
+def record_reads(targets: Sequence[AuditTarget]) -> None:
+    """Commit the entries for a read, before the data leaves the server."""
+    add_audit_entries(AuditAction.READ, targets)
+    db.session.commit()
 
 
 def record_read(
     user_id: uuid.UUID, resource: AuditResource, resource_id: uuid.UUID | None = None
 ) -> None:
-    """Commit the entry for a read, before the data leaves the server."""
-    add_audit_entry(user_id, AuditAction.READ, resource, resource_id)
-    db.session.commit()
+    record_reads([AuditTarget(user_id, resource, resource_id)])
 
 
 def authorize_viewer_read(owner_id: uuid.UUID, scope: Scope) -> ShareGrant:
