@@ -4,6 +4,7 @@ from ringwell.models.share_grant import Scope
 from ringwell.schemas.alert_limits import AlertLimitValuesSchema
 from ringwell.schemas.alerts import AlertSchema, SharedAlertSchema
 from ringwell.schemas.base import CamelCaseSchema, ResponseSchema
+from ringwell.schemas.family import EncouragementSchema
 from ringwell.schemas.vitals import VitalsSchema
 
 
@@ -12,6 +13,7 @@ class HomeSchema(ResponseSchema):
     vitals = fields.Nested(VitalsSchema)
     alert_limits = fields.Nested(AlertLimitValuesSchema)
     open_alerts = fields.Nested(AlertSchema, many=True)
+    encouragement = fields.Nested(EncouragementSchema, allow_none=True)
 
 
 class SharedHomeSchema(CamelCaseSchema):

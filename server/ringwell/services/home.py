@@ -7,6 +7,7 @@ from ringwell.models.profile import Profile
 from ringwell.models.share_grant import Scope, ShareGrant
 from ringwell.services.alert_limits import get_alert_limits
 from ringwell.services.alerts import list_open_alerts
+from ringwell.services.encouragements import find_recent_encouragement
 from ringwell.services.vitals import get_vitals
 
 
@@ -17,6 +18,7 @@ def build_home(profile: Profile, now: datetime) -> dict[str, Any]:
         "vitals": get_vitals(profile, limits, now),
         "alert_limits": limits,
         "open_alerts": list_open_alerts(profile.id),
+        "encouragement": find_recent_encouragement(profile.id, now),
     }
 
 
