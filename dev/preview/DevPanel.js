@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useObservedState } from './PanelControls';
+import AccountPanel from './panels/AccountPanel';
 import CarePanel from './panels/CarePanel';
 import ConsultPanel from './panels/ConsultPanel';
 import FamilyPanel from './panels/FamilyPanel';
@@ -30,6 +31,7 @@ const DevPanel = ({ services, network }) => {
   return (
     <>
       <h1>Ringwell preview</h1>
+      <AccountPanel services={services} />
       <PhonePanel services={services} network={network} />
       {status === 'signedIn' && (
         <>

@@ -4,9 +4,8 @@ export const requestCode = (http, phone) =>
   http.post('/auth/code', { phone }, { isAnonymous: true });
 
 /** @returns {Promise<{token: string, profile: Profile}>} */
-export const verifyCode = async (http, { phone, code }) =>
-  (await http.post('/auth/verify', { phone, code }, { isAnonymous: true }))
-    .data;
+export const verifyCode = async (http, credentials) =>
+  (await http.post('/auth/verify', credentials, { isAnonymous: true })).data;
 
 /** @returns {Promise<string>} A new token for the current session. */
 export const renewToken = async http =>

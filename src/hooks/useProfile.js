@@ -23,14 +23,19 @@ export const useProfile = () => {
   return data ?? profileAtMount;
 };
 
+/** Puts a response in the cache, where an older request that is still running cannot overwrite it. */
+export const storeProfile = async (queryClient, profile) => {
+  await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
+  queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+};
+
 /** Returns a mutation for a `request(http, variables)` that resolves to the updated profile. */
 export const useProfileMutation = request => {
   const { http, queryClient } = useServices();
   return useMutation({
     mutationFn: variables => request(http, variables),
     onSuccess: async profile => {
-      await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
-      queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+      await storeProfile(queryClient, profile);
       // The name, the conditions and the time zone shape other responses too.
       queryClient.invalidateQueries({
         predicate: query => query.queryKey[0] !== PROFILE_QUERY_KEY[0],

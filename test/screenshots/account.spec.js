@@ -1,6 +1,73 @@
 import { test } from '../playwright/fixtures';
+import { pressButton } from '../playwright/signUp';
 
-test('tabs', async ({ app, server }) => {
-  await app.open(await server.createPatient(), 'Care');
-  await app.captureScene('tabs');
+const LONG_NAME = 'Margarethe Featherstone-Villanueva';
+
+test('me', async ({ app, page, server }) => {
+  await app.open(
+    await server.createPatient({ name: LONG_NAME, allergies: ['Penicillin'] }),
+    'Me',
+  );
+  await app.captureScene('me');
+
+  await pressButton(page, 'Sign out');
+  await page.getByRole('dialog').waitFor();
+  await app.captureScene('me-sign-out');
+  await pressButton(page, 'Stay signed in');
+
+  await app.navigate('EditProfile');
+  await app.captureScene('edit-profile');
+  await app.navigate('PrivacyNotice');
+  await app.captureScene('privacy-notice');
+});
+
+test('credits', async ({ app, page, server }) => {
+  await app.open(await server.createPatient({ seeds: 'all' }));
+  await app.stallRequests('/credits*');
+  await app.navigate('Credits');
+  await app.captureScene('credits-loading');
+
+  await page.unrouteAll();
+  await app.failRequests('/credits*');
+  await app.restart();
+  await app.navigate('Credits');
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await app.captureScene('credits-error');
+
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await page.getByText('+100').waitFor();
+  await app.captureScene('credits');
+
+  await app.setOffline(true);
+  await app.captureScene('credits-offline');
+});
+
+test('access log', async ({ app, page, secondApp, server }) => {
+  await app.open(await server.createPatient(), 'AccessLog');
+  await page.getByText('Nobody has looked yet').waitFor();
+  await app.captureScene('access-log-empty');
+
+  await secondApp.open(
+    await server.createPatient({ seeds: 'all' }),
+    'AccessLog',
+  );
+  await secondApp.page.getByText('Repeats within an hour').waitFor();
+  await secondApp.captureScene('access-log');
+});
+
+test('phones, export and deletion', async ({ app, page, server }) => {
+  const account = await server.createPatient();
+  await server.signIn(account.profile.phone);
+  await app.open(account, 'SignedInPhones');
+  await page.getByText('This phone', { exact: true }).waitFor();
+  await app.captureScene('signed-in-phones');
+
+  await app.navigate('Export');
+  await app.captureScene('export');
+  await app.navigate('DeleteAccount');
+  await app.captureScene('delete-account');
+  await pressButton(page, 'Text me a code to confirm');
+  await page.getByLabel('Six-digit code').waitFor();
+  await app.captureScene('delete-account-code');
 });

@@ -31,6 +31,8 @@ export default api => {
     profile: buildProfile(),
     creditEntries: [],
     notifications: [],
+    accessLog: [],
+    signedInPhones: [],
   });
 
   api.get('/health', () => ({ status: 'ok', beatLastRanAt: null }));
@@ -47,6 +49,18 @@ export default api => {
   api.post('/me/consent', () =>
     Object.assign(state.profile, { needsConsent: false }),
   );
+  api.get('/me/access-log', () => createPage(state.accessLog));
+  api.get('/me/sessions', () => createPage(state.signedInPhones));
+  api.delete('/me/sessions/<sessionId>', ({ params }) => {
+    state.signedInPhones = state.signedInPhones.filter(
+      phone => phone.id !== params.sessionId,
+    );
+  });
+  api.post('/me/export', () => ({
+    url: 'https://api.test/exports/signed-token',
+  }));
+  api.post('/me/deletion-code', () => {});
+  api.delete('/me', () => {});
   api.get('/credits', () => createPage(state.creditEntries));
   api.get('/notifications', () => createPage(state.notifications));
 };

@@ -1,0 +1,7 @@
+import WelcomeTour from '../../components/account/WelcomeTour';
+
+const TourScreen = ({ navigation }) => (
+  <WelcomeTour onFinish={navigation.goBack} />
+);
+
+export default TourScreen;

@@ -1,0 +1,67 @@
+import { test } from '../playwright/fixtures';
+import {
+  acceptConsent,
+  continueTo,
+  createPhoneNumber,
+  enterCode,
+  pressButton,
+  requestCode,
+} from '../playwright/signUp';
+
+test('sign-in', async ({ app, page, server }) => {
+  await app.openSignedOut();
+  await app.captureScene('sign-in');
+
+  await page.getByLabel('Phone number').fill('202 55');
+  await pressButton(page, 'Send code');
+  await page.getByRole('alert').waitFor();
+  await app.captureScene('sign-in-error');
+
+  await page.getByRole('button', { name: /Country code/ }).click();
+  await page.getByRole('dialog').waitFor();
+  await app.captureScene('sign-in-country');
+  await pressButton(page, 'Close');
+
+  const code = await requestCode({ page, server, phone: createPhoneNumber() });
+  await enterCode(page, code === '000000' ? '111111' : '000000');
+  await page.getByRole('alert').waitFor();
+  await enterCode(page, '482');
+  await app.captureScene('sign-in-code');
+});
+
+test('onboarding', async ({ app, page, server }) => {
+  await app.openSignedOut();
+  await enterCode(
+    page,
+    await requestCode({ page, server, phone: createPhoneNumber() }),
+  );
+  await page.getByRole('heading', { name: 'Your health data' }).waitFor();
+  await app.captureScene('consent');
+
+  await acceptConsent(page);
+  await page.getByRole('heading', { name: 'What brings you' }).waitFor();
+  await app.captureScene('onboarding-purpose');
+  await continueTo(page, 'What is your name?');
+  await page.getByLabel('Your name').fill('Ruth Adler');
+  await app.captureScene('onboarding-name');
+  await continueTo(page, 'What year were you born?');
+  await page.getByLabel('Year of birth').fill('1851');
+  await pressButton(page, 'Continue');
+  await app.captureScene('onboarding-birth-year-error');
+  await page.getByLabel('Year of birth').fill('1951');
+  await continueTo(page, 'What is your sex?');
+  await app.captureScene('onboarding-sex');
+  await continueTo(page, 'any of these conditions');
+  await page.getByRole('checkbox', { name: 'High blood pressure' }).click();
+  await app.captureScene('onboarding-conditions');
+  await continueTo(page, 'Which text size');
+  await app.captureScene('onboarding-display-mode');
+
+  await app.setFakeState('notifications', { permission: 'undetermined' });
+  await pressButton(page, 'Finish');
+  await page.getByRole('button', { name: 'Skip' }).waitFor();
+  await app.captureScene('tour-ring');
+  await pressButton(page, 'Next');
+  await page.getByText('Notifications are off').waitFor();
+  await app.captureScene('tour-alerts');
+});
