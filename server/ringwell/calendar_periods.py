@@ -47,7 +47,7 @@ def get_period(kind: PeriodKind, local_date: date) -> CalendarPeriod:
 
 
 def list_periods_ending_between(first_date: date, last_date: date) -> list[CalendarPeriod]:
-    """Return the periods whose last date is in the inclusive range, by last date, shortest first."""
+    """Return the periods that end in the inclusive range, by last date, shortest first."""
     return [
         period
         for local_date in list_dates(first_date, last_date)

@@ -537,6 +537,46 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_key")),
     )
     op.create_table(
+        "measurement",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "blood_pressure", "glucose", name="measurementkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("measured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("systolic", sa.Integer(), nullable=True),
+        sa.Column("diastolic", sa.Integer(), nullable=True),
+        sa.Column("glucose", sa.Double(), nullable=True),
+        sa.Column(
+            "glucose_unit",
+            sa.Enum("mg/dL", "mmol/L", name="glucoseunit", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "meal_timing",
+            sa.Enum("before_meal", "after_meal", name="mealtiming", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.CheckConstraint(
+            "CASE kind WHEN 'glucose' THEN num_nulls(glucose, glucose_unit) ELSE num_nulls(systolic, diastolic) END = 0",
+            name=op.f("ck_measurement_values_match_kind"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_measurement_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_measurement")),
+    )
+    op.create_index(
+        op.f("ix_measurement_user_id_kind_measured_at_id"),
+        "measurement",
+        ["user_id", "kind", "measured_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "medical_record",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -636,6 +676,56 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_sms")),
     )
     op.create_index(op.f("ix_pending_sms_user_id"), "pending_sms", ["user_id"], unique=False)
+    op.create_table(
+        "report",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("day", "week", "month", name="periodkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("first_date", sa.Date(), nullable=False),
+        sa.Column("last_date", sa.Date(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("wear_minutes", sa.Integer(), nullable=False),
+        sa.Column("stats", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "glucose_unit",
+            sa.Enum("mg/dL", "mmol/L", name="glucoseunit", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("ai_text", sa.LargeBinary(), nullable=False),
+        sa.Column("explanation_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("explanation_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("shared_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_report_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report")),
+        sa.UniqueConstraint(
+            "user_id", "last_date", "period", name=op.f("uq_report_user_id_last_date_period")
+        ),
+    )
+    op.create_index(
+        op.f("ix_report_explanation_due_at"),
+        "report",
+        ["explanation_due_at"],
+        unique=False,
+        postgresql_where=sa.text("explanation_due_at IS NOT NULL"),
+    )
+    op.create_table(
+        "report_progress",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("generated_through", sa.Date(), nullable=False),
+        sa.Column("covered_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stale_from", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_report_progress_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_report_progress")),
+    )
     op.create_table(
         "share_grant",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1171,9 +1261,12 @@ def downgrade() -> None:
     op.drop_table("alert_view")
     op.drop_table("alert_episode")
     op.drop_table("share_grant")
+    op.drop_table("report_progress")
+    op.drop_table("report")
     op.drop_table("pending_sms")
     op.drop_table("notification")
     op.drop_table("medical_record")
+    op.drop_table("measurement")
     op.drop_table("idempotency_key")
     op.drop_table("encouragement")
     op.drop_table("doctor")
