@@ -1,5 +1,6 @@
 import { notificationsReducer } from './notificationsSlice';
 import { outboxReducer } from './outboxSlice';
+import { paymentAttemptsReducer } from './paymentAttemptsSlice';
 
 /**
  * The slices of `state.account`. They are persisted and belong to the signed-in account: sign-out
@@ -8,4 +9,5 @@ import { outboxReducer } from './outboxSlice';
 export const accountReducers = {
   notifications: notificationsReducer,
   outbox: outboxReducer,
+  paymentAttempts: paymentAttemptsReducer,
 };

@@ -1,0 +1,65 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFormatMoney } from '../../hooks/useConfig';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../utils/errors';
+import { AppText, Button, Notice } from '../common';
+import PendingPayment from './PendingPayment';
+
+const FAILURE_MESSAGES = {
+  declined: 'Your payment was declined. You have not been charged.',
+  expired: 'The payment was not finished. You can try again.',
+  refunded: 'Your earlier payment was refunded. Tap Pay to start again.',
+};
+
+const UNKNOWN_RESULT_MESSAGE =
+  'We couldn’t confirm that. Please try again. You won’t be charged twice.';
+
+const getProblemMessage = ({ error, failure }) => {
+  if (error) {
+    return error.isRetryable ? UNKNOWN_RESULT_MESSAGE : getErrorMessage(error);
+  }
+  return FAILURE_MESSAGES[failure];
+};
+
+/**
+ * The footer of a `usePayment` result: Pay, or the pending payment, under any problem.
+ * @param {object} props
+ * @param {() => unknown} [props.onPress] Replaces `payment.pay`, to validate a form first.
+ */
+const PayButton = ({ payment, disabled = false, onPress = payment.pay }) => {
+  const isOnline = useIsOnline();
+  const formatMoney = useFormatMoney();
+  const problemMessage = getProblemMessage(payment);
+  useAnnouncement(problemMessage);
+
+  return (
+    <>
+      {problemMessage ? (
+        <Notice
+          tone="danger"
+          role="alert"
+          aria-live="polite"
+          message={problemMessage}
+        />
+      ) : null}
+      {payment.pendingPayment ? (
+        <PendingPayment payment={payment} isOnline={isOnline} />
+      ) : (
+        <Button
+          icon="lock-outline"
+          label={`Pay ${formatMoney(payment.amount)}`}
+          loading={payment.isSubmitting}
+          disabled={disabled || !isOnline || payment.quoteQuery.isLoading}
+          onPress={onPress}
+        />
+      )}
+      {!isOnline && (
+        <AppText variant="caption" align="center">
+          Paying needs a connection.
+        </AppText>
+      )}
+    </>
+  );
+};
+
+export default PayButton;
