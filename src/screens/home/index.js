@@ -1,5 +1,3 @@
-import { Screen } from '../../components/common';
+import HomeScreen from './HomeScreen';
 
-const HomeScreen = () => <Screen variant="tab" title="Home" />;
-
-export default { tab: HomeScreen, screens: {} };
+export default { tab: HomeScreen };

@@ -1,0 +1,45 @@
+import { LATEST_METRICS } from '../../content/latestVitals';
+import { useAlertLimits } from '../../hooks/useAlerts';
+import { formatDate } from '../../utils/dates';
+import { AppText, ListRow, RowGroup, SectionTitle } from '../common';
+
+/** The patient's alert limits, and the doctor who set them. */
+const AlertLimitsCard = ({ timeZone }) => {
+  const { data: limits } = useAlertLimits();
+  if (!limits) {
+    return null;
+  }
+  const subtitles = {
+    hr: `Over ${limits.hrHigh} bpm at rest, or under ${limits.hrLow}, for 10 minutes`,
+    spo2: `Under ${limits.spo2Low}% three times in a row`,
+  };
+  return (
+    <>
+      <SectionTitle>When we alert you</SectionTitle>
+      <RowGroup>
+        {Object.entries(LATEST_METRICS).map(([kind, { icon, tone, title }]) => (
+          <ListRow
+            key={kind}
+            icon={icon}
+            tone={tone}
+            title={title}
+            subtitle={subtitles[kind]}
+          />
+        ))}
+        <ListRow
+          icon="sync-off"
+          tone="accent"
+          title="Your ring"
+          subtitle="No readings for a whole day"
+        />
+      </RowGroup>
+      <AppText variant="caption" align="center">
+        {limits.setAt
+          ? `Set for you by ${limits.setByName ?? 'your doctor'} on ${formatDate(limits.setAt, timeZone)}.`
+          : 'These are the standard limits. A doctor can change them during a consultation.'}
+      </AppText>
+    </>
+  );
+};
+
+export default AlertLimitsCard;

@@ -1,0 +1,87 @@
+import { ALERT_KINDS, formatAlertSummary } from '../../content/alerts';
+import { formatMeasurementTime } from '../../content/latestVitals';
+import { useProfile } from '../../hooks/useProfile';
+import { formatCount, getFirstName } from '../../utils/text';
+import { AppText, ListRow, RowGroup } from '../common';
+
+const formatSeen = (seenAt, context) =>
+  seenAt ? `Seen ${formatMeasurementTime(seenAt, context)}` : 'Not seen yet';
+
+const PatientRow = ({ alert, context }) =>
+  alert.acknowledgedAt ? (
+    <ListRow
+      icon="check"
+      title={`${context.patientName ?? 'You'} acknowledged this`}
+      subtitle={`Confirmed ${formatMeasurementTime(alert.acknowledgedAt, context)}`}
+    />
+  ) : (
+    <ListRow
+      icon="account-clock-outline"
+      tone="accent"
+      title={`${context.patientName} has not acknowledged this`}
+      subtitle={formatSeen(alert.patientSeenAt, context)}
+    />
+  );
+
+const HandledRow = ({ alert, context }) => (
+  <ListRow
+    icon="check-decagram-outline"
+    title={
+      alert.handledByName ? `${alert.handledByName} handled this` : 'Resolved'
+    }
+    subtitle={`${alert.handledByName ? 'Health manager,' : 'Closed'} ${formatMeasurementTime(alert.handledAt, context)}`}
+  />
+);
+
+const EarlierEpisodesRow = ({ alert, context }) => (
+  <ListRow
+    icon="history"
+    tone="accent"
+    title={`${formatCount(alert.earlierEpisodes.length, 'time')} before this`}
+  >
+    {alert.earlierEpisodes.map(episode => (
+      <AppText key={episode.at} variant="caption">
+        {formatAlertSummary({ ...episode, kind: alert.kind }, context)}
+      </AppText>
+    ))}
+  </ListRow>
+);
+
+/** The patient's next step, and who has seen, acknowledged or handled the alert. */
+const AlertResponses = ({ alert, context }) => {
+  const { id: accountId } = useProfile();
+  const isViewer = Boolean(context.patientName);
+  const isHandled = alert.state === 'handled';
+  const otherViewers = (alert.viewers ?? []).filter(
+    viewer => viewer.id !== accountId,
+  );
+
+  return (
+    <RowGroup>
+      {!isViewer && !isHandled && (
+        <ListRow
+          icon="hand-back-right-outline"
+          title={alert.kind === 'no_data' ? 'Check your ring' : 'Check again'}
+          subtitle={ALERT_KINDS[alert.kind].advice}
+        />
+      )}
+      {alert.earlierEpisodes?.length > 0 && (
+        <EarlierEpisodesRow alert={alert} context={context} />
+      )}
+      {(alert.acknowledgedAt || (isViewer && !isHandled)) && (
+        <PatientRow alert={alert} context={context} />
+      )}
+      {otherViewers.map(viewer => (
+        <ListRow
+          key={viewer.id}
+          icon="account-heart-outline"
+          title={`${getFirstName(viewer.name)} has been told`}
+          subtitle={formatSeen(viewer.seenAt, context)}
+        />
+      ))}
+      {isHandled && <HandledRow alert={alert} context={context} />}
+    </RowGroup>
+  );
+};
+
+export default AlertResponses;

@@ -1,0 +1,32 @@
+/** @import {Home} from '../../api/schema' */
+import { useOpenRoute } from '../../hooks/useOpenRoute';
+import { ListRow, RowGroup } from '../common';
+
+/**
+ * What comes next, one row per area. A row with nothing to show is skipped with `field && <Row />`.
+ * @param {{home: Home, offersConsultation?: boolean}} props
+ */
+const AgendaCard = ({ home, offersConsultation = false }) => {
+  const openRoute = useOpenRoute();
+  return (
+    <RowGroup>
+      {offersConsultation && (
+        <ListRow
+          icon="stethoscope"
+          title="Talk to a doctor"
+          subtitle="Follow-ups and repeat prescriptions"
+          onPress={() => openRoute('Consult')}
+        />
+      )}
+      <ListRow
+        icon="account-heart-outline"
+        tone="heartRate"
+        title="Family"
+        subtitle="You choose what they see"
+        onPress={() => openRoute('Family')}
+      />
+    </RowGroup>
+  );
+};
+
+export default AgendaCard;

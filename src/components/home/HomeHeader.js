@@ -1,0 +1,115 @@
+import { StyleSheet, View } from 'react-native';
+import { useOpenRoute } from '../../hooks/useOpenRoute';
+import { colors, spacing, useDisplay } from '../../theme';
+import { formatAge, formatLongDate, toWallClock } from '../../utils/dates';
+import { formatCount, getFirstName } from '../../utils/text';
+import {
+  AppText,
+  GradientHeader,
+  IconButton,
+  ReadAloudButton,
+  StatusPill,
+  Touchable,
+} from '../common';
+
+const getGreeting = ({ timeZone, now }) => {
+  const hour = toWallClock(now, timeZone).hour();
+  if (hour >= 5 && hour < 12) {
+    return 'Good morning';
+  }
+  return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
+};
+
+const formatRingSync = ({ lastSyncAt, battery }, { timeZone, now }) => {
+  const sync = lastSyncAt
+    ? `Synced ${formatAge(lastSyncAt, timeZone, now)}`
+    : 'Not synced yet';
+  return battery === null ? sync : `${sync} · ${battery}%`;
+};
+
+const HeaderPill = ({ icon, label, onPress }) => (
+  <Touchable aria-label={label} onPress={onPress} style={styles.pill}>
+    <StatusPill tone="glass" icon={icon} label={label} />
+  </Touchable>
+);
+
+/** The greeting, ring sync and credits, with the read-aloud, Alerts and Me buttons. */
+const HomeHeader = ({
+  name,
+  isNewcomer,
+  creditBalance,
+  ring,
+  alertCount,
+  readAloudText,
+  context,
+}) => {
+  const { isLarge, isVeryNarrow } = useDisplay();
+  const openRoute = useOpenRoute();
+  const firstName = getFirstName(name);
+  const greeting = isNewcomer ? 'Welcome' : getGreeting(context);
+
+  return (
+    <GradientHeader style={!isLarge && styles.headerWithPills}>
+      <View style={styles.topRow}>
+        <View style={styles.titles}>
+          {!isLarge && (
+            <AppText variant="caption" color={colors.onPrimaryMuted}>
+              {formatLongDate(context.now, context.timeZone, context.now)}
+            </AppText>
+          )}
+          <AppText
+            role="heading"
+            variant={isLarge && isVeryNarrow ? 'body' : 'heading'}
+            weight="bold"
+            color={colors.onPrimary}
+            numberOfLines={isLarge ? 1 : 2}
+          >
+            {isLarge ? firstName : `${greeting}, ${firstName}`}
+          </AppText>
+        </View>
+        {readAloudText ? (
+          <ReadAloudButton text={readAloudText} variant="glass" />
+        ) : null}
+        <IconButton
+          icon="bell-outline"
+          label="Alerts"
+          variant="glass"
+          badgeCount={alertCount}
+          onPress={() => openRoute('Alerts')}
+        />
+        <IconButton
+          icon="account-outline"
+          label="Me"
+          variant="glass"
+          onPress={() => openRoute('Me')}
+        />
+      </View>
+      {!isLarge && (
+        <View style={styles.pills}>
+          {ring && (
+            <HeaderPill
+              icon="circle-double"
+              label={formatRingSync(ring, context)}
+              onPress={() => openRoute('Devices')}
+            />
+          )}
+          <HeaderPill
+            icon="star-four-points"
+            label={formatCount(creditBalance, 'credit')}
+            onPress={() => openRoute('Credits')}
+          />
+        </View>
+      )}
+    </GradientHeader>
+  );
+};
+
+const styles = StyleSheet.create({
+  headerWithPills: { gap: 0, paddingBottom: spacing.xs },
+  topRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  titles: { flex: 1 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  pill: { maxWidth: '100%', justifyContent: 'center' },
+});
+
+export default HomeHeader;

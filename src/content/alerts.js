@@ -1,0 +1,153 @@
+// Wording for alerts. A `context` is `{timeZone, now, patientName?}`; with `patientName` the text
+// addresses a family viewer.
+import { formatDuration, getDayOffset, toWallClock } from '../utils/dates';
+import { formatMeasurementTime } from './latestVitals';
+
+const MINUTE_MS = 60_000;
+const NIGHT_END_HOUR = 6;
+
+const HEART_RATE = {
+  metric: 'hr',
+  subject: 'heart rate',
+  icon: 'heart-pulse',
+  formatValue: ({ value }) => `${Math.round(value)} bpm`,
+  advice: 'Sit and rest for five minutes, with the ring snug.',
+  emergencyPrompt: 'Faint or chest pain?',
+};
+
+const GLUCOSE = {
+  subject: 'blood sugar',
+  icon: 'diabetes',
+  formatValue: ({ value }) => `${Math.round(value)} mg/dL`,
+  advice: 'Wash and dry your hands, then test again.',
+  emergencyPrompt: 'Confused or very drowsy?',
+};
+
+export const ALERT_KINDS = {
+  hr_high: { ...HEART_RATE, title: 'High heart rate', level: 'high' },
+  hr_low: { ...HEART_RATE, title: 'Low heart rate', level: 'low' },
+  spo2_low: {
+    metric: 'spo2',
+    title: 'Low blood oxygen',
+    subject: 'blood oxygen',
+    level: 'low',
+    icon: 'water',
+    formatValue: ({ value }) => `${Math.round(value)}%`,
+    advice: 'Sit still, hands warm, ring snug.',
+    emergencyPrompt: 'Breathless or chest pain?',
+  },
+  bp_high: {
+    title: 'Very high blood pressure',
+    subject: 'blood pressure',
+    level: 'very high',
+    icon: 'gauge',
+    formatValue: ({ value, secondaryValue }) =>
+      `${value}/${secondaryValue} mmHg`,
+    advice: 'Sit quietly for five minutes, then measure again.',
+    emergencyPrompt: 'Chest pain or weakness?',
+  },
+  glucose_low: { ...GLUCOSE, title: 'Very low blood sugar', level: 'very low' },
+  glucose_high: {
+    ...GLUCOSE,
+    title: 'Very high blood sugar',
+    level: 'very high',
+  },
+  no_data: {
+    title: 'No readings from the ring',
+    icon: 'sync-off',
+    advice: 'Charge the ring, wear it and keep it near your phone.',
+    emergencyPrompt: 'Feeling very unwell?',
+  },
+};
+
+const STATES = {
+  open: { label: 'Needs attention', icon: 'alert', tone: 'danger' },
+  acknowledged: { label: 'Acknowledged', icon: 'check', tone: 'accent' },
+  handled: { label: 'Handled', icon: 'check-circle', tone: 'primary' },
+};
+
+/** Returns the `{label, icon, tone}` of the alert's state. */
+export const getAlertStatus = ({ kind, state }) =>
+  kind === 'no_data' && state === 'handled'
+    ? { ...STATES.handled, label: 'Resolved' }
+    : STATES[state];
+
+const formatSince = (instant, context) =>
+  `since ${formatMeasurementTime(instant, context).replace(/^(at|on) /, '')}`;
+
+/** Formats as "Low blood oxygen overnight". */
+export const formatAlertTitle = ({ kind, at }, { timeZone, now }) => {
+  const { title, metric } = ALERT_KINDS[kind];
+  const isLastNight =
+    getDayOffset(at, timeZone, now) === 0 &&
+    toWallClock(at, timeZone).hour() < NIGHT_END_HOUR &&
+    toWallClock(now, timeZone).hour() >= NIGHT_END_HOUR;
+  return metric && isLastNight ? `${title} overnight` : title;
+};
+
+/** Formats an alert or one of its episodes as "Down to 87% at 3:00 am". */
+export const formatAlertSummary = (alert, context) => {
+  if (alert.kind === 'no_data') {
+    return `Nothing received ${formatSince(alert.at, context)}`;
+  }
+  const { metric, level, formatValue } = ALERT_KINDS[alert.kind];
+  const measurement = `${formatValue(alert)} ${formatMeasurementTime(alert.at, context)}`;
+  if (!metric) {
+    return measurement;
+  }
+  return `${level === 'low' ? 'Down' : 'Up'} to ${measurement}`;
+};
+
+/** Formats as "Your blood oxygen was low": always in the past tense, since a reading is not live. */
+export const formatAlertHeadline = ({ kind }, { patientName }) => {
+  const { subject, level } = ALERT_KINDS[kind];
+  const possessive = patientName ? `${patientName}’s` : 'Your';
+  return kind === 'no_data'
+    ? `${possessive} ring stopped sending readings`
+    : `${possessive} ${subject} was ${level}`;
+};
+
+const describeEpisode = (alert, context) => {
+  const { metric, level, formatValue } = ALERT_KINDS[alert.kind];
+  const time = formatMeasurementTime(alert.at, context);
+  if (alert.kind === 'no_data') {
+    return `Nothing arrived for a day or more, starting ${time}.`;
+  }
+  if (!metric) {
+    return `It was ${formatValue(alert)} ${time}.`;
+  }
+  const [comparison, direction] =
+    level === 'low' ? ['under', 'down'] : ['over', 'up'];
+  const minutes = (new Date(alert.endAt) - new Date(alert.at)) / MINUTE_MS;
+  const duration = minutes >= 1 ? ` for ${formatDuration(minutes)}` : '';
+  const limit = formatValue({ value: alert.limit });
+  return `It was ${comparison} ${limit}${duration}, starting ${time}, and went ${direction} to ${formatValue(alert)}.`;
+};
+
+const describeLatestReading = ({ kind, latest, endAt }, context) => {
+  if (kind === 'no_data' || latest === undefined) {
+    return '';
+  }
+  if (!latest || new Date(latest.at) <= new Date(endAt)) {
+    return 'There has been no newer reading.';
+  }
+  const time = formatMeasurementTime(latest.at, context);
+  const range = latest.isInRange ? 'back in range' : 'out of range';
+  return latest.value === null
+    ? `It was ${range} ${time}.`
+    : `The latest reading was ${range}: ${ALERT_KINDS[kind].formatValue(latest)} ${time}.`;
+};
+
+/** Describes what was measured and when, and the latest reading since. */
+export const describeAlert = (alert, context) =>
+  `${describeEpisode(alert, context)} ${describeLatestReading(alert, context)}`.trim();
+
+/** Describes the open ones of `alerts` for read-aloud; the result is empty when there are none. */
+export const describeOpenAlerts = (alerts, context) =>
+  alerts
+    .filter(alert => alert.state === 'open')
+    .map(
+      alert =>
+        `Alert: ${formatAlertTitle(alert, context)}. ${formatAlertSummary(alert, context)}.`,
+    )
+    .join(' ');
