@@ -1,5 +1,5 @@
 // Runs Bugsnag's JavaScript layer against a mock of its native module.
-import { NativeModules } from 'react-native';
+import { NativeModules, TurboModuleRegistry } from 'react-native';
 
 const nativeClient = {
   configure: () => ({
@@ -8,8 +8,8 @@ const nativeClient = {
     autoTrackSessions: false,
     enabledBreadcrumbTypes: ['state'],
   }),
-  getPayloadInfoAsync: async () => ({ breadcrumbs: [], threads: [] }),
-  dispatchAsync: jest.fn(),
+  getPayloadInfo: () => ({ breadcrumbs: [], threads: [] }),
+  dispatch: jest.fn(),
   leaveBreadcrumb: jest.fn(),
   updateUser: jest.fn(),
 };
@@ -17,16 +17,18 @@ let crashReporter;
 
 const captureReport = error =>
   new Promise(resolve => {
-    nativeClient.dispatchAsync.mockImplementation(async report =>
-      resolve(report),
-    );
+    nativeClient.dispatch.mockImplementation(resolve);
     crashReporter.notify(error);
   });
 
 beforeAll(() => {
   jest.spyOn(console, 'debug').mockImplementation(() => {});
-  NativeModules.BugsnagReactNative = nativeClient;
-  NativeModules.BugsnagReactNativeEmitter = { addListener: jest.fn(), removeListeners: jest.fn() };
+  global.RN$Bridgeless = true;
+  jest.spyOn(TurboModuleRegistry, 'get').mockReturnValue(nativeClient);
+  NativeModules.BugsnagReactNativeEmitter = {
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+  };
   crashReporter = require('../crashReporter').startCrashReporter();
 });
 
