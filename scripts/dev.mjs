@@ -57,6 +57,9 @@ for (const [variable, port] of Object.entries(ports)) {
   }
 }
 
+// The phone's bundle takes the API address from this variable.
+process.env.RINGWELL_API_URL ??= `http://localhost:${apiPort}`;
+
 const { result } = concurrently(
   [
     { name: 'server', command: 'npm run --silent dev:server' },

@@ -1,3 +1,17 @@
-const FamilyPanel = () => null;
+import { devApi } from '../devApi';
+import { PanelButton, PanelSection } from '../PanelControls';
+
+const FamilyPanel = ({ services }) => (
+  <PanelSection title="Family">
+    <PanelButton
+      label="A viewer sends encouragement"
+      onPress={() =>
+        devApi.post('/dev/encouragements', {
+          userId: services.session.getUserId(),
+        })
+      }
+    />
+  </PanelSection>
+);
 
 export default FamilyPanel;

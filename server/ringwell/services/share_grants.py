@@ -17,7 +17,7 @@ from ringwell.pagination import Page, PageQuery, paginate
 from ringwell.phones import format_phone
 from ringwell.services.events import emit_to_user
 from ringwell.services.notifications import notify_user
-from ringwell.services.profiles import lock_profile
+from ringwell.services.profiles import find_profile, lock_profile
 from ringwell.services.sms import send_sms
 
 INVITE_LIFETIME = timedelta(days=30)
@@ -82,6 +82,9 @@ def invite_viewer(owner: Profile, viewer_phone: str, scopes: Collection[Scope]) 
         "Sign in to the Ringwell app with this phone number within 30 days."
     )
     send_sms(viewer_phone, text, user_id=owner.id)
+    # An app that is open on that phone accepts at once.
+    if (viewer := find_profile(viewer_phone)) is not None:
+        emit_to_user(viewer.id, "grant:changed", {"ownerId": str(owner.id)})
     db.session.commit()
     return grant
 

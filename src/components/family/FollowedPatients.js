@@ -1,0 +1,30 @@
+import { useSharedPatients } from '../../hooks/useFamily';
+import { QueryState, RowGroup, SectionTitle } from '../common';
+import SharedPatientRow from './SharedPatientRow';
+
+/**
+ * The people who share with this account. With an `empty` element it is the screen's main
+ * content and shows every state; without one it renders only when there is someone to show.
+ */
+const FollowedPatients = ({ empty }) => {
+  const query = useSharedPatients();
+  if (!query.data?.length) {
+    return empty ? (
+      <QueryState query={query} errorTitle="We couldn’t load your family">
+        {() => empty}
+      </QueryState>
+    ) : null;
+  }
+  return (
+    <>
+      <SectionTitle>People you follow</SectionTitle>
+      <RowGroup>
+        {query.data.map(patient => (
+          <SharedPatientRow key={patient.ownerId} patient={patient} />
+        ))}
+      </RowGroup>
+    </>
+  );
+};
+
+export default FollowedPatients;

@@ -1,0 +1,49 @@
+import { EmptyState, QueryState, Screen } from '../../components/common';
+import HomeSkeleton from '../../components/home/HomeSkeleton';
+import { describeVitals } from '../../content/latestVitals';
+import { useHome } from '../../hooks/useHome';
+import { useNow } from '../../hooks/useNow';
+import { isAccessEnded } from '../../hooks/useSharedAccess';
+import SharedDashboard from './SharedDashboard';
+
+const SharedPatientScreen = ({ navigation, route }) => {
+  const query = useHome(route.params.ownerId);
+  const now = useNow();
+  const home = query.data;
+
+  if (isAccessEnded(query.error)) {
+    return (
+      <Screen title="Family">
+        <EmptyState
+          icon="eye-off-outline"
+          tone="accent"
+          title="Access ended"
+          message="This person’s health is no longer shared with you. They can invite you again at any time."
+          actionLabel="Go back"
+          onAction={navigation.goBack}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={home?.name ?? 'Family'}
+      readAloudText={
+        home?.vitals &&
+        describeVitals(home.vitals, { timeZone: home.timeZone, now })
+      }
+      onRefresh={query.refetch}
+      offlineMessage="New readings and alerts can’t reach you until you’re back online."
+    >
+      <QueryState
+        query={query}
+        skeleton={<HomeSkeleton />}
+        errorTitle="We couldn’t load this"
+      >
+        {() => <SharedDashboard home={home} />}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default SharedPatientScreen;

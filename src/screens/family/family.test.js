@@ -1,0 +1,99 @@
+import { act, screen } from '@testing-library/react-native';
+import { abort } from '../../../test/fakes/createFakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { useSharedAccess } from '../../hooks/useSharedAccess';
+import InviteFamilyScreen from './InviteFamilyScreen';
+import SharedPatientScreen from './SharedPatientScreen';
+
+const OWNER_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
+const HOME_ROUTE = '/shared-patients/<ownerId>/home';
+const ENCOURAGEMENT_PATH = `/shared-patients/${OWNER_ID}/encouragements`;
+
+const pressButton = (user, name) =>
+  user.press(screen.getByRole('button', { name }));
+
+describe('inviting', () => {
+  const enterPhone = async user => {
+    await user.paste(
+      screen.getByLabelText('Their phone number'),
+      '(202) 555-0147',
+    );
+    await pressButton(user, 'Continue');
+  };
+
+  test('nothing is sent before the formatted number is confirmed', async () => {
+    const { api, user } = await renderScreen(InviteFamilyScreen);
+
+    await enterPhone(user);
+
+    expect(await screen.findByText('+1 202 555 0147')).toBeOnTheScreen();
+    expect(api.findRequests('POST', '/share-grants')).toEqual([]);
+  });
+
+  test('the server’s refusal is shown on the form', async () => {
+    const { api, user } = await renderScreen(InviteFamilyScreen);
+    api.post('/share-grants', () =>
+      abort(409, 'already_invited', 'Already invited.'),
+    );
+
+    await enterPhone(user);
+    await pressButton(user, 'Send invitation');
+
+    expect(await screen.findByText('Already invited.')).toBeOnTheScreen();
+  });
+});
+
+describe('the viewer’s dashboard', () => {
+  const GuardedDashboard = props => {
+    useSharedAccess(() => {});
+    return <SharedPatientScreen {...props} />;
+  };
+
+  const renderDashboard = async () => {
+    const context = await renderScreen(GuardedDashboard, {
+      params: { ownerId: OWNER_ID },
+      setUp: ({ api }) =>
+        api.get(HOME_ROUTE, () => ({
+          ownerId: OWNER_ID,
+          name: 'Edith Baum',
+          phone: '+12025550147',
+          timeZone: 'Asia/Kolkata',
+          scopes: ['reports'],
+        })),
+    });
+    await screen.findByText('Send encouragement');
+    return context;
+  };
+
+  test('times in another zone are said to be the patient’s', async () => {
+    await renderDashboard();
+
+    expect(screen.getByText(/All times here are Edith’s/)).toBeOnTheScreen();
+  });
+
+  test('a refused request erases the cached dashboard', async () => {
+    const { api, services } = await renderDashboard();
+    api.get(HOME_ROUTE, () => abort(403, 'grant_revoked', 'No longer shared.'));
+
+    await act(() => services.queryClient.invalidateQueries());
+
+    expect(await screen.findByText('Access ended')).toBeOnTheScreen();
+    expect(
+      services.queryClient.getQueryData(['shared', OWNER_ID, 'home']),
+    ).toBeUndefined();
+  });
+
+  test('a retried message keeps its id', async () => {
+    const { api, user } = await renderDashboard();
+    api.post('/shared-patients/<ownerId>/encouragements', () =>
+      abort(500, 'server_error', 'Please try again.'),
+    );
+
+    await pressButton(user, 'Proud of you!');
+    await screen.findByText('Please try again.');
+    await pressButton(user, 'Proud of you!');
+
+    const [first, second] = api.findRequests('POST', ENCOURAGEMENT_PATH);
+    expect(second.body.id).toBe(first.body.id);
+  });
+});
