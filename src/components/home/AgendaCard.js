@@ -1,6 +1,7 @@
 /** @import {Home} from '../../api/schema' */
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { ListRow, RowGroup } from '../common';
+import EncouragementRow from '../family/EncouragementRow';
 
 /**
  * What comes next, one row per area. A row with nothing to show is skipped with `field && <Row />`.
@@ -17,6 +18,9 @@ const AgendaCard = ({ home, offersConsultation = false }) => {
           subtitle="Follow-ups and repeat prescriptions"
           onPress={() => openRoute('Consult')}
         />
+      )}
+      {home.encouragement && (
+        <EncouragementRow encouragement={home.encouragement} />
       )}
       <ListRow
         icon="account-heart-outline"

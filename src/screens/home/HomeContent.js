@@ -1,18 +1,24 @@
 import AlertBanner from '../../components/alerts/AlertBanner';
 import { SectionTitle } from '../../components/common';
+import FollowedPatients from '../../components/family/FollowedPatients';
+import FollowerHome from '../../components/family/FollowerHome';
 import AgendaCard from '../../components/home/AgendaCard';
 import LargeTiles from '../../components/home/LargeTiles';
 import PairRingPrompt from '../../components/home/PairRingPrompt';
 import VitalsCards from '../../components/home/VitalsCards';
 import RingNotices from '../../components/ring/RingNotices';
 import { ALERT_KINDS } from '../../content/alerts';
+import { useSharedPatients } from '../../hooks/useFamily';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
+import { useProfile } from '../../hooks/useProfile';
 import { useDisplay } from '../../theme';
 
 /** Home under its header: without a ring, in large mode, or in standard mode. */
 const HomeContent = ({ home, vitals, hasRing, context }) => {
   const { isLarge } = useDisplay();
   const openRoute = useOpenRoute();
+  const { isViewerOnly } = useProfile();
+  const followsSomeone = useSharedPatients().data?.length > 0;
   const openAlert = alert => openRoute('AlertDetail', { alertId: alert.id });
   const openVitals = kind => openRoute('Vitals', { kind });
 
@@ -33,8 +39,14 @@ const HomeContent = ({ home, vitals, hasRing, context }) => {
     return (
       <>
         {banners}
-        <PairRingPrompt />
-        <SectionTitle>No ring yet? You can still</SectionTitle>
+        {isViewerOnly || followsSomeone ? (
+          <FollowerHome />
+        ) : (
+          <>
+            <PairRingPrompt />
+            <SectionTitle>No ring yet? You can still</SectionTitle>
+          </>
+        )}
         <AgendaCard home={home} offersConsultation />
       </>
     );
@@ -59,6 +71,7 @@ const HomeContent = ({ home, vitals, hasRing, context }) => {
             onOpen={openVitals}
           />
           <AgendaCard home={home} />
+          <FollowedPatients />
         </>
       )}
     </>
