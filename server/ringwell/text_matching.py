@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from typing import Generic, TypeVar
 
 from rapidfuzz import process
@@ -33,13 +33,33 @@ _PROTECTED_WORDS = frozenset(
 
 
 def _split_words(text: str) -> list[str]:
-    """Return lower-case words, with "." at each clause boundary and apostrophes removed."""
     folded = unicodedata.normalize("NFKC", text).casefold()
     folded = re.sub(r"['’‘`]", "", folded)
-    folded = re.sub(r"([a-z])\1{2,}", r"\1", folded)
+    folded = re.sub(r"([a-z])\1{2,}", r"\1\1", folded)
     folded = re.sub(r"\bcan not\b", "cant", folded)
     tokens = re.findall(r"\w+|[.,;:!?\n]+", folded)
     return [_REPLACEMENTS.get(token, token) if token[0].isalnum() else "." for token in tokens]
+
+
+class SpellingCorrector:
+    """Corrects words to the nearest word of a small `vocabulary`."""
+
+    def __init__(self, vocabulary: Iterable[str]) -> None:
+        self._vocabulary = sorted(set(vocabulary))
+
+    def correct_words(self, text: str) -> list[str]:
+        """Return the lower-case words of `text`, with "." at each clause boundary."""
+        return [self._correct_word(word) for word in _split_words(text)]
+
+    def _correct_word(self, word: str) -> str:
+        if len(word) < 5 or word in _PROTECTED_WORDS:
+            return word
+        # Typing errors rarely change the first letter; real words at distance 1 often do.
+        candidates = [candidate for candidate in self._vocabulary if candidate[0] == word[0]]
+        best = process.extractOne(
+            word, candidates, scorer=OSA.distance, score_cutoff=1 if len(word) < 8 else 2
+        )
+        return best[0] if best else word
 
 
 class PhraseMatcher(Generic[Label]):
@@ -55,11 +75,11 @@ class PhraseMatcher(Generic[Label]):
             for pattern in patterns
         ]
         sources = " ".join(expression.pattern for _, expression in self._expressions)
-        self._vocabulary = sorted(set(re.findall(r"(?<!\\)[a-z]{4,}", sources)))
+        self._corrector = SpellingCorrector(re.findall(r"(?<!\\)[a-z]{4,}", sources))
 
     def find_matches(self, text: str) -> list[tuple[Label, re.Match[str]]]:
         """Return every match in `text`, in the order in which the patterns were declared."""
-        corrected = " ".join(self._correct_word(word) for word in _split_words(text))
+        corrected = " ".join(self._corrector.correct_words(text))
         return [
             (label, match)
             for label, expression in self._expressions
@@ -69,13 +89,3 @@ class PhraseMatcher(Generic[Label]):
     def find_labels(self, text: str) -> list[Label]:
         """Return the distinct labels that match `text`, in declaration order."""
         return list(dict.fromkeys(label for label, _ in self.find_matches(text)))
-
-    def _correct_word(self, word: str) -> str:
-        if len(word) < 5 or word in _PROTECTED_WORDS:
-            return word
-        # Typing errors rarely change the first letter; real words at distance 1 often do.
-        candidates = [candidate for candidate in self._vocabulary if candidate[0] == word[0]]
-        best = process.extractOne(
-            word, candidates, scorer=OSA.distance, score_cutoff=1 if len(word) < 8 else 2
-        )
-        return best[0] if best else word

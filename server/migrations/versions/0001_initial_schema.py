@@ -525,6 +525,47 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "follow_up",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "call", "education", "review", name="followupkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "planned", "done", "missed", name="followupstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.LargeBinary(), nullable=False),
+        sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("outcome", sa.LargeBinary(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_follow_up_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_follow_up")),
+    )
+    op.create_index(
+        "ix_follow_up_planned",
+        "follow_up",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'planned'"),
+    )
+    op.create_index(
+        op.f("ix_follow_up_user_id_due_at_id"),
+        "follow_up",
+        ["user_id", "due_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "idempotency_key",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -535,6 +576,41 @@ def upgrade() -> None:
             ["user_id"], ["profile.id"], name=op.f("fk_idempotency_key_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_key")),
+    )
+    op.create_table(
+        "manager_thread",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_staff_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("waiting_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reply_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("overdue_notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "urgent_reason",
+            sa.Enum(
+                "urgent_chat",
+                "urgent_complaint",
+                "new_alert",
+                "overdue_reply",
+                name="noticereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("urgent_notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_manager_thread_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_manager_thread")),
+    )
+    op.create_index(
+        op.f("ix_manager_thread_reply_due_at"),
+        "manager_thread",
+        ["reply_due_at"],
+        unique=False,
+        postgresql_where=sa.text("reply_due_at IS NOT NULL"),
     )
     op.create_table(
         "measurement",
@@ -1000,6 +1076,70 @@ def upgrade() -> None:
         op.f("ix_consultation_record_record_id"), "consultation_record", ["record_id"], unique=False
     )
     op.create_table(
+        "manager_message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "sender",
+            sa.Enum("patient", "ai", "staff", name="managersender", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("text", sa.LargeBinary(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("alert_id", sa.Uuid(), nullable=True),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reply_kind",
+            sa.Enum(
+                "answer",
+                "emergency",
+                "referral",
+                "handoff",
+                name="replykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("needs_ai_reply", sa.Boolean(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"],
+            ["alert.id"],
+            name=op.f("fk_manager_message_alert_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"],
+            ["image.id"],
+            name=op.f("fk_manager_message_image_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_member.id"], name=op.f("fk_manager_message_staff_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_manager_message_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_manager_message")),
+    )
+    op.create_index(
+        op.f("ix_manager_message_alert_id"), "manager_message", ["alert_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_manager_message_image_id"), "manager_message", ["image_id"], unique=False
+    )
+    op.create_index(
+        "ix_manager_message_unanswered",
+        "manager_message",
+        ["at"],
+        unique=False,
+        postgresql_where=sa.text("needs_ai_reply"),
+    )
+    op.create_index(
+        op.f("ix_manager_message_user_id_at"), "manager_message", ["user_id", "at"], unique=True
+    )
+    op.create_table(
         "prescription",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1252,6 +1392,7 @@ def downgrade() -> None:
     op.drop_table("prescription_item")
     op.drop_table("order")
     op.drop_table("prescription")
+    op.drop_table("manager_message")
     op.drop_table("consultation_record")
     op.drop_table("consult_message")
     op.drop_table("socket_connection")
@@ -1267,7 +1408,9 @@ def downgrade() -> None:
     op.drop_table("notification")
     op.drop_table("medical_record")
     op.drop_table("measurement")
+    op.drop_table("manager_thread")
     op.drop_table("idempotency_key")
+    op.drop_table("follow_up")
     op.drop_table("encouragement")
     op.drop_table("doctor")
     op.drop_table("device")

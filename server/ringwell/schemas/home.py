@@ -5,6 +5,7 @@ from ringwell.schemas.alert_limits import AlertLimitValuesSchema
 from ringwell.schemas.alerts import AlertSchema, SharedAlertSchema
 from ringwell.schemas.base import CamelCaseSchema, ResponseSchema
 from ringwell.schemas.family import EncouragementSchema
+from ringwell.schemas.follow_ups import FollowUpSummarySchema
 from ringwell.schemas.vitals import VitalsSchema
 
 
@@ -13,6 +14,8 @@ class HomeSchema(ResponseSchema):
     vitals = fields.Nested(VitalsSchema)
     alert_limits = fields.Nested(AlertLimitValuesSchema)
     open_alerts = fields.Nested(AlertSchema, many=True)
+    next_follow_up = fields.Nested(FollowUpSummarySchema, allow_none=True)
+    unread_message_count = fields.Integer()
     encouragement = fields.Nested(EncouragementSchema, allow_none=True)
 
 

@@ -8,9 +8,11 @@ from sqlalchemy import delete
 from ringwell.access import list_viewer_ids
 from ringwell.extensions import db
 from ringwell.models.alert import Alert, AlertKind, AlertView
+from ringwell.models.care_team_notice import NoticeReason
 from ringwell.models.notification import NotificationChannel
 from ringwell.models.share_grant import Scope
 from ringwell.schemas.alerts import AlertSchema, SharedAlertSchema
+from ringwell.services.care_team_notices import notify_care_team
 from ringwell.services.events import emit_to_user
 from ringwell.services.notifications import notify_user
 
@@ -52,6 +54,7 @@ def notify_alert(alert: Alert, now: datetime) -> None:
             },
             subject_id=alert.user_id if is_viewer else None,
         )
+    notify_care_team(alert.user_id, NoticeReason.NEW_ALERT)
 
 
 def emit_alert_event(alert: Alert, event_name: str = "alert:updated") -> list[uuid.UUID]:

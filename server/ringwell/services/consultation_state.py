@@ -7,10 +7,9 @@ from sqlalchemy import select
 
 from ringwell.errors import ApiError, NotFoundError
 from ringwell.extensions import db
-from ringwell.models.care_team_notice import NoticeReason
 from ringwell.models.consultation import Consultation, ConsultationState
-from ringwell.services.care_team_notices import notify_care_team
 from ringwell.services.events import emit_to_user
+from ringwell.services.manager_threads import report_urgent_complaint
 from ringwell.services.notifications import notify_user
 from ringwell.services.red_flags import detect_red_flag
 
@@ -56,7 +55,7 @@ def check_red_flags(consultation: Consultation, text: str) -> None:
     red_flag = detect_red_flag(text)
     if red_flag is not None:
         if not consultation.is_urgent:
-            notify_care_team(consultation.user_id, NoticeReason.URGENT_COMPLAINT)
+            report_urgent_complaint(consultation.user_id)
         consultation.red_flag = red_flag
 
 

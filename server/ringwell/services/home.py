@@ -8,6 +8,8 @@ from ringwell.models.share_grant import Scope, ShareGrant
 from ringwell.services.alert_limits import get_alert_limits
 from ringwell.services.alerts import list_open_alerts
 from ringwell.services.encouragements import find_recent_encouragement
+from ringwell.services.follow_ups import find_next_follow_up
+from ringwell.services.manager_chat import count_unread_messages
 from ringwell.services.vitals import get_vitals
 
 
@@ -18,6 +20,8 @@ def build_home(profile: Profile, now: datetime) -> dict[str, Any]:
         "vitals": get_vitals(profile, limits, now),
         "alert_limits": limits,
         "open_alerts": list_open_alerts(profile.id),
+        "next_follow_up": find_next_follow_up(profile.id, now),
+        "unread_message_count": count_unread_messages(profile.id),
         "encouragement": find_recent_encouragement(profile.id, now),
     }
 

@@ -47,7 +47,11 @@ export default api => {
   state.alertContext = {};
   state.alertLimits = { ...DEFAULT_LIMITS, setByName: null, setAt: null };
   // The fields of GET /home that other areas own.
-  state.homeFields = { encouragement: null };
+  state.homeFields = {
+    encouragement: null,
+    nextFollowUp: null,
+    unreadMessageCount: 0,
+  };
   state.sharedPatient = {
     name: 'Ruth Adler',
     phone: '+12025550101',

@@ -1,0 +1,124 @@
+"""The AI's reply to each patient message: fixed advice, an answer, or a hand-off to staff."""
+
+import uuid
+from datetime import datetime, timedelta
+
+import structlog
+from sqlalchemy import select
+
+from ringwell.clock import get_now
+from ringwell.config import get_settings
+from ringwell.extensions import db
+from ringwell.gateways import get_gateways
+from ringwell.gateways.ai import AiGatewayError
+from ringwell.models.care_team_notice import NoticeReason
+from ringwell.models.manager_chat import ManagerMessage, ManagerSender, ManagerThread, ReplyKind
+from ringwell.models.profile import Profile
+from ringwell.services import manager_threads
+from ringwell.services.ai_text import DISCLAIMER, is_safe_ai_text
+from ringwell.services.chat_facts import build_chat_facts
+from ringwell.services.clinical_questions import ClinicalQuestion, detect_clinical_question
+from ringwell.services.red_flags import build_emergency_advice, detect_red_flag
+from ringwell.services.time_wording import format_day_and_time
+from ringwell.services.working_hours import get_working_hours
+
+# A message that has had no AI reply for this long lost its task, and goes to staff.
+AI_REPLY_TIMEOUT = timedelta(minutes=2)
+
+REFERRALS = {
+    ClinicalQuestion.DOSE: (
+        "Only a doctor can advise on which medicine to take, or how much. You can ask one in a "
+        "consultation. Until then, please follow your prescription."
+    ),
+    ClinicalQuestion.DIAGNOSIS: (
+        "Only a doctor can tell you what is causing this. You can ask one in a consultation."
+    ),
+}
+
+logger = structlog.get_logger()
+
+
+def _append_reply(thread: ManagerThread, kind: ReplyKind, text: str, now: datetime) -> None:
+    reply = ManagerMessage(sender=ManagerSender.AI, reply_kind=kind, text=f"{text}\n\n{DISCLAIMER}")
+    manager_threads.append_message(thread, reply, now)
+
+
+def append_fixed_reply(thread: ManagerThread, text: str, now: datetime) -> bool:
+    """Reply to a red flag or a clinical question without a model. Return whether `text` had one."""
+    if red_flag := detect_red_flag(text):
+        manager_threads.mark_urgent(thread, NoticeReason.URGENT_CHAT, now)
+        advice = build_emergency_advice(red_flag, get_settings().emergency_number)
+        _append_reply(thread, ReplyKind.EMERGENCY, f"{advice} I have told your care team.", now)
+        return True
+    if clinical_question := detect_clinical_question(text):
+        # The message may also report a symptom or a side effect, so staff read it too.
+        manager_threads.request_staff_reply(thread, now)
+        referral = f"{REFERRALS[clinical_question]} Your health manager will see your message too."
+        _append_reply(thread, ReplyKind.REFERRAL, referral, now)
+        return True
+    return False
+
+
+def _describe_handoff(profile: Profile, reply_due_at: datetime, now: datetime) -> str:
+    sentences = ["I have passed this to your health manager."]
+    if not get_working_hours().is_on_duty(now):
+        sentences.append("Nobody is on duty right now.")
+    if reply_due_at > now:
+        deadline = format_day_and_time(reply_due_at, profile.zone, now).removeprefix("on ")
+        sentences.append(f"You can expect a reply by {deadline}.")
+    else:
+        sentences.append("I’m sorry, their reply is later than we promised.")
+    sentences.append(f"In an emergency, call {get_settings().emergency_number}.")
+    return " ".join(sentences)
+
+
+def _request_answer(profile: Profile, message: ManagerMessage) -> str | None:
+    """Return the gateway's answer, or None if it has none, fails, or the filter discards it."""
+    # No gateway sees photos.
+    if message.image_id is not None:
+        return None
+    facts = build_chat_facts(profile, message.alert, get_now())
+    # Ends the transaction, so that no connection is held while a model runs.
+    db.session.commit()
+    try:
+        answer = get_gateways().ai.answer_question(message.text, facts)
+    except AiGatewayError as error:
+        logger.warning("ai_answer_failed", reason=str(error))
+        return None
+    return answer.strip() if answer and answer.strip() and is_safe_ai_text(answer) else None
+
+
+def _store_reply(
+    profile: Profile, message_id: uuid.UUID, answer: str | None, now: datetime
+) -> None:
+    thread = manager_threads.lock_thread(profile.id)
+    message = db.session.get_one(ManagerMessage, message_id, populate_existing=True)
+    if message.needs_ai_reply:
+        message.needs_ai_reply = False
+        paragraphs = [answer] if answer else []
+        # "Ask manager" on an alert reaches a person even when the AI can explain the alert.
+        if answer is None or message.alert_id is not None:
+            reply_due_at = manager_threads.request_staff_reply(thread, now)
+            paragraphs.append(_describe_handoff(profile, reply_due_at, now))
+        kind = ReplyKind.ANSWER if answer else ReplyKind.HANDOFF
+        _append_reply(thread, kind, "\n\n".join(paragraphs), now)
+    db.session.commit()
+
+
+def reply_to_message(message_id: uuid.UUID) -> None:
+    """Answer the message or hand it to staff, unless that has already happened."""
+    message = db.session.get(ManagerMessage, message_id)
+    if message is not None and message.needs_ai_reply:
+        profile = db.session.get_one(Profile, message.user_id)
+        _store_reply(profile, message_id, _request_answer(profile, message), get_now())
+
+
+def hand_off_unanswered_messages(now: datetime) -> None:
+    rows = db.session.execute(
+        select(Profile, ManagerMessage.id)
+        .join(ManagerMessage, ManagerMessage.user_id == Profile.id)
+        .where(ManagerMessage.needs_ai_reply, ManagerMessage.at < now - AI_REPLY_TIMEOUT)
+        .order_by(ManagerMessage.at)
+    ).all()
+    for profile, message_id in rows:
+        _store_reply(profile, message_id, None, now)

@@ -1,0 +1,79 @@
+"""A health manager's access to patients. Every function here writes an audit entry."""
+
+import uuid
+from collections.abc import Iterable
+from typing import Any, TypeVar, cast
+
+from sqlalchemy import select
+
+from ringwell.errors import NotFoundError
+from ringwell.extensions import db
+from ringwell.models.audit import AuditAction, AuditResource
+from ringwell.models.base import OwnedMixin
+from ringwell.models.profile import Profile
+from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.services.audit import add_audit_entry, record_read
+
+Resource = TypeVar("Resource", bound=OwnedMixin)
+
+
+def _get_patient(patient_id: uuid.UUID) -> Profile:
+    patient = db.session.get(Profile, patient_id)
+    if patient is None:
+        raise NotFoundError
+    return patient
+
+
+def get_patient_for_read(patient_id: uuid.UUID, resource: AuditResource) -> Profile:
+    patient = _get_patient(patient_id)
+    record_read(patient_id, resource)
+    return patient
+
+
+def get_patient_for_change(patient_id: uuid.UUID, resource: AuditResource) -> Profile:
+    """Return the patient. The audit entry is committed with the caller's change."""
+    patient = _get_patient(patient_id)
+    add_audit_entry(patient_id, AuditAction.CHANGE, resource)
+    return patient
+
+
+def get_resource_for_read(
+    model: type[Resource], resource_id: uuid.UUID, resource: AuditResource
+) -> Resource:
+    row = db.session.get(model, resource_id)
+    if row is None:
+        raise NotFoundError
+    record_read(row.user_id, resource, resource_id)
+    return row
+
+
+def get_resource_for_change(
+    model: type[Resource],
+    resource_id: uuid.UUID,
+    resource: AuditResource,
+    *,
+    for_update: bool = True,
+) -> Resource:
+    """Return the row. The audit entry is committed with the caller's change."""
+    row = db.session.get(model, resource_id, with_for_update=for_update or None)
+    if row is None:
+        raise NotFoundError
+    add_audit_entry(row.user_id, AuditAction.CHANGE, resource, resource_id)
+    return row
+
+
+def record_profile_reads(patient_ids: Iterable[uuid.UUID]) -> None:
+    """Audit a list that names each of `patient_ids`."""
+    for patient_id in sorted(set(patient_ids)):
+        add_audit_entry(patient_id, AuditAction.READ, AuditResource.PROFILE)
+    db.session.commit()
+
+
+def list_patients(query: dict[str, Any]) -> Page[Profile]:
+    """Return onboarded patients, newest first, without accounts that only follow a relative."""
+    statement = select(Profile).where(Profile.name.is_not(None), ~Profile.is_viewer_only)
+    if query["phone"] is not None:
+        statement = statement.filter_by(phone=query["phone"])
+    page = paginate(statement, cast(PageQuery, query), (Profile.created_at, Profile.id))
+    record_profile_reads(patient.id for patient in page.items)
+    return page
