@@ -11,17 +11,24 @@ from sqlalchemy import Row, func, select
 from ringwell.access import list_viewer_ids
 from ringwell.extensions import db
 from ringwell.models.alert import Alert, AlertEpisode, AlertKind, AlertView
+from ringwell.models.measurement import GlucoseUnit, Measurement, MeasurementKind
 from ringwell.models.profile import Profile
 from ringwell.models.reading import Reading, ReadingKind
 from ringwell.models.share_grant import Scope
 from ringwell.schemas.vitals import ValueStatus
 from ringwell.services.alert_limits import get_alert_limits
+from ringwell.services.measurement_checks import get_alert_kind
 from ringwell.services.vitals import get_latest_values
 
 READING_KINDS = {
     AlertKind.HR_HIGH: ReadingKind.HR,
     AlertKind.HR_LOW: ReadingKind.HR,
     AlertKind.SPO2_LOW: ReadingKind.SPO2,
+}
+MEASUREMENT_KINDS = {
+    AlertKind.BP_HIGH: MeasurementKind.BLOOD_PRESSURE,
+    AlertKind.GLUCOSE_LOW: MeasurementKind.GLUCOSE,
+    AlertKind.GLUCOSE_HIGH: MeasurementKind.GLUCOSE,
 }
 # A ring logs SpO2 hourly, so its margin reaches one reading on each side.
 CHART_MARGINS = {ReadingKind.HR: timedelta(minutes=30), ReadingKind.SPO2: timedelta(minutes=65)}
@@ -64,6 +71,8 @@ def build_alert_detail(alert: Alert, *, includes_vitals: bool = True) -> dict[st
 
 def find_latest_reading(alert: Alert) -> LatestReading | None:
     """Return the patient's newest reading of the quantity that `alert` is about."""
+    if alert.kind in MEASUREMENT_KINDS:
+        return _find_latest_measurement(alert.user_id, MEASUREMENT_KINDS[alert.kind])
     if alert.kind not in READING_KINDS:
         return None
     latest_values = get_latest_values(alert.user_id, get_alert_limits(alert.user_id))
@@ -86,6 +95,21 @@ def list_alert_viewers(alert: Alert) -> list[AlertViewer]:
         AlertViewer(viewer.id, viewer.display_name, viewer.phone, seen_at)
         for viewer, seen_at in rows
     ]
+
+
+def _find_latest_measurement(user_id: uuid.UUID, kind: MeasurementKind) -> LatestReading | None:
+    measurement = db.session.scalar(
+        select(Measurement)
+        .filter_by(user_id=user_id, kind=kind)
+        .order_by(Measurement.measured_at.desc())
+        .limit(1)
+    )
+    if measurement is None:
+        return None
+    is_in_range = get_alert_kind(measurement) is None
+    return LatestReading(
+        measurement.measured_at, is_in_range, *measurement.get_values(GlucoseUnit.MG_DL)
+    )
 
 
 def _list_chart_points(alert: Alert) -> Sequence[Row[datetime, Any, float, float]]:

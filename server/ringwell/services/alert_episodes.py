@@ -16,6 +16,8 @@ from ringwell.services.episode_detection import Episode
 
 # An acknowledged or handled episode reopens when its value gets worse by this much.
 REOPENING_MARGINS = {AlertKind.SPO2_LOW: 5, AlertKind.HR_HIGH: 20, AlertKind.HR_LOW: 5}
+# The margin of a reading entered by hand, which changes only when the patient corrects it.
+MEASUREMENT_REOPENING_MARGIN = 1
 
 
 def raise_measurement_alert(
@@ -124,9 +126,10 @@ def _merge_episodes(
 
 
 def _has_worsened(kind: AlertKind, stored: AlertEpisode) -> bool:
-    if stored.acknowledged_value is None or kind not in REOPENING_MARGINS:
+    if stored.acknowledged_value is None:
         return False
-    return kind.get_excess(stored.value, stored.acknowledged_value) >= REOPENING_MARGINS[kind]
+    margin = REOPENING_MARGINS.get(kind, MEASUREMENT_REOPENING_MARGIN)
+    return kind.get_excess(stored.value, stored.acknowledged_value) >= margin
 
 
 def _attach_episode(alert: Alert, stored: AlertEpisode) -> None:

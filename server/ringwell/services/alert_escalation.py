@@ -5,9 +5,8 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, select
 
-from ringwell.config import get_settings
 from ringwell.extensions import db
-from ringwell.models.alert import Alert, AlertKind, AlertState
+from ringwell.models.alert import Alert, AlertState
 from ringwell.services.alert_details import find_latest_reading, list_alert_viewers
 from ringwell.services.alert_notifications import REPEAT_INTERVAL, build_public_text, notify_alert
 from ringwell.services.alerts import lock_alerts
@@ -59,6 +58,3 @@ def _send_alert_sms(alert: Alert) -> None:
     viewer_phones = [viewer.phone for viewer in list_alert_viewers(alert) if not viewer.seen_at]
     for phone in [alert.patient.phone, *viewer_phones]:
         send_sms(phone, f"{title}. {body}", user_id=alert.user_id)
-    if alert.kind != AlertKind.NO_DATA:
-        text = f"{title} is waiting in the Ringwell staff queue."
-        send_sms(get_settings().on_call_number, text, user_id=alert.user_id)

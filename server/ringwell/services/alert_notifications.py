@@ -1,4 +1,4 @@
-"""Tells the patient and her viewers about an alert. Nothing here commits."""
+"""Tells the patient, her viewers and the care team about an alert. Nothing here commits."""
 
 import uuid
 from datetime import datetime, timedelta
@@ -39,6 +39,8 @@ def notify_alert(alert: Alert, now: datetime) -> None:
     db.session.execute(delete(AlertView).filter_by(alert_id=alert.id))
 
     viewer_ids = emit_alert_event(alert, "alert:new")
+    if alert.kind != AlertKind.NO_DATA:
+        notify_care_team(alert.user_id, NoticeReason.NEW_ALERT)
     title, body = build_public_text(alert)
     for user_id in [alert.user_id, *viewer_ids]:
         is_viewer = user_id != alert.user_id
