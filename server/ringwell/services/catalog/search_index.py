@@ -6,6 +6,7 @@ from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import delete, select, text
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from ringwell.extensions import db
 from ringwell.models.drug import Drug
@@ -72,7 +73,7 @@ def _load_products() -> Sequence[Any]:
             Drug.active_ingredients,
             is_withheld,
         )
-        .distinct(Drug.product_key)
+        .ext(distinct_on(Drug.product_key))
         .order_by(Drug.product_key, is_withheld, Drug.sku)
     )
     return db.session.execute(statement).all()

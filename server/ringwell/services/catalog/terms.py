@@ -70,14 +70,14 @@ def _load_known_words(words: list[str]) -> dict[str, int]:
     joined_words = ["".join(pair) for pair in pairwise(words)]
     parts = [part for word in words for split in _list_splits(word) for part in split]
     parameters = {"words": words + joined_words + parts, "prefixes": words}
-    return dict(db.session.execute(_KNOWN_WORDS_SQL, parameters).tuples().all())
+    return dict(db.session.execute(_KNOWN_WORDS_SQL, parameters).all())
 
 
 def _load_similar_words(words: list[str]) -> dict[str, int]:
     short_words = (word for word in words if len(word) <= _MAX_VARIANT_WORD_LENGTH)
     variants = [variant for word in short_words for variant in _list_variants(word)]
     parameters = {"words": words, "variants": variants}
-    return dict(db.session.execute(_SIMILAR_WORDS_SQL, parameters).tuples().all())
+    return dict(db.session.execute(_SIMILAR_WORDS_SQL, parameters).all())
 
 
 def _list_splits(word: str) -> list[tuple[str, str]]:
