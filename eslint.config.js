@@ -178,6 +178,17 @@ module.exports = [
     },
   },
   {
+    files: ['test/**'],
+    languageOptions: {
+      globals: {
+        afterEach: 'readonly',
+        beforeEach: 'readonly',
+        expect: 'readonly',
+        jest: 'readonly',
+      },
+    },
+  },
+  {
     // Playwright names the fixture callback `use` and has its own `test` and `expect`.
     files: ['test/e2e/**', 'test/playwright/**', 'test/screenshots/**'],
     rules: { 'jest/valid-expect': 'off', 'react-hooks/rules-of-hooks': 'off' },

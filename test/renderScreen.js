@@ -1,10 +1,11 @@
+import { createStackNavigator } from '@react-navigation/stack';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, render, userEvent } from '@testing-library/react-native';
 import AppProviders from '../src/AppProviders';
 import ToastHost from '../src/components/common/ToastHost';
 import NavigationRoot from '../src/navigation/NavigationRoot';
 import { navigationRef } from '../src/navigation/navigationRef';
-import StackNavigator from '../src/navigation/StackNavigator';
+
 import { displayModeReceived } from '../src/store/preferencesSlice';
 import { createTestServices } from './createTestServices';
 import { createFakeApi } from './fakes/createFakeApi';
@@ -12,6 +13,7 @@ import { createFakeApi } from './fakes/createFakeApi';
 // Query results arrive outside any user event, so their renders need their own act().
 notifyManager.setNotifyFunction(notify => act(notify));
 
+const Stack = createStackNavigator();
 const PreviousScreen = () => null;
 
 /**
@@ -68,9 +70,12 @@ export const renderScreen = async (
         }}
         onUnhandledAction={recordOpenedRoute}
       >
-        <StackNavigator
-          screens={{ Previous: PreviousScreen, Tested: Component }}
-        />
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: 'none' }}
+        >
+          <Stack.Screen name="Previous" component={PreviousScreen} />
+          <Stack.Screen name="Tested" component={Component} />
+        </Stack.Navigator>
       </NavigationRoot>
       <ToastHost autoHide={false} />
     </AppProviders>,

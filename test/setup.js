@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Dimensions } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -22,4 +23,8 @@ console.warn = (message, ...details) => {
   }
 };
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(async () => {
+  // The preset's default font scale is 2.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+  await AsyncStorage.clear();
+});

@@ -2,8 +2,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { CountBadge, Icon, Touchable } from '../components/common';
 import { colors, radii, spacing, textVariants, useDisplay } from '../theme';
 
-// The five labels together are about this many times as wide as their font size.
-const LABELS_WIDTH_IN_EM = 21;
+// The bar must be this many times as wide as the font size for the longest label to fit its tab.
+const BAR_WIDTH_IN_EM = 24;
 const MAX_LABEL_SIZE = 16;
 
 const useNoBadge = () => 0;
@@ -15,7 +15,7 @@ const Tab = ({ tab, isSelected, onPress }) => {
   const fontSize = Math.min(
     textVariants.axis.fontSize * typeScale * fontScale,
     MAX_LABEL_SIZE,
-    width / (LABELS_WIDTH_IN_EM + 2),
+    width / BAR_WIDTH_IN_EM,
   );
 
   return (
@@ -38,6 +38,7 @@ const Tab = ({ tab, isSelected, onPress }) => {
       <Text
         allowFontScaling={false}
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={[styles.label, isSelected && styles.selectedLabel, { fontSize }]}
       >
         {tab.name}

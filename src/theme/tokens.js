@@ -17,7 +17,7 @@ export const colors = {
   surfaceMuted: '#F5F2ED',
   divider: '#E7E1D7',
   disabled: '#E2DDD2',
-  outline: '#857C6D',
+  outline: '#786F60',
   text: '#212121',
   textSecondary: '#5C5346',
   onPrimary: '#FFFFFF',

@@ -84,14 +84,14 @@ export class AppDriver {
       message = 'Something went wrong on our side. Please try again.',
     } = {},
   ) {
-    return this.page.route(`**/api${pathPattern}`, route =>
+    return this.page.route(`/api${pathPattern}`, route =>
       route.fulfill({ status, json: { code, message } }),
     );
   }
 
   /** Never answers the API paths that match the glob `pathPattern`, for loading states. */
   stallRequests(pathPattern) {
-    return this.page.route(`**/api${pathPattern}`, () => {});
+    return this.page.route(`/api${pathPattern}`, () => {});
   }
 
   /** Saves and checks the current screen in both display modes and both phone sizes. */

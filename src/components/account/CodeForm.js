@@ -33,7 +33,6 @@ const CodeForm = ({
   });
 
   const handleComplete = () => {
-    form.clearErrors('code');
     if (submitsWhenComplete && !isSubmitting) {
       handleSubmit();
     }
@@ -51,6 +50,7 @@ const CodeForm = ({
       <CodeField
         control={form.control}
         name="code"
+        onEdit={() => form.clearErrors()}
         onComplete={handleComplete}
       />
       <FormError control={form.control} />

@@ -7,13 +7,23 @@ import FocusedStatusBar from './FocusedStatusBar';
 import IconButton from './IconButton';
 import ReadAloudButton from './ReadAloudButton';
 
+// A title of this length fits between two buttons on the smallest phone, in large mode.
+const SHORT_TITLE_LENGTH = 8;
+
 const ScreenHeader = ({ title, isTab, actions, readAloudText, onBack }) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { minTapTarget, isVeryNarrow } = useDisplay();
+  const { minTapTarget, isVeryNarrow, fontScale } = useDisplay();
   const hasBack = Boolean(onBack) || (!isTab && navigation.canGoBack());
+  const isShortTitle =
+    title?.length <= SHORT_TITLE_LENGTH &&
+    fontScale <= 1 &&
+    !(actions && readAloudText);
   const isTitleBelow =
-    isVeryNarrow && hasBack && Boolean(actions || readAloudText);
+    isVeryNarrow &&
+    hasBack &&
+    Boolean(actions || readAloudText) &&
+    !isShortTitle;
 
   const heading = title ? (
     <AppText

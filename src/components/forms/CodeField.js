@@ -16,11 +16,12 @@ const CODE_RULES = {
   minLength: { value: CODE_LENGTH, message: INCOMPLETE_MESSAGE },
 };
 
-/** A six-digit SMS code with autofill. `onComplete` runs when the last digit arrives. */
+/** A six-digit SMS code with autofill. `onEdit` runs on every change, and `onComplete` when the last digit arrives. */
 const CodeField = ({
   control,
   name,
   label = 'Six-digit code',
+  onEdit,
   onComplete,
   autoFocus = true,
 }) => {
@@ -34,6 +35,7 @@ const CodeField = ({
   const handleChangeText = text => {
     const code = extractDigits(text).slice(0, CODE_LENGTH);
     field.onChange(code);
+    onEdit?.();
     if (code.length === CODE_LENGTH && code !== field.value) {
       onComplete?.();
     }
