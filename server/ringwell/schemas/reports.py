@@ -1,8 +1,8 @@
 from marshmallow import fields
 
 from ringwell.calendar_periods import PeriodKind
+from ringwell.models.alert import AlertKind
 from ringwell.models.measurement import GlucoseUnit
-from ringwell.schemas.alerts import AlertSchema, SharedAlertSchema
 from ringwell.schemas.base import PageQuerySchema, ResponseSchema
 from ringwell.schemas.trends import StatisticsSchema
 
@@ -42,13 +42,23 @@ class ReportSchema(ResponseSchema):
     created_at = fields.DateTime()
 
 
+class ReportAlertSchema(ResponseSchema):
+    """One episode. An alert that stayed open across several episodes appears once for each."""
+
+    alert_id = fields.UUID()
+    kind = fields.Enum(AlertKind, by_value=True)
+    at = fields.DateTime()
+    value = fields.Float()
+    secondary_value = fields.Float(allow_none=True)
+
+
 class ReportDetailSchema(ReportSchema):
-    alerts = fields.Nested(AlertSchema, many=True)
+    alerts = fields.Nested(ReportAlertSchema, many=True)
 
 
 class SharedReportDetailSchema(ReportSchema):
     alerts = fields.Nested(
-        SharedAlertSchema,
+        ReportAlertSchema,
         many=True,
         allow_none=True,
         metadata={"description": "Null without the alerts scope"},

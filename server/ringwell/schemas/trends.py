@@ -47,7 +47,10 @@ class StatisticsSchema(ResponseSchema):
     max = fields.Float()
     count = fields.Integer(metadata={"description": "Readings; for sleep, nights"})
     previous_avg = fields.Float(allow_none=True)
-    change = fields.Enum(Change, by_value=True, allow_none=True)
+    # A report stores its statistics as JSON, where this is a plain string.
+    change = fields.String(
+        allow_none=True, validate=validate.OneOf([item.value for item in Change])
+    )
 
 
 class TrendPointSchema(ResponseSchema):

@@ -1,11 +1,11 @@
 """Reading and sharing reports."""
 
 import uuid
-from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
+from typing import NamedTuple
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from ringwell.access import list_viewer_ids
 from ringwell.calendar_periods import PeriodKind
@@ -13,7 +13,7 @@ from ringwell.clock import get_now
 from ringwell.errors import ApiError, NotFoundError
 from ringwell.extensions import db
 from ringwell.local_time import get_day_bounds
-from ringwell.models.alert import Alert
+from ringwell.models.alert import Alert, AlertEpisode, AlertKind
 from ringwell.models.profile import Profile
 from ringwell.models.report import Report
 from ringwell.models.share_grant import Scope
@@ -30,12 +30,20 @@ MAX_LISTED_ALERTS = 100
 SHARE_REPEAT_INTERVAL = timedelta(minutes=1)
 
 
+class ReportAlert(NamedTuple):
+    alert_id: uuid.UUID
+    kind: AlertKind
+    at: datetime
+    value: float
+    secondary_value: float | None
+
+
 @dataclass(frozen=True)
 class ReportDetail:
     """A report with the alerts of its period. `alerts` is None if the reader may not see them."""
 
     report: Report
-    alerts: Sequence[Alert] | None
+    alerts: list[ReportAlert] | None
 
     def __getattr__(self, name: str) -> object:
         return getattr(self.report, name)
@@ -79,11 +87,22 @@ def share_report(owner: Profile, report: Report) -> list[str]:
     return sorted(viewer.display_name for viewer in viewers)
 
 
-def _list_period_alerts(report: Report) -> Sequence[Alert]:
+def _list_period_alerts(report: Report) -> list[ReportAlert]:
+    """List episodes, because an alert's own columns describe only its most recent one."""
     start_at, end_at = get_day_bounds(report.first_date, report.last_date, report.time_zone)
-    return db.session.scalars(
-        select(Alert)
-        .where(Alert.user_id == report.user_id, Alert.at >= start_at, Alert.at < end_at)
-        .order_by(Alert.at)
+    # A no_data alert has no episode row.
+    at = func.coalesce(AlertEpisode.start_at, Alert.at)
+    rows = db.session.execute(
+        select(
+            Alert.id,
+            Alert.kind,
+            at,
+            func.coalesce(AlertEpisode.value, Alert.value),
+            AlertEpisode.secondary_value,
+        )
+        .outerjoin(AlertEpisode)
+        .where(Alert.user_id == report.user_id, at >= start_at, at < end_at)
+        .order_by(at)
         .limit(MAX_LISTED_ALERTS)
-    ).all()
+    )
+    return [ReportAlert._make(row) for row in rows]
