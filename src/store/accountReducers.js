@@ -1,3 +1,4 @@
+import { cartReducer } from './cartSlice';
 import { notificationsReducer } from './notificationsSlice';
 import { outboxReducer } from './outboxSlice';
 import { paymentAttemptsReducer } from './paymentAttemptsSlice';
@@ -7,6 +8,7 @@ import { paymentAttemptsReducer } from './paymentAttemptsSlice';
  * erases them, and after a 401 they are kept aside until the same account signs in again.
  */
 export const accountReducers = {
+  cart: cartReducer,
   notifications: notificationsReducer,
   outbox: outboxReducer,
   paymentAttempts: paymentAttemptsReducer,

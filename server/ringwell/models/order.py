@@ -11,6 +11,7 @@ from ringwell.extensions import Base
 from ringwell.models.address import AddressFieldsMixin
 from ringwell.models.base import CreatedAt, EncryptedText, OwnedMixin
 from ringwell.models.drug import Drug
+from ringwell.models.payment import Payment
 
 MAX_LINE_COUNT = 30
 MAX_LINE_QTY = 99
@@ -99,6 +100,9 @@ class Order(OwnedMixin, Base):
         lazy="selectin", order_by=OrderItem.line_index, cascade="all, delete-orphan"
     )
     address: Mapped[OrderAddress | None] = relationship(cascade="all, delete-orphan")
+    pending_payment: Mapped[Payment | None] = relationship(
+        primaryjoin="and_(Payment.order_id == Order.id, Payment.state == 'pending')", viewonly=True
+    )
 
     @property
     def can_cancel(self) -> bool:

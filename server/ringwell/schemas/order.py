@@ -6,6 +6,7 @@ from ringwell.schemas.base import PageQuerySchema, RequestSchema, ResponseSchema
 from ringwell.schemas.checkout import SharedIngredientSchema
 from ringwell.schemas.drug import DrugDetailSchema, DrugSchema
 from ringwell.schemas.fields import CleanText
+from ringwell.schemas.payments import PaymentSchema
 from ringwell.schemas.prescriptions import PrescriptionSchema
 
 
@@ -36,6 +37,7 @@ class OrderSchema(OrderSummarySchema):
     address_id = fields.UUID(allow_none=True)
     address = fields.Nested(DeliveryAddressSchema, allow_none=True)
     payment_id = fields.UUID(allow_none=True)
+    pending_payment = fields.Nested(PaymentSchema, allow_none=True)
     can_cancel = fields.Boolean()
     cancellation_reason = fields.String(allow_none=True)
     paid_at = fields.DateTime(allow_none=True)

@@ -99,6 +99,15 @@ def test_refund_gives_the_prescription_back(shopper):
     assert prescription["items"][0]["remainingQty"] == 2
 
 
+def test_order_shows_its_pending_payment(shopper, gateways):
+    gateways.payment.mode = PaymentMode.PENDING
+    order_id = shopper.create_order({OtcDrugFactory(): 1})
+
+    payment = shopper.post_payment(order_id).json
+
+    assert shopper.get_order(order_id)["pendingPayment"] == payment
+
+
 def test_cancelling_during_a_pending_payment_releases_the_stock(shopper, gateways):
     drug = OtcDrugFactory(stock=5)
     gateways.payment.mode = PaymentMode.PENDING

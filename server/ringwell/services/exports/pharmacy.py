@@ -15,7 +15,7 @@ def write_export(archive: ExportArchive, profile: Profile) -> None:
 
     orders = db.session.scalars(
         select(Order)
-        .options(selectinload(Order.address))
+        .options(selectinload(Order.address), selectinload(Order.pending_payment))
         .filter_by(user_id=profile.id)
         .order_by(Order.created_at)
     )

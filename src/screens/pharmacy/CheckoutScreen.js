@@ -1,0 +1,136 @@
+import { useSelector } from 'react-redux';
+import {
+  AppText,
+  Button,
+  Notice,
+  QueryState,
+  RowGroup,
+  Screen,
+  SkeletonRows,
+} from '../../components/common';
+import PayButton from '../../components/payment/PayButton';
+import PaymentSummary from '../../components/payment/PaymentSummary';
+import AddressPicker from '../../components/pharmacy/AddressPicker';
+import BlockCard from '../../components/pharmacy/BlockCard';
+import CheckoutWarnings from '../../components/pharmacy/CheckoutWarnings';
+import EmptyCart from '../../components/pharmacy/EmptyCart';
+import LineRow from '../../components/pharmacy/LineRow';
+import { formatValidity } from '../../content/pharmacy';
+import { useAddresses } from '../../hooks/useAddresses';
+import { usePricedCart } from '../../hooks/useCart';
+import { useCheckoutPayment } from '../../hooks/useCheckout';
+import { useProfile } from '../../hooks/useProfile';
+import { selectCartLines } from '../../store/cartSlice';
+import { colors } from '../../theme';
+import { getErrorMessage } from '../../utils/errors';
+
+const PreviewError = ({ query }) => (
+  <Notice
+    tone="danger"
+    role="alert"
+    title="We couldn’t check your order"
+    message={getErrorMessage(query.error)}
+  >
+    <Button
+      compact
+      variant="outline"
+      label="Try again"
+      loading={query.isFetching}
+      onPress={query.refetch}
+    />
+  </Notice>
+);
+
+const CheckoutScreen = ({ navigation, route }) => {
+  const { timeZone } = useProfile();
+  const cart = usePricedCart(useSelector(selectCartLines));
+  const addressQuery = useAddresses();
+  const address =
+    addressQuery.data?.find(({ id }) => id === route.params?.addressId) ??
+    addressQuery.data?.[0];
+
+  const payment = useCheckoutPayment({
+    cart,
+    address,
+    onPlaced: orderId => {
+      navigation.popToTop();
+      navigation.navigate('OrderStatus', { orderId });
+    },
+  });
+
+  if (cart.lines.length === 0) {
+    return (
+      <Screen title="Checkout">
+        <EmptyCart />
+      </Screen>
+    );
+  }
+
+  const blockedLines = cart.lines.filter(line => line.block);
+  const missingStep =
+    blockedLines.length > 0
+      ? 'Sort out the medicines marked in red to pay.'
+      : addressQuery.data?.length === 0 && 'Add a delivery address to pay.';
+
+  return (
+    <Screen
+      title="Checkout"
+      offlineMessage="Your cart is saved. You can pay when you’re back online."
+      footer={
+        <>
+          <PayButton
+            payment={payment}
+            disabled={!address || !cart.isChecked || blockedLines.length > 0}
+          />
+          {missingStep ? (
+            <AppText variant="caption" align="center">
+              {missingStep}
+            </AppText>
+          ) : null}
+        </>
+      }
+    >
+      {cart.previewQuery.isError && <PreviewError query={cart.previewQuery} />}
+      {blockedLines.map(line => (
+        <BlockCard
+          key={line.drug.id}
+          line={line}
+          canSaveForLater={cart.lines.length > 1}
+        />
+      ))}
+      <CheckoutWarnings
+        lines={cart.lines}
+        sharedIngredients={cart.sharedIngredients}
+      />
+      {addressQuery.data ? (
+        <AddressPicker
+          addresses={addressQuery.data}
+          address={address}
+          disabled={payment.isSubmitting}
+          onSelect={addressId => navigation.setParams({ addressId })}
+        />
+      ) : (
+        <QueryState
+          query={addressQuery}
+          skeleton={<SkeletonRows count={1} />}
+          errorTitle="We couldn’t load your addresses"
+        />
+      )}
+      <RowGroup>
+        {cart.lines.map(({ drug, qty, isPrescribed }) => (
+          <LineRow key={drug.id} drug={drug} qty={qty}>
+            {isPrescribed && (
+              <AppText variant="caption" color={colors.primary}>
+                Prescription valid until{' '}
+                {formatValidity(cart.prescription.expiresAt, timeZone)}
+              </AppText>
+            )}
+          </LineRow>
+        ))}
+      </RowGroup>
+      <PaymentSummary payment={payment} priceLabel="Medicines" />
+    </Screen>
+  );
+};
+
+export default CheckoutScreen;
