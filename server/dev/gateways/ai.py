@@ -1,4 +1,4 @@
-"""The rule-based AI gateway, with a switch that makes it fail."""
+"""The rule-based AI gateway, with switches that make it fail."""
 
 from ringwell.gateways.ai import AiGatewayError, ReportFacts
 from ringwell.gateways.chat_facts import ChatFacts
@@ -8,15 +8,15 @@ from ringwell.gateways.rule_based_ai import RuleBasedAiGateway
 class FakeAiGateway(RuleBasedAiGateway):
     def __init__(self) -> None:
         self.is_failing = False
+        # Fails explanations only, so that a chat test on the same server is unaffected.
+        self.is_report_failing = False
 
     def explain_report(self, facts: ReportFacts) -> str:
-        self._raise_if_failing()
+        if self.is_failing or self.is_report_failing:
+            raise AiGatewayError("FakeAiGateway is set to fail explain_report")
         return super().explain_report(facts)
 
     def answer_question(self, question: str, facts: ChatFacts) -> str | None:
-        self._raise_if_failing()
-        return super().answer_question(question, facts)
-
-    def _raise_if_failing(self) -> None:
         if self.is_failing:
-            raise AiGatewayError("FakeAiGateway.is_failing is True")
+            raise AiGatewayError("FakeAiGateway is set to fail answer_question")
+        return super().answer_question(question, facts)

@@ -12,10 +12,14 @@ blueprint = Blueprint("ai", __name__)
 
 @blueprint.get("/ai")
 def get_ai_state() -> dict[str, bool]:
-    return {"isFailing": cast(FakeAiGateway, get_gateways().ai).is_failing}
+    gateway = cast(FakeAiGateway, get_gateways().ai)
+    return {"isFailing": gateway.is_failing, "isReportFailing": gateway.is_report_failing}
 
 
 @blueprint.post("/ai")
 def update_ai_state() -> dict[str, bool]:
-    cast(FakeAiGateway, get_gateways().ai).is_failing = request.get_json()["isFailing"]
+    """Set `isFailing`, `isReportFailing` or both."""
+    gateway = cast(FakeAiGateway, get_gateways().ai)
+    state = get_ai_state() | request.get_json()
+    gateway.is_failing, gateway.is_report_failing = state["isFailing"], state["isReportFailing"]
     return get_ai_state()

@@ -1,0 +1,31 @@
+import { formatMeasurement, MEAL_TIMINGS } from '../../content/measures';
+import { getAlertKind } from '../../content/measurementSafety';
+import { formatDateTime } from '../../utils/dates';
+import { ListRow, StatusPill } from '../common';
+
+const MeasurementRow = ({ measurement, timeZone, onPress }) => {
+  const alertKind = getAlertKind(measurement);
+  return (
+    <ListRow
+      title={formatMeasurement(measurement)}
+      subtitle={[
+        formatDateTime(measurement.measuredAt, timeZone),
+        MEAL_TIMINGS[measurement.mealTiming],
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      value={
+        alertKind && (
+          <StatusPill
+            tone="danger"
+            icon="alert"
+            label={alertKind === 'glucose_low' ? 'Very low' : 'Very high'}
+          />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+};
+
+export default MeasurementRow;

@@ -1,0 +1,85 @@
+import { StyleSheet, View } from 'react-native';
+import { ALERT_KINDS } from '../../content/alerts';
+import { SAFETY_STEPS } from '../../content/measurementSafety';
+import { expandUnits, formatMeasurement } from '../../content/measures';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { colors, spacing } from '../../theme';
+import {
+  AppText,
+  Button,
+  Card,
+  Disclaimer,
+  EmergencyCallButton,
+  Notice,
+  Screen,
+  StatusPill,
+} from '../common';
+
+/** The whole screen after a dangerous reading. `isSaved` is false when it did not reach the server. */
+const SafetyAdvice = ({ measurement, alertKind, isSaved, onClose }) => {
+  const { title, emergencyPrompt } = ALERT_KINDS[alertKind];
+  const steps = SAFETY_STEPS[alertKind];
+  const spokenText = `${title}: ${expandUnits(formatMeasurement(measurement))}. ${steps.join(' ')}`;
+  useAnnouncement(spokenText);
+
+  return (
+    <Screen
+      title="What to do now"
+      readAloudText={spokenText}
+      onBack={onClose}
+      footer={
+        <Button
+          variant="outline"
+          label={isSaved ? 'Done' : 'Back to the reading'}
+          onPress={onClose}
+        />
+      }
+    >
+      <Card status="danger">
+        <StatusPill
+          tone="danger"
+          icon="alert"
+          label={title}
+          style={styles.pill}
+        />
+        <AppText variant="title" color={colors.danger}>
+          {formatMeasurement(measurement)}
+        </AppText>
+      </Card>
+      {!isSaved && (
+        <Notice
+          title="Not saved, so nobody has been told"
+          message="Check that this matches your meter, unit included. If it does, follow these steps now and save it afterwards."
+        />
+      )}
+      <EmergencyCallButton prompt={emergencyPrompt} />
+      <Card style={styles.steps}>
+        {steps.map((step, index) => (
+          <View key={step} accessible style={styles.step}>
+            <AppText weight="bold" color={colors.danger}>
+              {index + 1}
+            </AppText>
+            <AppText style={styles.stepText}>{step}</AppText>
+          </View>
+        ))}
+      </Card>
+      {isSaved && (
+        <Notice
+          tone="primary"
+          icon="check-circle"
+          message="Saved as an alert for your health manager, and for family who follow your alerts. Don’t wait for them if you feel unwell."
+        />
+      )}
+      <Disclaimer compact />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  pill: { paddingHorizontal: 0 },
+  steps: { gap: spacing.md },
+  step: { flexDirection: 'row', gap: spacing.md },
+  stepText: { flex: 1 },
+});
+
+export default SafetyAdvice;

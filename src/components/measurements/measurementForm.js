@@ -1,0 +1,82 @@
+// Converts between the reading form's values and the API's.
+import dayjs from 'dayjs';
+import { normalizeDigits } from '../../utils/digits';
+
+export const BACKSPACE_KEY = 'backspace';
+
+const MAX_INTEGER_DIGITS = 3;
+const WHOLE_NUMBER_PATTERN = /^\d+$/;
+const DECIMAL_NUMBER_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+
+const parseNumber = text =>
+  Number(normalizeDigits(text).trim().replace(',', '.'));
+
+/** Returns the react-hook-form rules of a number field. */
+export const createNumberRules = ({ missingMessage, allowsDecimal }) => ({
+  required: missingMessage,
+  validate: text =>
+    (allowsDecimal ? DECIMAL_NUMBER_PATTERN : WHOLE_NUMBER_PATTERN).test(
+      normalizeDigits(text).trim(),
+    ) ||
+    `Please enter a number, such as ${allowsDecimal ? '110 or 6.1' : '120'}.`,
+});
+
+/** Returns `text` after a key press: a digit, a decimal separator or `BACKSPACE_KEY`. */
+export const applyKey = (text, key) => {
+  if (key === BACKSPACE_KEY) {
+    return text.slice(0, -1);
+  }
+  const [integerDigits, decimalDigits] = text.split(/[.,]/);
+  if (!/\d/.test(key)) {
+    return decimalDigits === undefined ? `${text || '0'}${key}` : text;
+  }
+  const isFull =
+    decimalDigits === undefined
+      ? integerDigits.length >= MAX_INTEGER_DIGITS
+      : decimalDigits.length >= 1;
+  return isFull ? text : text + key;
+};
+
+/** Returns whether a systolic value can take no further digit: 85 or 132, but not 13. */
+export const isSystolicComplete = text =>
+  text.length >= MAX_INTEGER_DIGITS || Number(text) > 30;
+
+export const getDefaultValues = (measurement, defaultGlucoseUnit) => {
+  const measuredAt = dayjs(measurement?.measuredAt);
+  return {
+    systolic: String(measurement?.systolic ?? ''),
+    diastolic: String(measurement?.diastolic ?? ''),
+    glucose: String(measurement?.glucose ?? ''),
+    glucoseUnit: measurement?.glucoseUnit ?? defaultGlucoseUnit,
+    mealTiming: measurement?.mealTiming ?? null,
+    date: measuredAt.format('YYYY-MM-DD'),
+    time: measuredAt.format('HH:mm'),
+  };
+};
+
+/** Returns the request body. Without `measuredAt` the server keeps the saved time, or uses now. */
+export const buildRequest = (kind, values, defaultValues) => {
+  const { date, time, glucoseUnit, mealTiming } = values;
+  const isTimeChanged =
+    date !== defaultValues.date || time !== defaultValues.time;
+  const numbers =
+    kind === 'glucose'
+      ? { glucose: parseNumber(values.glucose), glucoseUnit, mealTiming }
+      : {
+          systolic: parseNumber(values.systolic),
+          diastolic: parseNumber(values.diastolic),
+        };
+  return {
+    kind,
+    ...numbers,
+    measuredAt: isTimeChanged
+      ? dayjs(`${date}T${time}`).toISOString()
+      : undefined,
+  };
+};
+
+/** Stores keypad input as typing would: the form becomes dirty, and the field's error goes. */
+export const setNumberText = (form, name, text) => {
+  form.setValue(name, text, { shouldDirty: true });
+  form.clearErrors(name);
+};

@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  Screen,
+  SectionTitle,
+} from '../../components/common';
+import MeasurementRow from '../../components/measurements/MeasurementRow';
+import TrendPanel from '../../components/vitals/TrendPanel';
+import { MEASURES } from '../../content/measures';
+import { getSpokenTrend } from '../../content/trends';
+import { useMeasurements } from '../../hooks/useMeasurements';
+import { useTrend } from '../../hooks/useTrend';
+import { spacing } from '../../theme';
+import { withPatient } from './withPatient';
+
+const MeasurementTrendScreen = ({ navigation, route, patient }) => {
+  const { kind, ownerId } = route.params;
+  const { timeZone } = patient;
+  const { title, icon, tone } = MEASURES[kind];
+  const selection = useTrend({ kind, timeZone, ownerId, initialRange: 'week' });
+  const query = useMeasurements(kind, ownerId);
+  const trend = selection.query.data;
+  const hasReadings = query.data?.length > 0;
+
+  const handleAdd = () => navigation.navigate('AddMeasurement', { kind });
+  const handleEdit = measurement =>
+    navigation.navigate('EditMeasurement', { measurement });
+
+  return (
+    <Screen
+      title={ownerId ? `${patient.firstName}’s ${title.toLowerCase()}` : title}
+      scroll={false}
+      readAloudText={trend && getSpokenTrend(trend, selection.today)}
+    >
+      <PagedList
+        query={query}
+        errorTitle="We couldn’t load the readings"
+        header={
+          hasReadings && (
+            <View style={styles.header}>
+              {!ownerId && (
+                <Button icon="plus" label="Add a reading" onPress={handleAdd} />
+              )}
+              <TrendPanel selection={selection} isViewer={Boolean(ownerId)} />
+              <SectionTitle>All readings</SectionTitle>
+            </View>
+          )
+        }
+        empty={
+          <EmptyState
+            icon={icon}
+            tone={tone}
+            title="No readings yet"
+            message={
+              ownerId
+                ? `${patient.firstName} hasn’t entered any.`
+                : 'Your ring can’t measure this. Copy the number from your own meter, and it will appear in your charts and reports.'
+            }
+            actionLabel={!ownerId && 'Add a reading'}
+            actionIcon="plus"
+            onAction={handleAdd}
+          />
+        }
+        renderItem={({ item }) => (
+          <MeasurementRow
+            measurement={item}
+            timeZone={timeZone}
+            onPress={ownerId ? undefined : () => handleEdit(item)}
+          />
+        )}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingTop: spacing.xs },
+});
+
+export default withPatient(MeasurementTrendScreen);

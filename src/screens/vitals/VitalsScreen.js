@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { Button } from '../../components/common';
+import VitalsOverview from '../../components/vitals/VitalsOverview';
+import { useProfile } from '../../hooks/useProfile';
+import { useDisplay } from '../../theme';
+
+const HEADER_BUTTON_MIN_WIDTH = 360;
+
+const VitalsScreen = ({ navigation, route }) => {
+  const { timeZone } = useProfile();
+  const { isNarrow, width } = useDisplay();
+  const isButtonInHeader = !isNarrow && width >= HEADER_BUTTON_MIN_WIDTH;
+
+  // Each tap on a Home card brings new params, and starts again from that measure's day.
+  const [visit, setVisit] = useState({ params: route.params, index: 0 });
+  if (route.params?.kind && route.params !== visit.params) {
+    setVisit({ params: route.params, index: visit.index + 1 });
+  }
+
+  const addButton = (
+    <Button
+      compact={isButtonInHeader}
+      icon="plus"
+      label="Add a reading"
+      onPress={() => navigation.navigate('AddMeasurement')}
+    />
+  );
+
+  return (
+    <VitalsOverview
+      key={visit.index}
+      variant="tab"
+      title="Vitals"
+      initialKind={visit.params?.kind}
+      timeZone={timeZone}
+      actions={isButtonInHeader && addButton}
+    >
+      {!isButtonInHeader && addButton}
+    </VitalsOverview>
+  );
+};
+
+export default VitalsScreen;

@@ -1,0 +1,65 @@
+import { expect, test } from '../playwright/fixtures';
+
+const press = (page, name) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+const pressKeys = async (page, digits) => {
+  for (const digit of digits) {
+    await press(page, digit);
+  }
+};
+
+test('measurement trends', async ({ page, app, server }) => {
+  const patient = await server.createPatient({ seeds: ['measurements'] });
+  await app.open(patient, 'MeasurementTrend', { kind: 'blood_pressure' });
+  await page.getByRole('img', { name: /^Blood pressure/ }).click();
+  await app.captureScene('blood-pressure-trend');
+
+  await app.navigate('MeasurementTrend', { kind: 'glucose' });
+  await page.getByRole('radio', { name: 'Month' }).click();
+  await expect(page.getByRole('img', { name: /^Blood glucose/ })).toBeVisible();
+  await app.captureScene('glucose-trend');
+
+  await page
+    .getByRole('button', { name: /mg\/dL/ })
+    .first()
+    .click();
+  await press(page, 'Change the date and time');
+  await app.captureScene('measurement-edit');
+
+  await press(page, 'Delete this reading');
+  await app.captureScene('measurement-delete');
+});
+
+test('adding a measurement', async ({ page, app, server }) => {
+  const patient = await server.createPatient();
+  await app.open(patient, 'MeasurementTrend', { kind: 'blood_pressure' });
+  await expect(page.getByText('No readings yet')).toBeVisible();
+  await app.captureScene('measurements-empty');
+
+  await press(page, 'Add a reading');
+  await pressKeys(page, '98');
+  await press(page, 'Save reading');
+  await app.captureScene('measurement-add');
+
+  await pressKeys(page, '186');
+  await press(page, 'Save reading');
+  await expect(page.getByText('Please check this reading')).toBeVisible();
+  await app.captureScene('measurement-question');
+
+  await press(page, 'Yes, save 186/98 mmHg');
+  await expect(page.getByText('What to do now')).toBeVisible();
+  await app.captureScene('measurement-advice');
+});
+
+test('a dangerous measurement while offline', async ({ page, app, server }) => {
+  const patient = await server.createPatient();
+  await app.open(patient, 'AddMeasurement', { kind: 'glucose' });
+  await pressKeys(page, '48');
+  await app.captureScene('measurement-add-glucose');
+
+  await app.setOffline(true);
+  await press(page, 'Save reading');
+  await expect(page.getByText(/^Not saved/)).toBeVisible();
+  await app.captureScene('measurement-advice-offline');
+});
