@@ -8,7 +8,7 @@ import phonenumbers
 from cryptography.fernet import Fernet
 from flask import current_app
 from limits import parse_many
-from pydantic import AfterValidator, Field, ValidationInfo, field_validator
+from pydantic import AfterValidator, Field, FilePath, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -57,6 +57,8 @@ class Settings(BaseSettings):
     # Comma-separated Fernet keys. The first encrypts; all of them decrypt.
     encryption_keys: Annotated[list[str], NoDecode] = Field(min_length=1, repr=False)
     storage_directory: Path
+    # A TrueType font for the scripts that Roboto lacks, in the health summary PDF.
+    pdf_fallback_font: FilePath | None = None
 
     currency: str = Field(default="USD", pattern="^[A-Z]{3}$")
     default_phone_region: Annotated[str, AfterValidator(validate_phone_region)] = "US"

@@ -149,7 +149,7 @@ export const usePayment = ({
     onError: error => {
       reportError(error);
       // After any other failure the result is unknown, so the keys are kept.
-      if (error.code === 'not_payable' || error.status === 404) {
+      if (error.code?.endsWith('_not_payable') || error.status === 404) {
         attempt.endAttempt();
       }
     },

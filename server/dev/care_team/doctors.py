@@ -82,3 +82,10 @@ def reply_as_doctor(user_id: uuid.UUID | None) -> None:
 def prescribe_and_close(user_id: uuid.UUID | None) -> None:
     for entry in list_queue_entries(user_id):
         finish_consultation(entry)
+
+
+@care_team_action(is_automatic=False)
+def lower_oxygen_limit(user_id: uuid.UUID | None) -> None:
+    for entry in list_queue_entries(user_id):
+        if entry.item["state"] == "active":
+            entry.send_request("PUT", "/alert-limits", {"spo2Low": 88, "hrHigh": 120, "hrLow": 45})

@@ -18,7 +18,9 @@ class PayableConsultation:
 
     def reserve(self) -> int:
         if self.consultation.state is not ConsultationState.UNPAID:
-            raise ApiError(409, "not_payable", "This consultation has ended and cannot be paid.")
+            raise ApiError(
+                409, "consultation_not_payable", "This consultation has ended and cannot be paid."
+            )
         check_doctor_available(self.consultation.doctor)
         return self.consultation.fee
 

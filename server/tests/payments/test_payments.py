@@ -119,7 +119,7 @@ def test_refunded_consultation_cannot_be_paid_again(client, patient):
     consultation = create_waiting_consultation(client, patient)
     client.post(f"/consultations/{consultation.id}/cancel")
 
-    assert send_payment(client, consultation).json["code"] == "not_payable"
+    assert send_payment(client, consultation).json["code"] == "consultation_not_payable"
 
 
 def test_consultation_of_a_disabled_doctor_cannot_be_paid(client, consultation):

@@ -1,0 +1,1 @@
+"""The health summary that a doctor receives, which the patient can preview and print."""
