@@ -7,8 +7,8 @@ from ringwell.gateways.question_topics import Topic, detect_topics, list_named_a
 from ringwell.gateways.wording import format_duration, format_number
 
 LOW_BATTERY_PERCENT = 20
-# A night within this many minutes of the usual length is "about your usual".
-SLEEP_TOLERANCE_MINUTES = 30
+# A night within this many minutes of the usual length is "about your usual", as on Home.
+SLEEP_TOLERANCE_MINUTES = 45
 BEATS = " beats a minute"
 SYNC_ADVICE = "Check that the ring is charged, on your finger and near your phone."
 
@@ -98,7 +98,7 @@ def _describe_sleep(facts: ChatFacts) -> str:
         direction = "more" if difference > 0 else "less"
         sentences.append(
             "That is about your usual."
-            if abs(difference) < SLEEP_TOLERANCE_MINUTES
+            if abs(difference) <= SLEEP_TOLERANCE_MINUTES
             else f"That is {format_duration(abs(difference))} {direction} than your usual."
         )
     if night.deep_minutes:

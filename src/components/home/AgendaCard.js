@@ -1,5 +1,7 @@
 /** @import {Home} from '../../api/schema' */
 import { useOpenRoute } from '../../hooks/useOpenRoute';
+import NextFollowUpRow from '../care/NextFollowUpRow';
+import UnreadMessagesRow from '../care/UnreadMessagesRow';
 import { ListRow, RowGroup } from '../common';
 import EncouragementRow from '../family/EncouragementRow';
 
@@ -11,6 +13,10 @@ const AgendaCard = ({ home, offersConsultation = false }) => {
   const openRoute = useOpenRoute();
   return (
     <RowGroup>
+      {home.unreadMessageCount > 0 && (
+        <UnreadMessagesRow count={home.unreadMessageCount} />
+      )}
+      {home.nextFollowUp && <NextFollowUpRow followUp={home.nextFollowUp} />}
       {offersConsultation && (
         <ListRow
           icon="stethoscope"

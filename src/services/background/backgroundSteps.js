@@ -1,3 +1,5 @@
+import { refreshFollowUpReminders } from '../followUpReminders';
+
 const showNotifications = ({ push }) => push.catchUp();
 
 const syncRing = async services => {
@@ -20,5 +22,6 @@ export const backgroundSteps = [
   showNotifications,
   syncRing,
   sendMessages,
+  refreshFollowUpReminders,
   renewToken,
 ];

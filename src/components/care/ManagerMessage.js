@@ -1,0 +1,68 @@
+import { getSenderLabel, splitDisclaimer } from '../../content/managerChat';
+import { useOpenRoute } from '../../hooks/useOpenRoute';
+import { colors } from '../../theme';
+import MessageBubble from '../chat/MessageBubble';
+import { AppText, Button, Divider, EmergencyCallButton } from '../common';
+import { QuotedAlert } from './AttachedAlert';
+
+const AiContent = ({ message: { text, replyKind } }) => {
+  const openRoute = useOpenRoute();
+  const { body, disclaimer } = splitDisclaimer(text);
+  return (
+    <>
+      <AppText
+        selectable
+        weight={replyKind === 'emergency' ? 'medium' : undefined}
+      >
+        {body}
+      </AppText>
+      {replyKind === 'emergency' && <EmergencyCallButton prompt="" />}
+      {replyKind === 'referral' && (
+        <Button
+          compact
+          variant="outline"
+          icon="stethoscope"
+          label="Ask a doctor"
+          onPress={() => openRoute('Consult')}
+        />
+      )}
+      {disclaimer && (
+        <>
+          <Divider />
+          <AppText variant="caption">{disclaimer}</AppText>
+        </>
+      )}
+    </>
+  );
+};
+
+const AlertQuestion = ({ message: { alert, alertId, text } }) => (
+  <>
+    <QuotedAlert alert={alert} alertId={alertId} />
+    <AppText selectable color={colors.onPrimary}>
+      {text}
+    </AppText>
+  </>
+);
+
+const renderContent = message => {
+  if (message.sender === 'ai') {
+    return <AiContent message={message} />;
+  }
+  return (
+    (message.alert || message.alertId) && <AlertQuestion message={message} />
+  );
+};
+
+/** @param {{message: import('../../api/schema').ManagerMessage}} props */
+const ManagerMessage = ({ message }) => (
+  <MessageBubble
+    message={message}
+    senderLabel={getSenderLabel(message)}
+    isUrgent={message.replyKind === 'emergency'}
+  >
+    {renderContent(message)}
+  </MessageBubble>
+);
+
+export default ManagerMessage;

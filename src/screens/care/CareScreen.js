@@ -1,0 +1,69 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { IconButton, Screen, SegmentedControl } from '../../components/common';
+import { useUnreadMessageCount } from '../../hooks/useManagerChat';
+import ChatSection from './ChatSection';
+import FollowUpsSection from './FollowUpsSection';
+import RecordsSection from './RecordsSection';
+
+const OFFLINE_MESSAGES = {
+  chat: 'Messages will be sent when you’re back online.',
+  records: 'These are your last saved records.',
+  followUps: 'These are your last saved follow-ups.',
+};
+
+/** Route params: `section` is "chat", "records" or "followUps"; `alertId` is attached to the next message. */
+const CareScreen = ({ navigation, route }) => {
+  const { section = 'chat', alertId } = route.params ?? {};
+  const unreadCount = useUnreadMessageCount();
+  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
+
+  const sections = [
+    {
+      value: 'chat',
+      label: 'Chat',
+      badgeCount: section === 'chat' ? 0 : unreadCount,
+    },
+    { value: 'records', label: 'Records' },
+    { value: 'followUps', label: 'Follow-ups' },
+  ];
+
+  return (
+    <Screen
+      variant="tab"
+      title="Care"
+      scroll={false}
+      offlineMessage={OFFLINE_MESSAGES[section]}
+      actions={
+        section === 'records' && (
+          <IconButton
+            icon="plus"
+            label="Add a record"
+            variant="primary"
+            onPress={() => navigation.navigate('AddRecord')}
+          />
+        )
+      }
+      subheader={
+        !isTyping && (
+          <SegmentedControl
+            label="Care"
+            options={sections}
+            value={section}
+            onChange={value => navigation.setParams({ section: value })}
+          />
+        )
+      }
+    >
+      {section === 'chat' && (
+        <ChatSection
+          alertId={alertId}
+          onDetachAlert={() => navigation.setParams({ alertId: undefined })}
+        />
+      )}
+      {section === 'records' && <RecordsSection />}
+      {section === 'followUps' && <FollowUpsSection />}
+    </Screen>
+  );
+};
+
+export default CareScreen;

@@ -1,0 +1,55 @@
+import { MANAGER_THREAD_PATH } from '../../api/managerChat';
+import { PendingAlert } from '../../components/care/AttachedAlert';
+import ChatWelcome from '../../components/care/ChatWelcome';
+import ManagerMessage from '../../components/care/ManagerMessage';
+import SuggestedQuestions from '../../components/care/SuggestedQuestions';
+import ChatThread from '../../components/chat/ChatThread';
+import { ALERT_QUESTION } from '../../content/managerChat';
+import { useMarkChatRead } from '../../hooks/useManagerChat';
+import { useThread } from '../../hooks/useThread';
+
+const renderMessage = message => <ManagerMessage message={message} />;
+
+// Suggestions would distract from an unsent message or from emergency advice.
+const allowsSuggestions = newestMessage =>
+  !newestMessage ||
+  (newestMessage.sender !== 'patient' &&
+    newestMessage.replyKind !== 'emergency');
+
+const ChatSection = ({ alertId, onDetachAlert }) => {
+  const thread = useThread(MANAGER_THREAD_PATH);
+  const { query, messages, sendMessage } = thread;
+  useMarkChatRead(query.data?.[0]?.id);
+
+  const isEmpty = messages.length === 0;
+  const showsSuggestions =
+    Boolean(query.data) && !alertId && allowsSuggestions(messages[0]);
+
+  const handleSend = content => {
+    sendMessage({ ...content, alertId });
+    onDetachAlert();
+  };
+
+  return (
+    <ChatThread
+      thread={thread}
+      renderMessage={renderMessage}
+      header={isEmpty && <ChatWelcome />}
+      footer={
+        showsSuggestions && (
+          <SuggestedQuestions
+            scroll={!isEmpty}
+            onAsk={text => sendMessage({ text })}
+          />
+        )
+      }
+      accessory={
+        alertId && <PendingAlert alertId={alertId} onRemove={onDetachAlert} />
+      }
+      fallbackText={alertId && ALERT_QUESTION}
+      onSend={handleSend}
+    />
+  );
+};
+
+export default ChatSection;

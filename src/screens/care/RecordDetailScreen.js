@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import RecordPhotos from '../../components/care/RecordPhotos';
+import RecordRow from '../../components/care/RecordRow';
+import {
+  AppText,
+  Button,
+  Card,
+  ConfirmDialog,
+  Disclaimer,
+  EmptyState,
+  Notice,
+  QueryState,
+  RowGroup,
+  Screen,
+  SectionTitle,
+  showToast,
+  StatusPill,
+} from '../../components/common';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useDeleteRecord, useRecord } from '../../hooks/useRecords';
+import { formatDate } from '../../utils/dates';
+
+const RecordSummary = ({ record }) =>
+  record.staffSummary ? (
+    <Card>
+      <StatusPill
+        label="Summary from your health manager"
+        icon="account-check"
+      />
+      <AppText selectable>{record.staffSummary}</AppText>
+      <AppText variant="caption">{`Written on ${formatDate(record.summarizedAt)}`}</AppText>
+    </Card>
+  ) : (
+    <Notice
+      icon="clock-outline"
+      title="Waiting for your health manager"
+      message="We will let you know when the summary is ready."
+    />
+  );
+
+const RecordDetailScreen = ({ navigation, route }) => {
+  const { recordId } = route.params;
+  const query = useRecord(recordId);
+  const deleteRecord = useDeleteRecord();
+  const isOnline = useIsOnline();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const handleDelete = () =>
+    deleteRecord.mutate(recordId, {
+      onSuccess: () => {
+        setIsConfirming(false);
+        showToast('Record deleted');
+        navigation.goBack();
+      },
+    });
+
+  if (query.error?.status === 404) {
+    return (
+      <Screen title="Record">
+        <EmptyState
+          icon="file-remove-outline"
+          title="This record was deleted"
+          actionLabel="Go back"
+          onAction={navigation.goBack}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title="Record"
+      readAloudText={query.data?.staffSummary}
+      offlineMessage="Photos and deleting need a connection."
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query} errorTitle="We couldn’t load this record">
+        {record => (
+          <>
+            <RowGroup>
+              <RecordRow record={record} />
+            </RowGroup>
+            <RecordSummary record={record} />
+            <SectionTitle>Photos</SectionTitle>
+            <RecordPhotos images={record.images} />
+            {record.staffSummary && <Disclaimer />}
+            <Button
+              variant="dangerText"
+              icon="trash-can-outline"
+              label="Delete record"
+              disabled={!isOnline}
+              onPress={() => setIsConfirming(true)}
+            />
+          </>
+        )}
+      </QueryState>
+      <ConfirmDialog
+        visible={isConfirming}
+        destructive
+        title="Delete this record?"
+        message="Its photos and summary will be gone for good. Your health manager and doctors will no longer see it."
+        confirmLabel="Delete"
+        cancelLabel="Keep it"
+        loading={deleteRecord.isPending}
+        error={deleteRecord.error}
+        onConfirm={handleDelete}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+};
+
+export default RecordDetailScreen;

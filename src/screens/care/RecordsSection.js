@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import RecordRow from '../../components/care/RecordRow';
+import RecordStatus from '../../components/care/RecordStatus';
+import {
+  Chip,
+  ChipGroup,
+  EmptyState,
+  PagedList,
+} from '../../components/common';
+import { RECORD_TYPES } from '../../content/records';
+import { useOpenRoute } from '../../hooks/useOpenRoute';
+import { useRecords } from '../../hooks/useRecords';
+
+const RecordsSection = () => {
+  const openRoute = useOpenRoute();
+  const [type, setType] = useState();
+  const query = useRecords(type);
+  const showsFilter = Boolean(type || query.data?.length);
+
+  const filter = (
+    <ChipGroup scroll>
+      <Chip label="All" selected={!type} onPress={() => setType(undefined)} />
+      {Object.entries(RECORD_TYPES).map(([value, { label }]) => (
+        <Chip
+          key={value}
+          label={label}
+          selected={value === type}
+          onPress={() => setType(value)}
+        />
+      ))}
+    </ChipGroup>
+  );
+
+  const empty = type ? (
+    <EmptyState
+      icon={RECORD_TYPES[type].icon}
+      tone={RECORD_TYPES[type].tone}
+      title="No records of this kind"
+      message="Your other records are under All."
+      actionLabel="Show all records"
+      onAction={() => setType(undefined)}
+    />
+  ) : (
+    <EmptyState
+      icon="file-document-multiple-outline"
+      title="No records yet"
+      message="Photograph a lab result or a hospital letter, and your health manager will sum it up in plain words."
+      actionLabel="Add your first record"
+      actionIcon="camera-outline"
+      onAction={() => openRoute('AddRecord')}
+    />
+  );
+
+  return (
+    <PagedList
+      query={query}
+      header={showsFilter && filter}
+      empty={empty}
+      errorTitle="We couldn’t load your records"
+      renderItem={({ item: record }) => (
+        <RecordRow
+          record={record}
+          onPress={() => openRoute('RecordDetail', { recordId: record.id })}
+        >
+          <RecordStatus record={record} />
+        </RecordRow>
+      )}
+    />
+  );
+};
+
+export default RecordsSection;
