@@ -1,10 +1,63 @@
+export const BLUETOOTH_USES = [
+  {
+    icon: 'circle-double',
+    title: 'To find your ring',
+    text: 'Ringwell looks only for rings and health monitors.',
+  },
+  {
+    icon: 'sync',
+    title: 'To fetch your readings',
+    text: 'They arrive by themselves whenever the ring is near.',
+  },
+];
+
+export const RING_HELP_STEPS = [
+  {
+    icon: 'battery-charging',
+    title: 'Wake it up',
+    text: 'Put the ring on its charger until it lights up, then take it off.',
+  },
+  {
+    icon: 'cellphone-wireless',
+    title: 'Bring it close',
+    text: 'Hold the ring next to your phone.',
+  },
+  {
+    icon: 'close-box-outline',
+    title: 'Close other ring apps',
+    text: 'A ring talks to one app at a time. Close QRing here and on any other phone.',
+  },
+  {
+    icon: 'timer-sand',
+    title: 'Give it a minute',
+    text: 'A ring can stay hidden for a minute after another app has used it.',
+  },
+];
+
 /** Why pairing failed, by RingError code. */
 export const PAIRING_PROBLEMS = {
   permissionDenied: {
     icon: 'bluetooth-off',
     title: 'Ringwell needs Bluetooth',
     message:
-      'Your ring sends its readings over Bluetooth. In Settings, allow Ringwell to use Bluetooth (it may be called Nearby devices or Location), then come back.',
+      'Your ring sends its readings over Bluetooth, so it can’t be paired without it.',
+    tips: [
+      {
+        icon: 'cog-outline',
+        title: 'Open Settings',
+        text: 'The button below takes you there.',
+      },
+      {
+        icon: 'toggle-switch-outline',
+        title: 'Allow Bluetooth',
+        text: 'It may be called Nearby devices or Location.',
+      },
+      {
+        icon: 'arrow-u-left-top',
+        title: 'Come back',
+        text: 'We’ll start looking for your ring.',
+      },
+    ],
   },
   bluetoothOff: {
     icon: 'bluetooth-off',
@@ -32,39 +85,27 @@ export const PAIRING_PROBLEMS = {
   unsupportedRing: {
     icon: 'help-circle-outline',
     title: 'This ring isn’t supported',
-    message:
-      'Ringwell works with Colmi rings that use the QRing app, such as the R02, R06, R09 and R10, and with standard Bluetooth heart rate monitors and oximeters.',
+    message: 'Ringwell works with these devices.',
+    tips: [
+      {
+        icon: 'circle-double',
+        title: 'Colmi rings that use the QRing app',
+        text: 'Such as the R02, R06, R09 and R10.',
+      },
+      {
+        icon: 'heart-pulse',
+        title: 'Standard Bluetooth monitors',
+        text: 'Heart rate monitors and pulse oximeters.',
+      },
+    ],
   },
   connectionFailed: {
     icon: 'link-variant-off',
     title: 'We couldn’t connect',
-    message:
-      'Put the ring on its charger for a moment, keep it next to your phone and close the QRing app. Then retry.',
+    message: 'Try these steps, then retry.',
+    tips: RING_HELP_STEPS,
   },
 };
-
-export const RING_HELP_STEPS = [
-  {
-    icon: 'battery-charging',
-    title: 'Wake it up',
-    text: 'Put the ring on its charger until it lights up, then take it off.',
-  },
-  {
-    icon: 'cellphone-wireless',
-    title: 'Bring it close',
-    text: 'Hold the ring next to your phone.',
-  },
-  {
-    icon: 'close-box-outline',
-    title: 'Close other ring apps',
-    text: 'A ring talks to one app at a time. Close QRing here and on any other phone.',
-  },
-  {
-    icon: 'timer-sand',
-    title: 'Give it a minute',
-    text: 'A ring can stay hidden for a minute after another app has used it.',
-  },
-];
 
 /** The label of each RingStatus in which a ring is shown, with advice when it cannot sync. */
 export const RING_STATUSES = {

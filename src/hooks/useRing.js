@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { findLastNight } from '../services/readings/latestReadings';
 import { getDayOffset } from '../utils/dates';
@@ -25,24 +25,4 @@ export const useLatestRingReadings = timeZone => {
 export const useUnpairRing = () => {
   const { ring } = useServices();
   return useMutation({ mutationFn: () => ring.unpair() });
-};
-
-/** `enableNotifications` prompts, or opens the system settings after a refusal. */
-export const useNotificationPermission = () => {
-  const { notifications, push } = useServices();
-  const { data: permission, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => notifications.getPermission(),
-    networkMode: 'always',
-    staleTime: 0,
-  });
-
-  const enableNotifications = async () => {
-    await (permission === 'denied'
-      ? notifications.openSettings()
-      : push.requestPermission());
-    await refetch();
-  };
-
-  return { permission, enableNotifications };
 };

@@ -17,6 +17,11 @@ export const createRecordingHttp = () => {
     return { data: getData() };
   };
 
+  const getHandlers = {
+    '/alert-limits': () => ({ spo2Low: http.spo2Limit }),
+    '/devices': () => ({ items: http.device ? [http.device] : [] }),
+  };
+
   const postHandlers = {
     '/readings': batch => http.batches.push(batch),
     '/devices': ring => {
@@ -29,7 +34,8 @@ export const createRecordingHttp = () => {
     error: null,
     device: null,
     batches: [],
-    get: () => respond(() => ({ items: http.device ? [http.device] : [] })),
+    spo2Limit: 90,
+    get: path => respond(getHandlers[path]),
     post: (path, body) => respond(() => postHandlers[path](body)),
     delete: () =>
       respond(() => {

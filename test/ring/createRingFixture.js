@@ -1,3 +1,4 @@
+/* global afterEach, jest */
 import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
 import { EMPTY_LOGS } from '../../dev/fakes/ringSimulator/lifelikeLogs';
 import { createSimulatedColmiRing } from '../../dev/fakes/ringSimulator/simulatedColmiRing';

@@ -5,32 +5,34 @@ import { AppText, IconBadge, RingIllustration } from '../common';
 
 /** The picture, title and sentence of a pairing step. An `icon` replaces the ring. */
 const PairingHero = ({ icon, tone = 'primary', title, message, children }) => {
-  const { isLarge, isShort } = useDisplay();
+  const { isLarge, isShort, isVeryNarrow } = useDisplay();
   const size = isShort || isLarge ? 128 : 216;
   useAnnouncement(title);
 
   return (
     <View style={styles.hero}>
-      <RingIllustration
-        size={size}
-        haloColor={tone === 'accent' ? colors.accent : undefined}
-      >
-        {icon && (
-          <IconBadge
-            icon={icon}
-            tone={tone}
-            size={size * (isLarge ? 0.49 : 0.59)}
-            round
-            solid
-          />
-        )}
-      </RingIllustration>
+      {!isVeryNarrow && (
+        <RingIllustration
+          size={size}
+          haloColor={tone === 'accent' ? colors.accent : undefined}
+        >
+          {icon && (
+            <IconBadge
+              icon={icon}
+              tone={tone}
+              size={size * (isLarge ? 0.49 : 0.59)}
+              round
+              solid
+            />
+          )}
+        </RingIllustration>
+      )}
       <AppText
         variant="heading"
         role="heading"
         color={colors.primary}
         align="center"
-        style={styles.title}
+        style={!isVeryNarrow && styles.title}
       >
         {title}
       </AppText>

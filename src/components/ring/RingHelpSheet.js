@@ -1,13 +1,10 @@
 import { RING_HELP_STEPS } from '../../content/ring';
-import { Button, ListRow, RowGroup, Sheet } from '../common';
+import { Button, Sheet } from '../common';
+import TipList from './TipList';
 
 const RingHelpSheet = ({ visible, onClose, onSearchAgain }) => (
   <Sheet visible={visible} title="Can’t see your ring?" onClose={onClose}>
-    <RowGroup>
-      {RING_HELP_STEPS.map(({ icon, title, text }) => (
-        <ListRow key={title} icon={icon} title={title} subtitle={text} />
-      ))}
-    </RowGroup>
+    <TipList tips={RING_HELP_STEPS} />
     <Button label="Search again" icon="refresh" onPress={onSearchAgain} />
   </Sheet>
 );

@@ -4,9 +4,10 @@ import {
   NOTIFICATIONS_OFF_NOTICE,
   RING_STATUSES,
 } from '../../content/ring';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useNow } from '../../hooks/useNow';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
-import { useNotificationPermission, useRingState } from '../../hooks/useRing';
+import { useRingState } from '../../hooks/useRing';
 import { isBatteryLow } from '../../services/ring/lowBattery';
 import { colors, spacing } from '../../theme';
 import { Card, ListRow } from '../common';
@@ -52,7 +53,7 @@ const NoticeCard = ({ notice, onPress }) => (
 const RingNotices = () => {
   const openRoute = useOpenRoute();
   const ringState = useRingState();
-  const { permission, enableNotifications } = useNotificationPermission();
+  const { permission, enable } = useNotificationPermission();
   const ringNotice = findRingNotice(ringState, useNow());
   const ringRoute = ringNotice?.needsPairingScreen ? 'RingPairing' : 'Devices';
   const areNotificationsOff =
@@ -65,10 +66,7 @@ const RingNotices = () => {
         <NoticeCard notice={ringNotice} onPress={() => openRoute(ringRoute)} />
       )}
       {areNotificationsOff && (
-        <NoticeCard
-          notice={NOTIFICATIONS_OFF_NOTICE}
-          onPress={enableNotifications}
-        />
+        <NoticeCard notice={NOTIFICATIONS_OFF_NOTICE} onPress={enable} />
       )}
     </>
   );

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { RING_STATUSES } from '../../content/ring';
 import { useNow } from '../../hooks/useNow';
-import { isBatteryLow } from '../../services/ring/lowBattery';
 import { colors, spacing } from '../../theme';
 import { formatAge } from '../../utils/dates';
 import { capitalize, formatCount } from '../../utils/text';
@@ -13,20 +12,7 @@ import {
   RowGroup,
   StatusPill,
 } from '../common';
-
-const describeBattery = battery => {
-  if (battery.isCharging) {
-    return { icon: 'battery-charging', subtitle: 'Charging' };
-  }
-  if (isBatteryLow(battery)) {
-    return {
-      icon: 'battery-alert-variant-outline',
-      tone: 'danger',
-      subtitle: 'Low. Charge it soon.',
-    };
-  }
-  return { icon: battery.percent > 60 ? 'battery-high' : 'battery-medium' };
-};
+import BatteryRow from './BatteryRow';
 
 /** The paired ring's name, connection, battery and last sync. `children` go between the two cards. */
 const RingSummary = ({ ringState, children }) => {
@@ -55,13 +41,7 @@ const RingSummary = ({ ringState, children }) => {
       </Card>
       {children}
       <RowGroup>
-        {battery && (
-          <ListRow
-            title="Battery"
-            value={`${battery.percent}%`}
-            {...describeBattery(battery)}
-          />
-        )}
+        {battery && <BatteryRow battery={battery} />}
         <ListRow
           icon="sync"
           title="Last sync"

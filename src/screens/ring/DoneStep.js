@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '../../components/common';
+import FirstReadings from '../../components/ring/FirstReadings';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
-import { useNotificationPermission, useRingState } from '../../hooks/useRing';
+import { useRingState } from '../../hooks/useRing';
 import PairingFrame from './PairingFrame';
 
 const getDoneMessage = ({ lastSyncAt, hasRecordedNothing }) => {
@@ -16,14 +18,15 @@ const getDoneMessage = ({ lastSyncAt, hasRecordedNothing }) => {
 const DoneStep = () => {
   const openRoute = useOpenRoute();
   const ringState = useRingState();
-  const { permission, enableNotifications } = useNotificationPermission();
+  const { permission, enable } = useNotificationPermission();
   const [isAsking, setIsAsking] = useState(false);
   const openHome = () => openRoute('Home');
 
-  const handleEnable = async () => {
-    await enableNotifications();
-    openHome();
-  };
+  useEffect(() => {
+    if (isAsking && permission !== 'undetermined') {
+      openRoute('Home');
+    }
+  }, [isAsking, openRoute, permission]);
 
   if (isAsking) {
     return (
@@ -33,7 +36,7 @@ const DoneStep = () => {
         message="Allow notifications, and we’ll tell you if your heart rate or blood oxygen goes out of range."
         footer={
           <>
-            <Button label="Turn on notifications" onPress={handleEnable} />
+            <Button label="Turn on notifications" onPress={enable} />
             <Button label="Not now" variant="text" onPress={openHome} />
           </>
         }
@@ -53,7 +56,9 @@ const DoneStep = () => {
           <Button label="See my readings" onPress={openHome} />
         )
       }
-    />
+    >
+      <FirstReadings ringState={ringState} />
+    </PairingFrame>
   );
 };
 

@@ -1,4 +1,5 @@
 import { Button } from '../../components/common';
+import TipList from '../../components/ring/TipList';
 import { PAIRING_PROBLEMS } from '../../content/ring';
 import { useServices } from '../../hooks/useServices';
 import { RingError } from '../../services/ring/RingError';
@@ -22,6 +23,7 @@ const FailedStep = ({
   pairRing,
 }) => {
   const { permissions } = useServices();
+  const { tips, ...problem } = describeProblem(error);
 
   const renderActions = () => {
     if (error.code === 'bluetoothUnsupported') {
@@ -54,11 +56,9 @@ const FailedStep = ({
   };
 
   return (
-    <PairingFrame
-      {...describeProblem(error)}
-      tone="accent"
-      footer={renderActions()}
-    />
+    <PairingFrame {...problem} tone="accent" footer={renderActions()}>
+      {tips && <TipList tips={tips} />}
+    </PairingFrame>
   );
 };
 

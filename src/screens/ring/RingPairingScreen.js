@@ -1,5 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { Button, ProgressBar, Screen } from '../../components/common';
+import TipList from '../../components/ring/TipList';
+import { BLUETOOTH_USES } from '../../content/ring';
 import { useRingState } from '../../hooks/useRing';
 import { useRingPairing } from '../../hooks/useRingPairing';
 import { colors } from '../../theme';
@@ -14,9 +16,11 @@ const ExplainingStep = ({ requestPermission }) => (
   <PairingFrame
     icon="bluetooth"
     title="Your ring uses Bluetooth"
-    message="Your phone will ask whether Ringwell may use Bluetooth. Choose Allow, so that we can find your ring and fetch its readings."
+    message="Your phone will ask whether Ringwell may use Bluetooth. Choose Allow."
     footer={<Button label="Continue" onPress={requestPermission} />}
-  />
+  >
+    <TipList tips={BLUETOOTH_USES} />
+  </PairingFrame>
 );
 
 const ConnectingStep = ({ ring }) => (

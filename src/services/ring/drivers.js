@@ -24,6 +24,7 @@ import { standardDriver } from './standard/standardDriver';
  *   Queues the readings, then stores the state.
  * @property {(readings: Reading[]) => void} saveStreamedReadings Queues readings outside a sync.
  * @property {(battery: {percent: number, isCharging: boolean}) => void} reportBattery A new level.
+ * @property {() => number} getSpo2Limit SpO2 below this percentage is low for the patient.
  * @property {() => void} requestSync The device has announced new data.
  *
  * @typedef {object} RingSession

@@ -11,16 +11,20 @@ import { createMutex } from '../taskScheduling';
  * @property {string} bleId The ring's id on this phone, which on iOS differs between phones.
  * @property {object | null} driverState The driver's clock and cursors.
  * @property {{percent: number, isCharging: boolean} | null} battery The last level read.
+ * @property {number} spo2Limit The patient's alert limit, kept for use offline.
  * @property {string | null} lastSyncAt When a sync last completed.
  * @property {boolean} hasRecordedNothing The last sync found no recent heart rate.
  * @property {boolean} isSleepUnavailable The ring did not answer the last sleep request.
  * @property {boolean} isLowBatteryNotified The current discharge has been announced.
  */
 
+const DEFAULT_SPO2_LIMIT = 90;
+
 export const createPairing = ({ id, name, model }, bleId) => ({
   device: { id, name, model },
   bleId,
   driverState: null,
+  spo2Limit: DEFAULT_SPO2_LIMIT,
   battery: null,
   lastSyncAt: null,
   hasRecordedNothing: false,

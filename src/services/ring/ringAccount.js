@@ -1,3 +1,4 @@
+import { fetchAlertLimits } from '../../api/alerts';
 import { fetchPairedDevice, pairDevice, unpairDevice } from '../../api/devices';
 import { createReadingUploader } from '../readings/readingUploader';
 import { createMutex } from '../taskScheduling';
@@ -145,8 +146,18 @@ export const openRingAccount = options => {
     }
   };
 
+  // Without the server, the stored limit stays in use.
+  const refreshSpo2Limit = async () => {
+    const limits = link && (await fetchAlertLimits(http).catch(() => null));
+    if (limits) {
+      await pairingStore.update({ spo2Limit: limits.spo2Low });
+    }
+  };
+
   const refreshPairing = () =>
-    runExclusive(reconcileWithServer).catch(crashReporter.notify);
+    runExclusive(reconcileWithServer)
+      .then(refreshSpo2Limit)
+      .catch(crashReporter.notify);
 
   const loadAccount = async () => {
     await Promise.all([queue.load(), pairingStore.load()]);

@@ -106,6 +106,7 @@ export const startRingLink = options => {
     session = await findDriver(opened).openSession(opened, {
       driverState: pairingStore.getPairing().driverState,
       saveReadings,
+      getSpo2Limit: () => pairingStore.getPairing()?.spo2Limit,
       requestSync: syncTask.runAgain,
       saveStreamedReadings: readings =>
         enqueueReadings(readings).catch(reportUnexpectedError),

@@ -169,6 +169,13 @@ describe('low SpO2', () => {
     expect(listValues(fixture)).toEqual(expected);
   });
 
+  test('a limit that the care team has raised applies', async () => {
+    const fixture = createFixture({ '2027-01-10T11:00': 91 });
+    fixture.http.spo2Limit = 92;
+    await fixture.pair();
+    expect(listValues(fixture)).toEqual([91, 87, 87]);
+  });
+
   test('a measurement ignores its warm-up values', async () => {
     const measureSpo2 = jest.fn(() => 96).mockReturnValueOnce(80);
     const fixture = createFixture({ '2027-01-10T11:00': 88 }, measureSpo2);

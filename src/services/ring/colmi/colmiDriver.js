@@ -26,7 +26,6 @@ const REBRANDED_NAME_PATTERN =
   /^(VK-5098|MERLIN|Hello Ring|RING1|boAtring|TR-R02|SE(?![a-z])|EVOLVEO|GL-SR2|Blaupunkt|KSIX RING)/i;
 
 const CLIENT_NAME = 'Ringwell';
-const LOW_SPO2_PERCENT = 90;
 const RECHECK_COUNT = 2;
 const RECHECK_WINDOW_MS = 2 * HOUR_MS;
 const NOTHING_RECORDED_AFTER_MS = 2 * HOUR_MS;
@@ -37,10 +36,8 @@ const findNewestInstant = (readings, previousInstant) =>
     previousInstant,
   );
 
-const isLowSpo2 = reading =>
-  reading.kind === 'spo2' &&
-  reading.value < LOW_SPO2_PERCENT &&
-  isPlausible(reading);
+const isLowSpo2 = (reading, limit) =>
+  reading.kind === 'spo2' && reading.value < limit && isPlausible(reading);
 
 const getLocalWallTime = () => {
   const now = Date.now();
@@ -84,7 +81,9 @@ const openSession = async (connection, host) => {
     if (isClockWrong) {
       return saveState({ clock: invalidateClock(now) });
     }
-    const lowReadings = readings.filter(isLowSpo2);
+    const lowReadings = readings.filter(reading =>
+      isLowSpo2(reading, host.getSpo2Limit()),
+    );
     const changes = {
       cursors,
       lastHeartRateAt: findNewestInstant(
