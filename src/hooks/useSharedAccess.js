@@ -25,10 +25,9 @@ export const useSharedAccess = onAccessChanged => {
     handleAccessChange(ownerId);
   });
 
-  const handleQueryEvent = useEffectEvent(({ action, query }) => {
+  const handleQueryError = useEffectEvent(({ action, query }) => {
     const [rootKey, ownerId] = query.queryKey;
-    const isRefusal =
-      action?.type === 'error' && [403, 404].includes(action.error.status);
+    const isRefusal = [403, 404].includes(action.error.status);
     // After the reset the query has no data, so its next refusal does not reset again.
     if (rootKey === 'shared' && isRefusal && query.state.data !== undefined) {
       handleAccessChange(ownerId);
@@ -36,7 +35,12 @@ export const useSharedAccess = onAccessChanged => {
   });
   useEffect(
     () =>
-      queryClient.getQueryCache().subscribe(event => handleQueryEvent(event)),
+      queryClient.getQueryCache().subscribe(event => {
+        // Other cache events fire during rendering, where an effect event must not be called.
+        if (event.action?.type === 'error') {
+          handleQueryError(event);
+        }
+      }),
     [queryClient],
   );
 };
