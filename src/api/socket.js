@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client';
 
+const MAX_RECONNECTION_DELAY_MS = 15_000;
 const REJECTED_RETRY_MS = 5000;
 
 /**
@@ -20,6 +21,7 @@ export const createSocket = ({
     path: `${basePath}/socket.io`,
     transports: ['websocket'],
     autoConnect: false,
+    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
     auth: async sendAuth =>
       sendAuth({ token: await getToken().catch(() => null) }),
   });

@@ -2,7 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-const PROBE_INTERVAL_MS = 4000;
+const FOREGROUND_PROBE_INTERVAL_MS = 4000;
+const BACKGROUND_PROBE_INTERVAL_MS = 60_000;
 
 /**
  * Feeds react-query's `onlineManager` and `focusManager`. The app is online when the phone has a
@@ -31,7 +32,13 @@ export const createConnectivity = ({ checkHealth }) => {
     }
     onlineManager.setOnline(hasNetwork && isReachable);
     if (!isReachable) {
-      probeTimer = setTimeout(probeServer, PROBE_INTERVAL_MS);
+      const isInBackground = AppState.currentState === 'background';
+      probeTimer = setTimeout(
+        probeServer,
+        isInBackground
+          ? BACKGROUND_PROBE_INTERVAL_MS
+          : FOREGROUND_PROBE_INTERVAL_MS,
+      );
     }
   };
 

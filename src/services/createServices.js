@@ -109,7 +109,10 @@ export const createServices = (adapters, config, transports = {}) => {
     socket.on('message:new', ({ threadPath, message }) =>
       cacheMessage(queryClient, threadPath, message),
     ),
-    socket.on('connect_error', connectivity.probeServer),
+    socket.on(
+      'connect_error',
+      () => onlineManager.isOnline() && connectivity.probeServer(),
+    ),
     focusManager.subscribe(isFocused => isFocused && catchUp()),
     onlineManager.subscribe(isOnline => isOnline && catchUp()),
     onlineManager.subscribe(isOnline => isOnline && ring.sync()),

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 const DAY_MS = 24 * 60 * 60_000;
+const MAX_AGE_MS = 30 * DAY_MS;
 const MAX_RETRY_COUNT = 2;
 // Change this when a persisted response changes shape, so that old caches are discarded.
 const CACHE_VERSION = '1';
@@ -27,7 +28,9 @@ export const createQueryClient = () =>
 
 const dehydrateOptions = {
   shouldDehydrateQuery: query =>
-    Boolean(query.meta?.persist) && query.state.data !== undefined,
+    Boolean(query.meta?.persist) &&
+    query.state.data !== undefined &&
+    Date.now() - query.state.dataUpdatedAt < MAX_AGE_MS,
   shouldDehydrateMutation: () => false,
 };
 
@@ -47,7 +50,7 @@ export const createQueryCacheHandler = queryClient => {
         ...options,
         dehydrateOptions,
       });
-      await persistQueryClientRestore({ ...options, maxAge: 30 * DAY_MS });
+      await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS });
       // Restored data is shown at once, and refetched by the first screen that uses it.
       await queryClient.invalidateQueries({ refetchType: 'none' });
     },

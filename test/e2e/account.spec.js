@@ -54,6 +54,31 @@ test('acceptance check 1: signing up grants 100 credits with one signup entry', 
   ]);
 });
 
+test('someone who only follows a relative gives only a name', async ({
+  app,
+  page,
+  server,
+}) => {
+  const phone = createPhoneNumber();
+  await app.openSignedOut();
+  await enterCode(page, await requestCode({ page, server, phone }));
+  await acceptConsent(page);
+  await page.getByRole('radio', { name: /Following a relative/ }).click();
+  await continueTo(page, 'What is your name?');
+  await page.getByLabel('Your name').fill('Anna Adler');
+
+  await pressButton(page, 'Finish');
+
+  await expect(
+    page.getByRole('heading', { name: 'See how they’re doing' }),
+  ).toBeVisible();
+  expect((await server.signIn(phone)).profile).toMatchObject({
+    name: 'Anna Adler',
+    isViewerOnly: true,
+    birthYear: null,
+  });
+});
+
 test('the profile takes the time zone of the phone', async ({
   app,
   server,

@@ -1,0 +1,54 @@
+import { extractDigits } from './digits';
+import { formatMoney } from './money';
+import { parsePhone } from './phone';
+import { formatCount, formatList, getInitials } from './text';
+
+test.each([
+  ['１２３４５６', '123456'],
+  ['١٢٣٤٥٦', '123456'],
+  ['۱۲۳۴۵۶', '123456'],
+  ['123 456', '123456'],
+  ['012345', '012345'],
+])('extractDigits reads %s as %s', (text, expected) => {
+  expect(extractDigits(text)).toBe(expected);
+});
+
+test.each([
+  '(202) 555-0101',
+  '1 202 555 0101',
+  '+1 202.555.0101',
+  '＋１２０２５５５０１０１',
+  '٢٠٢٥٥٥٠١٠١',
+])('parsePhone reads %s as one number', text => {
+  expect(parsePhone(text, 'US').number).toBe('+12025550101');
+});
+
+test.each([
+  [420, '$4.20'],
+  [-100, '−$1.00'],
+  [123456, '$1,234.56'],
+])('formatMoney writes %d cents as %s', (cents, expected) => {
+  expect(formatMoney(cents, 'USD')).toBe(expected);
+});
+
+test.each([
+  [0, '0 items'],
+  [1, '1 item'],
+  [1200, '1,200 items'],
+])('formatCount writes %d as "%s"', (count, expected) => {
+  expect(formatCount(count, 'item')).toBe(expected);
+});
+
+test('formatList joins the last item with "and"', () => {
+  expect(formatList(['vitals', 'alerts', 'reports'])).toBe(
+    'vitals, alerts and reports',
+  );
+});
+
+test.each([
+  ['Dr. Ada Okafor', 'AO'],
+  ['ruth', 'R'],
+  [null, ''],
+])('getInitials of %s is "%s"', (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
+});
