@@ -15,7 +15,7 @@ class PrescriptionItemSchema(ResponseSchema):
     name = fields.String(attribute="drug.name")
     strength = fields.String(attribute="drug.strength")
     display_name = fields.String(attribute="drug.display_name")
-    pack = fields.String(attribute="drug.pack")
+    pack = fields.String(attribute="drug.pack_label")
     dose = fields.String(metadata={"description": "The doctor's words, unchanged"})
     qty = fields.Integer(metadata={"description": "The number of packs"})
 

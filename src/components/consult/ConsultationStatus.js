@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormatMoney } from '../../hooks/useConfig';
+import {
+  useCancelConsultation,
+  useCloseConsultation,
+} from '../../hooks/useConsultations';
+import { formatDate, formatLongDate, formatTime } from '../../utils/dates';
+import { formatCount } from '../../utils/text';
+import { Button, Notice } from '../common';
+import ConfirmedAction from './ConfirmedAction';
+
+/** Returns, for example, "$17.00 and 100 credits". */
+const usePaidText = ({ fee, creditsUsed }) => {
+  const money = useFormatMoney()(fee - creditsUsed);
+  return creditsUsed > 0
+    ? `${money} and ${formatCount(creditsUsed, 'credit')}`
+    : money;
+};
+
+const ConsultAgainButton = ({ doctor, complaint }) => {
+  const navigation = useNavigation();
+  return (
+    doctor.isAvailable && (
+      <Button
+        variant="text"
+        label={`Ask ${doctor.name} again`}
+        onPress={() =>
+          navigation.navigate('NewConsultation', {
+            doctorId: doctor.id,
+            complaint,
+          })
+        }
+      />
+    )
+  );
+};
+
+const WaitingStatus = ({ consultation }) => {
+  const { id, doctor, refundDueAt } = consultation;
+  const paidText = usePaidText(consultation);
+  return (
+    <>
+      <Notice
+        icon="clock-outline"
+        title={`Waiting for ${doctor.name}`}
+        message={`You paid ${paidText}. If there is no reply by ${formatTime(refundDueAt)} on ${formatLongDate(refundDueAt)}, you get it all back.`}
+      />
+      <ConfirmedAction
+        label="Cancel and get a refund"
+        variant="dangerText"
+        mutation={useCancelConsultation(id)}
+        destructive
+        title="Cancel this consultation?"
+        message={`${doctor.name} will not reply. You get ${paidText} back.`}
+        confirmLabel="Cancel and refund"
+        cancelLabel="Keep waiting"
+      />
+    </>
+  );
+};
+
+const ActiveStatus = ({ consultation: { id, doctor } }) => (
+  <ConfirmedAction
+    label="End consultation"
+    variant="text"
+    mutation={useCloseConsultation(id)}
+    destructive
+    title="End this consultation?"
+    message={`You can still read it, but ${doctor.name} can no longer reply or write a prescription. The fee is not refunded.`}
+    confirmLabel="End it"
+    cancelLabel="Keep it open"
+  />
+);
+
+const ClosedStatus = ({ consultation }) => (
+  <>
+    <Notice
+      tone="primary"
+      icon="check-circle-outline"
+      message={`Finished on ${formatDate(consultation.closedAt)}. You paid ${usePaidText(consultation)}.`}
+    />
+    <ConsultAgainButton doctor={consultation.doctor} />
+  </>
+);
+
+const RefundedStatus = ({ consultation }) => {
+  const { complaint, creditsUsed, doctor, refund } = consultation;
+  const money = useFormatMoney()(refund.amount);
+  const sentences = [
+    creditsUsed > 0 &&
+      `Your balance has its ${formatCount(creditsUsed, 'credit')} back.`,
+    refund.confirmedAt
+      ? `We returned ${money} on ${formatDate(refund.confirmedAt)}. Your bank may take a few days to show it.`
+      : `We are returning ${money} to the way you paid.`,
+  ];
+  return (
+    <>
+      <Notice
+        tone="primary"
+        icon="cash-refund"
+        title="Refunded"
+        message={sentences.filter(Boolean).join(' ')}
+      />
+      <ConsultAgainButton doctor={doctor} complaint={complaint} />
+    </>
+  );
+};
+
+const CancelledStatus = ({ consultation: { complaint, doctor } }) => (
+  <>
+    <Notice
+      tone="neutral"
+      icon="close-circle-outline"
+      title="Cancelled"
+      message="The doctor did not receive this request, and it cost you nothing."
+    />
+    <ConsultAgainButton doctor={doctor} complaint={complaint} />
+  </>
+);
+
+const STATUS_COMPONENTS = {
+  waiting: WaitingStatus,
+  active: ActiveStatus,
+  closed: ClosedStatus,
+  refunded: RefundedStatus,
+  cancelled: CancelledStatus,
+};
+
+/** Where a consultation stands and what the patient can do, in every state but `unpaid`. */
+const ConsultationStatus = ({ consultation }) => {
+  const Status = STATUS_COMPONENTS[consultation.state];
+  return <Status consultation={consultation} />;
+};
+
+export default ConsultationStatus;

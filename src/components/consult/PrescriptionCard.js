@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { colors, spacing } from '../../theme';
+import { formatDate, formatLongDate, formatTime } from '../../utils/dates';
+import { formatCount } from '../../utils/text';
+import { AppText, Button, Card, Divider, StatusPill } from '../common';
+
+const STATUSES = {
+  valid: { label: 'Ready to order', icon: 'check', tone: 'primary' },
+  expired: { label: 'Expired', icon: 'clock-alert-outline', tone: 'neutral' },
+  revoked: { label: 'Withdrawn', icon: 'cancel', tone: 'danger' },
+};
+
+// A cached prescription can expire while the phone is offline.
+const getCurrentStatus = ({ status, expiresAt }, now) =>
+  status === 'valid' && new Date(expiresAt) <= now ? 'expired' : status;
+
+const describeValidity = (status, { doctorName, expiresAt, reissuedAt }) => {
+  if (status === 'revoked') {
+    return `${doctorName} has withdrawn this prescription, so it cannot be ordered. If you already have these medicines, ask a doctor before you take them.`;
+  }
+  if (status === 'valid') {
+    return `Order by ${formatTime(expiresAt)} on ${formatLongDate(expiresAt)}.`;
+  }
+  return `It expired on ${formatDate(expiresAt)}.${reissuedAt ? ' A new one replaces it.' : ''}`;
+};
+
+const PrescriptionCard = ({ prescription }) => {
+  const navigation = useNavigation();
+  const status = getCurrentStatus(prescription, useNow());
+  const prescriptionId = prescription.id;
+
+  return (
+    <Card status={status === 'valid' ? 'selected' : undefined}>
+      <View style={styles.header}>
+        <AppText variant="heading" role="heading" color={colors.primary}>
+          Prescription
+        </AppText>
+        <StatusPill {...STATUSES[status]} />
+      </View>
+      {prescription.items.map(({ drugId, displayName, dose, pack, qty }) => (
+        <View key={drugId} style={styles.item}>
+          <Divider />
+          <AppText variant="label" style={styles.name}>
+            {displayName}
+          </AppText>
+          <AppText>{dose}</AppText>
+          <AppText variant="caption">
+            {formatCount(qty, 'pack')} of {pack}
+          </AppText>
+          {status !== 'revoked' && (
+            <Button
+              compact
+              variant="outline"
+              icon="bell-plus-outline"
+              label="Add to my medicines"
+              aria-label={`Add to my medicines: ${displayName}`}
+              onPress={() =>
+                navigation.navigate('MedicationForm', {
+                  prescriptionId,
+                  drugId,
+                })
+              }
+              style={styles.addButton}
+            />
+          )}
+        </View>
+      ))}
+      <Divider />
+      <AppText variant="caption">
+        {describeValidity(status, prescription)}
+      </AppText>
+      {status === 'valid' && (
+        <Button
+          icon="cart-outline"
+          label="Order these medicines"
+          onPress={() => navigation.navigate('Cart', { prescriptionId })}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  item: { gap: 2, paddingVertical: spacing.xs },
+  name: { paddingTop: spacing.sm },
+  addButton: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: spacing.sm,
+  },
+});
+
+export default PrescriptionCard;

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useRecords } from '../../hooks/useRecords';
+import { formatCount } from '../../utils/text';
+import RecordRow from '../care/RecordRow';
+import { Button, EmptyState, ListRow, PagedList, Sheet } from '../common';
+
+const MAX_RECORD_COUNT = 10;
+
+const RecordChoices = ({ recordIds, onChange, onAddRecord, onDone }) => {
+  const recordsQuery = useRecords();
+
+  const renderRecord = ({ item: record }) => {
+    const isChecked = recordIds.includes(record.id);
+    const otherIds = recordIds.filter(id => id !== record.id);
+    return (
+      <RecordRow
+        record={record}
+        checked={isChecked}
+        disabled={otherIds.length >= MAX_RECORD_COUNT}
+        onPress={() =>
+          onChange(isChecked ? otherIds : [...otherIds, record.id])
+        }
+      />
+    );
+  };
+
+  return (
+    <PagedList
+      query={recordsQuery}
+      extraData={recordIds}
+      errorTitle="We couldn’t load your records"
+      renderItem={renderRecord}
+      empty={
+        <EmptyState
+          icon="file-document-outline"
+          title="No records yet"
+          message="Photograph a lab result or a letter, then attach it here."
+          actionLabel="Add a record"
+          onAction={onAddRecord}
+        />
+      }
+      footer={
+        recordsQuery.data?.length > 0 && (
+          <Button label="Done" onPress={onDone} />
+        )
+      }
+    />
+  );
+};
+
+/** A row that opens a sheet for choosing the records that the doctor may see. */
+const RecordAttachments = ({ recordIds, onChange }) => {
+  const [isOpen, setIsOpen] = useState(false);
+  const navigation = useNavigation();
+
+  const handleClose = () => setIsOpen(false);
+  const handleAddRecord = () => {
+    handleClose();
+    navigation.navigate('AddRecord');
+  };
+
+  return (
+    <>
+      <ListRow
+        icon="paperclip"
+        title="Attach records"
+        subtitle={
+          recordIds.length > 0
+            ? `${formatCount(recordIds.length, 'record')} attached`
+            : `Optional, up to ${MAX_RECORD_COUNT}`
+        }
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        visible={isOpen}
+        title="Attach records"
+        scroll={false}
+        onClose={handleClose}
+      >
+        <RecordChoices
+          recordIds={recordIds}
+          onChange={onChange}
+          onAddRecord={handleAddRecord}
+          onDone={handleClose}
+        />
+      </Sheet>
+    </>
+  );
+};
+
+export default RecordAttachments;

@@ -1,0 +1,73 @@
+export const CONDITION_AREAS = [
+  {
+    value: 'heart',
+    label: 'Heart',
+    icon: 'heart-pulse',
+    tone: 'heartRate',
+    conditionPattern: /heart|atrial|coronary/i,
+  },
+  {
+    value: 'blood_pressure',
+    label: 'Blood pressure',
+    icon: 'gauge',
+    tone: 'primary',
+    conditionPattern: /blood pressure|hypertension/i,
+  },
+  {
+    value: 'diabetes',
+    label: 'Diabetes',
+    icon: 'water-outline',
+    tone: 'accent',
+    conditionPattern: /diabet/i,
+  },
+  {
+    value: 'lungs',
+    label: 'Lungs',
+    icon: 'lungs',
+    tone: 'bloodOxygen',
+    conditionPattern: /copd|asthma|lung/i,
+  },
+  {
+    value: 'joints',
+    label: 'Joints',
+    icon: 'bone',
+    tone: 'sleep',
+    conditionPattern: /arthritis|joint|gout/i,
+  },
+  {
+    value: 'general',
+    label: 'General',
+    icon: 'stethoscope',
+    tone: 'primary',
+  },
+];
+
+/** Returns the first area that matches one of the patient's `conditions`, or else the general one. */
+export const suggestArea = conditions =>
+  CONDITION_AREAS.find(
+    ({ conditionPattern }) => conditionPattern?.test(conditions.join()) ?? true,
+  );
+
+export const CONSULTATION_STATES = {
+  unpaid: {
+    label: 'Not paid yet',
+    icon: 'credit-card-outline',
+    tone: 'accent',
+  },
+  waiting: {
+    label: 'Waiting for reply',
+    icon: 'clock-outline',
+    tone: 'accent',
+  },
+  active: {
+    label: 'In progress',
+    icon: 'message-text-outline',
+    tone: 'primary',
+  },
+  closed: { label: 'Finished', icon: 'check', tone: 'primary' },
+  cancelled: { label: 'Cancelled', icon: 'close', tone: 'neutral' },
+  refunded: { label: 'Refunded', icon: 'cash-refund', tone: 'neutral' },
+};
+
+export const REFUND_PROMISE =
+  'If the doctor does not reply within 24 hours, you get your money and credits back.';

@@ -1,0 +1,117 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import {
+  cancelConsultation,
+  closeConsultation,
+  createConsultation,
+  fetchConsultation,
+  fetchConsultations,
+  markConsultationRead,
+} from '../api/consultations';
+import { useIsOnline } from './useIsOnline';
+import { usePagedQuery } from './usePagedQuery';
+import { invalidateMoneyQueries } from './usePayment';
+import { useServices } from './useServices';
+import { useSocketEvent } from './useSocketEvent';
+
+const LIST_KEY = ['consultations', 'list'];
+const getDetailKey = consultationId => [
+  'consultations',
+  'detail',
+  consultationId,
+];
+
+/** Ongoing consultations are unpaid, waiting or active. */
+export const useConsultations = ({ isOngoing }) => {
+  const { http } = useServices();
+  return usePagedQuery({
+    queryKey: [...LIST_KEY, isOngoing ? 'ongoing' : 'past'],
+    fetchPage: cursor => fetchConsultations(http, { isOngoing, cursor }),
+    meta: { persist: true },
+  });
+};
+
+/** The consultations that need attention: the ongoing ones, and past ones with something unread. */
+export const useCurrentConsultations = () => {
+  const ongoingQuery = useConsultations({ isOngoing: true });
+  const pastQuery = useConsultations({ isOngoing: false });
+  const ongoing = ongoingQuery.data ?? [];
+  const unread = (pastQuery.data ?? []).filter(
+    item => item.hasUnread && !ongoing.some(({ id }) => id === item.id),
+  );
+  return {
+    consultations: [...unread, ...ongoing],
+    refetch: () => Promise.all([ongoingQuery.refetch(), pastQuery.refetch()]),
+  };
+};
+
+export const useUnreadConsultationCount = () =>
+  useCurrentConsultations().consultations.filter(item => item.hasUnread).length;
+
+export const useConsultation = consultationId => {
+  const { http } = useServices();
+  return useQuery({
+    queryKey: getDetailKey(consultationId),
+    queryFn: () => fetchConsultation(http, consultationId),
+    staleTime: 0,
+    meta: { persist: true },
+  });
+};
+
+/** Returns `(body, idempotencyKey) => Promise<Consultation>`. */
+export const useCreateConsultation = () => {
+  const { http, queryClient } = useServices();
+  return async (body, idempotencyKey) => {
+    const consultation = await createConsultation(http, body, idempotencyKey);
+    queryClient.invalidateQueries({ queryKey: LIST_KEY });
+    return consultation;
+  };
+};
+
+const useConsultationAction = (request, consultationId) => {
+  const { http, queryClient } = useServices();
+  return useMutation({
+    mutationFn: () => request(http, consultationId),
+    onSuccess: consultation =>
+      queryClient.setQueryData(getDetailKey(consultationId), consultation),
+    onSettled: () => invalidateMoneyQueries(queryClient),
+  });
+};
+
+export const useCancelConsultation = consultationId =>
+  useConsultationAction(cancelConsultation, consultationId);
+
+export const useCloseConsultation = consultationId =>
+  useConsultationAction(closeConsultation, consultationId);
+
+const subscribeToForeground = listener => focusManager.subscribe(listener);
+const isInForeground = () => focusManager.isFocused();
+
+/** Marks the consultation read while it is really on screen, which stops the reminder SMS. */
+export const useMarkRead = ({ id, hasUnread, lastReplyAt }) => {
+  const { http, queryClient, reportError } = useServices();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const isActive = useSyncExternalStore(subscribeToForeground, isInForeground);
+  const shouldMark = hasUnread && isFocused && isActive && isOnline;
+
+  useEffect(() => {
+    if (shouldMark) {
+      markConsultationRead(http, id)
+        .then(() =>
+          queryClient.invalidateQueries({ queryKey: ['consultations'] }),
+        )
+        .catch(reportError);
+    }
+  }, [shouldMark, lastReplyAt, id, http, queryClient, reportError]);
+};
+
+/** Refetches what a reply, a prescription or a refund changes. */
+export const useConsultationUpdates = () => {
+  const { queryClient } = useServices();
+  useSocketEvent('consultation:changed', () => {
+    invalidateMoneyQueries(queryClient);
+    queryClient.invalidateQueries({ queryKey: ['prescriptions'] });
+  });
+};

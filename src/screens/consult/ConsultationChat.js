@@ -1,0 +1,53 @@
+import { getConsultationThreadPath } from '../../api/consultations';
+import ChatThread from '../../components/chat/ChatThread';
+import { Screen } from '../../components/common';
+import ComplaintCard from '../../components/consult/ComplaintCard';
+import ConsultationStatus from '../../components/consult/ConsultationStatus';
+import EmergencyAdvice from '../../components/consult/EmergencyAdvice';
+import PrescriptionCard from '../../components/consult/PrescriptionCard';
+import { useMarkRead } from '../../hooks/useConsultations';
+import { useThread } from '../../hooks/useThread';
+
+const OPEN_STATES = ['waiting', 'active'];
+
+const ConsultationChat = ({ consultation }) => {
+  const { id, doctor, emergencyAdvice, prescriptions, state } = consultation;
+  const thread = useThread(getConsultationThreadPath(id));
+  const isOpen = OPEN_STATES.includes(state);
+  const latestReply = thread.messages.find(({ sender }) => sender === 'doctor');
+  useMarkRead(consultation);
+
+  return (
+    <Screen
+      title={doctor.name}
+      scroll={false}
+      readAloudText={latestReply && `${doctor.name} wrote: ${latestReply.text}`}
+      offlineMessage={
+        isOpen ? 'Your messages are sent when you’re back online.' : undefined
+      }
+    >
+      <ChatThread
+        thread={thread}
+        readOnly={!isOpen}
+        getSenderLabel={() => ({ label: doctor.title, icon: 'stethoscope' })}
+        header={<ComplaintCard consultation={consultation} />}
+        footer={
+          <>
+            {[...prescriptions].reverse().map(prescription => (
+              <PrescriptionCard
+                key={prescription.id}
+                prescription={prescription}
+              />
+            ))}
+            <ConsultationStatus consultation={consultation} />
+            {emergencyAdvice ? (
+              <EmergencyAdvice advice={emergencyAdvice} />
+            ) : null}
+          </>
+        }
+      />
+    </Screen>
+  );
+};
+
+export default ConsultationChat;

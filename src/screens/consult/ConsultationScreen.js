@@ -1,0 +1,41 @@
+import { QueryState, Screen } from '../../components/common';
+import ComplaintCard from '../../components/consult/ComplaintCard';
+import ConsultationStatus from '../../components/consult/ConsultationStatus';
+import { useConsultation } from '../../hooks/useConsultations';
+import ConsultationChat from './ConsultationChat';
+import UnpaidConsultation from './UnpaidConsultation';
+
+const ConsultationScreen = ({ route }) => {
+  const { consultationId, paymentState } = route.params;
+  const query = useConsultation(consultationId);
+  const consultation = query.data;
+
+  if (consultation?.state === 'unpaid') {
+    return (
+      <UnpaidConsultation
+        key={consultationId}
+        consultation={consultation}
+        paymentState={paymentState}
+      />
+    );
+  }
+  if (consultation?.paidAt) {
+    return (
+      <ConsultationChat key={consultationId} consultation={consultation} />
+    );
+  }
+  return (
+    <Screen title={consultation?.doctor.name ?? 'Consultation'}>
+      <QueryState query={query} errorTitle="We couldn’t load this consultation">
+        {cancelled => (
+          <>
+            <ComplaintCard consultation={cancelled} />
+            <ConsultationStatus consultation={cancelled} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default ConsultationScreen;

@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+import { ListRow, Notice, RowGroup, Screen } from '../../components/common';
+import DoctorCard from '../../components/consult/DoctorCard';
+import RecordAttachments from '../../components/consult/RecordAttachments';
+import {
+  SwitchField,
+  TextField,
+  UnsavedChangesGuard,
+} from '../../components/forms';
+import PayButton from '../../components/payment/PayButton';
+import PaymentSummary from '../../components/payment/PaymentSummary';
+import { REFUND_PROMISE } from '../../content/consultations';
+import { useCreateConsultation } from '../../hooks/useConsultations';
+import { usePayment } from '../../hooks/usePayment';
+
+const MAX_COMPLAINT_LENGTH = 2000;
+
+const COMPLAINT_RULES = {
+  validate: text =>
+    Boolean(text.trim()) || 'Please tell the doctor what you need.',
+  maxLength: {
+    value: MAX_COMPLAINT_LENGTH,
+    message: `That is too long. Please use at most ${MAX_COMPLAINT_LENGTH} characters.`,
+  },
+};
+
+const NewConsultationForm = ({ title, doctor, initialComplaint }) => {
+  const navigation = useNavigation();
+  const createConsultation = useCreateConsultation();
+  const { control, handleSubmit, setError, setValue } = useForm({
+    defaultValues: {
+      complaint: initialComplaint,
+      recordIds: [],
+      includeHealthSummary: true,
+    },
+  });
+  const request = { doctorId: doctor.id, ...useWatch({ control }) };
+
+  const openConsultation = ({ consultationId, state }) =>
+    navigation.replace('Consultation', { consultationId, paymentState: state });
+
+  const payment = usePayment({
+    scope: 'newConsultation',
+    price: doctor.fee,
+    request,
+    createPayable: async idempotencyKey => {
+      const { id, emergencyAdvice, fee } = await createConsultation(
+        request,
+        idempotencyKey,
+      );
+      // The patient sees the advice, or a changed fee, before any money moves.
+      if (emergencyAdvice || fee !== doctor.fee) {
+        openConsultation({ consultationId: id });
+        return null;
+      }
+      return { consultationId: id };
+    },
+    onPaid: openConsultation,
+    onUnpaid: openConsultation,
+  });
+
+  const submitPayment = async () => {
+    if (!(await payment.pay())) {
+      // `PayButton` shows the error. This keeps the unsaved-changes guard active.
+      setError('root.payment', { type: 'server' });
+    }
+  };
+
+  return (
+    <Screen
+      title={title}
+      offlineMessage="You can pay when you’re back online."
+      footer={
+        <PayButton
+          payment={payment}
+          onPress={() => handleSubmit(submitPayment)()}
+        />
+      }
+    >
+      <DoctorCard doctor={doctor} />
+      <TextField
+        control={control}
+        name="complaint"
+        rules={COMPLAINT_RULES}
+        label="What do you need help with?"
+        hint="Say what has changed, and which medicines you need again. Not for emergencies."
+        multiline
+        readOnly={payment.isSubmitting}
+      />
+      <RowGroup>
+        <RecordAttachments
+          recordIds={request.recordIds}
+          onChange={recordIds =>
+            setValue('recordIds', recordIds, { shouldDirty: true })
+          }
+        />
+        <SwitchField
+          control={control}
+          name="includeHealthSummary"
+          icon="clipboard-pulse-outline"
+          label="Send my health summary"
+          subtitle="Conditions, medicines and 30 days of readings"
+        />
+        <ListRow
+          icon="eye-outline"
+          title="Preview the summary"
+          onPress={() => navigation.navigate('HealthSummary')}
+        />
+      </RowGroup>
+      <PaymentSummary payment={payment} priceLabel="Consultation" />
+      <Notice
+        tone="primary"
+        icon="shield-check-outline"
+        message={REFUND_PROMISE}
+      />
+      <UnsavedChangesGuard control={control} />
+    </Screen>
+  );
+};
+
+export default NewConsultationForm;

@@ -1,0 +1,54 @@
+import { Notice, Screen } from '../../components/common';
+import ComplaintCard from '../../components/consult/ComplaintCard';
+import ConfirmedAction from '../../components/consult/ConfirmedAction';
+import DoctorCard from '../../components/consult/DoctorCard';
+import EmergencyAdvice from '../../components/consult/EmergencyAdvice';
+import PayButton from '../../components/payment/PayButton';
+import PaymentSummary from '../../components/payment/PaymentSummary';
+import { useCancelConsultation } from '../../hooks/useConsultations';
+import { usePayment } from '../../hooks/usePayment';
+
+/** `paymentState` is how the payment on the previous screen ended. */
+const UnpaidConsultation = ({ consultation, paymentState }) => {
+  const { id, doctor, emergencyAdvice, fee, pendingPayment } = consultation;
+  const cancellation = useCancelConsultation(id);
+  const payment = usePayment({
+    scope: `consultation:${id}`,
+    price: fee,
+    payable: { consultationId: id },
+    pendingPayment,
+    initialFailure: paymentState,
+  });
+
+  return (
+    <Screen
+      title="Consultation"
+      offlineMessage="Your request is saved. You can pay when you’re back online."
+      footer={<PayButton payment={payment} />}
+    >
+      {emergencyAdvice ? <EmergencyAdvice advice={emergencyAdvice} /> : null}
+      {!payment.pendingPayment && (
+        <Notice
+          icon="credit-card-outline"
+          title="Not paid yet"
+          message={`${doctor.name} receives your request once you have paid.`}
+        />
+      )}
+      <DoctorCard doctor={{ ...doctor, fee }} />
+      <ComplaintCard consultation={consultation} />
+      <PaymentSummary payment={payment} priceLabel="Consultation" />
+      <ConfirmedAction
+        label="Cancel this request"
+        variant="dangerText"
+        mutation={cancellation}
+        destructive
+        title="Cancel this request?"
+        message={`${doctor.name} will not receive it, and it will cost you nothing.`}
+        confirmLabel="Cancel request"
+        cancelLabel="Keep it"
+      />
+    </Screen>
+  );
+};
+
+export default UnpaidConsultation;

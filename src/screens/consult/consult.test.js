@@ -1,0 +1,171 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  buildConsultation,
+  buildPrescription,
+  CONSULTATION_ID,
+  DOCTOR,
+} from '../../../test/fakes/api/consult';
+import { buildPayment } from '../../../test/fakes/api/payments';
+import { renderScreen } from '../../../test/renderScreen';
+import ConsultationScreen from './ConsultationScreen';
+import ConsultScreen from './ConsultScreen';
+import NewConsultationScreen from './NewConsultationScreen';
+
+const PAID_AT = '2026-03-02T09:00:00Z';
+
+const findButton = name => screen.findByRole('button', { name });
+
+describe('the Consult tab', () => {
+  const profile = { conditions: ['High blood pressure'] };
+
+  test('starts on the area of the patient’s condition', async () => {
+    const { getOpenedRoute, user } = await renderScreen(ConsultScreen, {
+      profile,
+    });
+
+    await user.press(await findButton(/Dr. Ada Okafor/));
+
+    expect(screen.getByRole('radio', { name: 'Blood pressure' })).toBeChecked();
+    expect(getOpenedRoute()).toEqual({
+      name: 'NewConsultation',
+      params: { doctorId: DOCTOR.id },
+    });
+  });
+
+  test('offline, a consultation cannot be started and the banner says so', async () => {
+    const { setOnline } = await renderScreen(ConsultScreen, { profile });
+    await findButton(/Dr. Ada Okafor/);
+
+    await setOnline(false);
+
+    expect(await findButton(/Dr. Ada Okafor/)).toBeDisabled();
+    expect(screen.getByText(/You can start a consultation when/)).toBeVisible();
+  });
+});
+
+describe('a new consultation', () => {
+  const payFromForm = async ({
+    complaint = 'Refill, please',
+    ...state
+  } = {}) => {
+    const context = await renderScreen(NewConsultationScreen, {
+      params: { doctorId: DOCTOR.id, complaint },
+      setUp: ({ api }) => Object.assign(api.state, state),
+    });
+    await context.user.press(await findButton('Pay $17.00'));
+    return context;
+  };
+
+  test('a filled-in form needs only Pay', async () => {
+    const { api, getOpenedRoute } = await payFromForm();
+
+    await waitFor(() => expect(getOpenedRoute()?.name).toBe('Consultation'));
+    expect(api.findRequests('POST', '/consultations')[0].body).toEqual({
+      doctorId: DOCTOR.id,
+      complaint: 'Refill, please',
+      recordIds: [],
+      includeHealthSummary: true,
+    });
+  });
+
+  test('a blank complaint is not sent', async () => {
+    const { api } = await payFromForm({ complaint: '  ' });
+
+    expect(
+      await screen.findByText('Please tell the doctor what you need.'),
+    ).toBeVisible();
+    expect(api.findRequests('POST', '/consultations')).toEqual([]);
+  });
+
+  test.each([
+    ['emergency advice', { emergencyAdvice: 'Call 911 now.' }],
+    ['a changed fee', { fee: 2500 }],
+  ])('%s is shown before any payment', async (_, fields) => {
+    const { api, getOpenedRoute } = await payFromForm({
+      consultation: buildConsultation(fields),
+    });
+
+    await waitFor(() => expect(getOpenedRoute()?.name).toBe('Consultation'));
+    expect(api.findRequests('POST', '/payments')).toEqual([]);
+  });
+
+  test('a declined payment opens the saved request', async () => {
+    const { getOpenedRoute } = await payFromForm({
+      payment: buildPayment({ state: 'declined' }),
+    });
+
+    await waitFor(() =>
+      expect(getOpenedRoute()?.params).toEqual({
+        consultationId: CONSULTATION_ID,
+        paymentState: 'declined',
+      }),
+    );
+  });
+});
+
+describe('a consultation', () => {
+  const renderConsultation = async fields => {
+    const context = await renderScreen(ConsultationScreen, {
+      params: { consultationId: CONSULTATION_ID },
+      setUp: ({ api }) => {
+        api.state.consultation = buildConsultation({
+          paidAt: PAID_AT,
+          ...fields,
+        });
+      },
+    });
+    fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 700 } },
+    });
+    return context;
+  };
+  const renderPrescription = prescription =>
+    renderConsultation({
+      state: 'closed',
+      closedAt: PAID_AT,
+      prescriptions: [prescription],
+    });
+
+  afterEach(() => act(() => focusManager.setFocused(undefined)));
+
+  test('a prescribed medicine can be added to my medicines', async () => {
+    const prescription = buildPrescription();
+    const { getOpenedRoute, user } = await renderPrescription(prescription);
+
+    await user.press(await findButton('Add to my medicines: Amlodipine 5 mg'));
+
+    expect(getOpenedRoute()).toEqual({
+      name: 'MedicationForm',
+      params: {
+        prescriptionId: prescription.id,
+        drugId: prescription.items[0].drugId,
+      },
+    });
+  });
+
+  test.each([
+    ['Expired', { expiresAt: '2020-01-01T00:00:00Z' }],
+    ['Withdrawn', { status: 'revoked' }],
+  ])('a prescription marked %s cannot be ordered', async (label, fields) => {
+    await renderPrescription(buildPrescription(fields));
+
+    expect(await screen.findByText(label)).toBeVisible();
+    expect(
+      screen.queryByRole('button', { name: 'Order these medicines' }),
+    ).toBeNull();
+  });
+
+  test('a reply stays unread until the app is in the foreground', async () => {
+    focusManager.setFocused(false);
+    const { api } = await renderConsultation({
+      state: 'active',
+      hasUnread: true,
+    });
+    expect(api.state.consultation.hasUnread).toBe(true);
+
+    await act(async () => focusManager.setFocused(true));
+
+    await waitFor(() => expect(api.state.consultation.hasUnread).toBe(false));
+  });
+});

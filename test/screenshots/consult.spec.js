@@ -1,0 +1,123 @@
+import {
+  createConsultation,
+  findDoctor,
+  payConsultation,
+  runDoctorAction,
+  setPaymentMode,
+} from '../playwright/consultations';
+import { expect, test } from '../playwright/fixtures';
+
+const waitForText = (page, text) =>
+  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+
+const pressButton = (page, name) => page.getByRole('button', { name }).click();
+
+test('Consult tab and list', async ({ app, page, server }) => {
+  const ruth = await server.createPatient({ seeds: ['consultations'] });
+  await payConsultation(server, ruth, await createConsultation(server, ruth));
+  await runDoctorAction(server, ruth, 'reply_as_doctor');
+  await app.open(ruth, 'Consult');
+  await waitForText(page, 'Dr. Luis Moreno');
+  await app.captureScene('consult-tab');
+
+  await pressButton(page, 'My consultations');
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await waitForText(page, 'Refunded');
+  await app.captureScene('consult-list');
+});
+
+test('Consult tab error, and the empty list', async ({ app, page, server }) => {
+  await app.failRequests('/doctors*');
+  await app.open(await server.createPatient(), 'Consult');
+  await waitForText(page, 'We couldn’t load the doctors');
+  await app.captureScene('consult-tab-error');
+
+  await pressButton(page, 'My consultations');
+  await waitForText(page, 'No past consultations');
+  await app.captureScene('consult-list-empty');
+});
+
+test('new consultation', async ({ app, page, server }) => {
+  const ruth = await server.createPatient({ seeds: ['records'] });
+  const doctor = await findDoctor(server, ruth, 'Okafor');
+  const complaint = 'I need my amlodipine 5 mg again.';
+  await app.open(ruth, 'NewConsultation', { doctorId: doctor.id, complaint });
+  await waitForText(page, 'Pay $17.00');
+  await app.captureScene('consult-new');
+
+  await pressButton(page, /Attach records/);
+  await page.getByRole('checkbox').first().click();
+  await app.captureScene('consult-new-records');
+
+  await pressButton(page, 'Done');
+  await app.setOffline(true);
+  await waitForText(page, 'Paying needs a connection.');
+  await app.captureScene('consult-new-offline');
+});
+
+test('declined, pending and cancelled', async ({ app, page, server }) => {
+  const ruth = await server.createPatient();
+  const consultationId = await createConsultation(server, ruth);
+  await setPaymentMode(server, ruth, 'decline');
+  await app.open(ruth, 'Consultation', { consultationId });
+  await pressButton(page, 'Pay $17.00');
+  await waitForText(page, 'Your payment was declined');
+  await app.captureScene('consult-declined');
+
+  await setPaymentMode(server, ruth, 'pending');
+  const checkoutPage = page.context().waitForEvent('page');
+  await pressButton(page, 'Pay $17.00');
+  await (await checkoutPage).close();
+  await waitForText(page, 'Waiting for your payment');
+  await app.captureScene('consult-pending');
+
+  await server.post(`/consultations/${consultationId}/cancel`, {}, ruth);
+  await waitForText(page, 'it cost you nothing');
+  await app.captureScene('consult-cancelled');
+});
+
+test('red-flag advice', async ({ app, page, server }) => {
+  const ruth = await server.createPatient();
+  const complaint = 'I have had chest pain since this morning.';
+  const consultationId = await createConsultation(server, ruth, complaint);
+  await app.open(ruth, 'Consultation', { consultationId });
+  await waitForText(page, 'Please get help now');
+  await app.captureScene('consult-red-flag');
+});
+
+test('waiting and refunded', async ({ app, page, server }) => {
+  const ruth = await server.createPatient();
+  const consultationId = await createConsultation(server, ruth);
+  await payConsultation(server, ruth, consultationId);
+  await app.open(ruth, 'Consultation', { consultationId });
+  await waitForText(page, 'Your request');
+  await app.captureScene('consult-waiting');
+
+  await pressButton(page, 'Cancel and get a refund');
+  await waitForText(page, 'Cancel this consultation?');
+  await app.captureScene('consult-cancel-dialog');
+
+  await pressButton(page, 'Cancel and refund');
+  await waitForText(page, 'Refunded');
+  await app.captureScene('consult-refunded');
+});
+
+test('active and closed', async ({ app, page, server }) => {
+  const ruth = await server.createPatient();
+  const consultationId = await createConsultation(server, ruth);
+  await payConsultation(server, ruth, consultationId);
+  await runDoctorAction(server, ruth, 'reply_as_doctor');
+  await app.open(ruth, 'Consultation', { consultationId });
+  await waitForText(page, 'any side effects');
+  await app.captureScene('consult-active');
+
+  await runDoctorAction(server, ruth, 'prescribe_and_close');
+  await waitForText(page, 'Finished on');
+  await app.captureScene('consult-closed');
+});
+
+test('health summary', async ({ app, page, server }) => {
+  await app.open(await server.createPatient({ seeds: 'all' }), 'HealthSummary');
+  await waitForText(page, 'Penicillin');
+  await app.captureScene('consult-health-summary');
+});
