@@ -41,22 +41,26 @@ def notify_alert(alert: Alert, now: datetime) -> None:
     viewer_ids = emit_alert_event(alert, "alert:new")
     if alert.kind != AlertKind.NO_DATA:
         notify_care_team(alert.user_id, NoticeReason.NEW_ALERT)
+    _notify_account(alert, alert.user_id)
+    for viewer_id in viewer_ids:
+        _notify_account(alert, viewer_id)
+
+
+def _notify_account(alert: Alert, user_id: uuid.UUID) -> None:
     title, body = build_public_text(alert)
-    for user_id in [alert.user_id, *viewer_ids]:
-        is_viewer = user_id != alert.user_id
-        notify_user(
-            user_id,
-            kind="alert",
-            channel=NotificationChannel.ALERTS,
-            title=title,
-            body=body,
-            data={
-                "alertId": str(alert.id),
-                **({"ownerId": str(alert.user_id)} if is_viewer else {}),
-            },
-            subject_id=alert.user_id if is_viewer else None,
-        )
-    notify_care_team(alert.user_id, NoticeReason.NEW_ALERT)
+    data = {"alertId": str(alert.id)}
+    is_viewer = user_id != alert.user_id
+    if is_viewer:
+        data["ownerId"] = str(alert.user_id)
+    notify_user(
+        user_id,
+        kind="alert",
+        channel=NotificationChannel.ALERTS,
+        title=title,
+        body=body,
+        data=data,
+        subject_id=alert.user_id if is_viewer else None,
+    )
 
 
 def emit_alert_event(alert: Alert, event_name: str = "alert:updated") -> list[uuid.UUID]:

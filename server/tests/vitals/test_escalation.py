@@ -133,3 +133,8 @@ def test_an_acknowledged_blood_pressure_alert_is_texted_unless_a_later_reading_i
     ring.acknowledge_open_alert()
 
     assert (patient.phone in escalate_alerts()) == expects_sms
+
+
+@pytest.mark.usefixtures("low_oxygen_alert")
+def test_a_new_alert_texts_the_on_call_number_once(gateways, settings):
+    assert [message.phone for message in gateways.sms.messages] == [settings.on_call_number]

@@ -1,0 +1,130 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { buildAlert } from '../../../../test/fakes/api/vitals';
+import { abort } from '../../../../test/fakes/createFakeApi';
+import { renderScreen } from '../../../../test/renderScreen';
+import AlertDetailScreen from '../AlertDetailScreen';
+import AlertsScreen from '../AlertsScreen';
+
+const OWNER_ID = '7c2f1d64-5a0b-4e39-8c17-b3d9e6a45f01';
+const ALERT = buildAlert({ at: '2020-03-10T03:00:00Z' });
+
+const renderDetail = ({ ownerId, setUp, ...options } = {}) =>
+  renderScreen(AlertDetailScreen, {
+    params: { alertId: ALERT.id, ownerId },
+    setUp: context => {
+      context.api.state.alerts = [{ ...ALERT }];
+      setUp?.(context);
+    },
+    ...options,
+  });
+
+const findButton = name => screen.findByRole('button', { name });
+
+describe('the patient', () => {
+  test('acknowledges an alert', async () => {
+    const { user } = await renderDetail();
+
+    await user.press(await findButton('Acknowledge'));
+
+    expect(await screen.findByText('You acknowledged this')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Acknowledge' })).toBeNull();
+  });
+
+  test('is told when acknowledging fails', async () => {
+    const { user } = await renderDetail({
+      setUp: ({ api }) =>
+        api.post('/alerts/<alertId>/acknowledge', () =>
+          abort(503, 'unavailable', 'Ringwell is busy right now.'),
+        ),
+    });
+
+    await user.press(await findButton('Acknowledge'));
+
+    expect(await screen.findByText(/Ringwell is busy/)).toBeOnTheScreen();
+  });
+
+  test('asks the manager about an alert', async () => {
+    const { user, getOpenedRoute } = await renderDetail();
+
+    await user.press(await findButton('Ask manager'));
+
+    expect(getOpenedRoute()).toEqual({
+      name: 'Care',
+      params: { section: 'chat', alertId: ALERT.id },
+    });
+  });
+
+  test('reads an alert cached by Home and calls the emergency number while offline', async () => {
+    const { user } = await renderDetail({
+      isOnline: false,
+      setUp: ({ services }) =>
+        services.queryClient.setQueryData(['home'], { openAlerts: [ALERT] }),
+    });
+
+    await user.press(await findButton(/Call 911$/));
+
+    expect(screen.getByText('Your blood oxygen was low')).toBeOnTheScreen();
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:911');
+  });
+
+  test('sees her limits and who set them', async () => {
+    await renderScreen(AlertsScreen, {
+      setUp: ({ api }) =>
+        Object.assign(api.state.alertLimits, {
+          spo2Low: 88,
+          setByName: 'Dr. Ada Okafor',
+          setAt: ALERT.at,
+        }),
+    });
+
+    expect(await screen.findByText(/^Under 88%/)).toBeOnTheScreen();
+    expect(screen.getByText(/by Dr. Ada Okafor/)).toBeOnTheScreen();
+  });
+});
+
+describe('a family viewer', () => {
+  test('can only call the patient', async () => {
+    const { user } = await renderDetail({ ownerId: OWNER_ID });
+    await screen.findByText('Ruth’s blood oxygen was low');
+
+    await user.press(await findButton('Call Ruth'));
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550101');
+    expect(
+      screen.queryByRole('button', { name: /Acknowledge|Ask manager|911/ }),
+    ).toBeNull();
+  });
+
+  test('reads the time in the patient’s zone', async () => {
+    await renderDetail({
+      ownerId: OWNER_ID,
+      setUp: ({ api }) => {
+        api.state.sharedPatient.timeZone = 'Asia/Kathmandu';
+      },
+    });
+
+    expect(await screen.findByText(/at 8:45 am, and went/)).toBeOnTheScreen();
+  });
+
+  test('is recorded as having seen the alert', async () => {
+    const { api } = await renderDetail({ ownerId: OWNER_ID });
+    const path = `/shared-patients/${OWNER_ID}/alerts/${ALERT.id}/seen`;
+
+    await waitFor(() => expect(api.findRequests('POST', path)).toHaveLength(1));
+  });
+
+  test('opens an alert from the patient’s list', async () => {
+    const { user, getOpenedRoute } = await renderScreen(AlertsScreen, {
+      params: { ownerId: OWNER_ID },
+      setUp: ({ api }) => api.state.alerts.push(ALERT),
+    });
+
+    await user.press(await screen.findByText('Low blood oxygen'));
+
+    expect(getOpenedRoute().params).toEqual({
+      alertId: ALERT.id,
+      ownerId: OWNER_ID,
+    });
+  });
+});
