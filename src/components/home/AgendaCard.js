@@ -31,7 +31,7 @@ const AgendaCard = ({ home, offersConsultation = false }) => {
       <ListRow
         icon="account-heart-outline"
         tone="heartRate"
-        title="Family"
+        title={offersConsultation ? 'Invite your family' : 'Family'}
         subtitle="You choose what they see"
         onPress={() => openRoute('Family')}
       />

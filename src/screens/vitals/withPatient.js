@@ -4,7 +4,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { getFirstName } from '../../utils/text';
 
 /**
- * Gives a screen the `patient` whose data it shows, as `{firstName, timeZone, scopes?}`: the
+ * Gives a screen the `patient` whose data it shows, as `{firstName, timeZone, phone?, scopes?}`: the
  * signed-in account, or the relative named by the route's `ownerId`.
  */
 export const withPatient = PatientScreen => {
@@ -23,8 +23,8 @@ export const withPatient = PatientScreen => {
         </Screen>
       );
     }
-    const { name, timeZone, scopes } = query.data;
-    const patient = { firstName: getFirstName(name), timeZone, scopes };
+    const { name, timeZone, phone, scopes } = query.data;
+    const patient = { firstName: getFirstName(name), timeZone, phone, scopes };
     return <PatientScreen {...props} patient={patient} />;
   };
 
