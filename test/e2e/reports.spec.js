@@ -4,9 +4,7 @@ import {
   findReport,
   withFailingExplanations,
 } from '../playwright/reports';
-
-const press = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from '../playwright/signUp';
 
 test('acceptance check 6: report without AI', async ({ page, app, server }) => {
   await withFailingExplanations(server, async () => {
@@ -35,7 +33,7 @@ test('a shared report opens from the relative’s notification', async ({
   await secondApp.open(await createViewerOf(server, patient, ['reports']));
   await app.open(patient, 'ReportDetail', { reportId: report.id });
 
-  await press(page, 'Share with family');
+  await pressButton(page, 'Share with family');
 
   await expect(page.getByText('Shared with Anna Adler')).toBeVisible();
   const listDisplayed = async () =>
@@ -54,7 +52,7 @@ test('a viewed trend survives a restart without the server', async ({
   const patient = await server.createPatient({ seeds: ['vitals'] });
   const chart = page.getByRole('img', { name: /^Sleep, Night before/ });
   await app.open(patient, 'Vitals', { kind: 'sleep' });
-  await press(page, 'Previous night');
+  await pressButton(page, 'Previous night');
   await expect(chart).toBeVisible();
   await page.waitForFunction(
     key => localStorage.getItem(key)?.split('"segments"').length > 2,
@@ -65,7 +63,7 @@ test('a viewed trend survives a restart without the server', async ({
   await app.restart();
   await app.setOffline(true);
   await app.navigate('Vitals', { kind: 'sleep' });
-  await press(page, 'Previous night');
+  await pressButton(page, 'Previous night');
 
   await expect(chart).toBeVisible();
   await expect(page.getByText(/Last updated/).last()).toBeVisible();
@@ -79,21 +77,21 @@ test('swapped blood pressure is corrected, alerts, and can be edited', async ({
   const patient = await server.createPatient();
   const topNumber = page.getByRole('textbox', { name: 'Top number' });
   await app.open(patient, 'Vitals');
-  await press(page, 'Add a reading');
+  await pressButton(page, 'Add a reading');
   await topNumber.fill('98');
   await page.getByRole('textbox', { name: 'Bottom number' }).fill('186');
-  await press(page, 'Save reading');
+  await pressButton(page, 'Save reading');
 
-  await press(page, 'Yes, save 186/98 mmHg');
+  await pressButton(page, 'Yes, save 186/98 mmHg');
   await expect(page.getByText(/sit quietly for five minutes/)).toBeVisible();
   expect((await server.get('/alerts', patient)).items).toMatchObject([
     { kind: 'bp_high', value: 186, secondaryValue: 98 },
   ]);
 
-  await press(page, 'Done');
+  await pressButton(page, 'Done');
   await page.getByRole('button', { name: /^Blood pressure 186\/98/ }).click();
   await page.getByRole('button', { name: /^186\/98/ }).click();
   await topNumber.fill('136');
-  await press(page, 'Save reading');
+  await pressButton(page, 'Save reading');
   await expect(page.getByRole('button', { name: /^136\/98/ })).toBeVisible();
 });

@@ -1,11 +1,9 @@
 import { expect, test } from '../playwright/fixtures';
-
-const press = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from '../playwright/signUp';
 
 const pressKeys = async (page, digits) => {
   for (const digit of digits) {
-    await press(page, digit);
+    await pressButton(page, digit);
   }
 };
 
@@ -24,10 +22,10 @@ test('measurement trends', async ({ page, app, server }) => {
     .getByRole('button', { name: /mg\/dL/ })
     .first()
     .click();
-  await press(page, 'Change the date and time');
+  await pressButton(page, 'Change the date and time');
   await app.captureScene('measurement-edit');
 
-  await press(page, 'Delete this reading');
+  await pressButton(page, 'Delete this reading');
   await app.captureScene('measurement-delete');
 });
 
@@ -37,17 +35,17 @@ test('adding a measurement', async ({ page, app, server }) => {
   await expect(page.getByText('No readings yet')).toBeVisible();
   await app.captureScene('measurements-empty');
 
-  await press(page, 'Add a reading');
+  await pressButton(page, 'Add a reading');
   await pressKeys(page, '98');
-  await press(page, 'Save reading');
+  await pressButton(page, 'Save reading');
   await app.captureScene('measurement-add');
 
   await pressKeys(page, '186');
-  await press(page, 'Save reading');
+  await pressButton(page, 'Save reading');
   await expect(page.getByText('Please check this reading')).toBeVisible();
   await app.captureScene('measurement-question');
 
-  await press(page, 'Yes, save 186/98 mmHg');
+  await pressButton(page, 'Yes, save 186/98 mmHg');
   await expect(page.getByText('What to do now')).toBeVisible();
   await app.captureScene('measurement-advice');
 });
@@ -59,7 +57,7 @@ test('a dangerous measurement while offline', async ({ page, app, server }) => {
   await app.captureScene('measurement-add-glucose');
 
   await app.setOffline(true);
-  await press(page, 'Save reading');
+  await pressButton(page, 'Save reading');
   await expect(page.getByText(/^Not saved/)).toBeVisible();
   await app.captureScene('measurement-advice-offline');
 });

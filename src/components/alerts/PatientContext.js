@@ -6,7 +6,7 @@ import { QueryState, Screen } from '../common';
 
 /**
  * Calls `children` with `{timeZone, now}` for the signed-in patient. For a family viewer of `ownerId`
- * it adds `patientName` and `patientPhone`, and shows a screen called `title` until they load.
+ * it adds `patientName`, `patientPhone` and `scopes`, and shows a screen called `title` until they load.
  */
 const PatientContext = ({ ownerId, title, children }) => {
   const profile = useProfile();
@@ -23,12 +23,13 @@ const PatientContext = ({ ownerId, title, children }) => {
       </Screen>
     );
   }
-  const { timeZone, name, phone } = sharedHome.data;
+  const { timeZone, name, phone, scopes } = sharedHome.data;
   return children({
     timeZone,
     now,
     patientName: getFirstName(name),
     patientPhone: phone,
+    scopes,
   });
 };
 

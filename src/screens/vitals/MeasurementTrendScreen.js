@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import TimeZoneNote from '../../components/alerts/TimeZoneNote';
 import {
   Button,
   EmptyState,
@@ -13,11 +14,11 @@ import { getSpokenTrend } from '../../content/trends';
 import { useMeasurements } from '../../hooks/useMeasurements';
 import { useTrend } from '../../hooks/useTrend';
 import { spacing } from '../../theme';
-import { withPatient } from './withPatient';
+import { withPatientContext } from './withPatientContext';
 
-const MeasurementTrendScreen = ({ navigation, route, patient }) => {
+const MeasurementTrendScreen = ({ navigation, route, context }) => {
   const { kind, ownerId } = route.params;
-  const { timeZone } = patient;
+  const { timeZone } = context;
   const { title, icon, tone } = MEASURES[kind];
   const selection = useTrend({ kind, timeZone, ownerId, initialRange: 'week' });
   const query = useMeasurements(kind, ownerId);
@@ -30,7 +31,9 @@ const MeasurementTrendScreen = ({ navigation, route, patient }) => {
 
   return (
     <Screen
-      title={ownerId ? `${patient.firstName}’s ${title.toLowerCase()}` : title}
+      title={
+        ownerId ? `${context.patientName}’s ${title.toLowerCase()}` : title
+      }
       scroll={false}
       readAloudText={trend && getSpokenTrend(trend, selection.today)}
     >
@@ -43,6 +46,7 @@ const MeasurementTrendScreen = ({ navigation, route, patient }) => {
               {!ownerId && (
                 <Button icon="plus" label="Add a reading" onPress={handleAdd} />
               )}
+              <TimeZoneNote context={context} />
               <TrendPanel selection={selection} isViewer={Boolean(ownerId)} />
               <SectionTitle>All readings</SectionTitle>
             </View>
@@ -55,7 +59,7 @@ const MeasurementTrendScreen = ({ navigation, route, patient }) => {
             title="No readings yet"
             message={
               ownerId
-                ? `${patient.firstName} hasn’t entered any.`
+                ? `${context.patientName} hasn’t entered any.`
                 : 'Your ring can’t measure this. Copy the number from your own meter, and it will appear in your charts and reports.'
             }
             actionLabel={!ownerId && 'Add a reading'}
@@ -79,4 +83,4 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingTop: spacing.xs },
 });
 
-export default withPatient(MeasurementTrendScreen);
+export default withPatientContext(MeasurementTrendScreen);

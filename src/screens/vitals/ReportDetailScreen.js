@@ -22,7 +22,7 @@ import {
 } from '../../content/reports';
 import { useReport } from '../../hooks/useReports';
 import { colors, radii } from '../../theme';
-import { withPatient } from './withPatient';
+import { withPatientContext } from './withPatientContext';
 
 const skeleton = (
   <>
@@ -32,11 +32,11 @@ const skeleton = (
   </>
 );
 
-const ReportDetailScreen = ({ route, patient }) => {
+const ReportDetailScreen = ({ route, context }) => {
   const { reportId, ownerId } = route.params;
   const query = useReport(reportId, ownerId);
   const report = query.data;
-  const patientName = ownerId && patient.firstName;
+  const { patientName } = context;
   const canShare = report && !ownerId && listReportRows(report).length > 0;
 
   return (
@@ -89,4 +89,4 @@ const ReportDetailScreen = ({ route, patient }) => {
   );
 };
 
-export default withPatient(ReportDetailScreen);
+export default withPatientContext(ReportDetailScreen);

@@ -9,7 +9,7 @@ import {
 import ReportRow from '../../components/reports/ReportRow';
 import { REPORT_PERIODS } from '../../content/reports';
 import { useReports } from '../../hooks/useReports';
-import { withPatient } from './withPatient';
+import { withPatientContext } from './withPatientContext';
 
 const SCHEDULES = {
   day: 'every morning at 8',
@@ -17,14 +17,14 @@ const SCHEDULES = {
   month: 'on the 1st of each month at 8 am',
 };
 
-const ReportsScreen = ({ route, patient }) => {
+const ReportsScreen = ({ route, context }) => {
   const ownerId = route.params?.ownerId;
   const [period, setPeriod] = useState();
   const query = useReports({ period, ownerId });
 
   return (
     <Screen
-      title={ownerId ? `${patient.firstName}’s reports` : 'Reports'}
+      title={ownerId ? `${context.patientName}’s reports` : 'Reports'}
       scroll={false}
     >
       <PagedList
@@ -62,4 +62,4 @@ const ReportsScreen = ({ route, patient }) => {
   );
 };
 
-export default withPatient(ReportsScreen);
+export default withPatientContext(ReportsScreen);

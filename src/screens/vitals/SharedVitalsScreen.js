@@ -1,26 +1,20 @@
-import { Notice } from '../../components/common';
+import TimeZoneNote from '../../components/alerts/TimeZoneNote';
 import VitalsOverview from '../../components/vitals/VitalsOverview';
-import { getDeviceTimeZone } from '../../utils/dates';
-import { withPatient } from './withPatient';
+import { withPatientContext } from './withPatientContext';
 
-const SharedVitalsScreen = ({ route, patient }) => {
+const SharedVitalsScreen = ({ route, context }) => {
   const { ownerId, kind } = route.params;
   return (
     <VitalsOverview
-      title={`${patient.firstName}’s vitals`}
+      title={`${context.patientName}’s vitals`}
       initialKind={kind}
-      timeZone={patient.timeZone}
+      timeZone={context.timeZone}
       ownerId={ownerId}
-      showsReports={patient.scopes.includes('reports')}
+      showsReports={context.scopes.includes('reports')}
     >
-      {patient.timeZone !== getDeviceTimeZone() && (
-        <Notice
-          icon="earth"
-          message={`Days and times are ${patient.firstName}’s local time.`}
-        />
-      )}
+      <TimeZoneNote context={context} />
     </VitalsOverview>
   );
 };
 
-export default withPatient(SharedVitalsScreen);
+export default withPatientContext(SharedVitalsScreen);
