@@ -1,10 +1,11 @@
+import { createPage } from '../createFakeApi';
 import { FAKE_RING_DEVICE } from '../fakeRingService';
 
 export default api => {
   api.state.devices = [];
   api.state.readings = [];
 
-  api.get('/devices', () => ({ items: api.state.devices }));
+  api.get('/devices', () => createPage(api.state.devices));
 
   api.post('/devices', ({ body }) => {
     const device = {

@@ -2,10 +2,7 @@
 import { v4 as createUuid } from 'uuid';
 import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { createRingSimulator } from '../../../../dev/fakes/ringSimulator';
-import {
-  createFakeApi,
-  createPage,
-} from '../../../../test/fakes/createFakeApi';
+import { createFakeApi } from '../../../../test/fakes/createFakeApi';
 import { createFakeSocket } from '../../../../test/fakes/createFakeSocket';
 import { createServices } from '../../createServices';
 import { startBackgroundSync } from '../backgroundSync';
@@ -35,9 +32,7 @@ const listLowReadings = () =>
 const listDisplayedIds = () =>
   adapters.notifications.getState().displayed.map(({ id }) => id);
 
-const registerRingRoutes = () => {
-  api.state.devices = [];
-  api.get('/devices', () => createPage(api.state.devices));
+const registerAlertingUploadRoute = () => {
   api.post('/readings', ({ body }) => {
     if (listLowReadings().length >= 3) {
       api.state.notifications = [ALERT_NOTIFICATION];
@@ -95,7 +90,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-12T12:30:00Z') });
   api = createFakeApi();
   adapters = createFakeAdapters({ bluetooth: createRingSimulator() });
-  registerRingRoutes();
+  registerAlertingUploadRoute();
 });
 
 afterEach(() => {
