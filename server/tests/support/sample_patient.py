@@ -1,0 +1,65 @@
+"""The demo patient, with a row in every table that can hold something about a person."""
+
+import uuid
+
+from sqlalchemy import update
+
+from dev import seeds
+from dev.seeding import seed_database
+from dev.settings import ACCOUNTS
+from ringwell.clock import get_now
+from ringwell.discovery import import_submodules
+from ringwell.extensions import db
+from ringwell.models.alert_limits import DEFAULT_LIMITS, AlertLimits
+from ringwell.models.auth import SocketConnection
+from ringwell.models.care_team_notice import CareTeamNotice, NoticeReason
+from ringwell.models.order import Order, OrderState
+from ringwell.models.sms import PendingSms
+from ringwell.services.profiles import find_profile
+from tests.factories.accounts import ShareGrantFactory
+from tests.support.clients import create_client
+
+
+def create_complete_patient():
+    import_submodules(seeds)
+    seed_database()
+    patient = find_profile(ACCOUNTS["patient"]["phone"])
+    client = create_client(patient)
+
+    # An order on its way would block deletion.
+    db.session.execute(
+        update(Order).filter_by(state=OrderState.SHIPPED).values(state=OrderState.DELIVERED)
+    )
+    session_id = client.get("/me/sessions").json["items"][0]["id"]
+    db.session.add_all(
+        [
+            AlertLimits(user_id=patient.id, **DEFAULT_LIMITS),
+            CareTeamNotice(user_id=patient.id, reason=NoticeReason.URGENT_CHAT),
+            PendingSms(user_id=patient.id, phone=patient.phone, text="Hello", expires_at=get_now()),
+            SocketConnection(socket_id="sample-socket", session_id=session_id),
+        ]
+    )
+    db.session.commit()
+
+    consultation_request = {
+        "doctorId": client.get("/doctors").json["items"][0]["id"],
+        "complaint": "My ankles are swollen.",
+        "recordIds": [client.get("/records").json["items"][0]["id"]],
+    }
+    consultation_id = client.post("/consultations", json=consultation_request).json["id"]
+    client.post(
+        "/payments",
+        json={"consultationId": consultation_id, "applyCredits": True},
+        headers={"Idempotency-Key": str(uuid.uuid4())},
+    )
+    alert_id = client.get("/alerts").json["items"][0]["id"]
+    client.post(f"/alerts/{alert_id}/seen")
+    client.post("/auth/code", json={"phone": patient.phone})
+    client.post("/auth/verify", json={"phone": patient.phone, "code": "000000"})
+
+    # She also follows her daughter, so that rows exist in both directions.
+    daughter = find_profile(ACCOUNTS["viewer"]["phone"])
+    ShareGrantFactory(owner=daughter, viewer=patient)
+    client.get(f"/shared-patients/{daughter.id}/home")
+    client.post(f"/shared-patients/{daughter.id}/encouragements", json={"text": "Love you"})
+    return patient
