@@ -1,0 +1,232 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildPayment } from '../../../test/fakes/api/payments';
+import {
+  buildAddress,
+  buildDrug,
+  buildOrder,
+  buildOrderItem,
+} from '../../../test/fakes/api/pharmacy';
+import { abort } from '../../../test/fakes/createFakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+import {
+  cartFilled,
+  orderCreated,
+  selectCartLines,
+} from '../../store/cartSlice';
+import CheckoutScreen from './CheckoutScreen';
+import OrderStatusScreen from './OrderStatusScreen';
+import PharmacyEffects from './PharmacyEffects';
+
+const aspirin = buildDrug();
+
+const buildBlock = fields => ({
+  drugId: aspirin.id,
+  cause: 'low_stock',
+  message: 'We have only 1 pack of Aspirin 81 mg in stock.',
+  remedy: 'lower_qty',
+  maxQty: 1,
+  replacement: null,
+  ...fields,
+});
+
+/** Renders with two packs of aspirin in the cart, and `pendingOrder` as the order made from it. */
+const renderWithCart = (Component, { pendingOrder, ...state } = {}) =>
+  renderScreen(Component, {
+    setUp: ({ api, services: { store } }) => {
+      Object.assign(
+        api.state,
+        { drugs: [aspirin], addresses: [buildAddress()] },
+        state,
+      );
+      store.dispatch(cartFilled([{ drug: aspirin, qty: 2 }]));
+      if (pendingOrder) {
+        api.state.orders = [pendingOrder];
+        store.dispatch(orderCreated(pendingOrder.id));
+      }
+    },
+  });
+
+const findPayButton = () => screen.findByRole('button', { name: /^Pay / });
+
+describe('Checkout', () => {
+  test('paying orders the cart at the total shown and opens the order', async () => {
+    const { api, getOpenedRoute, user } = await renderWithCart(CheckoutScreen);
+
+    await user.press(
+      await screen.findByRole('button', { name: 'Pay $6.20', disabled: false }),
+    );
+
+    await waitFor(() =>
+      expect(getOpenedRoute()).toEqual({
+        name: 'OrderStatus',
+        params: { orderId: api.state.orders[0].id },
+      }),
+    );
+    expect(api.findRequests('POST', '/orders')[0].body).toEqual({
+      items: [{ drugId: aspirin.id, qty: 2 }],
+      addressId: api.state.addresses[0].id,
+      expectedSubtotal: 720,
+    });
+  });
+
+  test('a block disables Pay and names its cause', async () => {
+    await renderWithCart(CheckoutScreen, {
+      checkoutPreview: { blocks: [buildBlock()] },
+    });
+
+    expect(await screen.findByText(buildBlock().message)).toBeVisible();
+    expect(await findPayButton()).toBeDisabled();
+  });
+
+  test('a short stock offers the quantity that is left', async () => {
+    const { services, user } = await renderWithCart(CheckoutScreen, {
+      checkoutPreview: { blocks: [buildBlock()] },
+    });
+
+    await user.press(
+      await screen.findByRole('button', { name: 'Change to 1 pack' }),
+    );
+
+    expect(selectCartLines(services.store.getState())[0].qty).toBe(1);
+  });
+
+  test('a missing prescription leads to a consultation about that medicine', async () => {
+    const block = buildBlock({
+      cause: 'prescription_required',
+      remedy: 'consult_doctor',
+    });
+    const { getOpenedRoute, user } = await renderWithCart(CheckoutScreen, {
+      checkoutPreview: { blocks: [block] },
+    });
+
+    await user.press(
+      await screen.findByRole('button', { name: 'Consult a doctor' }),
+    );
+
+    expect(getOpenedRoute()).toEqual({
+      name: 'NewConsultation',
+      params: { complaint: expect.stringContaining('Aspirin 81 mg') },
+    });
+  });
+
+  test('a changed price is shown and charged', async () => {
+    const item = {
+      drug: { ...aspirin, price: 400 },
+      qty: 2,
+      previousPrice: 360,
+      isPrescribed: false,
+    };
+
+    await renderWithCart(CheckoutScreen, {
+      checkoutPreview: { items: [item] },
+    });
+
+    expect(
+      await screen.findByText(/is now \$4.00 a pack. It was \$3.60/),
+    ).toBeVisible();
+    expect(
+      await screen.findByRole('button', { name: 'Pay $7.00' }),
+    ).toBeVisible();
+  });
+
+  test('an ingredient shared with a current medicine is named', async () => {
+    const shared = {
+      ingredient: 'aspirin',
+      itemNames: ['Aspirin 81 mg'],
+      currentMedicineNames: ['Excedrin'],
+    };
+
+    await renderWithCart(CheckoutScreen, {
+      checkoutPreview: { sharedIngredients: [shared] },
+    });
+
+    expect(
+      await screen.findByText(
+        /Aspirin 81 mg and your Excedrin both contain aspirin/,
+      ),
+    ).toBeVisible();
+  });
+
+  test('a cart whose payment is pending opens that order instead of a second one', async () => {
+    const pendingOrder = buildOrder({
+      state: 'unpaid',
+      paidAt: null,
+      pendingPayment: buildPayment({ state: 'pending' }),
+    });
+
+    const { getOpenedRoute } = await renderWithCart(CheckoutScreen, {
+      pendingOrder,
+    });
+
+    await waitFor(() =>
+      expect(getOpenedRoute()?.params).toEqual({ orderId: pendingOrder.id }),
+    );
+  });
+});
+
+test('an order paid while the app was closed leaves the cart', async () => {
+  const { services } = await renderWithCart(PharmacyEffects, {
+    pendingOrder: buildOrder({ items: [buildOrderItem(aspirin, 2)] }),
+  });
+
+  await waitFor(() =>
+    expect(selectCartLines(services.store.getState())).toEqual([]),
+  );
+});
+
+describe('OrderStatus', () => {
+  const renderOrder = async fields => {
+    const order = buildOrder(fields);
+    const context = await renderScreen(OrderStatusScreen, {
+      params: { orderId: order.id },
+      setUp: ({ api }) => api.state.orders.push(order),
+    });
+    return { ...context, order };
+  };
+
+  const confirmCancellation = async user => {
+    await user.press(
+      await screen.findByRole('button', { name: 'Cancel this order' }),
+    );
+    await user.press(
+      await screen.findByRole('button', { name: 'Cancel the order' }),
+    );
+  };
+
+  test('cancelling names the money and credits that come back', async () => {
+    const { user } = await renderOrder({ creditsUsed: 100, total: 260 });
+
+    await confirmCancellation(user);
+
+    expect(
+      await screen.findByText(/returning \$2.60 and 100 credits/),
+    ).toBeVisible();
+  });
+
+  test('an order packed in the meantime explains why it cannot be cancelled', async () => {
+    const { api, order, user } = await renderOrder();
+    api.post('/orders/<orderId>/cancel', () => {
+      Object.assign(order, { state: 'packed', canCancel: false });
+      abort(409, 'order_already_packed', 'This order has already been packed.');
+    });
+
+    await confirmCancellation(user);
+
+    expect(
+      await screen.findByText('This order has already been packed.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('dose reminders open with the order', async () => {
+    const { getOpenedRoute, order, user } = await renderOrder();
+
+    await user.press(
+      await screen.findByRole('button', { name: 'Set dose reminders' }),
+    );
+
+    expect(getOpenedRoute()).toEqual({
+      name: 'Medications',
+      params: { orderId: order.id },
+    });
+  });
+});
