@@ -33,6 +33,13 @@ def describe_exception(_logger: WrappedLogger, _method: str, event: EventDict) -
     return event
 
 
+def redact_library_error(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
+    """Flask and Celery put the URL or the exception's message in the text of an error record."""
+    if "exc_info" in event:
+        event["event"] = "unhandled_exception"
+    return event
+
+
 def configure_json_logging(level: str) -> None:
     """Write every log record, the libraries' too, to stderr as one JSON object per line."""
     processors: list[Processor] = [
@@ -49,7 +56,8 @@ def configure_json_logging(level: str) -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
-            foreign_pre_chain=processors, processor=structlog.processors.JSONRenderer()
+            foreign_pre_chain=[structlog.stdlib.add_logger_name, redact_library_error, *processors],
+            processor=structlog.processors.JSONRenderer(),
         )
     )
     logging.basicConfig(handlers=[handler], level=level, force=True)

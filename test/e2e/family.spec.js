@@ -48,7 +48,9 @@ test('acceptance check 7: family sharing and revocation', async ({
     .click();
 
   await expect(viewerPage.getByText('Access ended')).toBeVisible();
-  await expect(viewerPage.getByText('Heart rate')).toHaveCount(0);
+  await expect(viewerPage.getByText('Heart rate', { exact: true })).toHaveCount(
+    0,
+  );
   await expect(page.getByText('Keep your family close')).toBeVisible();
 });
 

@@ -3,12 +3,9 @@
 import hashlib
 import hmac
 import json
-import threading
-from contextlib import contextmanager
 from uuid import uuid4
 
 from flask import Flask, request
-from werkzeug.serving import make_server
 
 API_KEY = "hyperswitch-test-api-key"
 WEBHOOK_KEY = "hyperswitch-test-webhook-key"
@@ -108,19 +105,3 @@ class FakeHyperswitch:
 
     def _get_refund(self, refund_id):
         return self.refunds.get(refund_id) or build_error(404, "HE_02", "Refund does not exist")
-
-
-@contextmanager
-def run_fake_hyperswitch():
-    """Serve a `FakeHyperswitch` on a free loopback port, whose address is its `url`."""
-    fake = FakeHyperswitch()
-    server = make_server("127.0.0.1", 0, fake.app, threaded=True)
-    fake.url = f"http://127.0.0.1:{server.server_port}"
-    thread = threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01})
-    thread.start()
-    try:
-        yield fake
-    finally:
-        server.shutdown()
-        thread.join()
-        server.server_close()

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.factories.consult import ConsultationFactory
-from tests.fakes.hyperswitch import run_fake_hyperswitch
+from tests.fakes.hyperswitch import FakeHyperswitch
+from tests.fakes.serving import serve_fake
 
 
 @pytest.fixture
@@ -12,5 +13,5 @@ def consultation(patient):
 
 @pytest.fixture
 def hyperswitch():
-    with run_fake_hyperswitch() as fake:
+    with serve_fake(FakeHyperswitch()) as fake:
         yield fake
