@@ -4,6 +4,7 @@ A message has topics only if every word in it is known here. Any other word may 
 or a second request, and the message then goes to staff rather than being half answered.
 """
 
+import re
 from enum import StrEnum
 
 from ringwell.text_matching import SpellingCorrector
@@ -46,13 +47,14 @@ _CONTEXT_WORDS = {
     Topic.HEART_RATE: _parse_words("rate beat high low"),
     Topic.BLOOD_OXYGEN: _parse_words("blood level levels low"),
     Topic.FOLLOW_UP: _parse_words("up next call"),
-    Topic.RING: _parse_words("last level much left still need properly"),
+    Topic.RING: _parse_words("why not isnt last level much left still need properly"),
     Topic.OVERVIEW: frozenset(),
 }
 _QUESTION_WORDS = _parse_words(
-    "how hows what whats why when whens did is was are does do has have can could tell show "
-    "explain check"
+    "how hows what whats when whens did is was are does do has have please tell show explain check"
 )
+# Without one of these, a question is general ("what is a normal pulse?").
+_PERSONAL_WORDS = _parse_words("i my me this that the any battery")
 _SMALL_TALK = {
     Topic.THANKS: _parse_words("thanks thank thx"),
     Topic.GREETING: _parse_words("hello hi hey morning afternoon evening"),
@@ -60,11 +62,11 @@ _SMALL_TALK = {
 _SMALL_TALK_WORDS = _parse_words("good you very much so there great ok okay").union(
     *_SMALL_TALK.values()
 )
-_COMMON_WORDS = _QUESTION_WORDS | _parse_words(
-    "a about alright am an and any current currently fine for good hello hey hi i it latest look "
-    "looking me my normal now of ok okay please pls reading ring right thank thanks the there "
-    "today you"
+_FILLER_WORDS = _parse_words(
+    "a about alright am an and current currently fine for good hello hey hi it latest look looking "
+    "normal now of ok okay pls reading right ring thank thanks there today you"
 )
+_COMMON_WORDS = _QUESTION_WORDS | _PERSONAL_WORDS | _FILLER_WORDS
 _ALERT_KIND_PREFIXES = {
     "oxygen": "spo2",
     "heart": "hr",
@@ -78,23 +80,31 @@ _CORRECTOR = SpellingCorrector(
 )
 
 
+def _split_question(question: str) -> list[str]:
+    text = " ".join(word for word in _CORRECTOR.correct_words(question) if word != ".")
+    # "Can you" only makes a question polite, whereas "can I" asks for advice or a booking.
+    return re.sub(r"\b(can|could) you\b", "please", text).split()
+
+
 def detect_topics(question: str) -> list[Topic]:
     """Return the topics of `question`, or an empty list unless all of it is understood."""
-    words = [word for word in _CORRECTOR.correct_words(question) if word != "."]
+    words = _split_question(question)
     word_set = set(words)
     if word_set <= _SMALL_TALK_WORDS:
         return [topic for topic, keywords in _SMALL_TALK.items() if word_set & keywords][:1]
 
+    opening_word = next(word for word in words if word not in _SMALL_TALK_WORDS)
+    is_question = "?" in question or opening_word in _QUESTION_WORDS | {"why"}
     topics = [topic for topic, keywords in _KEYWORDS.items() if word_set & keywords]
-    if Topic.ALERT in topics:
-        # "Why did I get a heart rate alert?" asks about the alert only.
-        topics = [Topic.ALERT]
     known_words = _COMMON_WORDS.union(
         *(_KEYWORDS[topic] | _CONTEXT_WORDS[topic] for topic in topics)
     )
-    opening_word = next(word for word in words if word not in _SMALL_TALK_WORDS)
-    is_question = "?" in question or opening_word in _QUESTION_WORDS or opening_word == "please"
-    return topics if is_question and word_set <= known_words else []
+    if not (is_question and word_set & _PERSONAL_WORDS and word_set <= known_words):
+        return []
+    # "Why did I get a heart rate alert?" asks about the alert only.
+    if Topic.ALERT in topics:
+        return [Topic.ALERT]
+    return [topic for topic in topics if topic is not Topic.OVERVIEW] or topics
 
 
 def list_named_alert_kinds(question: str) -> list[str]:

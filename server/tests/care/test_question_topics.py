@@ -1,0 +1,61 @@
+"""The messages are model-labelled and written the way patients type."""
+
+import pytest
+
+from ringwell.gateways.chat_facts import ChatFacts
+from ringwell.gateways.question_topics import Topic, detect_topics
+from ringwell.gateways.rule_based_answers import answer_question
+from ringwell.services.ai_text import is_safe_ai_text
+
+TOPICS_BY_QUESTION = {
+    "How did I sleep?": [Topic.SLEEP],
+    "hi, how long did i slep last nite": [Topic.SLEEP],
+    "Why did I get an alert last night?": [Topic.ALERT],
+    "y did i get this oxygen alret": [Topic.ALERT],
+    "is my ring synking": [Topic.RING],
+    "How much battery is left?": [Topic.RING],
+    "can you tell me my oxygen level": [Topic.BLOOD_OXYGEN],
+    "why is my ring not syncing": [Topic.RING],
+    "whats my pulse": [Topic.HEART_RATE],
+    "what is my heart rate and oxygen?": [Topic.HEART_RATE, Topic.BLOOD_OXYGEN],
+    "How are my readings?": [Topic.OVERVIEW],
+    "how are my oxygen readings": [Topic.BLOOD_OXYGEN],
+    "When is my next follow-up?": [Topic.FOLLOW_UP],
+    "Thank you so much!": [Topic.THANKS],
+    "Good morning": [Topic.GREETING],
+}
+
+
+@pytest.mark.parametrize(("question", "expected"), TOPICS_BY_QUESTION.items())
+def test_detects_topics(question, expected):
+    assert detect_topics(question) == expected
+
+
+@pytest.mark.parametrize("question", TOPICS_BY_QUESTION)
+def test_answer_without_any_data_passes_the_filter(question):
+    assert is_safe_ai_text(answer_question(question, ChatFacts()))
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "No, I slept through.",
+        "I slept well",
+        "How did I sleep? Also my leg is swollen",
+        "How did I sleep on Tuesday?",
+        "How can I sleep?",
+        "why is my heart rate high?",
+        "why is my oxygen low",
+        "What is a normal heart rate?",
+        "my heart is racing",
+        "Can you call me?",
+        "Can I have an appointment?",
+        "How are you doing?",
+        "ok",
+        "?",
+        "👍",
+        "¿Cómo dormí?",
+    ],
+)
+def test_message_that_is_not_fully_understood_has_no_answer(text):
+    assert answer_question(text, ChatFacts()) is None

@@ -1,0 +1,136 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildManagerMessage } from '../../../test/fakes/api/care';
+import { buildAlert } from '../../../test/fakes/api/vitals';
+import { abort } from '../../../test/fakes/createFakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+import CareScreen from './CareScreen';
+
+const PATH = '/manager-messages';
+
+// GiftedChat renders nothing until it has a size.
+const layOutChat = () =>
+  fireEvent(screen.getByTestId('GC_WRAPPER'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 600 } },
+  });
+
+const renderChat = async options => {
+  const context = await renderScreen(CareScreen, options);
+  layOutChat();
+  return context;
+};
+
+const typeMessage = text =>
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+const getButton = name => screen.getByRole('button', { name });
+
+test('a suggested question is sent with one tap', async () => {
+  const { api, user } = await renderChat();
+
+  await user.press(
+    await screen.findByRole('button', { name: 'How did I sleep?' }),
+  );
+
+  expect(await screen.findByText(/Sent \d/)).toBeOnTheScreen();
+  expect(api.state.managerMessages).toMatchObject([
+    { text: 'How did I sleep?' },
+  ]);
+});
+
+test('an offline message says that it is unsent and names the emergency number', async () => {
+  const { user } = await renderChat({ isOnline: false });
+
+  typeMessage('chest pain');
+  await user.press(getButton('Send'));
+
+  expect(
+    screen.getByText(/Not sent yet\. In an emergency, call 911\./),
+  ).toBeOnTheScreen();
+});
+
+test('a refused message shows the reason and can be sent again', async () => {
+  const { api, user } = await renderChat();
+  api.post(PATH, () =>
+    abort(422, 'invalid_input', 'That has a hidden character.'),
+  );
+  typeMessage('Hello');
+  await user.press(getButton('Send'));
+  await screen.findByText(/Not sent\. That has a hidden character\./);
+
+  api.post(PATH, ({ body }) => {
+    api.state.managerMessages = [buildManagerMessage({ id: body.id })];
+    return api.state.managerMessages[0];
+  });
+  await user.press(getButton('Try again'));
+
+  expect(await screen.findByText(/Sent \d/)).toBeOnTheScreen();
+});
+
+test('an overlong message is kept and cannot be sent', async () => {
+  await renderChat();
+
+  typeMessage('a'.repeat(2001));
+
+  expect(
+    screen.getByText('This message is 1 character too long.'),
+  ).toBeOnTheScreen();
+  expect(getButton('Send')).toBeDisabled();
+});
+
+test('a draft survives a visit to another section', async () => {
+  const { user } = await renderChat();
+  typeMessage('My ankles');
+
+  await user.press(screen.getByRole('tab', { name: 'Records' }));
+  await user.press(screen.getByRole('tab', { name: 'Chat' }));
+  layOutChat();
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('My ankles');
+});
+
+test('an attached alert goes with one message only', async () => {
+  const alert = buildAlert();
+  const { api, user } = await renderChat({
+    params: { alertId: alert.id },
+    setUp: context => context.api.state.alerts.push(alert),
+  });
+
+  await user.press(getButton('Send'));
+
+  await screen.findByText(/Sent \d/);
+  expect(api.findRequests('POST', PATH)[0].body).toMatchObject({
+    text: 'Why did I get this alert?',
+    alertId: alert.id,
+  });
+  expect(screen.queryByRole('button', { name: 'Remove alert' })).toBeNull();
+});
+
+test('an emergency reply arrives live with the AI label and a call button', async () => {
+  const { api, emitSocketEvent } = await renderChat();
+  const message = buildManagerMessage({
+    sender: 'ai',
+    replyKind: 'emergency',
+    text: 'This could be an emergency.\n\nFor reference only.',
+  });
+  api.state.managerMessages = [message];
+
+  await emitSocketEvent('message:new', { threadPath: PATH, message });
+
+  expect(await screen.findByText('AI')).toBeOnTheScreen();
+  expect(getButton('Call 911')).toBeOnTheScreen();
+});
+
+test('opening the chat marks its newest message as read', async () => {
+  const message = buildManagerMessage({ sender: 'ai', replyKind: 'answer' });
+  const { api } = await renderChat({
+    setUp: ({ api: { state } }) => {
+      state.managerMessages = [message];
+      state.chatStatus.unreadCount = 1;
+    },
+  });
+
+  await waitFor(() =>
+    expect(api.findRequests('POST', '/manager-chat/read')).toMatchObject([
+      { body: { messageId: message.id } },
+    ]),
+  );
+});
