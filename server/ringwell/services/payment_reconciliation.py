@@ -33,8 +33,11 @@ def reconcile_payment(payment: Payment, now: datetime) -> None:
 
 
 def reconcile_payments(now: datetime) -> None:
+    # Pending ones come first, so that their expiry does not wait behind a slow gateway's backlog.
     payments = db.session.scalars(
-        select(Payment).where(~Payment.is_reconciled).order_by(Payment.expires_at)
+        select(Payment)
+        .where(~Payment.is_reconciled)
+        .order_by(Payment.state != PaymentState.PENDING, Payment.expires_at)
     ).all()
     for payment in payments:
         reconcile_payment(payment, now)

@@ -7,6 +7,8 @@ from ringwell.extensions import db
 from ringwell.models.alert import AlertState
 from ringwell.models.audit import AuditEntry
 from ringwell.models.measurement import GlucoseUnit, Measurement, MeasurementKind
+from ringwell.services.health_summary.builder import build_health_summary
+from ringwell.services.health_summary.pdf import SummaryPdf
 from tests.factories.accounts import ProfileFactory
 from tests.factories.vitals import AlertFactory, DeviceFactory, ReadingFactory
 from tests.support.clients import create_client
@@ -65,7 +67,7 @@ def test_blood_pressure_has_its_average_range_and_latest(client, patient):
     add_measurement(patient, MeasurementKind.BLOOD_PRESSURE, 5, systolic=140, diastolic=80)
     add_measurement(patient, MeasurementKind.BLOOD_PRESSURE, 1, systolic=120, diastolic=90)
 
-    detail = "120–140 over 80–90, in 2 readings. Latest 120/90 mmHg, on 29 March 2026"
+    detail = "120–140 over 80–90, in 2 readings\nLatest 120/90 mmHg, on 29 March 2026"
     assert list_entries(client, "measurements") == [
         ("Blood pressure", "Average 130/85 mmHg", detail)
     ]
@@ -112,3 +114,12 @@ def test_pdf_has_one_page(app, fields):
 
     assert response.mimetype == "application/pdf"
     assert len(re.findall(rb"/Type /Page\b", response.data)) == 1
+
+
+@pytest.mark.parametrize(("allergy", "expected"), [("Пенициллин", False), ("青霉素", True)])
+def test_pdf_notes_characters_that_it_cannot_print(app, allergy, expected):
+    pdf = SummaryPdf(base_size=10)
+
+    pdf.add_summary(build_health_summary(ProfileFactory(allergies=[allergy]), NOW))
+
+    assert pdf.has_missing_glyphs is expected

@@ -4,9 +4,11 @@ import {
   useCancelConsultation,
   useCloseConsultation,
 } from '../../hooks/useConsultations';
+import { colors } from '../../theme';
 import { formatDate, formatLongDate, formatTime } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
-import { Button, Notice } from '../common';
+import NotificationPrompt from '../account/NotificationPrompt';
+import { AppText, Button, GradientCard, Notice, StatusPill } from '../common';
 import ConfirmedAction from './ConfirmedAction';
 
 /** Returns, for example, "$17.00 and 100 credits". */
@@ -22,7 +24,7 @@ const ConsultAgainButton = ({ doctor, complaint }) => {
   return (
     doctor.isAvailable && (
       <Button
-        variant="text"
+        variant="outline"
         label={`Ask ${doctor.name} again`}
         onPress={() =>
           navigation.navigate('NewConsultation', {
@@ -40,11 +42,16 @@ const WaitingStatus = ({ consultation }) => {
   const paidText = usePaidText(consultation);
   return (
     <>
-      <Notice
-        icon="clock-outline"
-        title={`Waiting for ${doctor.name}`}
-        message={`You paid ${paidText}. If there is no reply by ${formatTime(refundDueAt)} on ${formatLongDate(refundDueAt)}, you get it all back.`}
-      />
+      <GradientCard>
+        <StatusPill tone="glass" icon="check" label="Request sent" />
+        <AppText variant="heading" color={colors.onPrimary}>
+          Waiting for {doctor.name}
+        </AppText>
+        <AppText color={colors.onPrimaryMuted}>
+          {`You paid ${paidText}. If there is no reply by ${formatTime(refundDueAt)} on ${formatLongDate(refundDueAt)}, you get it all back.`}
+        </AppText>
+      </GradientCard>
+      <NotificationPrompt message="Turn them on to know as soon as the doctor replies." />
       <ConfirmedAction
         label="Cancel and get a refund"
         variant="dangerText"
@@ -88,7 +95,7 @@ const RefundedStatus = ({ consultation }) => {
   const money = useFormatMoney()(refund.amount);
   const sentences = [
     creditsUsed > 0 &&
-      `Your balance has its ${formatCount(creditsUsed, 'credit')} back.`,
+      `We put ${formatCount(creditsUsed, 'credit')} back in your balance.`,
     refund.confirmedAt
       ? `We returned ${money} on ${formatDate(refund.confirmedAt)}. Your bank may take a few days to show it.`
       : `We are returning ${money} to the way you paid.`,

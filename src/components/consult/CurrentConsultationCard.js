@@ -32,7 +32,7 @@ const CurrentConsultationCard = ({ consultation, onPress }) => {
         <AppText
           variant="caption"
           color={colors.onPrimaryMuted}
-          numberOfLines={1}
+          numberOfLines={2}
         >
           {complaint}
         </AppText>

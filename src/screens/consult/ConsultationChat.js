@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { getConsultationThreadPath } from '../../api/consultations';
 import ChatThread from '../../components/chat/ChatThread';
 import { Screen } from '../../components/common';
@@ -7,6 +8,7 @@ import EmergencyAdvice from '../../components/consult/EmergencyAdvice';
 import PrescriptionCard from '../../components/consult/PrescriptionCard';
 import { useMarkRead } from '../../hooks/useConsultations';
 import { useThread } from '../../hooks/useThread';
+import { spacing } from '../../theme';
 
 const OPEN_STATES = ['waiting', 'active'];
 
@@ -30,7 +32,9 @@ const ConsultationChat = ({ consultation }) => {
         thread={thread}
         readOnly={!isOpen}
         getSenderLabel={() => ({ label: doctor.title, icon: 'stethoscope' })}
-        header={<ComplaintCard consultation={consultation} />}
+        header={
+          <ComplaintCard consultation={consultation} style={styles.complaint} />
+        }
         footer={
           <>
             {[...prescriptions].reverse().map(prescription => (
@@ -49,5 +53,7 @@ const ConsultationChat = ({ consultation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ complaint: { marginBottom: spacing.sm } });
 
 export default ConsultationChat;

@@ -13,6 +13,7 @@ const NewConsultationScreen = ({ route }) => {
   if (doctorQuery.data?.isAvailable) {
     return (
       <NewConsultationForm
+        key={`${doctorId}:${complaint}`}
         title={TITLE}
         doctor={doctorQuery.data}
         initialComplaint={complaint}

@@ -27,13 +27,11 @@ const UnpaidConsultation = ({ consultation, paymentState }) => {
       footer={<PayButton payment={payment} />}
     >
       {emergencyAdvice ? <EmergencyAdvice advice={emergencyAdvice} /> : null}
-      {!payment.pendingPayment && (
-        <Notice
-          icon="credit-card-outline"
-          title="Not paid yet"
-          message={`${doctor.name} receives your request once you have paid.`}
-        />
-      )}
+      <Notice
+        icon="credit-card-outline"
+        title={payment.pendingPayment ? 'Payment in progress' : 'Not paid yet'}
+        message={`${doctor.name} receives your request once it is paid.`}
+      />
       <DoctorCard doctor={{ ...doctor, fee }} />
       <ComplaintCard consultation={consultation} />
       <PaymentSummary payment={payment} priceLabel="Consultation" />

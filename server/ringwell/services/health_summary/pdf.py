@@ -4,6 +4,7 @@ import logging
 
 import font_roboto
 from fpdf import FPDF, XPos, YPos
+from fpdf.fonts import TTFFont
 
 from ringwell.config import get_settings
 from ringwell.services.health_summary.document import Entry, HealthSummary, Section, format_date
@@ -20,9 +21,9 @@ NOTICE = (
     "From a consumer smart ring and the patient’s own entries. For reference only: this is not a "
     "diagnosis or a basis for treatment, and does not replace seeing a doctor in person."
 )
+MISSING_GLYPH_NOTICE = "“?” stands for a character that cannot be printed. The app shows it."
 
-# fpdf2 logs the characters that a font lacks, which would be part of a patient's name.
-logging.getLogger("fpdf").setLevel(logging.ERROR)
+# fontTools logs each step of font subsetting at the INFO level.
 logging.getLogger("fontTools").setLevel(logging.ERROR)
 
 
@@ -30,6 +31,7 @@ class SummaryPdf(FPDF):
     def __init__(self, base_size: float) -> None:
         super().__init__(format="A4")
         self.base_size = base_size
+        self.has_missing_glyphs = False
         self.set_margin(MARGIN_MM)
         self.set_title("Health summary")
         self.add_font("body", fname=font_roboto.font_files["Roboto"])
@@ -47,6 +49,8 @@ class SummaryPdf(FPDF):
         for section in summary.sections:
             self.add_section(section)
         self.ln(self.base_size / 2)
+        if self.has_missing_glyphs:
+            self.add_text(MISSING_GLYPH_NOTICE, style="B")
         self.add_text(NOTICE, scale=0.85, color=SECONDARY_TEXT_COLOR)
 
     def add_section(self, section: Section) -> None:
@@ -82,7 +86,16 @@ class SummaryPdf(FPDF):
         self.set_font("body", style, self.base_size * scale)
         self.set_text_color(color)
         line_height = self.font_size * 1.35
+        text = "".join(map(self.replace_missing_glyph, text))
         self.multi_cell(width, line_height, text, align="L", new_x=XPos.LMARGIN, new_y=YPos.NEXT)
+
+    def replace_missing_glyph(self, character: str) -> str:
+        """fpdf2 omits a character that no font has, which could hide an allergy."""
+        fonts = [font for font in self.fonts.values() if isinstance(font, TTFFont)]
+        if character.isspace() or any(ord(character) in font.cmap for font in fonts):
+            return character
+        self.has_missing_glyphs = True
+        return "?"
 
 
 def render_pdf(summary: HealthSummary) -> bytes:

@@ -125,7 +125,7 @@ def _describe_measurements(label: str, summary: MeasurementSummary, time_zone: s
         for aggregate in aggregates
     )
     count = format_count(aggregates[0].value_count, "reading")
-    return Entry(label, f"Average {average} {summary.unit}", f"{ranges}, in {count}. {latest_text}")
+    return Entry(label, f"Average {average} {summary.unit}", f"{ranges}, in {count}\n{latest_text}")
 
 
 def _describe_episodes(kind: AlertKind, episodes: list[Episode], time_zone: str) -> Entry:
