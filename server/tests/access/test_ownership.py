@@ -9,24 +9,12 @@ from tests.access.operations import collect_ids, collect_statuses, list_operatio
 from tests.factories.accounts import ProfileFactory
 from tests.factories.consult import DoctorFactory
 from tests.support.clients import create_client
-from tests.support.sample_patient import create_complete_patient
+from tests.support.sample_patient import (
+    TABLES_BY_PARAMETER,
+    create_complete_patient,
+    find_resource_ids,
+)
 
-TABLES_BY_PARAMETER = {
-    "address_id": "address",
-    "alert_id": "alert",
-    "consultation_id": "consultation",
-    "device_id": "device",
-    "follow_up_id": "follow_up",
-    "grant_id": "share_grant",
-    "image_id": "image",
-    "measurement_id": "measurement",
-    "order_id": "order",
-    "payment_id": "payment",
-    "prescription_id": "prescription",
-    "record_id": "medical_record",
-    "report_id": "report",
-    "session_id": "auth_session",
-}
 PUBLIC_RESOURCE_PATHS = (
     "/doctors/{doctor_id}",
     "/drugs/{drug_id}",
@@ -34,16 +22,6 @@ PUBLIC_RESOURCE_PATHS = (
     "/images/{image_id}/{variant}",
 )
 DOCTOR_PREFIXES = ("/staff/consultations/", "/staff/prescriptions/")
-
-
-def find_resource_ids(patient):
-    resource_ids = {"owner_id": patient.id}
-    for parameter, table_name in TABLES_BY_PARAMETER.items():
-        columns = db.metadata.tables[table_name].columns
-        owner_column = columns.get("user_id", columns.get("owner_id"))
-        statement = select(columns.id).where(owner_column == patient.id).limit(1)
-        resource_ids[parameter] = db.session.scalars(statement).one()
-    return resource_ids
 
 
 def list_private_operations():

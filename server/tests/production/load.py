@@ -37,7 +37,7 @@ class PatientLoad:
         self.confirmed_reading_count += len(readings)
 
     def pay_for_consultation(self):
-        """Pay, and cancel for a refund in all but every fifth round, so that credits keep moving."""
+        """Pay, and cancel for a refund in four rounds of five, so that credits keep moving."""
         consultation_id = self.deployment.create_consultation(self.patient)
         payment = self.deployment.pay(self.patient, {"consultationId": consultation_id})
         if payment["state"] != "succeeded" or self.round_count % 5 != 4:

@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from dev import seeds
 from dev.seeding import seed_database
@@ -18,6 +18,23 @@ from ringwell.models.sms import PendingSms
 from ringwell.services.profiles import find_profile
 from tests.factories.accounts import ShareGrantFactory
 from tests.support.clients import create_client
+
+TABLES_BY_PARAMETER = {
+    "address_id": "address",
+    "alert_id": "alert",
+    "consultation_id": "consultation",
+    "device_id": "device",
+    "follow_up_id": "follow_up",
+    "grant_id": "share_grant",
+    "image_id": "image",
+    "measurement_id": "measurement",
+    "order_id": "order",
+    "payment_id": "payment",
+    "prescription_id": "prescription",
+    "record_id": "medical_record",
+    "report_id": "report",
+    "session_id": "auth_session",
+}
 
 
 def create_complete_patient():
@@ -63,3 +80,14 @@ def create_complete_patient():
     client.get(f"/shared-patients/{daughter.id}/home")
     client.post(f"/shared-patients/{daughter.id}/encouragements", json={"text": "Love you"})
     return patient
+
+
+def find_resource_ids(patient):
+    """Return the id of one of her rows for each path parameter."""
+    resource_ids = {"owner_id": patient.id}
+    for parameter, table_name in TABLES_BY_PARAMETER.items():
+        columns = db.metadata.tables[table_name].columns
+        owner_column = columns.get("user_id", columns.get("owner_id"))
+        statement = select(columns.id).where(owner_column == patient.id).limit(1)
+        resource_ids[parameter] = db.session.scalars(statement).one()
+    return resource_ids
