@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import ConsentScreen from './ConsentScreen';
@@ -13,8 +13,6 @@ const renderCodeScreen = () =>
     isSignedIn: false,
     params: { phone: PHONE },
   });
-
-afterEach(() => jest.useRealTimers());
 
 describe('phone number', () => {
   const submitPhone = async (user, text) => {
@@ -105,13 +103,18 @@ describe('code', () => {
   });
 
   test('a new code is offered only after the countdown', async () => {
-    jest.useFakeTimers({ advanceTimers: true });
     await renderCodeScreen();
     expect(getButton(/Send a new code in/)).toBeDisabled();
 
-    await act(async () => jest.advanceTimersByTime(31_000));
+    const getRealTime = Date.now;
+    const clock = jest
+      .spyOn(Date, 'now')
+      .mockImplementation(() => getRealTime() + 31_000);
+    const button = await screen
+      .findByRole('button', { name: 'Send a new code' }, { timeout: 5000 })
+      .finally(() => clock.mockRestore());
 
-    expect(getButton('Send a new code')).toBeEnabled();
+    expect(button).toBeEnabled();
   });
 });
 
