@@ -81,6 +81,7 @@ def upgrade() -> None:
         "drug_word",
         sa.Column("word", sa.Text(collation="C"), nullable=False),
         sa.Column("product_count", sa.Integer(), nullable=False),
+        sa.Column("is_ingredient", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("word", name=op.f("pk_drug_word")),
     )
     op.create_index(

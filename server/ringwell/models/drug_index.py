@@ -46,6 +46,8 @@ class DrugWord(Base):
 
     word: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     product_count: Mapped[int]
+    # The first word of an active ingredient: "aspirin", and not "baby" or "hydrochloride".
+    is_ingredient: Mapped[bool]
 
 
 class DrugCategory(Base):

@@ -78,6 +78,15 @@ def test_match_on_only_some_words_is_reported(client, catalog):
     assert (list_names(page), page["isPartialMatch"]) == (["Lipitor 10 mg"], True)
 
 
+def test_partial_match_keeps_the_active_ingredient(client):
+    DrugFactory(name="Baby Ointment", generic_name="zinc oxide")
+    for strength in ("81 mg", "325 mg"):
+        DrugFactory(name="Aspirin", strength=strength)
+    index_catalog()
+
+    assert list_names(search(client, "baby aspirin")) == ["Aspirin 81 mg", "Aspirin 325 mg"]
+
+
 def test_category_filters_the_list(client, catalog):
     assert list_names(search(client, "", category="Diabetes")) == ["Insulin Glargine 100 units/mL"]
 

@@ -10,6 +10,7 @@ from sqlalchemy import Executable, select, text
 
 from ringwell.extensions import db
 from ringwell.models.drug import Drug
+from ringwell.models.drug_index import DrugWord
 from ringwell.services.catalog.terms import Term, resolve_terms
 from ringwell.services.catalog.tokens import parse_query
 
@@ -91,13 +92,19 @@ def _select_required_indexes(terms: list[Term]) -> tuple[int, ...]:
     parameters = {f"candidates_{index}": term.candidates for index, term in enumerate(terms)}
     if db.session.scalar(statement, parameters):
         return indexes
-    return (min(indexes, key=lambda index: _get_specificity_key(terms[index])),)
+    ingredient_words = db.session.scalars(
+        select(DrugWord.word).where(
+            DrugWord.is_ingredient, DrugWord.word.in_([term.candidates[0] for term in terms])
+        )
+    ).all()
+    return (min(indexes, key=lambda index: _get_specificity_key(terms[index], ingredient_words)),)
 
 
-def _get_specificity_key(term: Term) -> tuple[bool, bool, bool, int]:
+def _get_specificity_key(term: Term, ingredient_words: Sequence[str]) -> tuple[int, ...]:
     is_form_word = term.product_count == 0
     is_inexact = term.candidates[0] != term.typed_word
-    return is_form_word, term.is_corrected, is_inexact, term.product_count
+    is_ingredient = term.candidates[0] in ingredient_words
+    return is_form_word, term.is_corrected, is_inexact, not is_ingredient, term.product_count
 
 
 def _format_filter(index: int) -> str:

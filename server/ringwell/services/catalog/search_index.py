@@ -43,12 +43,16 @@ def rebuild_search_index() -> None:
                 _extract_amounts(f"{product.strength}; {product.name}"),
             )
         )
+    ingredient_words = {
+        ingredient.split()[0] for product in products for ingredient in product.active_ingredients
+    }
+    word_rows = [(word, count, word in ingredient_words) for word, count in product_counts.items()]
     category_counts = Counter(product.category for product in products)
 
     for model in (DrugProduct, DrugWord, DrugCategory):
         db.session.execute(delete(model))
     copy_rows("drug_product", _PRODUCT_COLUMNS, product_rows)
-    copy_rows("drug_word", ("word", "product_count"), product_counts.items())
+    copy_rows("drug_word", ("word", "product_count", "is_ingredient"), word_rows)
     copy_rows("drug_category", ("name", "product_count"), category_counts.items())
 
 
