@@ -2,6 +2,8 @@
 // addresses a family viewer.
 import { formatDuration, getDayOffset, toWallClock } from '../utils/dates';
 import { formatMeasurementTime } from './latestVitals';
+import { MG_DL_PER_MMOL_L } from './measurementSafety';
+import { expandUnits, formatValue as formatQuantity } from './measures';
 
 const MINUTE_MS = 60_000;
 const NIGHT_END_HOUR = 6;
@@ -10,16 +12,16 @@ const HEART_RATE = {
   metric: 'hr',
   subject: 'heart rate',
   icon: 'heart-pulse',
-  formatValue: ({ value }) => `${Math.round(value)} bpm`,
-  advice: 'Sit and rest for five minutes, with the ring snug.',
+  formatValue: ({ value }) => formatQuantity(value, 'bpm'),
+  advice: 'Rest for five minutes, ring snug.',
   emergencyPrompt: 'Faint or chest pain?',
 };
 
 const GLUCOSE = {
   subject: 'blood sugar',
   icon: 'diabetes',
-  formatValue: ({ value }) => `${Math.round(value)} mg/dL`,
-  advice: 'Wash and dry your hands, then test again.',
+  formatValue: ({ value }) =>
+    `${formatQuantity(value, 'mg/dL')} (${formatQuantity(value / MG_DL_PER_MMOL_L, 'mmol/L')})`,
   emergencyPrompt: 'Confused or very drowsy?',
 };
 
@@ -32,7 +34,7 @@ export const ALERT_KINDS = {
     subject: 'blood oxygen',
     level: 'low',
     icon: 'water',
-    formatValue: ({ value }) => `${Math.round(value)}%`,
+    formatValue: ({ value }) => formatQuantity(value, '%'),
     advice: 'Sit still, hands warm, ring snug.',
     emergencyPrompt: 'Breathless or chest pain?',
   },
@@ -42,8 +44,7 @@ export const ALERT_KINDS = {
     level: 'very high',
     icon: 'gauge',
     formatValue: ({ value, secondaryValue }) =>
-      `${value}/${secondaryValue} mmHg`,
-    advice: 'Sit quietly for five minutes, then measure again.',
+      formatQuantity(value, 'mmHg', secondaryValue),
     emergencyPrompt: 'Chest pain or weakness?',
   },
   glucose_low: { ...GLUCOSE, title: 'Very low blood sugar', level: 'very low' },
@@ -132,10 +133,13 @@ const describeLatestReading = ({ kind, latest, endAt }, context) => {
     return 'There has been no newer reading.';
   }
   const time = formatMeasurementTime(latest.at, context);
-  const range = latest.isInRange ? 'back in range' : 'out of range';
+  const { metric, level, formatValue } = ALERT_KINDS[kind];
+  // A blood pressure or glucose value inside the alert limit can still be far from normal.
+  const recovery = metric ? 'back in range' : `no longer ${level}`;
+  const range = latest.isInRange ? recovery : 'out of range';
   return latest.value === null
     ? `It was ${range} ${time}.`
-    : `The latest reading was ${range}: ${ALERT_KINDS[kind].formatValue(latest)} ${time}.`;
+    : `The latest reading was ${range}: ${formatValue(latest)} ${time}.`;
 };
 
 /** Describes what was measured and when, and the latest reading since. */
@@ -148,6 +152,6 @@ export const describeOpenAlerts = (alerts, context) =>
     .filter(alert => alert.state === 'open')
     .map(
       alert =>
-        `Alert: ${formatAlertTitle(alert, context)}. ${formatAlertSummary(alert, context)}.`,
+        `Alert: ${formatAlertTitle(alert, context)}. ${expandUnits(formatAlertSummary(alert, context))}.`,
     )
     .join(' ');

@@ -59,7 +59,7 @@ export const getValueStatus = (latest, { timeZone, now }) => {
   }
   const age = formatAge(latest.at, timeZone, now);
   if (getDayOffset(latest.at, timeZone, now) < 0) {
-    return { ...getMissingStatus('None today'), age: `last one ${age}` };
+    return { ...getMissingStatus('Old reading'), age };
   }
   const isRecent = now - new Date(latest.at) < HOUR_MS;
   return {

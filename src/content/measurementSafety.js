@@ -5,7 +5,7 @@ const SYSTOLIC_LIMIT = 180;
 const DIASTOLIC_LIMIT = 120;
 const GLUCOSE_LOW_LIMIT_MG_DL = 54;
 const GLUCOSE_HIGH_LIMIT_MG_DL = 400;
-const MG_DL_PER_MMOL_L = 18.016;
+export const MG_DL_PER_MMOL_L = 18.016;
 
 /** Steps by alert kind. */
 export const SAFETY_STEPS = {

@@ -61,6 +61,17 @@ test('an alert as a family viewer sees it', async ({ app, page, server }) => {
   await app.captureScene('alert-detail-viewer');
 });
 
+test('a blood pressure alert', async ({ app, page, server }) => {
+  const ruth = await server.createPatient();
+  const reading = { kind: 'blood_pressure', systolic: 186, diastolic: 112 };
+  await server.post('/measurements', reading, ruth);
+
+  await app.open(ruth);
+  await page.getByText('Very high blood pressure').click();
+  await expect(page.getByText(/no newer reading/)).toBeVisible();
+  await app.captureScene('alert-detail-blood-pressure');
+});
+
 test('no alerts', async ({ app, page, server }) => {
   await app.open(await server.createPatient(), 'Alerts');
   await expect(page.getByText('When we alert you')).toBeVisible();

@@ -866,19 +866,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "alert_view",
+        "alert_recipient",
         sa.Column("alert_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
-            ["alert_id"], ["alert.id"], name=op.f("fk_alert_view_alert_id"), ondelete="CASCADE"
+            ["alert_id"], ["alert.id"], name=op.f("fk_alert_recipient_alert_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
-            ["user_id"], ["profile.id"], name=op.f("fk_alert_view_user_id"), ondelete="CASCADE"
+            ["user_id"], ["profile.id"], name=op.f("fk_alert_recipient_user_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("alert_id", "user_id", name=op.f("pk_alert_view")),
+        sa.PrimaryKeyConstraint("alert_id", "user_id", name=op.f("pk_alert_recipient")),
     )
-    op.create_index(op.f("ix_alert_view_user_id"), "alert_view", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_alert_recipient_user_id"), "alert_recipient", ["user_id"], unique=False
+    )
     op.create_table(
         "consultation",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1400,7 +1402,7 @@ def downgrade() -> None:
     op.drop_table("reading")
     op.drop_table("image")
     op.drop_table("consultation")
-    op.drop_table("alert_view")
+    op.drop_table("alert_recipient")
     op.drop_table("alert_episode")
     op.drop_table("share_grant")
     op.drop_table("report_progress")

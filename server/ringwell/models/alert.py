@@ -97,10 +97,10 @@ class AlertEpisode(Base):
     alert: Mapped[Alert] = relationship()
 
 
-class AlertView(Base):
-    """When the patient or a family viewer first opened the alert after its last notification."""
+class AlertRecipient(Base):
+    """An account that received the alert's last notification, or has opened the alert since."""
 
-    __tablename__ = "alert_view"
+    __tablename__ = "alert_recipient"
 
     alert_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("alert.id", ondelete="CASCADE"), primary_key=True
@@ -108,4 +108,4 @@ class AlertView(Base):
     user_id: Mapped[uuid.UUID] = mapped_column(
         create_profile_foreign_key(), primary_key=True, index=True
     )
-    seen_at: Mapped[datetime]
+    seen_at: Mapped[datetime | None]

@@ -10,7 +10,7 @@ from sqlalchemy import Row, func, select
 
 from ringwell.access import list_viewer_ids
 from ringwell.extensions import db
-from ringwell.models.alert import Alert, AlertEpisode, AlertKind, AlertView
+from ringwell.models.alert import Alert, AlertEpisode, AlertKind, AlertRecipient
 from ringwell.models.measurement import GlucoseUnit, Measurement, MeasurementKind
 from ringwell.models.profile import Profile
 from ringwell.models.reading import Reading, ReadingKind
@@ -49,6 +49,8 @@ class AlertViewer:
     id: uuid.UUID
     name: str
     phone: str
+    # False for a viewer who got the alerts scope after the last notification.
+    is_told: bool
     seen_at: datetime | None
 
 
@@ -57,14 +59,14 @@ def build_alert_detail(alert: Alert, *, includes_vitals: bool = True) -> dict[st
     latest = find_latest_reading(alert)
     if latest is not None and not includes_vitals:
         latest = replace(latest, value=None, secondary_value=None)
-    patient_view = db.session.get(AlertView, (alert.id, alert.user_id))
+    patient_recipient = db.session.get(AlertRecipient, (alert.id, alert.user_id))
     return {
         **{column.key: getattr(alert, column.key) for column in Alert.__table__.columns},
         "points": _list_chart_points(alert) if includes_vitals else [],
         "latest": latest,
         "earlier_episodes": _list_earlier_episodes(alert),
-        "viewers": list_alert_viewers(alert),
-        "patient_seen_at": patient_view and patient_view.seen_at,
+        "viewers": [viewer for viewer in list_alert_viewers(alert) if viewer.is_told],
+        "patient_seen_at": patient_recipient and patient_recipient.seen_at,
         "handled_by_name": alert.handled_by and alert.handled_by.name,
     }
 
@@ -86,14 +88,17 @@ def find_latest_reading(alert: Alert) -> LatestReading | None:
 def list_alert_viewers(alert: Alert) -> list[AlertViewer]:
     """Return the viewers who have the alerts scope now, and when each saw `alert`."""
     rows = db.session.execute(
-        select(Profile, AlertView.seen_at)
-        .outerjoin(AlertView, (AlertView.user_id == Profile.id) & (AlertView.alert_id == alert.id))
+        select(Profile, AlertRecipient.user_id.is_not(None), AlertRecipient.seen_at)
+        .outerjoin(
+            AlertRecipient,
+            (AlertRecipient.user_id == Profile.id) & (AlertRecipient.alert_id == alert.id),
+        )
         .where(Profile.id.in_(list_viewer_ids(alert.user_id, Scope.ALERTS)))
         .order_by(Profile.name, Profile.id)
     )
     return [
-        AlertViewer(viewer.id, viewer.display_name, viewer.phone, seen_at)
-        for viewer, seen_at in rows
+        AlertViewer(viewer.id, viewer.display_name, viewer.phone, is_told, seen_at)
+        for viewer, is_told, seen_at in rows
     ]
 
 

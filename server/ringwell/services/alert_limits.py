@@ -2,6 +2,7 @@
 
 import uuid
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ringwell.clock import get_now
@@ -9,10 +10,13 @@ from ringwell.extensions import db
 from ringwell.models.alert_limits import DEFAULT_LIMITS, AlertLimits
 from ringwell.models.staff import StaffMember
 
+SELECT_LIMITS = select(AlertLimits).where(AlertLimits.user_id == bindparam("user_id"))
+
 
 def get_alert_limits(user_id: uuid.UUID) -> AlertLimits:
     """Return the patient's limits, or an unsaved row with the defaults."""
-    return db.session.get(AlertLimits, user_id) or AlertLimits(user_id=user_id, **DEFAULT_LIMITS)
+    limits = db.session.scalars(SELECT_LIMITS, {"user_id": user_id}).one_or_none()
+    return limits or AlertLimits(user_id=user_id, **DEFAULT_LIMITS)
 
 
 def set_alert_limits(

@@ -7,7 +7,7 @@ from sqlalchemy import delete
 
 from ringwell.access import list_viewer_ids
 from ringwell.extensions import db
-from ringwell.models.alert import Alert, AlertKind, AlertView
+from ringwell.models.alert import Alert, AlertKind, AlertRecipient
 from ringwell.models.care_team_notice import NoticeReason
 from ringwell.models.notification import NotificationChannel
 from ringwell.models.share_grant import Scope
@@ -36,7 +36,7 @@ def notify_alert(alert: Alert, now: datetime) -> None:
     alert.notified_at = now
     alert.sms_due_at = now + SMS_DELAY
     alert.has_deferred_notification = False
-    db.session.execute(delete(AlertView).filter_by(alert_id=alert.id))
+    db.session.execute(delete(AlertRecipient).filter_by(alert_id=alert.id))
 
     viewer_ids = emit_alert_event(alert, "alert:new")
     if alert.kind != AlertKind.NO_DATA:
@@ -47,6 +47,7 @@ def notify_alert(alert: Alert, now: datetime) -> None:
 
 
 def _notify_account(alert: Alert, user_id: uuid.UUID) -> None:
+    db.session.add(AlertRecipient(alert_id=alert.id, user_id=user_id))
     title, body = build_public_text(alert)
     data = {"alertId": str(alert.id)}
     is_viewer = user_id != alert.user_id

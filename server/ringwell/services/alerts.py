@@ -3,16 +3,22 @@
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from ringwell.clock import get_now
 from ringwell.errors import NotFoundError
 from ringwell.extensions import db
-from ringwell.models.alert import Alert, AlertEpisode, AlertState, AlertView
+from ringwell.models.alert import Alert, AlertEpisode, AlertRecipient, AlertState
 from ringwell.models.staff import StaffMember
 from ringwell.pagination import Page, PageQuery, paginate
 from ringwell.services.alert_notifications import emit_alert_event
+
+SELECT_OPEN_ALERTS = (
+    select(Alert)
+    .where(Alert.user_id == bindparam("user_id"), Alert.state == AlertState.OPEN)
+    .order_by(Alert.notified_at.desc())
+)
 
 
 class AlertQuery(PageQuery):
@@ -49,11 +55,7 @@ def list_alerts(user_id: uuid.UUID, query: AlertQuery) -> Page[Alert]:
 
 
 def list_open_alerts(user_id: uuid.UUID) -> Sequence[Alert]:
-    return db.session.scalars(
-        select(Alert)
-        .where(Alert.user_id == user_id, Alert.state == AlertState.OPEN)
-        .order_by(Alert.notified_at.desc())
-    ).all()
+    return db.session.scalars(SELECT_OPEN_ALERTS, {"user_id": user_id}).all()
 
 
 def acknowledge_alert(alert: Alert) -> Alert:
@@ -78,11 +80,16 @@ def mark_alert_handled(alert: Alert, staff_member: StaffMember | None) -> None:
 def mark_alert_seen(alert: Alert, user_id: uuid.UUID) -> None:
     """Record the first view by `user_id` since the last notification, and commit."""
     lock_alert(alert)
+    now = get_now()
     is_first_view = db.session.scalar(
-        insert(AlertView)
-        .values(alert_id=alert.id, user_id=user_id, seen_at=get_now())
-        .on_conflict_do_nothing()
-        .returning(AlertView.seen_at)
+        insert(AlertRecipient)
+        .values(alert_id=alert.id, user_id=user_id, seen_at=now)
+        .on_conflict_do_update(
+            index_elements=[AlertRecipient.alert_id, AlertRecipient.user_id],
+            set_={"seen_at": now},
+            where=AlertRecipient.seen_at.is_(None),
+        )
+        .returning(AlertRecipient.seen_at)
     )
     if is_first_view:
         emit_alert_event(alert)

@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ringwell.clock import get_now
 from ringwell.extensions import db
@@ -10,11 +10,13 @@ from ringwell.models.device import Device
 from ringwell.services.no_data_alerts import resolve_no_data_alert
 from ringwell.services.profiles import lock_profile
 
+SELECT_PAIRED_DEVICE = select(Device).where(
+    Device.user_id == bindparam("user_id"), Device.unpaired_at.is_(None)
+)
+
 
 def find_paired_device(user_id: uuid.UUID) -> Device | None:
-    return db.session.scalar(
-        select(Device).where(Device.user_id == user_id, Device.unpaired_at.is_(None))
-    )
+    return db.session.scalars(SELECT_PAIRED_DEVICE, {"user_id": user_id}).one_or_none()
 
 
 def pair_device(user_id: uuid.UUID, *, ble_id: str, model: str, name: str | None) -> Device:

@@ -8,7 +8,7 @@ from functools import cached_property
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ringwell.extensions import db
 from ringwell.local_time import get_day_bounds, get_local_date
@@ -16,6 +16,13 @@ from ringwell.models.reading import MAX_SLEEP_DURATION, Reading, ReadingKind, Sl
 
 # Segments separated by this interval or more belong to different periods.
 PERIOD_SEPARATION = timedelta(minutes=60)
+
+SELECT_SEGMENTS = select(Reading.sleep_stage, Reading.start_at, Reading.end_at).where(
+    Reading.belongs_to(bindparam("user_id")),
+    Reading.kind == ReadingKind.SLEEP,
+    Reading.start_at >= bindparam("since"),
+    Reading.start_at < bindparam("until"),
+)
 
 
 class SleepSegment(NamedTuple):
@@ -59,14 +66,12 @@ def list_sleep_periods(
 ) -> list[SleepPeriod]:
     """Return the periods that end from `first_date` to `last_date` inclusive, oldest first."""
     start_at, end_at = get_day_bounds(first_date, last_date, time_zone)
-    rows = db.session.execute(
-        select(Reading.sleep_stage, Reading.start_at, Reading.end_at).where(
-            Reading.belongs_to(user_id),
-            Reading.kind == ReadingKind.SLEEP,
-            Reading.start_at >= start_at - MAX_SLEEP_DURATION,
-            Reading.start_at < end_at + PERIOD_SEPARATION,
-        )
-    )
+    parameters = {
+        "user_id": user_id,
+        "since": start_at - MAX_SLEEP_DURATION,
+        "until": end_at + PERIOD_SEPARATION,
+    }
+    rows = db.session.execute(SELECT_SEGMENTS, parameters).all()
     periods = build_sleep_periods(map(SleepSegment._make, rows), time_zone)
     return [period for period in periods if first_date <= period.local_date <= last_date]
 

@@ -98,3 +98,11 @@ def test_an_acknowledgement_reaches_the_viewer_live(ring, viewer_client):
     ring.acknowledge_open_alert()
 
     assert [alert["state"] for alert in list_events(socket, "alert:updated")] == ["acknowledged"]
+
+
+def test_a_viewer_who_joined_after_the_notification_is_not_listed_as_told(
+    client, patient, low_oxygen_alert
+):
+    ShareGrantFactory(owner=patient)
+
+    assert client.get(f"/alerts/{low_oxygen_alert['id']}").json["viewers"] == []

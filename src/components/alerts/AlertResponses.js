@@ -1,11 +1,30 @@
 import { ALERT_KINDS, formatAlertSummary } from '../../content/alerts';
 import { formatMeasurementTime } from '../../content/latestVitals';
+import { SAFETY_STEPS } from '../../content/measurementSafety';
 import { useProfile } from '../../hooks/useProfile';
 import { formatCount, getFirstName } from '../../utils/text';
 import { AppText, ListRow, RowGroup } from '../common';
 
 const formatSeen = (seenAt, context) =>
   seenAt ? `Seen ${formatMeasurementTime(seenAt, context)}` : 'Not seen yet';
+
+const AdviceRow = ({ kind }) =>
+  SAFETY_STEPS[kind] ? (
+    <ListRow icon="hand-back-right-outline" title="What to do">
+      {SAFETY_STEPS[kind].map((step, index) => (
+        <AppText
+          key={step}
+          variant="caption"
+        >{`${index + 1}. ${step}`}</AppText>
+      ))}
+    </ListRow>
+  ) : (
+    <ListRow
+      icon="hand-back-right-outline"
+      title={kind === 'no_data' ? 'Check your ring' : 'Check again'}
+      subtitle={ALERT_KINDS[kind].advice}
+    />
+  );
 
 const PatientRow = ({ alert, context }) =>
   alert.acknowledgedAt ? (
@@ -58,13 +77,7 @@ const AlertResponses = ({ alert, context }) => {
 
   return (
     <RowGroup>
-      {!isViewer && !isHandled && (
-        <ListRow
-          icon="hand-back-right-outline"
-          title={alert.kind === 'no_data' ? 'Check your ring' : 'Check again'}
-          subtitle={ALERT_KINDS[alert.kind].advice}
-        />
-      )}
+      {!isViewer && !isHandled && <AdviceRow kind={alert.kind} />}
       {alert.earlierEpisodes?.length > 0 && (
         <EarlierEpisodesRow alert={alert} context={context} />
       )}

@@ -1,7 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { colors, spacing, useDisplay } from '../../theme';
-import { formatAge, formatLongDate, toWallClock } from '../../utils/dates';
+import {
+  formatAge,
+  formatDate,
+  formatLongDate,
+  toWallClock,
+} from '../../utils/dates';
 import { formatCount, getFirstName } from '../../utils/text';
 import {
   AppText,
@@ -11,6 +16,7 @@ import {
   StatusPill,
   Touchable,
 } from '../common';
+import { useIsCompact } from './useIsCompact';
 
 const getGreeting = ({ timeZone, now }) => {
   const hour = toWallClock(now, timeZone).hour();
@@ -20,11 +26,15 @@ const getGreeting = ({ timeZone, now }) => {
   return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
 };
 
-const formatRingSync = ({ lastSyncAt, battery }, { timeZone, now }) => {
+const formatRingSync = (
+  { lastSyncAt, battery },
+  { timeZone, now },
+  isCompact,
+) => {
   const sync = lastSyncAt
     ? `Synced ${formatAge(lastSyncAt, timeZone, now)}`
     : 'Not synced yet';
-  return battery === null ? sync : `${sync} · ${battery}%`;
+  return battery === null || isCompact ? sync : `${sync} · ${battery}%`;
 };
 
 const HeaderPill = ({ icon, label, onPress }) => (
@@ -46,7 +56,9 @@ const HomeHeader = ({
   const { isLarge, isVeryNarrow } = useDisplay();
   const openRoute = useOpenRoute();
   const firstName = getFirstName(name);
-  const greeting = isNewcomer ? 'Welcome' : getGreeting(context);
+  const isCompact = useIsCompact();
+  const returningGreeting = isCompact ? 'Hello' : getGreeting(context);
+  const greeting = isNewcomer ? 'Welcome' : returningGreeting;
 
   return (
     <GradientHeader style={!isLarge && styles.headerWithPills}>
@@ -54,7 +66,10 @@ const HomeHeader = ({
         <View style={styles.titles}>
           {!isLarge && (
             <AppText variant="caption" color={colors.onPrimaryMuted}>
-              {formatLongDate(context.now, context.timeZone, context.now)}
+              {(isCompact ? formatDate : formatLongDate)(
+                context.now,
+                context.timeZone,
+              )}
             </AppText>
           )}
           <AppText
@@ -89,7 +104,7 @@ const HomeHeader = ({
           {ring && (
             <HeaderPill
               icon="circle-double"
-              label={formatRingSync(ring, context)}
+              label={formatRingSync(ring, context, isCompact)}
               onPress={() => openRoute('Devices')}
             />
           )}
@@ -108,7 +123,7 @@ const styles = StyleSheet.create({
   headerWithPills: { gap: 0, paddingBottom: spacing.xs },
   topRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   titles: { flex: 1 },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs + 2 },
   pill: { maxWidth: '100%', justifyContent: 'center' },
 });
 

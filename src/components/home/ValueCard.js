@@ -14,7 +14,7 @@ import MetricValue from './MetricValue';
 const CARD_STATUSES = { primary: 'normal', danger: 'danger' };
 
 /** The latest heart rate or SpO₂, with its last 24 hours, its status and its age. */
-const ValueCard = ({ kind, latest, context, onPress, style }) => {
+const ValueCard = ({ kind, latest, context, isCompact, onPress, style }) => {
   const { title, icon, tone, unit } = LATEST_METRICS[kind];
   const status = getValueStatus(latest, context);
   return (
@@ -25,17 +25,25 @@ const ValueCard = ({ kind, latest, context, onPress, style }) => {
       onPress={onPress}
       style={[styles.card, style]}
     >
-      <IconLabel icon={icon} tone={tone} text={title} />
+      <IconLabel
+        icon={icon}
+        tone={tone}
+        text={title}
+        variant={isCompact ? 'caption' : 'body'}
+        iconSize={isCompact ? 16 : 20}
+      />
       <MetricValue
         text={latest && `${Math.round(latest.value)} ${unit}`}
         isMuted={status.tone === 'neutral'}
       />
-      <Sparkline values={latest?.sparkline ?? []} {...tones[tone]} />
+      {latest?.sparkline.some(Boolean) && (
+        <Sparkline values={latest.sparkline} {...tones[tone]} />
+      )}
       <IconLabel
         icon={status.icon}
         iconSize={14}
         tone={status.tone === 'primary' ? 'neutral' : status.tone}
-        text={formatStatus(status, ' · ')}
+        text={formatStatus(status, isCompact ? '\n' : ' · ')}
         variant="axis"
         weight="regular"
       />

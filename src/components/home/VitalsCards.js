@@ -2,11 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { spacing, useDisplay } from '../../theme';
 import SleepCard from './SleepCard';
+import { useIsCompact } from './useIsCompact';
 import ValueCard from './ValueCard';
 
 /** The three cards of a `Vitals` payload. `onOpen` receives 'hr', 'spo2' or 'sleep'. */
 const VitalsCards = ({ vitals, timeZone, onOpen }) => {
   const { isNarrow } = useDisplay();
+  const isCompact = useIsCompact() && !isNarrow;
   const context = { timeZone, now: useNow() };
   return (
     <>
@@ -17,6 +19,7 @@ const VitalsCards = ({ vitals, timeZone, onOpen }) => {
             kind={kind}
             latest={vitals[kind]}
             context={context}
+            isCompact={isCompact}
             onPress={() => onOpen(kind)}
             style={!isNarrow && styles.half}
           />

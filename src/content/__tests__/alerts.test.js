@@ -45,3 +45,12 @@ test.each([
 ])('in %s the title is "%s"', (timeZone, expectedTitle) => {
   expect(formatAlertTitle(ALERT, { ...CONTEXT, timeZone })).toBe(expectedTitle);
 });
+
+test('a blood pressure under the alert limit is not called in range', () => {
+  const alert = { ...ALERT, kind: 'bp_high', value: 190, secondaryValue: 110 };
+  const latest = { ...LATEST, value: 170, secondaryValue: 105 };
+
+  expect(describeAlert({ ...alert, latest }, CONTEXT)).toContain(
+    'no longer very high: 170/105 mmHg',
+  );
+});

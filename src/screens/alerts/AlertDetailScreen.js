@@ -1,6 +1,9 @@
+import {
+  AcknowledgeButton,
+  AskManagerButton,
+} from '../../components/alerts/AlertActions';
 import AlertResponses from '../../components/alerts/AlertResponses';
 import AlertSummaryCard from '../../components/alerts/AlertSummaryCard';
-import PatientContext from '../../components/alerts/PatientContext';
 import TimeZoneNote from '../../components/alerts/TimeZoneNote';
 import {
   Button,
@@ -10,7 +13,6 @@ import {
   EmergencyCallButton,
   QueryState,
   Screen,
-  showErrorToast,
   Skeleton,
 } from '../../components/common';
 import {
@@ -18,13 +20,11 @@ import {
   describeAlert,
   formatAlertHeadline,
 } from '../../content/alerts';
-import {
-  useAcknowledgeAlert,
-  useAlert,
-  useMarkAlertSeen,
-} from '../../hooks/useAlerts';
+import { expandUnits } from '../../content/measures';
+import { useAlert, useMarkAlertSeen } from '../../hooks/useAlerts';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useOpenRoute } from '../../hooks/useOpenRoute';
+import { useDisplay } from '../../theme';
+import { withPatientContext } from '../vitals/withPatientContext';
 
 const SKELETON = (
   <Card>
@@ -35,64 +35,62 @@ const SKELETON = (
   </Card>
 );
 
-const PatientActions = ({ alert }) => {
-  const acknowledgement = useAcknowledgeAlert(alert.id);
+/** Returns the patient's buttons as `{inline, footer}`, with the emergency call kept in view. */
+const usePatientButtons = (alertId, alert) => {
+  const { isLarge } = useDisplay();
   const isOnline = useIsOnline();
-  const openRoute = useOpenRoute();
-  return (
-    <>
-      {alert.state === 'open' && (
-        <Button
-          icon="check"
-          label="Acknowledge"
-          disabled={!isOnline}
-          loading={acknowledgement.isPending}
-          onPress={() =>
-            acknowledgement.mutate(undefined, { onError: showErrorToast })
-          }
-        />
-      )}
-      <Button
-        variant="outline"
-        icon="message-outline"
-        label="Ask manager"
-        onPress={() =>
-          openRoute('Care', { section: 'chat', alertId: alert.id })
-        }
-      />
-    </>
+  const emergencyCall = (
+    <EmergencyCallButton
+      prompt={alert && ALERT_KINDS[alert.kind].emergencyPrompt}
+    />
   );
+  const askManager = <AskManagerButton alertId={alertId} />;
+  // Large text or the offline banner would push an inline call button off the screen.
+  const isCallInFooter = isLarge || !isOnline;
+  return {
+    inline: isCallInFooter ? askManager : emergencyCall,
+    footer: (
+      <>
+        {alert?.state === 'open' && <AcknowledgeButton alertId={alertId} />}
+        {isCallInFooter ? emergencyCall : askManager}
+      </>
+    ),
+  };
 };
 
-const AlertDetail = ({ alertId, ownerId, context }) => {
+/** One alert. With `ownerId` it is read-only, and offers to call the patient. */
+const AlertDetailScreen = ({ route, context }) => {
+  const { alertId, ownerId } = route.params;
   const query = useAlert(alertId, ownerId);
   const alert = query.data;
   useMarkAlertSeen(alert, ownerId);
 
-  const footer = ownerId ? (
+  const patientButtons = usePatientButtons(alertId, alert);
+  const callPatient = (
     <Button
       icon="phone"
       label={`Call ${context.patientName}`}
       onPress={() => callPhone(context.patientPhone)}
     />
-  ) : (
-    alert && <PatientActions alert={alert} />
   );
+  const buttons = ownerId ? { footer: callPatient } : patientButtons;
 
   return (
     <Screen
       title="Alert"
       readAloudText={
         alert &&
-        `${formatAlertHeadline(alert, context)}. ${describeAlert(alert, context)}`
+        expandUnits(
+          `${formatAlertHeadline(alert, context)}. ${describeAlert(alert, context)}`,
+        )
       }
       offlineMessage={
         ownerId || alert?.state !== 'open'
           ? 'You can still call.'
-          : 'You can still call, but not acknowledge.'
+          : 'You can call now, and acknowledge once you’re back online.'
       }
       onRefresh={query.refetch}
-      footer={footer}
+      footer={buttons.footer}
     >
       <QueryState
         query={query}
@@ -106,27 +104,11 @@ const AlertDetail = ({ alertId, ownerId, context }) => {
           </>
         )}
       </QueryState>
-      {!ownerId && (
-        <EmergencyCallButton
-          prompt={alert && ALERT_KINDS[alert.kind].emergencyPrompt}
-        />
-      )}
+      {buttons.inline}
       <TimeZoneNote context={context} />
       <Disclaimer compact />
     </Screen>
   );
 };
 
-/** One alert. With `ownerId` it is read-only, and offers to call the patient. */
-const AlertDetailScreen = ({ route }) => {
-  const { alertId, ownerId } = route.params;
-  return (
-    <PatientContext ownerId={ownerId} title="Alert">
-      {context => (
-        <AlertDetail alertId={alertId} ownerId={ownerId} context={context} />
-      )}
-    </PatientContext>
-  );
-};
-
-export default AlertDetailScreen;
+export default withPatientContext(AlertDetailScreen);

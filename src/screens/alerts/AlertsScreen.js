@@ -1,13 +1,15 @@
 import AlertLimitsCard from '../../components/alerts/AlertLimitsCard';
 import AlertRow from '../../components/alerts/AlertRow';
-import PatientContext from '../../components/alerts/PatientContext';
 import TimeZoneNote from '../../components/alerts/TimeZoneNote';
 import { EmptyState, PagedList, Screen } from '../../components/common';
 import { describeOpenAlerts } from '../../content/alerts';
 import { useAlerts } from '../../hooks/useAlerts';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
+import { withPatientContext } from '../vitals/withPatientContext';
 
-const AlertList = ({ ownerId, context }) => {
+/** The patient's alerts, or with `ownerId` those that she shares with this viewer. */
+const AlertsScreen = ({ route, context }) => {
+  const ownerId = route.params?.ownerId;
   const query = useAlerts(ownerId);
   const openRoute = useOpenRoute();
   const { patientName, timeZone } = context;
@@ -52,14 +54,4 @@ const AlertList = ({ ownerId, context }) => {
   );
 };
 
-/** The patient's alerts, or with `ownerId` those that she shares with this viewer. */
-const AlertsScreen = ({ route }) => {
-  const ownerId = route.params?.ownerId;
-  return (
-    <PatientContext ownerId={ownerId} title="Alerts">
-      {context => <AlertList ownerId={ownerId} context={context} />}
-    </PatientContext>
-  );
-};
-
-export default AlertsScreen;
+export default withPatientContext(AlertsScreen);

@@ -52,7 +52,7 @@ test('a card opens its trend', async () => {
 test('values from an earlier day are not shown as normal or as last night', async () => {
   await renderHome({ vitals: buildVitals(2 * DAY_MS) });
 
-  expect(await screen.findAllByText(/^None today.*days ago$/)).toHaveLength(2);
+  expect(await screen.findAllByText(/^Old reading.*days ago$/)).toHaveLength(2);
   expect(screen.queryByText(/In range/)).toBeNull();
   expect(screen.getByText('No sleep recorded')).toBeOnTheScreen();
 });
