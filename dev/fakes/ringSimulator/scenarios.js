@@ -57,7 +57,7 @@ export const SCENARIOS = {
   },
   highHeartRate: {
     label: 'High heart rate',
-    hint: '134 bpm. The next ten minutes are logged ahead, so the alert comes within a minute, and other heart rates follow only after them.',
+    hint: '134 bpm. The next ten minutes are logged ahead, so the alert comes at this sync or the next, and other heart rates follow only after them.',
     createLogs: startedAt => createHeartRateEpisodeLogs(startedAt, 134),
   },
   lowHeartRate: {
