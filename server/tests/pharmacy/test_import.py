@@ -53,6 +53,7 @@ SPREADSHEET_FILES = {
     "duplicate row": f"{CLEAN_FILE}{ASPIRIN}\n",
     "upper-case booleans": CLEAN_FILE.replace("true", "TRUE").replace("false", "FALSE"),
     "yes and no": CLEAN_FILE.replace("true", "yes").replace("false", "No"),
+    "form in another case": CLEAN_FILE.replace(",tablet,", ",Tablet.,"),
     "padded cells": CLEAN_FILE.replace("Norvasc", " Norvasc\u00a0"),
     "thousands separator": CLEAN_FILE.replace("1604", '"1,604"'),
     "zero decimals": CLEAN_FILE.replace("1604", "1604.00"),
@@ -73,6 +74,7 @@ def test_spreadsheet_file_gives_the_same_rows(text):
         ("dea_schedule", "schedule", "the required column dea_schedule is missing"),
         ("360", "3.60", "line 3, column price_cents"),
         ("360", "-360", "line 3, column price_cents"),
+        ("1604", "1.60E+03", "line 2, column price_cents: .* scientific notation"),
         ("Norvasc", "", "line 2, column name"),
         ("Norvasc", "Nor\x00vasc", "line 2, column name"),
         ("A-1", "4.5E+10", "line 2, column sku"),
@@ -84,6 +86,16 @@ def test_spreadsheet_file_gives_the_same_rows(text):
 def test_bad_file_names_the_line_and_column(cell, replacement, expected_problem):
     with pytest.raises(CatalogFileError, match=expected_problem):
         read_text(CLEAN_FILE.replace(cell, replacement))
+
+
+def test_categories_that_differ_in_case_are_one():
+    rows = read_text(CLEAN_FILE.replace("Pain", "HEART")).rows
+
+    assert [row["category"] for row in rows] == ["Heart", "Heart"]
+
+
+def test_decomposed_accent_is_composed():
+    assert read_text(CLEAN_FILE.replace("Norvasc", "Norve\u0301")).rows[0]["name"] == "Norv\u00e9"
 
 
 def test_import_stores_the_rows_with_the_default_stock(run_import):

@@ -1,6 +1,7 @@
 """Parsers for the cells of a catalogue file. Each raises ValueError with the fix."""
 
 import re
+import unicodedata
 import uuid
 from collections.abc import Callable
 
@@ -14,7 +15,7 @@ _BOOLEANS = {
     **dict.fromkeys(("false", "f", "no", "n", "0"), False),
 }
 _INTEGER = re.compile(r"(\d+|[1-9]\d{0,2}(?:[,. '’]\d{3})+)(?:[.,]00?)?")
-_SCIENTIFIC_NOTATION = re.compile(r"\d[.,]\d+e\+\d+", re.IGNORECASE)
+_SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?e\+\d+", re.IGNORECASE)
 _SPREADSHEET_ERROR = re.compile(r"#(?:N/A|[A-Z/0]+[!?]|#+)")
 _SCHEDULE = re.compile(r"(?:c|schedule)?[- ]?(?:i{1,3}|iv|v|[1-5])n?", re.IGNORECASE)
 
@@ -43,9 +44,24 @@ def parse_summary(cell: str) -> str:
     return parse_text(cell, MAX_SUMMARY_LENGTH)
 
 
-def parse_sku(cell: str) -> str:
+def parse_keywords(cell: str) -> str:
+    """Return a form or a route in lower case, so that "Tablet." and "tablet" are one value."""
+    return unicodedata.normalize("NFKC", parse_text(cell)).lower().rstrip(".")
+
+
+def parse_required_keywords(cell: str) -> str:
+    return parse_required_text(parse_keywords(cell))
+
+
+def _refuse_scientific_notation(cell: str) -> None:
     if _SCIENTIFIC_NOTATION.fullmatch(cell):
-        raise ValueError(f"{cell!r} was rounded by a spreadsheet; format the column as text")
+        raise ValueError(
+            f"{cell!r} is in scientific notation, which can hide digits; format the column as text"
+        )
+
+
+def parse_sku(cell: str) -> str:
+    _refuse_scientific_notation(cell)
     return parse_required_text(cell)
 
 
@@ -74,6 +90,7 @@ def create_integer_parser(minimum: int, maximum: int) -> Callable[[str], int | N
     def parse_integer(cell: str) -> int | None:
         if not cell:
             return None
+        _refuse_scientific_notation(cell)
         match = _INTEGER.fullmatch(cell) if len(cell) <= 20 else None
         value = int(re.sub(r"\D", "", match[1])) if match else None
         if value is None or not minimum <= value <= maximum:

@@ -2,6 +2,7 @@
 
 import csv
 import re
+import unicodedata
 from collections import Counter
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass, field
@@ -25,8 +26,8 @@ COLUMNS = {
     "generic_name": Column("generic_name", cells.parse_required_text),
     "brand_name": Column("brand_name", cells.parse_optional_text, is_required=False),
     "strength": Column("strength", cells.parse_text),
-    "dosage_form": Column("dosage_form", cells.parse_required_text),
-    "route": Column("route", cells.parse_text, is_required=False),
+    "dosage_form": Column("dosage_form", cells.parse_required_keywords),
+    "route": Column("route", cells.parse_keywords, is_required=False),
     "pack": Column("pack", cells.parse_required_text),
     "rx_only": Column("rx_only", cells.parse_rx_only),
     "dea_schedule": Column("is_controlled", cells.parse_is_controlled),
@@ -84,7 +85,17 @@ def read_catalog(lines: list[str]) -> CatalogFile:
 
     if problems or not catalog.rows:
         raise CatalogFileError(problems or ["the file has a header and no rows"])
+    _unify_categories(catalog.rows)
     return catalog
+
+
+def _unify_categories(rows: list[dict[str, Any]]) -> None:
+    """Give the categories that differ only in case their most frequent spelling."""
+    spellings: dict[str, str] = {}
+    for category, _ in Counter(row["category"] for row in rows).most_common():
+        spellings.setdefault(category.casefold(), category)
+    for row in rows:
+        row["category"] = spellings[row["category"].casefold()]
 
 
 def _normalize_column_name(cell: str) -> str:
@@ -132,7 +143,10 @@ def _read_records(
     line_number = start_index + 1
     try:
         for record in reader:
-            yield line_number, [" ".join(cell.split()) for cell in record]
+            yield (
+                line_number,
+                [" ".join(unicodedata.normalize("NFC", cell).split()) for cell in record],
+            )
             line_number = start_index + reader.line_num + 1
     except csv.Error as error:
         raise CatalogFileError([f"line {line_number}: invalid CSV quoting ({error})"]) from error
