@@ -2,10 +2,8 @@
 
 import csv
 import json
-import os
 import string
 from collections import Counter
-from pathlib import Path
 from random import Random
 
 import pytest
@@ -13,24 +11,17 @@ import pytest
 from ringwell.models.drug import Drug
 from ringwell.services.catalog.search import search_drugs
 from tests.support.database import count_rows, delete_all_rows
+from tests.support.reference_data import get_reference_directory
 
-REPOSITORY_ROOT = Path(__file__).parents[3]
 MIN_HIT_RATE = 0.97
 GENERATED_CASE_COUNT = 200
 SEED = 2027
 
 
 @pytest.fixture(scope="module")
-def drugs_directory():
-    if not os.environ.get("REFERENCE_DATA_DIR"):
-        pytest.exit("Set REFERENCE_DATA_DIR to a directory that contains drugs/", returncode=1)
-    return REPOSITORY_ROOT / os.environ["REFERENCE_DATA_DIR"] / "drugs"
-
-
-@pytest.fixture(scope="module")
-def rows(migrated_app, drugs_directory):
+def rows(migrated_app):
     """The file's rows, imported once for this module."""
-    path = drugs_directory / "catalog.csv"
+    path = get_reference_directory("drugs") / "catalog.csv"
     with migrated_app.app_context(), path.open(newline="", encoding="utf-8") as stream:
         arguments = ["catalog", "import", str(path), "--default-stock", "10"]
         migrated_app.test_cli_runner().invoke(args=arguments, catch_exceptions=False)
@@ -89,8 +80,10 @@ def test_every_scheduled_item_is_controlled(rows):
     assert count_rows(Drug, is_controlled=True) == sum(bool(row["dea_schedule"]) for row in rows)
 
 
-def test_reference_queries_hit_in_the_top_five(rows, drugs_directory):
-    cases = json.loads((drugs_directory / "search-queries.json").read_text(encoding="utf-8"))
+def test_reference_queries_hit_in_the_top_five(rows):
+    cases = json.loads(
+        (get_reference_directory("drugs") / "search-queries.json").read_text(encoding="utf-8")
+    )
 
     assert_hit_rate("reference", [(case["query"], case["expected_substring"]) for case in cases])
 

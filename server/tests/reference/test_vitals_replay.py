@@ -1,10 +1,8 @@
 """Replays the recordings in `$REFERENCE_DATA_DIR/vitals` through the API."""
 
 import csv
-import os
 from collections import Counter
 from datetime import timedelta
-from pathlib import Path
 from random import Random
 
 import pytest
@@ -16,16 +14,14 @@ from ringwell.schemas.readings import MAX_BATCH_SIZE
 from ringwell.services.sleep import list_sleep_periods
 from tests.support.database import count_rows
 from tests.support.readings import RingClient, build_reading
+from tests.support.reference_data import get_reference_directory
 
-REPOSITORY_ROOT = Path(__file__).parents[3]
 START_DATE = get_now().date() - timedelta(days=40)
 
 
 def load_recording(file_name):
-    if not os.environ.get("REFERENCE_DATA_DIR"):
-        pytest.exit("Set REFERENCE_DATA_DIR to a directory that contains vitals/", returncode=1)
     start_at = get_day_start(START_DATE, "UTC")
-    path = REPOSITORY_ROOT / os.environ["REFERENCE_DATA_DIR"] / "vitals" / file_name
+    path = get_reference_directory("vitals") / file_name
     with path.open(newline="") as stream:
         return [
             build_reading(
