@@ -1,4 +1,5 @@
 import { useSharedPatients } from '../../hooks/useFamily';
+import NotificationPrompt from '../account/NotificationPrompt';
 import { QueryState, RowGroup, SectionTitle } from '../common';
 import SharedPatientRow from './SharedPatientRow';
 
@@ -23,6 +24,9 @@ const FollowedPatients = ({ empty }) => {
           <SharedPatientRow key={patient.ownerId} patient={patient} />
         ))}
       </RowGroup>
+      {empty && (
+        <NotificationPrompt message="Ringwell needs them to tell you straight away when your relative has an alert or a report." />
+      )}
     </>
   );
 };

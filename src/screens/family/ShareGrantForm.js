@@ -67,7 +67,7 @@ const ShareGrantForm = ({ grant }) => {
           grant={grant}
           subtitle={
             isAccepted
-              ? `${phone} · since ${formatDate(grant.acceptedAt)}`
+              ? `${phone}\nSince ${formatDate(grant.acceptedAt)}`
               : `Sent ${formatAge(grant.invitedAt)}`
           }
         />
@@ -96,7 +96,7 @@ const ShareGrantForm = ({ grant }) => {
             : `${phone} will not be able to see anything about you.`
         }
         confirmLabel={revokeLabel}
-        cancelLabel="Keep it"
+        cancelLabel={isAccepted ? 'Keep sharing' : 'Keep invitation'}
         loading={revokeGrant.isPending}
         error={revokeGrant.error}
         onConfirm={handleRevoke}

@@ -4,10 +4,13 @@ import { describeVitals } from '../../content/latestVitals';
 import { useHome } from '../../hooks/useHome';
 import { useNow } from '../../hooks/useNow';
 import { isAccessEnded } from '../../hooks/useSharedAccess';
+import { useDisplay } from '../../theme';
+import { getFirstName } from '../../utils/text';
 import SharedDashboard from './SharedDashboard';
 
 const SharedPatientScreen = ({ navigation, route }) => {
   const query = useHome(route.params.ownerId);
+  const { isNarrow } = useDisplay();
   const now = useNow();
   const home = query.data;
 
@@ -27,7 +30,7 @@ const SharedPatientScreen = ({ navigation, route }) => {
   }
   return (
     <Screen
-      title={home?.name ?? 'Family'}
+      title={(isNarrow ? getFirstName(home?.name) : home?.name) || 'Family'}
       readAloudText={
         home?.vitals &&
         describeVitals(home.vitals, { timeZone: home.timeZone, now })
