@@ -1,0 +1,61 @@
+"""Current medicines, and how many of their doses the patient marked as taken."""
+
+import calendar
+from datetime import date, datetime, time
+
+from ringwell.models.medication import DoseStatus, DoseUnit, Medication, MedicationState
+from ringwell.models.profile import Profile
+from ringwell.services.health_summary.document import Entry, Section
+from ringwell.services.medications.queries import list_current_medications, list_dose_records
+from ringwell.services.medications.schedules import get_wall_clock, iterate_due_doses
+
+IRREGULAR_UNIT_NAMES = {DoseUnit.MILLILITRE: ("mL", "mL"), DoseUnit.PATCH: ("patch", "patches")}
+
+
+def build_medicines_section(profile: Profile, first_date: date, now: datetime) -> Section:
+    wall_clock = get_wall_clock(now, profile.time_zone)
+    records = list_dose_records(profile.id, first_date)
+    entries = []
+    for medication in list_current_medications(profile.id):
+        statuses = {
+            (record.dose_time_id, record.date): record.status
+            for record in records
+            if record.medication_id == medication.id and record.status is not DoseStatus.UNDONE
+        }
+        dose_count = len({*iterate_due_doses(medication.schedules, first_date, wall_clock), *statuses})
+        details = [
+            "Paused" if medication.state is MedicationState.PAUSED else None,
+            _describe_schedule(medication) if medication.instructions else None,
+            _describe_doses(list(statuses.values()), dose_count),
+        ]
+        value = medication.instructions or _describe_schedule(medication)
+        entries.append(Entry(medication.name, value, " · ".join(filter(None, details)) or None))
+    return Section("medicines", "Current medicines", entries, "None recorded")
+
+
+def _describe_doses(statuses: list[DoseStatus], dose_count: int) -> str | None:
+    if dose_count == 0:
+        return None
+    noun = "dose" if dose_count == 1 else "doses"
+    text = f"{statuses.count(DoseStatus.TAKEN)} of {dose_count} {noun} marked as taken"
+    skipped_count = statuses.count(DoseStatus.SKIPPED)
+    return f"{text}, {skipped_count} skipped" if skipped_count else text
+
+
+def _describe_schedule(medication: Medication) -> str:
+    schedule = medication.schedules[-1]
+    if not schedule.dose_times:
+        return "Only when needed"
+    unit = medication.unit
+    singular, plural = IRREGULAR_UNIT_NAMES.get(unit, (unit.value, f"{unit.value}s"))
+    text = ", ".join(
+        f"{dose.units:g} {singular if dose.units == 1 else plural} at {_format_time(dose.time)}"
+        for dose in schedule.dose_times
+    )
+    if len(schedule.weekdays) == len(calendar.day_name):
+        return text
+    return f"{text}, on {', '.join(calendar.day_name[day - 1] for day in schedule.weekdays)}"
+
+
+def _format_time(dose_time: time) -> str:
+    return f"{dose_time:%I:%M %p}".lstrip("0").lower()

@@ -1,0 +1,1 @@
+"""My medicines: schedules, doses, supply and renewal."""

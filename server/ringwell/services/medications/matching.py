@@ -1,0 +1,48 @@
+"""Relates a patient's medicines to the catalogue."""
+
+import re
+from itertools import pairwise
+
+from sqlalchemy import func, select
+
+from ringwell.extensions import db
+from ringwell.models.drug import Drug
+from ringwell.models.medication import DoseUnit, Medication
+from ringwell.services.catalog.tokens import parse_query
+
+# Only packs that count single doses. The size of "1 inhaler" or "1 bottle" is unknown.
+_COUNTED_PACK = re.compile(r"(\d+) ?(tablet|capsule|patch|ml|dose|puff)(?:e?s)?", re.IGNORECASE)
+
+
+def parse_pack(drug: Drug) -> tuple[int, DoseUnit] | None:
+    """Return `(30, DoseUnit.TABLET)` for "30 tablets", or None for a pack without a count."""
+    match = _COUNTED_PACK.fullmatch(drug.pack)
+    return (int(match[1]), DoseUnit(match[2].lower())) if match else None
+
+
+def is_same_product(medication: Medication, drug: Drug) -> bool:
+    """Return whether `drug` refills `medication`: the same name, strength and form."""
+    if medication.drug is not None:
+        return medication.drug.product_key == drug.product_key
+    return parse_query(medication.name) == parse_query(drug.display_name)
+
+
+def find_ingredients(name: str) -> list[str]:
+    """Return the ingredients of a typed `name`: by brand, else by its words, else the name."""
+    words = parse_query(name).words
+    if not words:
+        return [name.casefold()]
+    phrase = " ".join(words)
+    brand_name = func.lower(Drug.brand_name)
+    brand_ingredients = db.session.scalar(
+        select(Drug.active_ingredients)
+        .where(func.split_part(brand_name, " ", 1) == words[0])
+        .order_by(brand_name != phrase, func.cardinality(Drug.active_ingredients))
+        .limit(1)
+    )
+    terms = [*words, *map(" ".join, pairwise(words))]
+    ingredient_lists = db.session.scalars(
+        select(Drug.active_ingredients).where(Drug.active_ingredients.overlap(terms)).distinct()
+    )
+    known_ingredients = {name for ingredients in ingredient_lists for name in ingredients}
+    return [term for term in terms if term in known_ingredients] or brand_ingredients or [phrase]

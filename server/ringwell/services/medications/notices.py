@@ -1,0 +1,74 @@
+"""Notifies about a low supply and an expiring prescription. Neither text names a medicine."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import Date, cast, extract, func, select
+
+from ringwell.extensions import db
+from ringwell.models.medication import Medication
+from ringwell.models.notification import NotificationChannel
+from ringwell.models.prescription import Prescription
+from ringwell.models.profile import Profile
+from ringwell.services.medications.renewals import find_open_order
+from ringwell.services.medications.supply import LOW_SUPPLY_PERIOD
+from ringwell.services.notifications import notify_user
+from ringwell.services.prescription_usage import get_used_quantities
+
+FIRST_LOCAL_HOUR = 9
+LAST_LOCAL_HOUR = 19
+EXPIRY_LEAD_TIME = timedelta(days=1)
+
+
+def notify_low_supplies(now: datetime) -> None:
+    """Notify once per low supply, in the daytime, unless a refill is already ordered."""
+    wall_clock = func.timezone(Profile.time_zone, now)
+    medications = db.session.scalars(
+        select(Medication)
+        .join(Profile)
+        .where(
+            Medication.low_supply_notified_at.is_(None),
+            # The bound of every zone, which lets the query use the partial index.
+            Medication.runs_out_on <= now.date() + LOW_SUPPLY_PERIOD + timedelta(days=1),
+            Medication.runs_out_on <= cast(wall_clock, Date) + LOW_SUPPLY_PERIOD.days,
+            extract("hour", wall_clock).between(FIRST_LOCAL_HOUR, LAST_LOCAL_HOUR),
+        )
+        .with_for_update(of=Medication, key_share=True, skip_locked=True)
+    ).all()
+    unordered = [medication for medication in medications if not find_open_order(medication)]
+    for medication in unordered:
+        medication.low_supply_notified_at = now
+    for user_id in {medication.user_id for medication in unordered}:
+        notify_user(
+            user_id,
+            kind="low_supply",
+            title="A medicine is running low",
+            body="You have a week or less left. Tap to renew it.",
+            channel=NotificationChannel.REMINDERS,
+        )
+    db.session.commit()
+
+
+def notify_expiring_prescriptions(now: datetime) -> None:
+    """Notify once about each prescription that is unused on its last day."""
+    prescriptions = db.session.scalars(
+        select(Prescription)
+        .where(
+            Prescription.expires_at.between(now, now + EXPIRY_LEAD_TIME),
+            Prescription.revoked_at.is_(None),
+            Prescription.expiry_notified_at.is_(None),
+        )
+        .with_for_update(of=Prescription, key_share=True, skip_locked=True)
+    ).all()
+    used_ids = {key[0] for key in get_used_quantities([row.id for row in prescriptions])}
+    for prescription in prescriptions:
+        if prescription.id not in used_ids:
+            prescription.expiry_notified_at = now
+            notify_user(
+                prescription.user_id,
+                kind="prescription_expiry",
+                title="Your prescription expires within a day",
+                body="You have not ordered from it yet. Tap to order.",
+                data={"prescriptionId": str(prescription.id)},
+                channel=NotificationChannel.REMINDERS,
+            )
+    db.session.commit()
