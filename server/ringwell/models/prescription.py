@@ -45,7 +45,8 @@ class Prescription(OwnedMixin, Base):
     )
     doctor_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("doctor.id"))
     issued_at: Mapped[datetime]
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+    expiry_notified_at: Mapped[datetime | None]
     revoked_at: Mapped[datetime | None]
     reissued_at: Mapped[datetime | None]
 

@@ -21,7 +21,10 @@ RENEWAL_KINDS = ("ordered", "cart", "consulting", "consultation", "doctors", "se
 
 
 def create_time_field(**kwargs: Any) -> fields.Time:
-    metadata = {"description": "Local wall-clock time", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$"}
+    metadata = {
+        "description": "Local wall-clock time",
+        "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$",
+    }
     return fields.Time("%H:%M", metadata=metadata, **kwargs)
 
 

@@ -14,6 +14,7 @@ from ringwell.models.prescription import Prescription
 from ringwell.models.profile import Profile
 from ringwell.pagination import Page, PageQuery, paginate
 from ringwell.services.audit import add_audit_entry, record_read
+from ringwell.services.medications.deliveries import top_up_supplies
 from ringwell.services.notifications import notify_user
 from ringwell.services.order_state import set_order_state
 from ringwell.services.orders import close_order, lock_order_with_owner
@@ -76,6 +77,7 @@ def deliver_order(order_id: uuid.UUID, now: datetime) -> Order:
     """The one place where an order becomes delivered, which happens once."""
     order = _lock_for_change(order_id, (OrderState.SHIPPED,))
     set_order_state(order, OrderState.DELIVERED, now)
+    top_up_supplies(order, now)
     _notify_patient(order, "Your order has arrived", "Open Ringwell to set your dose reminders.")
     db.session.commit()
     return order

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from ringwell.models.drug import Drug
 from ringwell.services.catalog.tokens import parse_query
+from ringwell.services.medications.queries import list_current_medications
 
 
 @dataclass(frozen=True)
@@ -24,7 +25,10 @@ class SharedIngredient:
 
 def list_current_medicines(user_id: uuid.UUID) -> list[CurrentMedicine]:
     """Return what the patient takes now, for the checkout warning and the pharmacist."""
-    return []
+    return [
+        CurrentMedicine(medication.name, medication.active_ingredients)
+        for medication in list_current_medications(user_id)
+    ]
 
 
 def find_shared_ingredients(

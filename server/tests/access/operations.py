@@ -11,12 +11,21 @@ MESSAGE = {"id": ANY_ID, "text": "Hello"}
 # An invalid request would be refused with 422 before the owner of its resource is checked.
 REQUEST_BODIES = {
     "issuePrescription": {"items": [{"drugId": ANY_ID, "dose": "One a day", "qty": 1}]},
+    "recordDose": {
+        "doseTimeId": ANY_ID,
+        "date": "2026-01-01",
+        "status": "taken",
+        "recordedAt": "2026-01-01T08:00:00Z",
+    },
     "sendConsultMessage": MESSAGE,
     "sendDoctorReply": MESSAGE,
     "sendEncouragement": MESSAGE,
     "setConsultationAlertLimits": {"hrHigh": 120, "hrLow": 45, "spo2Low": 88},
+    "setMedicationState": {"state": "paused"},
+    "setMedicationSupply": {"supplyUnits": 1},
     "updateAddress": {"recipient": "A", "phone": "+12025550170", "line": "B", "city": "C"},
     "updateMeasurement": {"kind": "blood_pressure", "systolic": 120, "diastolic": 80},
+    "updateMedication": {"unit": "tablet", "weekdays": [1], "doseTimes": []},
     "updateShareGrant": {"scopes": ["vitals"]},
 }
 QUERY_STRINGS = {

@@ -28,6 +28,7 @@ TABLES_BY_PARAMETER = {
     "grant_id": "share_grant",
     "image_id": "image",
     "measurement_id": "measurement",
+    "medication_id": "medication",
     "order_id": "order",
     "payment_id": "payment",
     "prescription_id": "prescription",

@@ -7,7 +7,7 @@ from ringwell.errors import ApiError
 from ringwell.local_time import get_local_date
 from ringwell.models.consultation import Consultation
 from ringwell.models.profile import Profile
-from ringwell.services.health_summary import readings
+from ringwell.services.health_summary import medicines, readings
 from ringwell.services.health_summary.document import Entry, HealthSummary, Section
 from ringwell.services.measurement_series import SUMMARY_DAY_COUNT
 
@@ -28,6 +28,7 @@ def build_allergies_section(profile: Profile, first_date: date, now: datetime) -
 SECTION_BUILDERS: list[SectionBuilder] = [
     build_conditions_section,
     build_allergies_section,
+    medicines.build_medicines_section,
     readings.build_ring_section,
     readings.build_measurements_section,
     readings.build_alerts_section,

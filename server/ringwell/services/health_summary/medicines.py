@@ -22,7 +22,9 @@ def build_medicines_section(profile: Profile, first_date: date, now: datetime) -
             for record in records
             if record.medication_id == medication.id and record.status is not DoseStatus.UNDONE
         }
-        dose_count = len({*iterate_due_doses(medication.schedules, first_date, wall_clock), *statuses})
+        dose_count = len(
+            {*iterate_due_doses(medication.schedules, first_date, wall_clock), *statuses}
+        )
         details = [
             "Paused" if medication.state is MedicationState.PAUSED else None,
             _describe_schedule(medication) if medication.instructions else None,

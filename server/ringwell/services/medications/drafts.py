@@ -39,7 +39,9 @@ def get_prescription(prescription_id: uuid.UUID) -> Prescription:
     return prescription
 
 
-def list_order_drafts(user_id: uuid.UUID, order_id: uuid.UUID, now: datetime) -> list[MedicationDraft]:
+def list_order_drafts(
+    user_id: uuid.UUID, order_id: uuid.UUID, now: datetime
+) -> list[MedicationDraft]:
     order = get_owned(Order, order_id)
     prescription = get_prescription(order.prescription_id) if order.prescription_id else None
     is_fresh = order.delivered_at is not None and now - order.delivered_at < FRESH_DELIVERY_PERIOD
@@ -47,7 +49,9 @@ def list_order_drafts(user_id: uuid.UUID, order_id: uuid.UUID, now: datetime) ->
     return _build_drafts(user_id, pack_counts, prescription)
 
 
-def list_prescription_drafts(user_id: uuid.UUID, prescription_id: uuid.UUID) -> list[MedicationDraft]:
+def list_prescription_drafts(
+    user_id: uuid.UUID, prescription_id: uuid.UUID
+) -> list[MedicationDraft]:
     prescription = get_prescription(prescription_id)
     return _build_drafts(user_id, {item.drug: 0 for item in prescription.items}, prescription)
 

@@ -52,7 +52,11 @@ def find_open_order(medication: Medication) -> Order | None:
         select(Order).where(Order.user_id == medication.user_id, Order.state.in_(OPEN_STATES))
     )
     return next(
-        (order for order in orders if any(is_same_product(medication, i.drug) for i in order.items)),
+        (
+            order
+            for order in orders
+            if any(is_same_product(medication, i.drug) for i in order.items)
+        ),
         None,
     )
 
