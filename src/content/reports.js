@@ -1,6 +1,6 @@
 // Wording for reports.
 import { formatDuration } from '../utils/dates';
-import { countDays, formatPeriod } from '../utils/periods';
+import { abbreviateMonths, countDays, formatPeriod } from '../utils/periods';
 import { formatCount } from '../utils/text';
 import {
   describeChange,
@@ -32,6 +32,12 @@ const SHORT_DISCLAIMER = 'For reference only. This is not a diagnosis.';
 
 export const formatReportPeriod = ({ period, from, to }) =>
   formatPeriod({ range: period, from, to });
+
+/** Formats a list row's title, such as "Week of 4 to 10 Jan". */
+export const formatReportTitle = report =>
+  report.period === 'week'
+    ? `Week of ${abbreviateMonths(formatReportPeriod(report))}`
+    : formatReportPeriod(report);
 
 /** Formats as "Ring worn 21 h" or "Ring worn 21 h a day". */
 export const formatWearTime = report => {
@@ -66,7 +72,7 @@ export const listReportRows = ({ period, stats, glucoseUnit }) =>
       const unit = MEASURES[kind].unit ?? glucoseUnit;
       const isAverage = primary.count > 1;
       const spread = secondary
-        ? formatCount(primary.count, 'reading')
+        ? `Top ${formatRange(primary, unit).replace(` ${unit}`, '')}`
         : formatRange(primary, unit);
       return {
         kind,
@@ -87,8 +93,8 @@ export const formatReportSummary = report => {
   const { hr, spo2, sleep } = report.stats;
   return [
     hr && formatValue(hr.avg, 'bpm'),
-    spo2 && `${formatValue(spo2.avg, '%')} oxygen`,
-    sleep && `${formatValue(sleep.avg, 'min')} asleep`,
+    spo2 && formatValue(spo2.avg, '%'),
+    sleep && formatValue(sleep.avg, 'min'),
   ]
     .filter(Boolean)
     .map(text => text.replaceAll(' ', '\u00a0'))

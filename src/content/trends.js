@@ -1,7 +1,7 @@
 // Wording for a trend. None of it says "you", so it also serves a family viewer.
 import { colors, tones } from '../theme';
-import { addDays, formatTime, toWallClock } from '../utils/dates';
-import { formatPeriod } from '../utils/periods';
+import { addDays, formatDate, formatTime, toWallClock } from '../utils/dates';
+import { abbreviateMonths, formatPeriod } from '../utils/periods';
 import {
   describeChange,
   expandUnits,
@@ -20,14 +20,19 @@ export const SECONDARY_LINE_COLOR = colors.accentDark;
 
 export const getMeasureColor = kind => tones[MEASURES[kind].tone].color;
 
+/** Formats the night that ends on `localDate` as "Fri 8 to Sat 9 Jan". */
+const formatNight = localDate => {
+  const evening = toWallClock(addDays(localDate, -1)).format('ddd D');
+  const weekday = toWallClock(localDate).format('ddd');
+  return `${evening} to ${weekday} ${abbreviateMonths(formatDate(localDate))}`;
+};
+
 export const formatPeriodTitle = (kind, period, today) => {
   if (period.range !== 'day') {
     return formatPeriod(period);
   }
   if (kind === 'sleep') {
-    return period.from === today
-      ? 'Last night'
-      : `Night before ${formatPeriod(period)}`;
+    return period.from === today ? 'Last night' : formatNight(period.from);
   }
   const names = { [today]: 'Today', [addDays(today, -1)]: 'Yesterday' };
   return names[period.from] ?? formatPeriod(period);

@@ -21,6 +21,10 @@ export const getPeriod = (range, localDate) => {
   };
 };
 
+/** Shortens each month after a day number, as in "28 Dec to 3 Jan". */
+export const abbreviateMonths = text =>
+  text.replace(/(\d [A-Z][a-z]{2})[a-z]+/g, '$1');
+
 export const countDays = ({ from, to }) =>
   toWallClock(to).diff(toWallClock(from), 'day') + 1;
 

@@ -50,7 +50,7 @@ test('a viewed trend survives a restart without the server', async ({
   server,
 }) => {
   const patient = await server.createPatient({ seeds: ['vitals'] });
-  const chart = page.getByRole('img', { name: /^Sleep, Night before/ });
+  const chart = page.getByRole('img', { name: /^Sleep, \w{3} \d+ to/ });
   await app.open(patient, 'Vitals', { kind: 'sleep' });
   await pressButton(page, 'Previous night');
   await expect(chart).toBeVisible();

@@ -32,11 +32,11 @@ test('sleep trends', async ({ page, app, server }) => {
   const patient = await server.createPatient({ seeds: ['vitals'] });
   await app.open(patient, 'Vitals', { kind: 'sleep' });
   await press(page, 'button', 'Previous night');
-  await expect(getChart(page, /^Sleep, Night before/)).toBeVisible();
+  await expect(getChart(page, /^Sleep, \w{3} \d+ to/)).toBeVisible();
   await app.captureScene('vitals-sleep-night');
 
   await press(page, 'radio', 'Week');
-  await expect(getChart(page, /^Sleep, .* to /)).toBeVisible();
+  await expect(getChart(page, /^Sleep, \d.* to /)).toBeVisible();
   await app.captureScene('vitals-sleep-week');
 });
 

@@ -37,11 +37,7 @@ const ChartFrame = ({
 
   return (
     <View>
-      <ChartTooltip
-        label={selected?.label}
-        position={selectedX / width}
-        hint="Touch for details"
-      />
+      <ChartTooltip label={selected?.label} position={selectedX / width} />
       <View
         accessible
         role="img"

@@ -12,6 +12,17 @@ const LANE_HEIGHT = 34;
 const BLOCK_HEIGHT = 22;
 const MIN_BLOCK_WIDTH = 2;
 
+const mergeAdjacentSegments = segments =>
+  segments.reduce((merged, segment) => {
+    const last = merged.at(-1);
+    if (last?.stage === segment.stage && last.endAt === segment.startAt) {
+      last.endAt = segment.endAt;
+    } else {
+      merged.push({ ...segment });
+    }
+    return merged;
+  }, []);
+
 /**
  * The stages of one night, one lane each.
  * @param {object} props
@@ -29,7 +40,7 @@ const Hypnogram = ({ segments, timeZone, accessibilityLabel }) => {
   const scaleX = createScale([startAt, endAt], [plot.left, plot.right]);
   const getLaneCenter = index => plot.top + (index + 0.5) * LANE_HEIGHT;
 
-  const blocks = segments.map(segment => ({
+  const blocks = mergeAdjacentSegments(segments).map(segment => ({
     ...segment,
     startX: scaleX(Date.parse(segment.startAt)),
     endX: scaleX(Date.parse(segment.endAt)),

@@ -5,6 +5,7 @@ import { buildPath } from './chartGeometry';
 
 const BAND_OPACITY = 0.16;
 const DOT_RADIUS = 4;
+const SINGLE_DOT_RADIUS = 6;
 
 /**
  * A line over its minimum-to-maximum band, for each run of `{x, y, minY, maxY}` coordinates.
@@ -50,7 +51,11 @@ const LineSeries = ({ runs, color, showsDots }) =>
             key={x}
             cx={x}
             cy={y}
-            r={DOT_RADIUS}
+            r={
+              runs.length === 1 && run.length === 1
+                ? SINGLE_DOT_RADIUS
+                : DOT_RADIUS
+            }
             fill={color}
             stroke={colors.surface}
             strokeWidth={1.5}

@@ -1,63 +1,69 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
 import Keypad from './Keypad';
 import {
-  applyKey,
   BACKSPACE_KEY,
   createNumberRules,
   isSystolicComplete,
-  setNumberText,
+  typeKey,
 } from './measurementForm';
-import NumberField from './NumberField';
+import NumberFields from './NumberFields';
 
 const FIELDS = [
-  { name: 'systolic', label: 'Top number', caption: 'SYS' },
-  { name: 'diastolic', label: 'Bottom number', caption: 'DIA' },
+  {
+    name: 'systolic',
+    label: 'Top number',
+    shortLabel: 'Top',
+    caption: 'SYS',
+    rules: createNumberRules({
+      missingMessage: 'Please enter the top number.',
+    }),
+  },
+  {
+    name: 'diastolic',
+    label: 'Bottom number',
+    shortLabel: 'Bottom',
+    caption: 'DIA',
+    rules: createNumberRules({
+      missingMessage: 'Please enter the bottom number.',
+    }),
+  },
 ];
 
 const BloodPressureFields = ({ form }) => {
-  const [activeName, setActiveName] = useState('systolic');
+  const [active, setActive] = useState({
+    name: 'systolic',
+    replacesText: true,
+  });
+  const activate = name => setActive({ name, replacesText: true });
 
   const handleKey = key => {
-    const returnsToSystolic =
-      key === BACKSPACE_KEY && form.getValues(activeName) === '';
-    const name = returnsToSystolic ? 'systolic' : activeName;
-    const text = applyKey(form.getValues(name), key);
-    setNumberText(form, name, text);
-    const advances =
-      name === 'systolic' && key !== BACKSPACE_KEY && isSystolicComplete(text);
-    setActiveName(advances ? 'diastolic' : name);
+    const isBackspace = key === BACKSPACE_KEY;
+    const name =
+      isBackspace && !form.getValues(active.name) ? 'systolic' : active.name;
+    const text = typeKey(form, name, key, active.replacesText);
+    if (name === 'systolic' && !isBackspace && isSystolicComplete(text)) {
+      activate('diastolic');
+    } else {
+      setActive({ name, replacesText: false });
+    }
   };
 
   return (
     <>
-      <View style={styles.fields}>
-        {FIELDS.map(field => (
-          <NumberField
-            key={field.name}
-            {...field}
-            control={form.control}
-            rules={createNumberRules({
-              missingMessage: `Please enter the ${field.label.toLowerCase()}.`,
-            })}
-            isActive={field.name === activeName}
-            onActivate={() => setActiveName(field.name)}
-          />
-        ))}
-      </View>
+      <NumberFields
+        control={form.control}
+        fields={FIELDS}
+        activeName={active.name}
+        onActivate={activate}
+      />
       <Keypad
         onKey={handleKey}
         onNext={() =>
-          setActiveName(activeName === 'systolic' ? 'diastolic' : 'systolic')
+          activate(active.name === 'systolic' ? 'diastolic' : 'systolic')
         }
       />
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: spacing.md },
-});
 
 export default BloodPressureFields;

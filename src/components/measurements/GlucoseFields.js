@@ -1,11 +1,20 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { MEAL_TIMINGS } from '../../content/measures';
 import { OptionsField } from '../forms';
 import Keypad from './Keypad';
-import { applyKey, createNumberRules, setNumberText } from './measurementForm';
-import NumberField from './NumberField';
+import { createNumberRules, typeKey } from './measurementForm';
+import NumberFields from './NumberFields';
 
+const GLUCOSE_FIELD = {
+  name: 'glucose',
+  label: 'The number on your meter',
+  shortLabel: 'Your meter shows',
+  rules: createNumberRules({
+    missingMessage: 'Please enter the number on your meter.',
+    allowsDecimal: true,
+  }),
+};
 const UNIT_OPTIONS = ['mg/dL', 'mmol/L'].map(unit => ({
   value: unit,
   label: unit,
@@ -18,8 +27,12 @@ const MEAL_OPTIONS = [
 const GlucoseFields = ({ form }) => {
   const { control } = form;
   const unit = useWatch({ control, name: 'glucoseUnit' });
-  const handleKey = key =>
-    setNumberText(form, 'glucose', applyKey(form.getValues('glucose'), key));
+  const [replacesText, setReplacesText] = useState(true);
+
+  const handleKey = key => {
+    typeKey(form, 'glucose', key, replacesText);
+    setReplacesText(false);
+  };
 
   return (
     <>
@@ -29,19 +42,11 @@ const GlucoseFields = ({ form }) => {
         layout="chips"
         options={UNIT_OPTIONS}
       />
-      <View style={styles.row}>
-        <NumberField
-          isActive
-          control={control}
-          name="glucose"
-          label="The number on your meter"
-          caption={unit}
-          rules={createNumberRules({
-            missingMessage: 'Please enter the number on your meter.',
-            allowsDecimal: true,
-          })}
-        />
-      </View>
+      <NumberFields
+        control={control}
+        fields={[{ ...GLUCOSE_FIELD, caption: unit }]}
+        activeName="glucose"
+      />
       <Keypad onKey={handleKey} />
       <OptionsField
         control={control}
@@ -53,7 +58,5 @@ const GlucoseFields = ({ form }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
 
 export default GlucoseFields;

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { colors, radii, shadows, spacing, useDisplay } from '../../theme';
 import { AppText, Icon, Touchable } from '../common';
 import { BACKSPACE_KEY } from './measurementForm';
@@ -9,9 +10,11 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 const KEY_HEIGHT = 64;
+const TALL_KEYS_MIN_HEIGHT = 700;
 
 const Key = ({ label, isSecondary = false, onPress, children }) => {
-  const { isShort, minTapTarget } = useDisplay();
+  const { minTapTarget } = useDisplay();
+  const { height } = useSafeAreaFrame();
   return (
     <Touchable
       aria-label={label}
@@ -20,7 +23,9 @@ const Key = ({ label, isSecondary = false, onPress, children }) => {
       style={[
         styles.key,
         isSecondary ? styles.secondaryKey : shadows.card,
-        { minHeight: isShort ? minTapTarget : KEY_HEIGHT },
+        {
+          minHeight: height < TALL_KEYS_MIN_HEIGHT ? minTapTarget : KEY_HEIGHT,
+        },
       ]}
     >
       {children}

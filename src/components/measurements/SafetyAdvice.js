@@ -26,6 +26,7 @@ const SafetyAdvice = ({ measurement, alertKind, isSaved, onClose }) => {
     <Screen
       title="What to do now"
       readAloudText={spokenText}
+      offlineMessage="You can still call for help."
       onBack={onClose}
       footer={
         <Button

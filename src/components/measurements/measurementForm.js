@@ -75,8 +75,14 @@ export const buildRequest = (kind, values, defaultValues) => {
   };
 };
 
-/** Stores keypad input as typing would: the form becomes dirty, and the field's error goes. */
-export const setNumberText = (form, name, text) => {
+/**
+ * Applies `key` to the field as typing would, and returns its text. With `replacesText`, as on a
+ * field that was just selected, a digit starts a new number.
+ */
+export const typeKey = (form, name, key, replacesText) => {
+  const startsOver = replacesText && /\d/.test(key);
+  const text = applyKey(startsOver ? '' : form.getValues(name), key);
   form.setValue(name, text, { shouldDirty: true });
   form.clearErrors(name);
+  return text;
 };

@@ -1,6 +1,6 @@
 import {
-  formatReportPeriod,
   formatReportSummary,
+  formatReportTitle,
   REPORT_PERIODS,
 } from '../../content/reports';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
@@ -8,12 +8,12 @@ import { ListRow } from '../common';
 
 const ReportRow = ({ report, ownerId }) => {
   const openRoute = useOpenRoute();
-  const period = formatReportPeriod(report);
+
   return (
     <ListRow
       icon={REPORT_PERIODS[report.period].icon}
       tone={report.period === 'day' ? 'primary' : 'accent'}
-      title={report.period === 'week' ? `Week of ${period}` : period}
+      title={formatReportTitle(report)}
       subtitle={formatReportSummary(report)}
       onPress={() =>
         openRoute('ReportDetail', { reportId: report.id, ownerId })

@@ -23,13 +23,13 @@ const StatisticsRow = ({ row }) => {
         title={title}
         subtitle={spread}
         value={
-          <>
+          <View style={isNarrow ? styles.inlineValue : styles.stackedValue}>
             <MetricValue
               variant="headline"
               text={unit === 'min' ? number : `${number} ${unit}`}
             />
             {isAverage && <AppText variant="caption">average</AppText>}
-          </>
+          </View>
         }
       />
       {change && (
@@ -54,6 +54,12 @@ const ReportStatistics = ({ report }) => (
 );
 
 const styles = StyleSheet.create({
+  stackedValue: { alignItems: 'flex-end' },
+  inlineValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+  },
   change: { marginTop: -spacing.sm, paddingBottom: spacing.md },
   indented: { paddingLeft: ICON_COLUMN_WIDTH },
 });

@@ -16,14 +16,14 @@ const DAY_MAX_GAPS_MS = { hr: 1.25 * HOUR_MS, spo2: 2 * HOUR_MS };
 // One missing day breaks the line, also next to a 25-hour day.
 const DAILY_MAX_GAP_MS = 36 * HOUR_MS;
 const MAX_DOTTED_POINT_COUNT = 14;
-const WEEKDAY_NAMES_MIN_WIDTH = 360;
+const FULL_LABELS_MIN_WIDTH = 360;
 
 /** The chart of a trend that has points; a single night has its own component. */
 const TrendChart = ({ trend, today }) => {
   const { isNarrow, width } = useDisplay();
   const { kind, range, points, stats } = trend;
   const sharedProps = {
-    ...getTimeAxis(trend, isNarrow || width < WEEKDAY_NAMES_MIN_WIDTH),
+    ...getTimeAxis(trend, isNarrow || width < FULL_LABELS_MIN_WIDTH),
     points: points.map(point => ({
       ...point,
       at: Date.parse(point.at),
@@ -48,6 +48,7 @@ const TrendChart = ({ trend, today }) => {
       secondaryColor={trend.secondaryStats ? SECONDARY_LINE_COLOR : undefined}
       limits={listDrawnLimits(trend)}
       upperBound={kind === 'spo2' ? 100 : undefined}
+      formatAxisValue={value => (kind === 'spo2' ? `${value}%` : String(value))}
       maxGapMs={isManual ? Infinity : ringMaxGapMs}
       showsDots={isManual || points.length <= MAX_DOTTED_POINT_COUNT}
     />

@@ -5,8 +5,8 @@ import {
   listLegendItems,
   listTrendNotes,
 } from '../../content/trends';
-import { colors, radii, spacing, tones } from '../../theme';
-import { MEASURES } from '../../content/measures';
+import { colors, radii, spacing } from '../../theme';
+
 import ChartLegend from '../charts/ChartLegend';
 import { AppText, Icon, Touchable } from '../common';
 import NoteLine from './NoteLine';
@@ -15,12 +15,11 @@ import NoteLine from './NoteLine';
 const TrendNotes = ({ trend, today }) => {
   const [isLegendOpen, setIsLegendOpen] = useState(false);
   const notes = listTrendNotes(trend, today);
-  const { tint } = tones[MEASURES[trend.kind].tone];
 
   return (
     <View>
       {notes.length > 0 && (
-        <View style={[styles.notes, { backgroundColor: tint }]}>
+        <View style={styles.notes}>
           {notes.map(note => (
             <NoteLine
               key={note.icon}
@@ -49,7 +48,12 @@ const TrendNotes = ({ trend, today }) => {
 };
 
 const styles = StyleSheet.create({
-  notes: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.badge },
+  notes: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.badge,
+    backgroundColor: colors.surfaceMuted,
+  },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   closedToggle: { marginBottom: -spacing.md },
   label: { flex: 1, paddingVertical: spacing.sm },

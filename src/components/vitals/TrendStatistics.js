@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../content/measures';
+import { formatNumber, formatValue } from '../../content/measures';
 import { getMeasureColor } from '../../content/trends';
 import { spacing, useDisplay } from '../../theme';
 import { AppText } from '../common';
+
+const MAX_SHORT_TEXT_LENGTH = 5;
+const LONG_COLUMNS_MIN_WIDTH = 360;
 
 const formatSpan = ({ min, max }) =>
   min === max ? String(min) : `${min}–${max}`;
@@ -15,8 +18,9 @@ const listCells = ({ kind, unit, stats, secondaryStats }) => {
     color: getMeasureColor(kind),
   };
   if (stats.count === 1) {
-    const label = kind === 'sleep' ? 'One night' : `One reading, in ${unit}`;
-    return [{ ...average, label }];
+    const label = kind === 'sleep' ? 'One night' : 'One reading';
+    const text = formatValue(stats.avg, unit, secondaryStats?.avg);
+    return [{ ...average, label, text }];
   }
   if (secondaryStats) {
     return [
@@ -36,9 +40,13 @@ const listCells = ({ kind, unit, stats, secondaryStats }) => {
 
 /** The lowest, average and highest value: three columns, or three rows when narrow. */
 const TrendStatistics = ({ trend }) => {
-  const { isNarrow } = useDisplay();
+  const display = useDisplay();
   const cells = listCells(trend);
-  const hasLongText = cells.some(({ text }) => text.length > 5);
+  const hasLongText =
+    cells.length > 1 &&
+    cells.some(({ text }) => text.length > MAX_SHORT_TEXT_LENGTH);
+  const isNarrow =
+    display.isNarrow || (hasLongText && display.width < LONG_COLUMNS_MIN_WIDTH);
   return (
     <View style={!isNarrow && styles.columns}>
       {cells.map(({ label, text, color }) => (

@@ -3,10 +3,11 @@ import { countDays } from '../../utils/periods';
 
 const HALF_HOUR_MS = 30 * 60_000;
 const DAY_TICK_HOURS = 6;
+const NARROW_DAY_TICK_HOURS = 8;
 const MONTH_TICK_DAYS = 7;
 
 // Ticks follow the wall clock, so they stay true on a day of 23 or 25 hours.
-const listHourTicks = ([startAt, endAt], timeZone) =>
+const listHourTicks = ([startAt, endAt], timeZone, stepHours) =>
   Array.from(
     { length: (endAt - startAt) / HALF_HOUR_MS },
     (_, index) => startAt + index * HALF_HOUR_MS,
@@ -14,7 +15,7 @@ const listHourTicks = ([startAt, endAt], timeZone) =>
     .map(at => ({ at, wallClock: toWallClock(at, timeZone) }))
     .filter(
       ({ wallClock }) =>
-        wallClock.minute() === 0 && wallClock.hour() % DAY_TICK_HOURS === 0,
+        wallClock.minute() === 0 && wallClock.hour() % stepHours === 0,
     )
     .map(({ at, wallClock }) => ({ at, label: wallClock.format('h a') }));
 
@@ -40,7 +41,11 @@ export const getTimeAxis = (trend, isNarrow) => {
     domain,
     xTicks:
       trend.range === 'day'
-        ? listHourTicks(domain, trend.timeZone)
+        ? listHourTicks(
+            domain,
+            trend.timeZone,
+            isNarrow ? NARROW_DAY_TICK_HOURS : DAY_TICK_HOURS,
+          )
         : listDayTicks(domain, trend, isNarrow),
   };
 };

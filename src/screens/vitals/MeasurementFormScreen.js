@@ -23,20 +23,28 @@ import {
 import MeasurementQuestionDialog from '../../components/measurements/MeasurementQuestionDialog';
 import SafetyAdvice from '../../components/measurements/SafetyAdvice';
 import { getAlertKind } from '../../content/measurementSafety';
-import { MEASUREMENT_KINDS, MEASURES } from '../../content/measures';
+import { MEASURES } from '../../content/measures';
 import {
   useMeasurements,
   useSaveMeasurement,
 } from '../../hooks/useMeasurements';
+import { useDisplay } from '../../theme';
 
-const KIND_OPTIONS = MEASUREMENT_KINDS.map(kind => ({
-  value: kind,
-  label: MEASURES[kind].title,
-}));
+const KIND_OPTIONS = [
+  { value: 'blood_pressure', label: 'Pressure' },
+  { value: 'glucose', label: 'Glucose' },
+];
+
+const listKindOptions = isNarrow =>
+  KIND_OPTIONS.map(({ value, label }) => ({
+    value,
+    label: isNarrow ? label : MEASURES[value].title,
+  }));
 
 /** Adds a reading of `params.kind`, or edits `params.measurement`. */
 const MeasurementFormScreen = ({ navigation, route }) => {
   const { measurement, kind: requestedKind } = route.params ?? {};
+  const { isNarrow } = useDisplay();
   const [kind, setKind] = useState(
     measurement?.kind ?? requestedKind ?? 'blood_pressure',
   );
@@ -53,6 +61,15 @@ const MeasurementFormScreen = ({ navigation, route }) => {
   const save = useSaveMeasurement({ isNew: !measurement });
   const [advice, setAdvice] = useState(null);
   const [isDeleted, setIsDeleted] = useState(false);
+
+  // The last unit can load after the form has opened. It never replaces one that is in use.
+  useEffect(() => {
+    const isUntouched =
+      !form.getValues('glucose') && !form.getFieldState('glucoseUnit').isDirty;
+    if (lastGlucoseUnit && isUntouched) {
+      form.setValue('glucoseUnit', lastGlucoseUnit);
+    }
+  }, [form, lastGlucoseUnit]);
 
   // Leaving after a render lets the unsaved-changes guard unmount first.
   useEffect(() => {
@@ -122,7 +139,7 @@ const MeasurementFormScreen = ({ navigation, route }) => {
       {!measurement && (
         <SegmentedControl
           label="Kind of reading"
-          options={KIND_OPTIONS}
+          options={listKindOptions(isNarrow)}
           value={kind}
           onChange={setKind}
         />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button } from '../../components/common';
+import { Button, IconButton } from '../../components/common';
 import VitalsOverview from '../../components/vitals/VitalsOverview';
 import { useProfile } from '../../hooks/useProfile';
 import { useDisplay } from '../../theme';
@@ -8,8 +8,10 @@ const HEADER_BUTTON_MIN_WIDTH = 360;
 
 const VitalsScreen = ({ navigation, route }) => {
   const { timeZone } = useProfile();
-  const { isNarrow, width } = useDisplay();
-  const isButtonInHeader = !isNarrow && width >= HEADER_BUTTON_MIN_WIDTH;
+  const { isNarrow, isShort, width } = useDisplay();
+  const hasRoomForLabel = !isNarrow && width >= HEADER_BUTTON_MIN_WIDTH;
+  // A full-width button would push the chart off a short screen.
+  const isButtonInHeader = hasRoomForLabel || isShort;
 
   // Each tap on a Home card brings new params, and starts again from that measure's day.
   const [visit, setVisit] = useState({ params: route.params, index: 0 });
@@ -17,14 +19,17 @@ const VitalsScreen = ({ navigation, route }) => {
     setVisit({ params: route.params, index: visit.index + 1 });
   }
 
-  const addButton = (
-    <Button
-      compact={isButtonInHeader}
-      icon="plus"
-      label="Add a reading"
-      onPress={() => navigation.navigate('AddMeasurement')}
-    />
-  );
+  const buttonProps = {
+    icon: 'plus',
+    label: 'Add a reading',
+    onPress: () => navigation.navigate('AddMeasurement'),
+  };
+  const addButton =
+    isButtonInHeader && !hasRoomForLabel ? (
+      <IconButton variant="primary" {...buttonProps} />
+    ) : (
+      <Button compact={isButtonInHeader} {...buttonProps} />
+    );
 
   return (
     <VitalsOverview

@@ -62,6 +62,20 @@ test('a dangerous reading gets its advice offline, and can be saved later', asyn
   expect(listPostedBodies(api)).toMatchObject([{ glucose: 48 }]);
 });
 
+test('typing over a saved reading replaces its numbers', async () => {
+  const measurement = buildMeasurement({ systolic: 130, diastolic: 80 });
+  const { api, user, hasGoneBack } = await renderScreen(MeasurementFormScreen, {
+    params: { measurement },
+  });
+
+  await pressButtons(user, ...'14291', 'Save reading');
+
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
+  expect(api.state.measurements).toMatchObject([
+    { id: measurement.id, systolic: 142, diastolic: 91 },
+  ]);
+});
+
 test('an edited reading can be deleted without a question about the edit', async () => {
   const measurement = buildMeasurement({ systolic: 130, diastolic: 80 });
   const { api, user, hasGoneBack } = await renderScreen(MeasurementFormScreen, {

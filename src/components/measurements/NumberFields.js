@@ -1,28 +1,24 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, spacing, useDisplay } from '../../theme';
 import { AppText } from '../common';
 import { FieldFrame } from '../forms';
 import { boxStyles } from '../forms/InputBox';
 
-/** A large number that `Keypad` fills. Pasting and a hardware keyboard work too. */
 const NumberField = ({
   control,
   name,
   rules,
   label,
+  shortLabel = label,
   caption,
   isActive,
   onActivate,
 }) => {
-  const { typography } = useDisplay();
+  const { typography, isNarrow } = useDisplay();
   const { field, fieldState } = useController({ control, name, rules });
   return (
-    <FieldFrame
-      label={label}
-      error={fieldState.error?.message}
-      style={styles.field}
-    >
+    <FieldFrame label={isNarrow ? shortLabel : label} style={styles.field}>
       <View
         style={[
           boxStyles.box,
@@ -54,7 +50,29 @@ const NumberField = ({
   );
 };
 
+/** A row of large numbers that `Keypad` fills. Pasting and a hardware keyboard work too. */
+const NumberFields = ({ control, fields, activeName, onActivate }) => {
+  const { errors } = useFormState({ control });
+  const invalidField = fields.find(({ name }) => errors[name]);
+  return (
+    <FieldFrame error={errors[invalidField?.name]?.message}>
+      <View style={styles.row}>
+        {fields.map(field => (
+          <NumberField
+            key={field.name}
+            {...field}
+            control={control}
+            isActive={field.name === activeName}
+            onActivate={() => onActivate?.(field.name)}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+};
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
   field: { flex: 1 },
   box: {
     flexDirection: 'column',
@@ -74,4 +92,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default NumberField;
+export default NumberFields;
