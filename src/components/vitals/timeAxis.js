@@ -3,13 +3,13 @@ import { countDays } from '../../utils/periods';
 
 const HALF_HOUR_MS = 30 * 60_000;
 const DAY_TICK_HOURS = 6;
-const NARROW_DAY_TICK_HOURS = 8;
+const NARROW_DAY_TICK_HOURS = 12;
 const MONTH_TICK_DAYS = 7;
 
 // Ticks follow the wall clock, so they stay true on a day of 23 or 25 hours.
 const listHourTicks = ([startAt, endAt], timeZone, stepHours) =>
   Array.from(
-    { length: (endAt - startAt) / HALF_HOUR_MS },
+    { length: (endAt - startAt) / HALF_HOUR_MS + 1 },
     (_, index) => startAt + index * HALF_HOUR_MS,
   )
     .map(at => ({ at, wallClock: toWallClock(at, timeZone) }))

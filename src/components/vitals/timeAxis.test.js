@@ -8,15 +8,20 @@ test.each([
     'America/New_York',
     '2026-03-08T05:00Z',
     '2026-03-09T04:00Z',
-    [0, 5, 11, 17],
+    [0, 5, 11, 17, 23],
   ],
   [
     'America/New_York',
     '2025-11-02T04:00Z',
     '2025-11-03T05:00Z',
-    [0, 7, 13, 19],
+    [0, 7, 13, 19, 25],
   ],
-  ['Asia/Kolkata', '2026-03-04T18:30Z', '2026-03-05T18:30Z', [0, 6, 12, 18]],
+  [
+    'Asia/Kolkata',
+    '2026-03-04T18:30Z',
+    '2026-03-05T18:30Z',
+    [0, 6, 12, 18, 24],
+  ],
 ])(
   'hour labels follow the wall clock of %s from %s',
   (timeZone, startAt, endAt, expectedElapsedHours) => {
@@ -25,7 +30,7 @@ test.each([
     const { domain, xTicks } = getTimeAxis(trend);
 
     expect(xTicks.map(({ label }) => label).join()).toBe(
-      '12 am,6 am,12 pm,6 pm',
+      '12 am,6 am,12 pm,6 pm,12 am',
     );
     expect(xTicks.map(({ at }) => (at - domain[0]) / HOUR_MS)).toEqual(
       expectedElapsedHours,

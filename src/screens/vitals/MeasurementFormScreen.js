@@ -112,10 +112,13 @@ const MeasurementFormScreen = ({ navigation, route }) => {
 
   if (advice) {
     return (
-      <SafetyAdvice
-        {...advice}
-        onClose={advice.isSaved ? navigation.goBack : () => setAdvice(null)}
-      />
+      <>
+        <SafetyAdvice
+          {...advice}
+          onClose={advice.isSaved ? navigation.goBack : () => setAdvice(null)}
+        />
+        {!advice.isSaved && <UnsavedChangesGuard control={form.control} />}
+      </>
     );
   }
 
