@@ -2,6 +2,7 @@
 
 import enum
 import uuid
+from functools import cached_property
 
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
@@ -35,7 +36,8 @@ class Image(OwnedMixin, Base):
     page_index: Mapped[int | None]
     created_at: Mapped[CreatedAt]
 
-    @property
+    # Cached, since a response holds it twice. An instance lives for one request.
+    @cached_property
     def url(self) -> str:
         return create_signed_url(f"/images/{self.id}/{ImageVariant.FULL}")
 

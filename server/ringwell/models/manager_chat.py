@@ -72,5 +72,5 @@ class ManagerMessage(OwnedMixin, Base):
     at: Mapped[datetime]
 
     image: Mapped[Image | None] = relationship(lazy="joined")
-    alert: Mapped[Alert | None] = relationship(lazy="selectin")
+    alert: Mapped[Alert | None] = relationship(lazy="joined")
     staff_member: Mapped[StaffMember | None] = relationship(lazy="joined")

@@ -96,9 +96,13 @@ _DENIAL = re.compile(
     r"|havent|wasnt|didnt)( any| more)? $"
 )
 _INNER_DENIAL = re.compile(r"\b(doesnt|does not|isnt|is not|no longer) (hurt|tight|sore|numb)")
+# A comparison after the phrase turns the denial into a report ("not had chest pain this bad").
+_COMPARISON = re.compile(r"\b(like this|(this|that|so) (bad|strong)|before|until|till)\b")
 
 
 def _is_denied(match: re.Match[str]) -> bool:
+    if _COMPARISON.search(match.string, match.end()):
+        return False
     return bool(_DENIAL.search(match.string[: match.start()]) or _INNER_DENIAL.search(match[0]))
 
 

@@ -18,6 +18,7 @@ MESSAGES_BY_RED_FLAG = {
         "chestpain again tonite",
         "No fever but my chest is hurting",
         "never had chest pain like this",
+        "I havent had chest pain this bad before",
         "ｃｈｅｓｔ ｐａｉｎ",
     ],
     RedFlag.BREATHLESSNESS: [
