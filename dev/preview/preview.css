@@ -99,3 +99,8 @@ body {
 #dev-panel input {
   accent-color: #006657;
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+#root textarea {
+  field-sizing: content;
+}

@@ -39,6 +39,9 @@ export const formatFollowUpTime = ({ kind, state, dueAt }, timeZone) => {
   if (kind !== 'education') {
     return `${day} at ${formatTime(dueAt, timeZone)}`;
   }
+  if (state === 'done') {
+    return day;
+  }
   const dayInSentence = day.replace(/^(Today|Tomorrow|Yesterday)$/, name =>
     name.toLowerCase(),
   );

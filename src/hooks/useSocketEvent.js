@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { refreshQueries } from '../services/refreshQueries';
 import { useServices } from './useServices';
 
 /** Calls the latest `listener` with the payload of each `event` while the component is mounted. */
@@ -15,6 +16,6 @@ export const useSocketEvent = (event, listener) => {
 export const useSocketInvalidation = (event, queryKeys) => {
   const { queryClient } = useServices();
   useSocketEvent(event, () =>
-    queryKeys.forEach(queryKey => queryClient.invalidateQueries({ queryKey })),
+    queryKeys.forEach(queryKey => refreshQueries(queryClient, queryKey)),
   );
 };

@@ -1,3 +1,5 @@
+import { refreshQueries } from './refreshQueries';
+
 export const getThreadKey = threadPath => ['thread', threadPath];
 
 const compareNewestFirst = (first, second) => (first.at < second.at ? 1 : -1);
@@ -18,5 +20,5 @@ const addMessage = (data, message) => {
 export const cacheMessage = (queryClient, threadPath, message) => {
   const queryKey = getThreadKey(threadPath);
   queryClient.setQueryData(queryKey, data => data && addMessage(data, message));
-  queryClient.invalidateQueries({ queryKey });
+  refreshQueries(queryClient, queryKey);
 };

@@ -76,7 +76,10 @@ export const findLayoutProblems = minTapTarget => {
     if (!getName(control)) {
       problems.push(`Unnamed control: ${control.outerHTML.slice(0, 160)}`);
     }
-    if (Math.round(Math.min(width, height)) < minTapTarget) {
+    // WCAG exempts a link inside a sentence from the minimum size.
+    const isInlineLink =
+      control.role === 'link' && getComputedStyle(control).display === 'inline';
+    if (!isInlineLink && Math.round(Math.min(width, height)) < minTapTarget) {
       problems.push(
         `Tap target of ${Math.round(width)}x${Math.round(height)}: ${getName(control)}`,
       );

@@ -14,7 +14,7 @@ const SECTIONS = [
     emptyText: 'Your health manager',
   },
   { section: 'records', path: '/records', emptyText: 'No records yet' },
-  { section: 'followUps', path: '/follow-ups', emptyText: 'Nothing planned' },
+  { section: 'followUps', path: '/follow-ups*', emptyText: 'Nothing planned' },
 ];
 
 test('chat', async ({ page, app, server }) => {

@@ -16,7 +16,6 @@ const AiContent = ({ message: { text, replyKind } }) => {
       >
         {body}
       </AppText>
-      {replyKind === 'emergency' && <EmergencyCallButton prompt="" />}
       {replyKind === 'referral' && (
         <Button
           compact
@@ -32,6 +31,8 @@ const AiContent = ({ message: { text, replyKind } }) => {
           <AppText variant="caption">{disclaimer}</AppText>
         </>
       )}
+      {/* Last, so that it is in view on the smallest screen. */}
+      {replyKind === 'emergency' && <EmergencyCallButton prompt="" />}
     </>
   );
 };

@@ -1,22 +1,25 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, useDisplay } from '../../theme';
 import { AppText, IconButton } from '../common';
 
 /** Something that will be sent with the next message. `leading` is its picture or icon. */
-const ComposerAttachment = ({ leading, label, removeLabel, onRemove }) => (
-  <View style={styles.attachment}>
-    {leading}
-    <AppText weight="medium" numberOfLines={2} style={styles.label}>
-      {label}
-    </AppText>
-    <IconButton
-      icon="close"
-      label={removeLabel}
-      variant="plain"
-      onPress={onRemove}
-    />
-  </View>
-);
+const ComposerAttachment = ({ leading, label, removeLabel, onRemove }) => {
+  const { isVeryNarrow } = useDisplay();
+  return (
+    <View style={styles.attachment}>
+      {!isVeryNarrow && leading}
+      <AppText weight="medium" numberOfLines={2} style={styles.label}>
+        {label}
+      </AppText>
+      <IconButton
+        icon="close"
+        label={removeLabel}
+        variant="plain"
+        onPress={onRemove}
+      />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   attachment: {

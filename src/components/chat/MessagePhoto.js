@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import { radii } from '../../theme';
+import { colors, radii } from '../../theme';
 import { Touchable } from '../common';
 import PhotoGallery from '../photos/PhotoGallery';
 import SignedImage from '../photos/SignedImage';
@@ -31,7 +31,12 @@ const MessagePhoto = ({ message: { image, photoUri } }) => {
 };
 
 const styles = StyleSheet.create({
-  photo: { width: 200, height: 200, borderRadius: radii.badge },
+  photo: {
+    width: 200,
+    height: 200,
+    borderRadius: radii.badge,
+    backgroundColor: colors.surfaceMuted,
+  },
 });
 
 export default MessagePhoto;

@@ -3,7 +3,13 @@ import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 import { MAX_RECORD_PHOTO_COUNT } from '../../api/records';
 import PhotoUploadRow from '../../components/care/PhotoUploadRow';
-import { Button, RowGroup, Screen, showToast } from '../../components/common';
+import {
+  Button,
+  Notice,
+  RowGroup,
+  Screen,
+  showToast,
+} from '../../components/common';
 import {
   createSubmitHandler,
   DateField,
@@ -76,6 +82,10 @@ const AddRecordScreen = ({ navigation }) => {
       footer={
         <>
           <FormError control={control} />
+          {/* Several photos push the field and its own message out of view. */}
+          {uploads.length > 2 && formState.errors.type && (
+            <Notice tone="danger" message={formState.errors.type.message} />
+          )}
           <Button
             label="Save record"
             loading={formState.isSubmitting}

@@ -1,6 +1,8 @@
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import CompactSectionBar from '../../components/care/CompactSectionBar';
 import { IconButton, Screen, SegmentedControl } from '../../components/common';
 import { useUnreadMessageCount } from '../../hooks/useManagerChat';
+import { useDisplay } from '../../theme';
 import ChatSection from './ChatSection';
 import FollowUpsSection from './FollowUpsSection';
 import RecordsSection from './RecordsSection';
@@ -15,6 +17,7 @@ const OFFLINE_MESSAGES = {
 const CareScreen = ({ navigation, route }) => {
   const { section = 'chat', alertId } = route.params ?? {};
   const unreadCount = useUnreadMessageCount();
+  const { isShort } = useDisplay();
   const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
 
   const sections = [
@@ -26,13 +29,19 @@ const CareScreen = ({ navigation, route }) => {
     { value: 'records', label: 'Records' },
     { value: 'followUps', label: 'Follow-ups' },
   ];
+  const sectionProps = {
+    options: sections,
+    value: section,
+    onChange: value => navigation.setParams({ section: value }),
+  };
 
   return (
     <Screen
       variant="tab"
       title="Care"
       scroll={false}
-      offlineMessage={OFFLINE_MESSAGES[section]}
+      header={isShort ? <CompactSectionBar {...sectionProps} /> : undefined}
+      offlineMessage={isShort ? '' : OFFLINE_MESSAGES[section]}
       actions={
         section === 'records' && (
           <IconButton
@@ -44,14 +53,8 @@ const CareScreen = ({ navigation, route }) => {
         )
       }
       subheader={
-        !isTyping && (
-          <SegmentedControl
-            label="Care"
-            options={sections}
-            value={section}
-            onChange={value => navigation.setParams({ section: value })}
-          />
-        )
+        !isTyping &&
+        !isShort && <SegmentedControl label="Care" {...sectionProps} />
       }
     >
       {section === 'chat' && (

@@ -7,6 +7,7 @@ import ChatThread from '../../components/chat/ChatThread';
 import { ALERT_QUESTION } from '../../content/managerChat';
 import { useMarkChatRead } from '../../hooks/useManagerChat';
 import { useThread } from '../../hooks/useThread';
+import { useDisplay } from '../../theme';
 
 const renderMessage = message => <ManagerMessage message={message} />;
 
@@ -21,9 +22,13 @@ const ChatSection = ({ alertId, onDetachAlert }) => {
   const { query, messages, sendMessage } = thread;
   useMarkChatRead(query.data?.[0]?.id);
 
+  const { isShort } = useDisplay();
   const isEmpty = messages.length === 0;
   const showsSuggestions =
-    Boolean(query.data) && !alertId && allowsSuggestions(messages[0]);
+    Boolean(query.data) &&
+    !alertId &&
+    (isEmpty || !isShort) &&
+    allowsSuggestions(messages[0]);
 
   const handleSend = content => {
     sendMessage({ ...content, alertId });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import RecordRow from '../../components/care/RecordRow';
 import RecordStatus from '../../components/care/RecordStatus';
 import {
+  Button,
   Chip,
   ChipGroup,
   EmptyState,
@@ -10,9 +11,11 @@ import {
 import { RECORD_TYPES } from '../../content/records';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useRecords } from '../../hooks/useRecords';
+import { useDisplay } from '../../theme';
 
 const RecordsSection = () => {
   const openRoute = useOpenRoute();
+  const { isShort } = useDisplay();
   const [type, setType] = useState();
   const query = useRecords(type);
   const showsFilter = Boolean(type || query.data?.length);
@@ -54,12 +57,27 @@ const RecordsSection = () => {
   return (
     <PagedList
       query={query}
-      header={showsFilter && filter}
+      header={
+        showsFilter && (
+          <>
+            {isShort && (
+              <Button
+                compact
+                icon="plus"
+                label="Add a record"
+                onPress={() => openRoute('AddRecord')}
+              />
+            )}
+            {filter}
+          </>
+        )
+      }
       empty={empty}
       errorTitle="We couldn’t load your records"
       renderItem={({ item: record }) => (
         <RecordRow
           record={record}
+          showChevron={false}
           onPress={() => openRoute('RecordDetail', { recordId: record.id })}
         >
           <RecordStatus record={record} />
