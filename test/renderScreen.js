@@ -1,4 +1,8 @@
-import { createStackNavigator } from '@react-navigation/stack';
+import {
+  createNavigatorFactory,
+  StackRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, render, userEvent } from '@testing-library/react-native';
 import AppProviders from '../src/AppProviders';
@@ -13,7 +17,20 @@ import { createFakeApi } from './fakes/createFakeApi';
 // Query results arrive outside any user event, so their renders need their own act().
 notifyManager.setNotifyFunction(notify => act(notify));
 
-const Stack = createStackNavigator();
+// The real stack's transitions run on timers, which would update state after a test has ended.
+const ImmediateStack = ({ children }) => {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(
+    StackRouter,
+    { children },
+  );
+  return (
+    <NavigationContent>
+      {descriptors[state.routes[state.index].key].render()}
+    </NavigationContent>
+  );
+};
+
+const Stack = createNavigatorFactory(ImmediateStack)();
 const PreviousScreen = () => null;
 
 /**
@@ -70,9 +87,7 @@ export const renderScreen = async (
         }}
         onUnhandledAction={recordOpenedRoute}
       >
-        <Stack.Navigator
-          screenOptions={{ headerShown: false, animation: 'none' }}
-        >
+        <Stack.Navigator>
           <Stack.Screen name="Previous" component={PreviousScreen} />
           <Stack.Screen name="Tested" component={Component} />
         </Stack.Navigator>

@@ -129,7 +129,9 @@ test('deleting the account leaves no data on the phone', async ({
   page,
   server,
 }) => {
-  const { token, profile } = await server.createPatient({ seeds: 'all' });
+  const { token, profile } = await server.createPatient({
+    seeds: ['vitals', 'family', 'records', 'chat'],
+  });
   await app.open({ token, profile }, 'DeleteAccount');
 
   await enterCode(
