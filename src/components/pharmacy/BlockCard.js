@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { getConsultationParams } from '../../content/pharmacy';
+import { getConsultationParams, joinUnits } from '../../content/pharmacy';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import {
   drugRemoved,
@@ -8,7 +8,7 @@ import {
   qtyChanged,
   savedForLaterChanged,
 } from '../../store/cartSlice';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, useDisplay } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { AppText, Button, Card, Icon } from '../common';
 
@@ -17,6 +17,7 @@ const BlockCard = ({ line, canSaveForLater }) => {
   const { drug, qty, block } = line;
   const dispatch = useDispatch();
   const openRoute = useOpenRoute();
+  const { isNarrow } = useDisplay();
   const drugId = drug.id;
 
   const saveForLater = () =>
@@ -49,16 +50,16 @@ const BlockCard = ({ line, canSaveForLater }) => {
   }[block.remedy];
 
   return (
-    <Card status="danger">
-      <View style={styles.cause}>
+    <Card status="danger" style={remedy && styles.cardWithRemedy}>
+      <View style={[styles.cause, !isNarrow && styles.causeInRow]}>
         <Icon name="alert" color={colors.danger} />
         <AppText
           role="alert"
           variant="label"
           color={colors.danger}
-          style={styles.message}
+          style={!isNarrow && styles.message}
         >
-          {block.message}
+          {joinUnits(block.message)}
         </AppText>
       </View>
       {remedy && <Button {...remedy} />}
@@ -84,7 +85,9 @@ const BlockCard = ({ line, canSaveForLater }) => {
 };
 
 const styles = StyleSheet.create({
-  cause: { flexDirection: 'row', gap: spacing.sm },
+  cause: { gap: spacing.sm, paddingBottom: spacing.xs },
+  causeInRow: { flexDirection: 'row' },
+  cardWithRemedy: { paddingBottom: spacing.sm },
   message: { flex: 1 },
   otherActions: {
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { joinUnits } from '../../content/pharmacy';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { drugRemoved, savedForLaterChanged } from '../../store/cartSlice';
 import { spacing } from '../../theme';
@@ -18,7 +19,7 @@ const CartLineCard = ({ line, isPrescribed }) => {
       <LineRow
         drug={drug}
         qty={qty}
-        {...(!isSavedForLater && { title: drug.displayName })}
+        {...(!isSavedForLater && { title: joinUnits(drug.displayName) })}
         onPress={() => openRoute('DrugDetail', { drugId: drug.id })}
       >
         <DrugStatusPill drug={drug} isPrescribed={isPrescribed} />

@@ -1,7 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { getDrugBadge, hasListedPrice } from '../../content/pharmacy';
+import {
+  getDrugBadge,
+  hasListedPrice,
+  joinUnits,
+} from '../../content/pharmacy';
 import { useFormatMoney } from '../../hooks/useConfig';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { drugAdded, selectCartQty } from '../../store/cartSlice';
@@ -32,13 +36,14 @@ const DrugRow = ({ drug, isPrescribed }) => {
     <View>
       <ListRow
         {...getDrugBadge(drug)}
-        title={drug.displayName}
+        title={joinUnits(drug.displayName)}
         subtitle={
           namesIngredients
             ? drug.packLabel
             : `${drug.genericName} · ${drug.packLabel}`
         }
         onPress={() => openRoute('DrugDetail', { drugId: drug.id })}
+        showChevron={!canAdd && !isNarrow}
         action={
           canAdd &&
           !isNarrow && (

@@ -1,20 +1,25 @@
 import { StyleSheet, View } from 'react-native';
-import { getDrugBadge, hasListedPrice } from '../../content/pharmacy';
+import {
+  getDrugBadge,
+  hasListedPrice,
+  joinUnits,
+} from '../../content/pharmacy';
 import { useFormatMoney } from '../../hooks/useConfig';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, useDisplay } from '../../theme';
 import { AppText, Card, IconBadge, StatusPill } from '../common';
 import DrugStatusPill from './DrugStatusPill';
 
 const DrugSummary = ({ drug, isPrescribed }) => {
   const formatMoney = useFormatMoney();
+  const { isVeryNarrow } = useDisplay();
   const isFreelyAvailable =
     drug.availability === 'in_stock' && !drug.rxOnly && !isPrescribed;
   return (
     <Card>
-      <IconBadge {...getDrugBadge(drug)} size={56} />
+      {!isVeryNarrow && <IconBadge {...getDrugBadge(drug)} size={56} />}
       <View>
         <AppText variant="heading" role="heading">
-          {drug.displayName}
+          {joinUnits(drug.displayName)}
         </AppText>
         <AppText color={colors.textSecondary}>{drug.packLabel}</AppText>
       </View>

@@ -25,7 +25,6 @@ const PrescriptionOffer = ({ prescription }) => {
       </AppText>
       <Button
         label="Order these medicines"
-        icon="cart-plus"
         onPress={() => openRoute('Cart', { prescriptionId: prescription.id })}
       />
     </Card>

@@ -52,8 +52,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxWidth: '100%',
     gap: spacing.sm,
+    padding: 2,
     borderRadius: radii.full,
-    backgroundColor: colors.background,
+    borderWidth: 1,
+    borderColor: colors.primaryBorder,
+    backgroundColor: colors.surface,
   },
   count: { flexGrow: 1, flexShrink: 1, minWidth: 64 },
 });

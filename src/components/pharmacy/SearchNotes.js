@@ -15,7 +15,7 @@ const findNamedCategory = (categories, searchText) =>
 /** Says when the results are not for what was typed, and offers a category that the text names. */
 const SearchNotes = ({ searchText, search, categories, onBrowseCategory }) => {
   const namedCategory = findNamedCategory(categories, searchText);
-  const hasResults = search.data?.length > 0;
+  const hasResults = search.data?.length > 0 && !search.isPlaceholderData;
   return (
     <>
       {namedCategory && (
@@ -28,13 +28,16 @@ const SearchNotes = ({ searchText, search, categories, onBrowseCategory }) => {
           />
         </RowGroup>
       )}
+      {search.isPlaceholderData && (
+        <AppText variant="caption">Searching…</AppText>
+      )}
       {hasResults && search.correctedQuery ? (
         <AppText variant="caption" aria-live="polite">
           Showing results for{' '}
           <AppText variant="caption" weight="bold" color={colors.text}>
             {search.correctedQuery}
           </AppText>
-          . Check the name against your box or prescription.
+          . Check the name.
         </AppText>
       ) : null}
       {hasResults && search.isPartialMatch && (
