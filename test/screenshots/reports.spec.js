@@ -70,6 +70,26 @@ test('trend states', async ({ page, app, server }) => {
   await app.captureScene('vitals-offline');
 });
 
+test('a day with a gap', async ({ page, app, server }) => {
+  const patient = await server.createPatient();
+  const device = { bleId: 'ring-1', model: 'Colmi R02' };
+  const { id: deviceId } = await server.post('/devices', device, patient);
+  const yesterdayStart = new Date().setUTCHours(-24, 0, 0, 0);
+  const readings = Array.from({ length: 288 }, (_, index) => {
+    const at = new Date(yesterdayStart + index * 5 * 60_000).toISOString();
+    const value = Math.round(
+      72 - 12 * Math.cos(index / 45) + 5 * Math.sin(index * 2),
+    );
+    return { kind: 'hr', value, startAt: at, endAt: at };
+  }).filter((_, index) => index < 156 || index > 196);
+  await server.post('/readings', { deviceId, readings }, patient);
+
+  await app.open(patient, 'Vitals');
+  await press(page, 'button', 'Show the latest readings');
+  await expect(page.getByText('No data', { exact: true })).toBeVisible();
+  await app.captureScene('vitals-gap');
+});
+
 test('report screens', async ({ page, app, server }) => {
   const patient = await server.createPatient({ seeds: SEEDS });
   const report = await findReport(server, patient, 'week');
