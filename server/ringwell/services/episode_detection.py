@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cached_property
 from typing import NamedTuple
 
 from ringwell.models.alert import AlertKind
@@ -41,10 +42,14 @@ class EpisodeRule:
         """How far from a sample to read in order to decide whether its run is an episode."""
         return self.min_span + self.min_sample_count * (self.max_gap + MAX_SAMPLE_DURATION)
 
+    @cached_property
+    def is_lower_limit(self) -> bool:
+        return self.alert_kind.is_lower_worse
+
     def is_beyond_limit(self, value: float, is_active: bool | None) -> bool:
         if self.requires_rest and is_active:
             return False
-        return self.alert_kind.get_excess(value, self.limit) > 0
+        return value < self.limit if self.is_lower_limit else value > self.limit
 
 
 HEART_RATE_MAX_GAP = timedelta(minutes=6)
