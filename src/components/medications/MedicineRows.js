@@ -1,0 +1,39 @@
+import { Fragment } from 'react';
+import { describeToday } from '../../content/medications';
+import { useMedicationsToday } from '../../hooks/useMedications';
+import { useOpenRoute } from '../../hooks/useOpenRoute';
+import { formatCount } from '../../utils/text';
+import { Divider, ListRow } from '../common';
+import LowSupplyRow from './LowSupplyRow';
+
+/** For a `RowGroup` on Home and the Pharmacy tab: "My medicines", then each one that is running low. */
+const MedicineRows = () => {
+  const openRoute = useOpenRoute();
+  const { doses, lowMedications, now } = useMedicationsToday();
+  const facts = [
+    describeToday(doses, now),
+    lowMedications.length > 0 &&
+      `${formatCount(lowMedications.length, 'medicine')} running low`,
+  ];
+  return (
+    <>
+      <ListRow
+        icon="calendar-heart"
+        title="My medicines"
+        subtitle={
+          facts.filter(Boolean).join(' · ') ||
+          'Doses, reminders and what is left'
+        }
+        onPress={() => openRoute('Medications')}
+      />
+      {lowMedications.map(medication => (
+        <Fragment key={medication.id}>
+          <Divider />
+          <LowSupplyRow medication={medication} now={now} />
+        </Fragment>
+      ))}
+    </>
+  );
+};
+
+export default MedicineRows;

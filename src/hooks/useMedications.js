@@ -1,0 +1,132 @@
+import {
+  focusManager,
+  skipToken,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import {
+  createMedication,
+  fetchMedicationDrafts,
+  putMedicationState,
+  putMedicationSupply,
+  updateMedication,
+} from '../api/medications';
+import {
+  getMedicationsQueryOptions,
+  MEDICATIONS_KEY,
+  scheduleDoseReminders,
+} from '../services/doseReminders';
+import { selectDoseRecordsByKey } from '../store/doseRecordsSlice';
+import { toLocalDate } from '../utils/dates';
+import { buildDosePlan, listDoses, listLowMedications } from '../utils/doses';
+import { useNow } from './useNow';
+import { useServices } from './useServices';
+
+/** Queries the medicines. `data` is a `DosePlan`, with this phone's unsent records. */
+export const useDosePlan = () => {
+  const { http } = useServices();
+  const query = useQuery(getMedicationsQueryOptions(http));
+  const localRecordsByKey = useSelector(selectDoseRecordsByKey);
+  const plan = useMemo(
+    () => query.data && buildDosePlan(query.data, localRecordsByKey),
+    [query.data, localRecordsByKey],
+  );
+  return { ...query, data: plan };
+};
+
+/** Returns today's `doses` and the `lowMedications`; both are empty until the list has loaded. */
+export const useMedicationsToday = () => {
+  const query = useDosePlan();
+  const plan = query.data;
+  const now = useNow();
+  const today = toLocalDate(now);
+  return {
+    query,
+    now,
+    today,
+    doses: plan ? listDoses(plan, today, today) : [],
+    lowMedications: listLowMedications(plan?.medications ?? [], now),
+  };
+};
+
+/** Stays idle without an `orderId` or a `prescriptionId`. */
+export const useMedicationDrafts = ({ orderId, prescriptionId }) => {
+  const { http } = useServices();
+  return useQuery({
+    queryKey: ['medications', 'drafts', orderId ?? prescriptionId],
+    queryFn:
+      orderId || prescriptionId
+        ? () => fetchMedicationDrafts(http, { orderId, prescriptionId })
+        : skipToken,
+    staleTime: 0,
+  });
+};
+
+const useMedicationMutation = sendRequest => {
+  const { http, queryClient } = useServices();
+  return useMutation({
+    mutationFn: variables => sendRequest(http, variables),
+    // The reminders follow the cache, so it changes even if the refetch fails.
+    onSuccess: saved =>
+      queryClient.setQueryData(
+        MEDICATIONS_KEY,
+        list =>
+          list && {
+            ...list,
+            items: list.items.some(({ id }) => id === saved.id)
+              ? list.items.map(item => (item.id === saved.id ? saved : item))
+              : [...list.items, saved],
+          },
+      ),
+    onSettled: () => {
+      queryClient.invalidateQueries({ queryKey: ['medications'] });
+      queryClient.invalidateQueries({ queryKey: ['health-summary'] });
+    },
+  });
+};
+
+/** Creates a medicine, or updates the one with `medicationId`. */
+export const useSaveMedication = medicationId =>
+  useMedicationMutation((http, body) =>
+    medicationId
+      ? updateMedication(http, medicationId, body)
+      : createMedication(http, body),
+  );
+
+export const useSetMedicationState = medicationId =>
+  useMedicationMutation((http, state) =>
+    putMedicationState(http, medicationId, state),
+  );
+
+export const useSetMedicationSupply = medicationId =>
+  useMedicationMutation((http, supplyUnits) =>
+    putMedicationSupply(http, medicationId, supplyUnits),
+  );
+
+/** Whether reminders arrive on time. It is read again on foreground. */
+export const useHasExactAlarmPermission = () => {
+  const { notifications } = useServices();
+  return useQuery({
+    queryKey: ['exactAlarmPermission'],
+    queryFn: () => notifications.hasExactAlarmPermission(),
+    networkMode: 'always',
+    staleTime: 0,
+  }).data;
+};
+
+/**
+ * Reschedules the reminders when the plan or `permission` changes, and on foreground, which
+ * covers a new time zone.
+ */
+export const useDoseReminders = permission => {
+  const services = useServices();
+  const { data: plan } = useDosePlan();
+  useEffect(() => {
+    const reschedule = () =>
+      scheduleDoseReminders(services).catch(services.reportError);
+    reschedule();
+    return focusManager.subscribe(isFocused => isFocused && reschedule());
+  }, [services, plan, permission]);
+};
