@@ -7,6 +7,7 @@ import { createSocket } from '../api/socket';
 import { createStore } from '../store/createStore';
 import { ApiError } from '../utils/errors';
 import { createConnectivity } from './connectivity';
+import { createDoseLog } from './doseLog';
 import { createOutbox } from './outbox';
 import { createPushService } from './PushService';
 import { createQueryCacheHandler, createQueryClient } from './queryCache';
@@ -92,9 +93,12 @@ export const createServices = (adapters, config, transports = {}) => {
     reportError,
   });
 
+  const doseLog = createDoseLog({ http, store, persistor, reportError });
+
   const catchUp = () => {
     if (session.getUserId()) {
       outbox.flush();
+      doseLog.flush();
       push.catchUp().catch(reportError);
       session.renewTokenIfDue().catch(reportError);
     }
@@ -131,11 +135,13 @@ export const createServices = (adapters, config, transports = {}) => {
     countUnsent: () => ring.getState().unsentCount,
   });
   session.addAccountHandler(outbox);
+  session.addAccountHandler(doseLog);
   session.addAccountHandler({ stop: () => notifications.cancelAll() });
 
   return {
     ...adapters,
     config,
+    doseLog,
     http,
     outbox,
     persistor,
@@ -152,6 +158,7 @@ export const createServices = (adapters, config, transports = {}) => {
       subscriptions.forEach(unsubscribe => unsubscribe());
       connectivity.stop();
       outbox.stop();
+      doseLog.stop();
       ring.setAccount(null);
       socket.disconnect();
       queryClient.clear();

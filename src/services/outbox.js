@@ -8,17 +8,12 @@ import {
   messageUpdated,
   selectOutboxMessages,
 } from '../store/outboxSlice';
-import { ApiError, getErrorMessage } from '../utils/errors';
+import { getErrorMessage, isTransientError } from '../utils/errors';
 
 /** @import {OutboxMessage} from '../store/outboxSlice' */
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 30_000;
-const TRANSIENT_STATUSES = [401, 408, 429];
-
-const isTransient = error =>
-  error instanceof ApiError &&
-  (error.isRetryable || TRANSIENT_STATUSES.includes(error.status));
 
 /**
  * Delivers the signed-in account's chat messages: one at a time per thread, in the order queued.
@@ -83,7 +78,7 @@ export const createOutbox = ({
       try {
         await advanceMessage(message);
       } catch (error) {
-        if (isTransient(error)) {
+        if (isTransientError(error)) {
           store.dispatch(messageUpdated({ id, isDelayed: true }));
           if (userId) {
             scheduleRetry();

@@ -1,4 +1,5 @@
 import { cartReducer } from './cartSlice';
+import { doseRecordsReducer } from './doseRecordsSlice';
 import { notificationsReducer } from './notificationsSlice';
 import { outboxReducer } from './outboxSlice';
 import { paymentAttemptsReducer } from './paymentAttemptsSlice';
@@ -9,6 +10,7 @@ import { paymentAttemptsReducer } from './paymentAttemptsSlice';
  */
 export const accountReducers = {
   cart: cartReducer,
+  doseRecords: doseRecordsReducer,
   notifications: notificationsReducer,
   outbox: outboxReducer,
   paymentAttempts: paymentAttemptsReducer,

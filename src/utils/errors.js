@@ -21,3 +21,10 @@ export const GENERIC_ERROR_MESSAGE =
 /** Returns text for the patient; the message of a programming error is never shown. */
 export const getErrorMessage = error =>
   error instanceof ApiError ? error.message : GENERIC_ERROR_MESSAGE;
+
+const TRANSIENT_STATUSES = [401, 408, 429];
+
+/** Whether a queued request that failed with `error` stays in its queue. */
+export const isTransientError = error =>
+  error instanceof ApiError &&
+  (error.isRetryable || TRANSIENT_STATUSES.includes(error.status));

@@ -36,7 +36,7 @@ const SignOutButton = ({ label = 'Sign out', ...buttonProps }) => {
           <Notice
             tone="danger"
             title={`${formatCount(unsentCount, 'item')} not sent yet`}
-            message="Unsent readings and messages are lost when you sign out. To keep them, stay signed in until you’re online."
+            message="Unsent readings, doses and messages are lost when you sign out. To keep them, stay signed in until you’re online."
           />
         )}
       </ConfirmDialog>

@@ -18,6 +18,7 @@ const ConfirmDialog = ({
   error,
   onConfirm,
   onCancel,
+  extraAction,
   children,
 }) => (
   <Portal>
@@ -59,6 +60,7 @@ const ConfirmDialog = ({
             loading={loading}
             onPress={onConfirm}
           />
+          {extraAction}
           <Button
             label={cancelLabel}
             variant="outline"

@@ -4,6 +4,7 @@ import NextFollowUpRow from '../care/NextFollowUpRow';
 import UnreadMessagesRow from '../care/UnreadMessagesRow';
 import { ListRow, RowGroup } from '../common';
 import EncouragementRow from '../family/EncouragementRow';
+import MedicineRows from '../medications/MedicineRows';
 
 /**
  * What comes next, one row per area. A row with nothing to show is skipped with `field && <Row />`.
@@ -16,6 +17,7 @@ const AgendaCard = ({ home, offersConsultation = false }) => {
       {home.unreadMessageCount > 0 && (
         <UnreadMessagesRow count={home.unreadMessageCount} />
       )}
+      <MedicineRows />
       {home.nextFollowUp && <NextFollowUpRow followUp={home.nextFollowUp} />}
       {offersConsultation && (
         <ListRow

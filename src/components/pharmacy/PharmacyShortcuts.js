@@ -1,11 +1,11 @@
 import { useOrderedDrugs } from '../../hooks/useDrugs';
-import { useOpenRoute } from '../../hooks/useOpenRoute';
 import {
   useFindPrescribedItem,
   useOrders,
   useUsablePrescriptions,
 } from '../../hooks/useOrders';
-import { ListRow, RowGroup, SectionTitle } from '../common';
+import { RowGroup, SectionTitle } from '../common';
+import MedicineRows from '../medications/MedicineRows';
 import DrugRow from './DrugRow';
 import OrderRow from './OrderRow';
 import PrescriptionOffer from './PrescriptionOffer';
@@ -14,7 +14,6 @@ const OPEN_ORDER_STATES = ['paid', 'packed', 'shipped'];
 
 /** What the Pharmacy tab shows before any search: the patient's own medicines first. */
 const PharmacyShortcuts = () => {
-  const openRoute = useOpenRoute();
   const findPrescribedItem = useFindPrescribedItem();
   const prescriptions = useUsablePrescriptions().data ?? [];
   const orderedDrugs = useOrderedDrugs().data ?? [];
@@ -26,12 +25,7 @@ const PharmacyShortcuts = () => {
   return (
     <>
       <RowGroup>
-        <ListRow
-          icon="calendar-heart"
-          title="My medicines"
-          subtitle="Doses, reminders and what is left"
-          onPress={() => openRoute('Medications')}
-        />
+        <MedicineRows />
         {openOrders.map(order => (
           <OrderRow key={order.id} order={order} />
         ))}

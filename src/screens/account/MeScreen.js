@@ -18,6 +18,7 @@ import { formatPhone } from '../../utils/phone';
 import { formatCount } from '../../utils/text';
 
 const CARE_LINKS = [
+  { routeName: 'Medications', icon: 'calendar-heart', title: 'My medicines' },
   {
     routeName: 'Devices',
     icon: 'record-circle-outline',

@@ -39,7 +39,7 @@ const NoResults = ({ searchText, category, onClearCategory, onClearSearch }) =>
     />
   );
 
-const PharmacyScreen = () => {
+const PharmacyScreen = ({ route }) => {
   const listRef = useRef(null);
   const [typedText, setTypedText] = useState('');
   const [category, setCategory] = useState();
@@ -54,6 +54,13 @@ const PharmacyScreen = () => {
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchText, category]);
+
+  useEffect(() => {
+    if (route.params?.searchText) {
+      setTypedText(route.params.searchText);
+      setCategory(undefined);
+    }
+  }, [route.params]);
 
   const handleBrowseCategory = name => {
     setTypedText('');

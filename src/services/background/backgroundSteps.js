@@ -1,3 +1,4 @@
+import { refreshDoseReminders } from '../doseReminders';
 import { refreshFollowUpReminders } from '../followUpReminders';
 
 const showNotifications = ({ push }) => push.catchUp();
@@ -22,6 +23,7 @@ export const backgroundSteps = [
   showNotifications,
   syncRing,
   sendMessages,
+  refreshDoseReminders,
   refreshFollowUpReminders,
   renewToken,
 ];
