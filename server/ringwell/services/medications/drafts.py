@@ -16,6 +16,8 @@ from ringwell.services.medications.queries import list_current_medications
 
 # After this long, the delivered quantity is no longer a good estimate of the supply.
 FRESH_DELIVERY_PERIOD = timedelta(days=3)
+# A pack in mL may be dosed in drops or insulin units, so the patient chooses any other unit.
+UNAMBIGUOUS_UNITS = (DoseUnit.TABLET, DoseUnit.CAPSULE, DoseUnit.PATCH)
 
 
 @dataclass(frozen=True)
@@ -63,7 +65,8 @@ def _build_drafts(
     doses = {item.drug_id: item.dose for item in prescription.items} if prescription else {}
     drafts = []
     for drug, pack_count in pack_counts.items():
-        pack_size, unit = parse_pack(drug) or (0, None)
+        pack = parse_pack(drug)
+        pack_size, unit = pack if pack and pack[1] in UNAMBIGUOUS_UNITS else (0, None)
         source = prescription if drug.id in doses else None
         drafts.append(
             MedicationDraft(

@@ -1,0 +1,163 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildMedication } from '../../../test/fakes/api/medications';
+import { abort } from '../../../test/fakes/createFakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { parseAmount } from '../../components/medications/medicationForm';
+import MedicationFormScreen from './MedicationFormScreen';
+import MedicationsScreen from './MedicationsScreen';
+
+const { id: MEDICATION_ID, drugId: DRUG_ID } = buildMedication();
+const PRESCRIPTION_ID = '00000000-0000-4000-8000-0000000000d4';
+
+const findButton = name => screen.findByRole('button', { name });
+
+const listSentStatuses = api =>
+  api
+    .findRequests('PUT', `/medications/${MEDICATION_ID}/dose-record`)
+    .map(({ body }) => body.status);
+
+describe('My medicines', () => {
+  beforeEach(() => {
+    const offsetMs = new Date(2027, 2, 1, 8, 5).getTime() - Date.now();
+    jest
+      .spyOn(Date, 'now')
+      .mockImplementation(() => new Date().getTime() + offsetMs);
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  const renderList = (fields, notificationState) =>
+    renderScreen(MedicationsScreen, {
+      setUp: ({ api, services }) => {
+        api.state.medications = [buildMedication(fields)];
+        services.notifications.setState(notificationState);
+      },
+    });
+
+  test('a due dose is taken in one tap and can be undone', async () => {
+    const { api, user } = await renderList();
+
+    await user.press(await findButton('Take: Amlodipine 5 mg, 8:00 am'));
+    await user.press(await findButton(/Taken\. Undo/));
+    await user.press(await findButton('Yes, undo'));
+
+    await waitFor(() =>
+      expect(listSentStatuses(api)).toEqual(['taken', 'undone']),
+    );
+    expect(screen.getByText('1 tablet · due now')).toBeOnTheScreen();
+  });
+
+  test('taking a dose hours early asks first', async () => {
+    const { api, user } = await renderList({ times: ['20:00'] });
+
+    await user.press(await findButton(/^Take:/));
+    expect(listSentStatuses(api)).toEqual([]);
+    await user.press(await findButton('I have taken it'));
+
+    await waitFor(() => expect(listSentStatuses(api)).toEqual(['taken']));
+  });
+
+  test('seven days left offers a filled-in consultation', async () => {
+    const { api, user, getOpenedRoute } = await renderList({
+      runsOutOn: '2027-03-08',
+    });
+    const { doctorId, complaint } = api.state.renewal;
+
+    await user.press(await findButton(/^Renew with Dr. Okafor/));
+
+    await waitFor(() =>
+      expect(getOpenedRoute()).toEqual({
+        name: 'NewConsultation',
+        params: { doctorId, complaint },
+      }),
+    );
+  });
+
+  test('eight days left is not running low', async () => {
+    await renderList({ runsOutOn: '2027-03-09' });
+
+    await screen.findByText('8 days left');
+
+    expect(screen.queryByText('Running low')).toBeNull();
+  });
+
+  test.each([
+    [{ permission: 'denied' }, 'Notifications are off'],
+    [{ isExactAlarmGranted: false }, 'Reminders may come late'],
+  ])('%j shows a notice', async (notificationState, expectedTitle) => {
+    await renderList({}, notificationState);
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+});
+
+describe('adding a prescribed medicine', () => {
+  const renderFormWithTime = async () => {
+    const context = await renderScreen(MedicationFormScreen, {
+      params: { prescriptionId: PRESCRIPTION_ID, drugId: DRUG_ID },
+      setUp: ({ api }) => {
+        const { name, instructions, doctorName, unit } = buildMedication();
+        api.state.medicationDrafts = [
+          {
+            drugId: DRUG_ID,
+            prescriptionId: PRESCRIPTION_ID,
+            name,
+            instructions,
+            doctorName,
+            unit,
+            supplyUnits: null,
+            isListed: false,
+          },
+        ];
+      },
+    });
+    await context.user.press(
+      await screen.findByRole('radio', { name: 'Every day' }),
+    );
+    await context.user.press(await findButton('Morning'));
+    return context;
+  };
+
+  test('the amount is never taken from the dose text', async () => {
+    const { api, user } = await renderFormWithTime();
+
+    await user.press(await findButton('Add to my medicines'));
+
+    expect(
+      await screen.findByText('Please enter how much you take.'),
+    ).toBeOnTheScreen();
+    expect(api.findRequests('POST', '/medications')).toEqual([]);
+  });
+
+  test('the same ingredient is saved only with an answer', async () => {
+    const { api, user, hasGoneBack } = await renderFormWithTime();
+    api.post('/medications', ({ body }) =>
+      body.sameIngredientAction
+        ? buildMedication()
+        : abort(409, 'same_ingredient', 'Listed.', {
+            medicationNames: ['Norvasc'],
+          }),
+    );
+    await user.type(screen.getByLabelText('Amount at 8:00 am'), '0,5');
+    await user.press(await findButton('Add to my medicines'));
+
+    await user.press(await findButton('Yes, replace it'));
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    expect(api.findRequests('POST', '/medications')[1].body).toMatchObject({
+      sameIngredientAction: 'replace',
+      prescriptionId: PRESCRIPTION_ID,
+      doseTimes: [{ time: '08:00', units: 0.5 }],
+    });
+  });
+});
+
+test.each([
+  [' 1,5 ', 1.5],
+  ['.5', 0.5],
+  ['', null],
+  ['1,000', NaN],
+  ['1e2', NaN],
+])('parseAmount reads %j as %p', (text, expectedAmount) => {
+  expect(parseAmount(text)).toBe(expectedAmount);
+});

@@ -1,0 +1,106 @@
+import { test } from '../playwright/fixtures';
+import { setClock, waitForText } from '../playwright/medications';
+import { pressButton } from '../playwright/signUp';
+
+test('My medicines, the week and one medicine', async ({
+  app,
+  page,
+  server,
+}) => {
+  await setClock(page, '12:05');
+  await app.open(
+    await server.createPatient({ seeds: ['medications'] }),
+    'Medications',
+  );
+  await waitForText(page, 'Renew with Dr. Okafor');
+  await app.captureScene('medicines');
+
+  await page.getByRole('button', { name: /^This week/ }).click();
+  await waitForText(page, 'Yesterday');
+  await app.captureScene('medicines-week');
+
+  await pressButton(page, 'Back');
+  await page.getByRole('button', { name: /Every day at 8:00 am/ }).click();
+  await waitForText(page, 'Dr. Ada Okafor wrote');
+  await app.captureScene('medicine-detail');
+
+  await pressButton(page, 'Correct the count');
+  await waitForText(page, 'Save count');
+  await app.captureScene('medicine-count');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Stop this medicine');
+  await waitForText(page, 'Yes, stop it');
+  await app.captureScene('medicine-stop');
+});
+
+test('Adding a medicine by hand', async ({ app, page, server }) => {
+  await app.open(
+    await server.createPatient({ seeds: ['medications'] }),
+    'MedicationForm',
+  );
+  await page.getByLabel('Name and strength').fill('amlodipine 10');
+  await pressButton(page, 'Add to my medicines');
+  await waitForText(page, 'Amlodipine 10 mg');
+  await app.captureScene('medicine-form-errors');
+
+  await page
+    .getByRole('button', { name: /^Choose Amlodipine 10 mg/ })
+    .first()
+    .click();
+  await page.getByRole('radio', { name: 'Tablets' }).click();
+  await page.getByRole('radio', { name: 'Every day' }).click();
+  await pressButton(page, 'Morning');
+  await page.getByLabel('Amount at 8:00 am').fill('1');
+  await app.captureScene('medicine-form');
+
+  await pressButton(page, 'Add to my medicines');
+  await waitForText(page, 'Does this replace Amlodipine 5 mg?');
+  await app.captureScene('medicine-same-ingredient');
+});
+
+test('Adding from an order', async ({ app, page, server }) => {
+  const ruth = await server.createPatient({ seeds: ['orders'] });
+  const { items } = await server.get('/orders', ruth);
+  await app.open(ruth, 'Medications', {
+    orderId: items.find(({ state }) => state === 'delivered').id,
+  });
+  await waitForText(page, 'One tablet each morning');
+  await app.captureScene('medicines-from-order');
+
+  await pressButton(page, 'Add Metformin 500 mg');
+  await page.getByRole('radio', { name: 'On certain days' }).click();
+  await app.captureScene('medicine-form-prescribed');
+});
+
+test('Running low, late reminders and offline', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.open(
+    await server.createPatient({ seeds: ['medications'] }),
+    'Pharmacy',
+  );
+  await waitForText(page, '1 medicine running low');
+  await app.captureScene('medicines-running-low');
+
+  await app.setFakeState('notifications', { isExactAlarmGranted: false });
+  await app.navigate('Medications');
+  await waitForText(page, 'Reminders may come late');
+  await app.setOffline(true);
+  await waitForText(page, 'Reminders still work');
+  await app.captureScene('medicines-offline');
+});
+
+test('My medicines error and empty', async ({ app, page, server }) => {
+  await app.failRequests('/medications', { status: 429 });
+  await app.open(await server.createPatient(), 'Medications');
+  await waitForText(page, 'We couldn’t load your medicines');
+  await app.captureScene('medicines-error');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: /Retry|Try again/ }).click();
+  await waitForText(page, 'Never miss a dose');
+  await app.captureScene('medicines-empty');
+});
