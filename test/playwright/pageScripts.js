@@ -78,7 +78,8 @@ export const findLayoutProblems = minTapTarget => {
     }
     // WCAG exempts a link inside a sentence from the minimum size.
     const isInlineLink =
-      control.role === 'link' && getComputedStyle(control).display === 'inline';
+      control.role === 'link' &&
+      window.getComputedStyle(control).display === 'inline';
     if (!isInlineLink && Math.round(Math.min(width, height)) < minTapTarget) {
       problems.push(
         `Tap target of ${Math.round(width)}x${Math.round(height)}: ${getName(control)}`,
