@@ -1,5 +1,6 @@
+import { useEffect, useState } from 'react';
 import { devApi } from '../devApi';
-import { PanelButton, PanelSection } from '../PanelControls';
+import { PanelButton, PanelSection, PanelToggle } from '../PanelControls';
 
 const ACTION_LABELS = {
   reply_to_chats: 'Reply to the chat',
@@ -10,6 +11,26 @@ const ACTION_LABELS = {
   complete_next_follow_up: 'Complete the next follow-up',
 };
 const OLDER_MESSAGE_COUNT = 10_000;
+
+const AutomaticToggle = () => {
+  const [isAutomatic, setIsAutomatic] = useState(false);
+  const applyResponse = ({ data }) => setIsAutomatic(data.isAutomatic);
+  useEffect(() => {
+    // While the server is down the toggle stays off, and the app shows its offline banner.
+    devApi.get('/dev/care-team').then(applyResponse, () => {});
+  }, []);
+  return (
+    <PanelToggle
+      label="All simulated staff work automatically"
+      checked={isAutomatic}
+      onChange={checked =>
+        devApi
+          .put('/dev/care-team', { isAutomatic: checked })
+          .then(applyResponse)
+      }
+    />
+  );
+};
 
 const CarePanel = ({ services: { session, queryClient } }) => {
   const userId = session.getUserId();
@@ -24,6 +45,7 @@ const CarePanel = ({ services: { session, queryClient } }) => {
 
   return (
     <PanelSection title="Health manager">
+      <AutomaticToggle />
       {Object.entries(ACTION_LABELS).map(([action, label]) => (
         <PanelButton
           key={action}

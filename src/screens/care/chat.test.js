@@ -23,6 +23,10 @@ const typeMessage = text =>
   fireEvent.changeText(screen.getByLabelText('Message'), text);
 const getButton = name => screen.getByRole('button', { name });
 
+// The message list and the navigator render again from timers, which would fire outside act().
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('a suggested question is sent with one tap', async () => {
   const { api, user } = await renderChat();
 
