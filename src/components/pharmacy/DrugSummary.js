@@ -18,7 +18,11 @@ const DrugSummary = ({ drug, isPrescribed }) => {
     <Card>
       {!isVeryNarrow && <IconBadge {...getDrugBadge(drug)} size={56} />}
       <View>
-        <AppText variant="heading" role="heading">
+        <AppText
+          variant={isVeryNarrow ? 'label' : 'heading'}
+          weight="bold"
+          role="heading"
+        >
           {joinUnits(drug.displayName)}
         </AppText>
         <AppText color={colors.textSecondary}>{drug.packLabel}</AppText>

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
 import {
   Button,
   ConfirmDialog,
@@ -138,7 +139,7 @@ const AddressFormScreen = ({ navigation, route }) => {
         name="city"
         label="Town or city"
         rules={requireText('Enter the town or city.')}
-        autoComplete="postal-address-locality"
+        autoComplete={Platform.select({ android: 'postal-address-locality' })}
         textContentType="addressCity"
         autoCapitalize="words"
         maxLength={100}
