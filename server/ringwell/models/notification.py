@@ -2,6 +2,7 @@
 
 import enum
 import uuid
+from typing import Literal
 
 from sqlalchemy import Index
 from sqlalchemy.dialects.postgresql import JSONB
@@ -9,6 +10,23 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from ringwell.extensions import Base
 from ringwell.models.base import CreatedAt, EncryptedText, OwnedMixin, create_profile_foreign_key
+
+# The app needs a notification target for each kind; its tests read this list from openapi.json.
+NotificationKind = Literal[
+    "alert",
+    "alert_limits",
+    "consultation",
+    "encouragement",
+    "follow_up",
+    "grant_accepted",
+    "grant_left",
+    "low_supply",
+    "manager_message",
+    "order",
+    "prescription_expiry",
+    "record_summary",
+    "report",
+]
 
 
 class NotificationChannel(enum.StrEnum):

@@ -1,12 +1,17 @@
-from marshmallow import fields
+from typing import get_args
 
-from ringwell.models.notification import NotificationChannel
+from marshmallow import fields, validate
+
+from ringwell.models.notification import NotificationChannel, NotificationKind
 from ringwell.schemas.base import ResponseSchema
 
 
 class NotificationSchema(ResponseSchema):
     id = fields.UUID()
-    kind = fields.String(metadata={"description": "Selects the screen that a tap opens"})
+    kind = fields.String(
+        validate=validate.OneOf(get_args(NotificationKind)),
+        metadata={"description": "Selects the screen that a tap opens"},
+    )
     channel = fields.Enum(NotificationChannel, by_value=True)
     title = fields.String()
     body = fields.String()

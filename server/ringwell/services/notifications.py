@@ -8,7 +8,7 @@ from sqlalchemy import delete, select
 from ringwell.clock import get_now
 from ringwell.extensions import db
 from ringwell.models.auth import AuthSession
-from ringwell.models.notification import Notification, NotificationChannel
+from ringwell.models.notification import Notification, NotificationChannel, NotificationKind
 from ringwell.pagination import Page, PageQuery, paginate
 from ringwell.schemas.notification import NotificationSchema
 from ringwell.services.events import emit_to_user
@@ -21,7 +21,7 @@ notification_schema = NotificationSchema()
 def notify_user(
     user_id: uuid.UUID,
     *,
-    kind: str,
+    kind: NotificationKind,
     title: str,
     body: str,
     data: dict[str, str] | None = None,
