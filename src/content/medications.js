@@ -3,6 +3,7 @@ import {
   getCurrentSchedule,
   getDaysLeft,
   getMinutesUntil,
+  isSuperseded,
 } from '../utils/doses';
 import { formatCount, formatList } from '../utils/text';
 
@@ -148,7 +149,9 @@ export const formatTakenCount = ({ takenCount, dueCount }) =>
 
 /** Summarises today's `doses` in a few words, or returns null when there are none. */
 export const describeToday = (doses, now) => {
-  const openDoses = doses.filter(({ status }) => status === 'open');
+  const openDoses = doses.filter(
+    dose => dose.status === 'open' && !isSuperseded(dose, doses, now),
+  );
   const dueCount = openDoses.filter(
     dose => getMinutesUntil(dose, now) <= 0,
   ).length;

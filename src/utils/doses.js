@@ -99,6 +99,15 @@ export const getMinutesUntil = (dose, now) =>
   (Date.parse(`${dose.date}T${dose.time}:00Z`) - toWallClock(now).valueOf()) /
   60_000;
 
+/** Whether the next of `doses` of the same medicine is nearer to `now` than `dose` is. */
+export const isSuperseded = (dose, doses, now) =>
+  doses.some(
+    other =>
+      other.medication.id === dose.medication.id &&
+      other.time > dose.time &&
+      getMinutesUntil(other, now) < -getMinutesUntil(dose, now),
+  );
+
 /** Returns the seven days that end with `today`, each with its doses and counts. */
 export const summarizeWeek = (plan, today, now) =>
   Array.from({ length: WEEK_DAY_COUNT }, (_, index) => {

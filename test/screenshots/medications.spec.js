@@ -78,10 +78,11 @@ test('Running low, late reminders and offline', async ({
   page,
   server,
 }) => {
-  await app.open(
-    await server.createPatient({ seeds: ['medications'] }),
-    'Pharmacy',
-  );
+  await app.open(await server.createPatient({ seeds: ['medications'] }));
+  await waitForText(page, '1 medicine running low');
+  await app.captureScene('medicines-on-home');
+
+  await app.navigate('Pharmacy');
   await waitForText(page, '1 medicine running low');
   await app.captureScene('medicines-running-low');
 

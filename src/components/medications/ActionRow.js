@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing, useDisplay } from '../../theme';
+import { spacing } from '../../theme';
 import { ListRow } from '../common';
+import { useIsCompact } from './useIsCompact';
 
-/** A `ListRow` whose buttons (`children`) are on its right, or under it when narrow. */
+// A name such as "Hydrochlorothiazide" would break in the middle beside the buttons.
+const LONG_WORD_PATTERN = /\S{13}/;
+
+/** A `ListRow` whose buttons (`children`) are on its right, or under it when space is short. */
 const ActionRow = ({ children, ...rowProps }) => {
-  const { isNarrow } = useDisplay();
-  return isNarrow ? (
+  const isCompact = useIsCompact();
+  return isCompact || LONG_WORD_PATTERN.test(rowProps.title) ? (
     <View>
       <ListRow {...rowProps} />
       <View style={styles.below}>{children}</View>

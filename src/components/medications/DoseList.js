@@ -7,9 +7,9 @@ import {
   getDayPart,
 } from '../../content/medications';
 import { useServices } from '../../hooks/useServices';
-import { spacing, useDisplay } from '../../theme';
+import { spacing } from '../../theme';
 import { formatSpokenDuration } from '../../utils/dates';
-import { getMinutesUntil } from '../../utils/doses';
+import { getMinutesUntil, isSuperseded } from '../../utils/doses';
 import {
   Button,
   ConfirmDialog,
@@ -29,12 +29,9 @@ const STATUS_PILLS = {
 const describeDose = ({ medication, time }) =>
   `${medication.name}, ${formatDoseTime(time)}`;
 
-const DoseRow = ({ dose, now, isPastDay, onTake, onSkip, onUndo }) => {
-  const { isNarrow } = useDisplay();
+const DoseRow = ({ dose, now, isPast, onTake, onSkip, onUndo }) => {
   const { icon, tone } = getDayPart(dose.time);
-  const dueTime = isPastDay
-    ? formatDoseTime(dose.time)
-    : formatDueTime(dose, now);
+  const dueTime = isPast ? formatDoseTime(dose.time) : formatDueTime(dose, now);
   const rowProps = {
     icon,
     tone,
@@ -54,8 +51,8 @@ const DoseRow = ({ dose, now, isPastDay, onTake, onSkip, onUndo }) => {
       />
     );
   }
-  // A past dose is only logged afterwards: "Take" would invite a second dose today.
-  const [skipLabel, takeLabel] = isPastDay
+  // A past dose is only logged afterwards: "Take" would invite a double dose.
+  const [skipLabel, takeLabel] = isPast
     ? ['Missed', 'Took it']
     : ['Skip', 'Take'];
   return (
@@ -66,12 +63,12 @@ const DoseRow = ({ dose, now, isPastDay, onTake, onSkip, onUndo }) => {
         label={skipLabel}
         aria-label={`${skipLabel}: ${describeDose(dose)}`}
         onPress={onSkip}
-        style={[actionStyles.button, !isNarrow && styles.skipButton]}
+        style={[actionStyles.button, styles.skipButton]}
       />
       <Button
         compact
         variant={
-          !isPastDay && getMinutesUntil(dose, now) < EARLY_MINUTES
+          !isPast && getMinutesUntil(dose, now) < EARLY_MINUTES
             ? 'dark'
             : 'outline'
         }
@@ -134,7 +131,7 @@ const DoseList = ({ doses, now, isPastDay = false }) => {
             key={dose.key}
             dose={dose}
             now={now}
-            isPastDay={isPastDay}
+            isPast={isPastDay || isSuperseded(dose, doses, now)}
             onTake={() => handleTake(dose)}
             onSkip={() => recordDose(dose, 'skipped')}
             onUndo={() => handleUndo(dose)}

@@ -6,7 +6,7 @@ import {
   formatDoseTime,
 } from '../../content/medications';
 import { useServices } from '../../hooks/useServices';
-import { spacing, useDisplay } from '../../theme';
+import { spacing } from '../../theme';
 import { toWallClock } from '../../utils/dates';
 import { Button, Card, Chip, ChipGroup, IconButton } from '../common';
 import { DateField, FieldFrame, TextField } from '../forms';
@@ -15,9 +15,10 @@ import {
   DOSE_TIMES_RULES,
   MAX_DOSE_TIME_COUNT,
 } from './medicationForm';
+import { useIsCompact } from './useIsCompact';
 
 const DoseTimeCard = ({ control, index, onRemove }) => {
-  const { isNarrow } = useDisplay();
+  const isCompact = useIsCompact();
   const [time, unit] = useWatch({
     control,
     name: [`doseTimes.${index}.time`, 'unit'],
@@ -25,13 +26,13 @@ const DoseTimeCard = ({ control, index, onRemove }) => {
   const timeText = time && formatDoseTime(time);
   const removeLabel = `Remove the ${timeText} dose`;
   return (
-    <Card style={!isNarrow && styles.row}>
+    <Card style={!isCompact && styles.row}>
       <DateField
         control={control}
         name={`doseTimes.${index}.time`}
         mode="time"
         label="Time"
-        style={!isNarrow && styles.field}
+        style={!isCompact && styles.field}
       />
       <TextField
         control={control}
@@ -41,9 +42,9 @@ const DoseTimeCard = ({ control, index, onRemove }) => {
         aria-label={`Amount at ${timeText}`}
         inputMode="decimal"
         maxLength={6}
-        style={!isNarrow && styles.amountField}
+        style={!isCompact && styles.amountField}
       />
-      {isNarrow ? (
+      {isCompact ? (
         <Button
           compact
           variant="dangerText"

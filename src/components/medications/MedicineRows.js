@@ -21,7 +21,7 @@ const MedicineRows = () => {
         icon="calendar-heart"
         title="My medicines"
         subtitle={
-          facts.filter(Boolean).join(' · ') ||
+          facts.filter(Boolean).join('\n') ||
           'Doses, reminders and what is left'
         }
         onPress={() => openRoute('Medications')}

@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button, Notice, Screen, showToast } from '../../components/common';
+import {
+  AppText,
+  Button,
+  Notice,
+  Screen,
+  showToast,
+} from '../../components/common';
 import {
   createSubmitHandler,
   FormError,
@@ -23,7 +29,7 @@ import { DOSE_UNITS } from '../../content/medications';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSaveMedication } from '../../hooks/useMedications';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 
 const UNIT_OPTIONS = Object.entries(DOSE_UNITS).map(([value, { label }]) => ({
   value,
@@ -43,6 +49,9 @@ const MedicationForm = ({ title, medication, draft }) => {
   const [conflictingNames, setConflictingNames] = useState([]);
   const [isAsking, setIsAsking] = useState(false);
   const source = medication ?? draft;
+  const hasFieldErrors = Object.keys(formState.errors).some(
+    key => key !== 'root',
+  );
 
   const submitValues = async (values, sameIngredientAction) => {
     const body = buildRequestBody(values, { medication, draft });
@@ -85,6 +94,11 @@ const MedicationForm = ({ title, medication, draft }) => {
       footer={
         <>
           <FormError control={control} />
+          {hasFieldErrors && (
+            <AppText variant="caption" color={colors.danger} align="center">
+              Please check the answers marked in red.
+            </AppText>
+          )}
           <Button
             label={medication ? 'Save changes' : 'Add to my medicines'}
             loading={formState.isSubmitting}

@@ -1,5 +1,6 @@
 import {
   AppText,
+  Button,
   EmptyState,
   IconButton,
   ListRow,
@@ -16,10 +17,11 @@ import MedicationRow from '../../components/medications/MedicationRow';
 import OrderDrafts from '../../components/medications/OrderDrafts';
 import ReminderNotices from '../../components/medications/ReminderNotices';
 import ReviewNotice from '../../components/medications/ReviewNotice';
+import { useIsCompact } from '../../components/medications/useIsCompact';
 import WeekCard from '../../components/medications/WeekCard';
 import { describeMedications } from '../../content/medications';
 import { useMedicationsToday } from '../../hooks/useMedications';
-import { radii, useDisplay } from '../../theme';
+import { radii } from '../../theme';
 import { summarizeWeek } from '../../utils/doses';
 
 const TodaysDoses = ({ doses, now }) => (
@@ -46,7 +48,7 @@ const TodaysDoses = ({ doses, now }) => (
 
 const MedicationsScreen = ({ navigation, route }) => {
   const orderId = route.params?.orderId;
-  const { isNarrow } = useDisplay();
+  const isCompact = useIsCompact();
   const { query, doses, lowMedications, today, now } = useMedicationsToday();
   const openForm = () => navigation.navigate('MedicationForm');
 
@@ -82,9 +84,9 @@ const MedicationsScreen = ({ navigation, route }) => {
           .map(medication => (
             <ReviewNotice key={medication.id} medication={medication} />
           ))}
-        {!isNarrow && weekCard}
+        {!isCompact && weekCard}
         <TodaysDoses doses={doses} now={now} />
-        {isNarrow && weekCard}
+        {isCompact && weekCard}
         {lowMedications.length > 0 && <SectionTitle>Running low</SectionTitle>}
         {lowMedications.map(medication => (
           <LowSupplyCard
@@ -103,6 +105,12 @@ const MedicationsScreen = ({ navigation, route }) => {
             />
           ))}
         </RowGroup>
+        <Button
+          variant="outline"
+          icon="plus"
+          label="Add a medicine"
+          onPress={openForm}
+        />
         <AppText variant="caption" align="center">
           Your family cannot see your medicines.
         </AppText>
@@ -114,7 +122,9 @@ const MedicationsScreen = ({ navigation, route }) => {
     <Screen
       title="My medicines"
       actions={
-        <IconButton icon="plus" label="New medicine" onPress={openForm} />
+        !isCompact && (
+          <IconButton icon="plus" label="New medicine" onPress={openForm} />
+        )
       }
       readAloudText={
         query.data?.medications.length > 0 &&

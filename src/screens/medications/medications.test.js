@@ -57,6 +57,15 @@ describe('My medicines', () => {
     await waitFor(() => expect(listSentStatuses(api)).toEqual(['taken']));
   });
 
+  test('a missed dose is only logged once the next one is nearer', async () => {
+    await renderList({ times: ['01:00', '09:00'] });
+
+    expect(
+      await findButton('Took it: Amlodipine 5 mg, 1:00 am'),
+    ).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: /^Take:/ })).toHaveLength(1);
+  });
+
   test('seven days left offers a filled-in consultation', async () => {
     const { api, user, getOpenedRoute } = await renderList({
       runsOutOn: '2027-03-08',

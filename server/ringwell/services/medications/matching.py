@@ -11,7 +11,7 @@ from ringwell.models.medication import DoseUnit, Medication
 from ringwell.services.catalog.tokens import parse_query
 
 # Only packs that count single doses. The size of "1 inhaler" or "1 bottle" is unknown.
-_COUNTED_PACK = re.compile(r"(\d+) ?(tablet|capsule|patch|ml|dose|puff)(?:e?s)?", re.IGNORECASE)
+_COUNTED_PACK = re.compile(r"(\d+) ?(tablet|capsule|patch|ml|dose|puff)(?:e?s| bottle)?", re.IGNORECASE)
 
 
 def parse_pack(drug: Drug) -> tuple[int, DoseUnit] | None:
