@@ -18,22 +18,31 @@ class RedFlag(StrEnum):
     FAINTING = "fainting"
 
 
-# Up to four words of the same clause.
-_GAP = r"(?: \w+){0,4}? "
+# Up to six words of the same clause.
+_GAP = r"(?: \w+){0,6}? "
 _PAIN = (
     "(pain|pains|painful|hurt|hurts|hurting|ache|aches|aching|tight|tightness|pressure|heavy"
-    "|heaviness|crushing|crushed|squeezing|squeezed|burning|burns|discomfort|stabbing|sore|killing)"
+    "|heaviness|crushing|crushed|squeezing|squeezed|burning|burns|discomfort|stabbing|sore|killing"
+    "|fire|vice|vise|clenching|gripping|cramp|cramping|twinge|twinges|agony|pressing)"
 )
 _UNABLE = "(cant|couldnt|unable to|not able to|barely|hardly|struggling to|struggle to|hard to)"
 _DIFFICULTY = "(trouble|difficulty|difficult|problem|problems|hard time|struggling|stopped)"
 _LIMB = "(arm|arms|leg|legs|side|face|hand)"
-_MEDICINE = "(pills|tablets|medicine|medicines|medication|insulin|painkillers|doses|capsules)"
+_MEDICINE = (
+    "(pills|tablets|medicine|medicines|medication|insulin|painkillers|doses|capsules|paracetamol"
+    "|tylenol|aspirin|ibuprofen)"
+)
 _TAKEN = "(took|taken|swallowed|injected|had|ate)"
 
 _MATCHER = PhraseMatcher(
     {
         RedFlag.SELF_HARM: [
             "suicide|suicidal|self harm|selfharm|self harming",
+            "(cant|dont want to) (go on|carry on|keep going)(?! (holiday|vacation|the|a))",
+            "(no|see the|whats the) point (anymore|any more|of living|in anything)",
+            "nothing to live for|wish i (wasnt|werent) (here|alive|around)|dont want to be around",
+            "want (it|it all|everything|this) to (end|be over)|(and|to|could|would) (never|not) wake up",
+            "tired of (living|life)",
             "(kill|killing|harm|harming|hang|hanging) (myself|my self)",
             "(to|of|about|might|will|been) (hurt|hurting|cut|cutting) (myself|my self)",
             "(end|ending|take|taking) (my life|my own life)|(end|ending) it all",
@@ -44,6 +53,11 @@ _MATCHER = PhraseMatcher(
         ],
         RedFlag.OVERDOSE: [
             "overdose|overdosed|overdosing|over dose|over dosed|poisoned",
+            f"doubled up{_GAP}{_MEDICINE}|(took|taken|swallowed) (loads|lots|a lot|a bunch) of"
+            f"{_GAP}{_MEDICINE}",
+            rf"{_TAKEN} (twice|(\d|two|three|four|five) times) (my|the|as much)",
+            f"(took|taken|injected){_GAP}(wrong|extra){_GAP}({_MEDICINE}|dose)",
+            f"(took|taken|injected){_GAP}{_MEDICINE}{_GAP}(twice(?! a day| daily)|tomorrows)",
             f"{_TAKEN}{_GAP}(too|to) (many|much){_GAP}{_MEDICINE}",
             "(took|taken|swallowed|injected) (way |far )?(too|to) (many|much)(?! time)",
             f"{_TAKEN}{_GAP}(whole|entire|full) (bottle|pack|packet|box|strip)",
@@ -57,12 +71,18 @@ _MATCHER = PhraseMatcher(
             f"{_PAIN}{_GAP}chest",
             "chestpain|chestpains|heart attack|heartattack|cardiac arrest",
             "heart (really )?(hurts|is hurting|pain|pains)",
+            f"{_PAIN}{_GAP}(cold sweat|cold sweats|clammy)|crushing (feeling|pain|weight)",
+            f"(squeezing|crushing|stabbing|pressure on){_GAP}heart(?! rate)|angina attack",
+            f"{_PAIN}{_GAP}(breastbone|breast bone|sternum)",
             "(pain|pains) (in|around|near) (my|the) heart",
             f"(elephant|weight|band|sitting){_GAP}chest",
             f"(pain|ache){_GAP}(down|into|to) (my )?(left arm|jaw)",
         ],
         RedFlag.BREATHLESSNESS: [
             f"{_UNABLE}{_GAP}(breathe|breath|air)",
+            f"out of puff|breathing{_GAP}(shallow|rapid|ragged)",
+            f"wheezing|so winded|very winded|{_UNABLE} finish{_GAP}(sentence|sentences)",
+            "(sob|puffed) (on|at|when|with)|(feel|feels) like (im )?drowning|panting",
             f"{_DIFFICULTY}( with| to)?( my)? (breathing|breathe|breath)",
             "(short|shortness|out) (of )?breath|(short|out) of breathe",
             "breathless|breathlessness|gasping|suffocating|choking|not breathing|isnt breathing",
@@ -74,6 +94,11 @@ _MATCHER = PhraseMatcher(
             "(having|had|is it|is this|its|be|maybe) (a |another )?(mini )?stroke(?! of luck)",
             f"(face|mouth|smile){_GAP}(droop|drooping|drooped|droopy|dropping|dropped|lopsided)",
             "(drooping|droopy) (face|mouth)|slurred|slurring|paralysed|paralyzed",
+            f"slurry|face{_GAP}fallen|(arm|leg) (has )?stopped working",
+            f"(face|mouth|smile){_GAP}(crooked|twisted|uneven|sagging|wonky|dead)",
+            f"(lost|losing|no) (the |all )?(feeling|strength|use){_GAP}{_LIMB}",
+            "(talks|talking|speaking) (funny|strange|strangely|nonsense|gibberish)",
+            f"(lost|losing){_GAP}(sight|vision|speech)|cant see out of|{_LIMB} wont move",
             f"{_UNABLE}(| \\w+) (move|lift|feel|raise){_GAP}{_LIMB}",
             f"(arm|side|face){_GAP}(numb|weak|limp)",
             f"(numb|numbness|weakness){_GAP}(arm|side|face)",
@@ -86,6 +111,9 @@ _MATCHER = PhraseMatcher(
             "(pass|passed|passing|past|black|blacked|blacking) out|blackout|blackouts",
             "collapsed|collapsing|unconscious|unresponsive|lost consciousness|keeled over",
             "seizure|wont wake up|cant wake (him|her)",
+            "out cold",
+            "(everything|all|vision) (went|going|goes|gone) (black|dark)|not responding to me",
+            f"(woke up|came to|came round|found (him|her|myself)){_GAP}(floor|ground)",
         ],
     }
 )
