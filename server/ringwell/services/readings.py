@@ -88,11 +88,10 @@ def is_plausible(reading: UploadedReading, latest_time: datetime) -> bool:
     return duration <= MAX_SAMPLE_DURATION
 
 
-def insert_readings(
+def build_insert_parameters(
     user_id: uuid.UUID, device_id: uuid.UUID, readings: Sequence[UploadedReading]
-) -> int:
-    """Insert `readings` with one statement, and return how many were not duplicates."""
-    parameters = (
+) -> tuple[object, ...]:
+    return (
         user_id,
         device_id,
         [str(reading.kind) for reading in readings],
@@ -102,6 +101,13 @@ def insert_readings(
         [reading.sleep_stage and str(reading.sleep_stage) for reading in readings],
         [reading.is_active for reading in readings],
     )
+
+
+def insert_readings(
+    user_id: uuid.UUID, device_id: uuid.UUID, readings: Sequence[UploadedReading]
+) -> int:
+    """Insert `readings` with one statement, and return how many were not duplicates."""
+    parameters = build_insert_parameters(user_id, device_id, readings)
     result = db.session.connection().exec_driver_sql(
         INSERT_READINGS, parameters, execution_options={"preserve_rowcount": True}
     )
