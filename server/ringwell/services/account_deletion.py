@@ -34,7 +34,7 @@ def issue_deletion_code(profile: Profile) -> None:
 def delete_account(profile: Profile, code: str) -> None:
     """Refund and delete in one transaction. The refunds reach the gateway after the commit."""
     now = get_now()
-    consume_code(profile.phone, code, CodePurpose.DELETE_ACCOUNT)
+    consume_code(profile.phone, code, CodePurpose.DELETE_ACCOUNT, CodePurpose.SIGN_IN)
     lock_profile(profile.id)
     check_deletable(profile)
 

@@ -1,6 +1,5 @@
 """One-time codes. The limits live in PostgreSQL, so they hold across processes and outages."""
 
-import hmac
 import secrets
 from datetime import datetime, timedelta
 
@@ -65,8 +64,8 @@ def issue_code(phone: str, purpose: CodePurpose, *, should_send: bool = True) ->
     db.session.commit()
 
 
-def consume_code(phone: str, code: str, purpose: CodePurpose) -> None:
-    """Use up `code` in the caller's transaction, or commit a failure and raise."""
+def consume_code(phone: str, code: str, *purposes: CodePurpose) -> None:
+    """Use up `code` of one of `purposes` in the caller's transaction, or commit a failure."""
     phone_hash = lock_phone(phone)
     if count_recent_rows(CodeFailure, phone_hash, FAILURE_WINDOW) >= MAX_FAILURE_COUNT:
         message = "That was too many wrong codes. Please try again in 15 minutes."
@@ -74,11 +73,14 @@ def consume_code(phone: str, code: str, purpose: CodePurpose) -> None:
 
     stored_code = db.session.scalar(
         select(OneTimeCode)
-        .filter_by(phone_hash=phone_hash, purpose=purpose, is_usable=True)
-        .where(OneTimeCode.created_at > get_now() - CODE_LIFETIME)
+        .filter_by(
+            phone_hash=phone_hash, code_hash=compute_keyed_hash(phone + code), is_usable=True
+        )
+        .where(
+            OneTimeCode.purpose.in_(purposes), OneTimeCode.created_at > get_now() - CODE_LIFETIME
+        )
     )
-    code_hash = compute_keyed_hash(phone + code)
-    if stored_code is None or not hmac.compare_digest(stored_code.code_hash, code_hash):
+    if stored_code is None:
         db.session.add(CodeFailure(phone_hash=phone_hash))
         db.session.commit()
         message = "That code is wrong or too old. Check our newest text, or ask for a new code."

@@ -93,12 +93,29 @@ def test_deletion_tells_an_open_viewer(client, patient, delete_account):
     assert list_events(socket, "grant:changed") == [expected_event]
 
 
-def test_sign_in_code_does_not_confirm_deletion(client, patient, gateways):
+def test_fresh_sign_in_code_confirms_deletion(client, patient, gateways):
     client.post("/auth/code", json={"phone": patient.phone})
 
     response = client.delete("/me", json={"code": gateways.sms.messages[-1].text[:6]})
 
+    assert (response.status_code, count_rows(Profile)) == (204, 0)
+
+
+def test_code_that_signed_in_does_not_confirm_deletion(client, patient, gateways):
+    client.post("/auth/code", json={"phone": patient.phone})
+    code = gateways.sms.messages[-1].text[:6]
+    client.post("/auth/verify", json={"phone": patient.phone, "code": code})
+
+    response = client.delete("/me", json={"code": code})
+
     assert (response.status_code, count_rows(Profile)) == (400, 1)
+
+
+def test_deletion_code_does_not_sign_in(client, patient, gateways):
+    client.post("/me/deletion-code")
+    body = {"phone": patient.phone, "code": gateways.sms.messages[-1].text[:6]}
+
+    assert client.post("/auth/verify", json=body).status_code == 400
 
 
 def test_waiting_consultation_is_refunded(client, patient, gateways, delete_account):
