@@ -61,7 +61,7 @@ class ErrorBody(msgspec.Struct):
 
 
 class WebhookObject(msgspec.Struct):
-    payment_id: str = ""
+    payment_id: str | None = None
 
 
 class WebhookContent(msgspec.Struct):
@@ -140,7 +140,10 @@ class HyperswitchGateway:
         # Hyperswitch checks the refundable amount before the id, so a repeated refund is not
         # always reported as a duplicate. Any 400 is therefore resolved by reading the refund.
         if response.status_code == httpx.codes.BAD_REQUEST:
-            response = self._send_request("GET", f"/refunds/{refund_reference}")
+            path = f"/refunds/{refund_reference}"
+            response = self._send_request("GET", path, params={"force_sync": "true"})
+            if _has_error_code(response, UNKNOWN_ID_CODE):
+                return GatewayStatus.FAILED
         return FINAL_STATUSES.get(_parse_body(response, RefundBody).status, GatewayStatus.PENDING)
 
     def parse_webhook(self, body: bytes, headers: Mapping[str, str]) -> UUID | None:
@@ -152,7 +155,7 @@ class HyperswitchGateway:
             webhook = msgspec.json.decode(body, type=WebhookBody)
         except msgspec.DecodeError as error:
             raise InvalidWebhookError(f"Malformed webhook body: {error}") from error
-        return decode_payment_reference(webhook.content.object.payment_id)
+        return decode_payment_reference(webhook.content.object.payment_id or "")
 
     def _request_payment(self, payment_id: UUID) -> httpx.Response:
         path = f"/payments/{encode_reference('pay', payment_id)}"

@@ -10,6 +10,8 @@ from ringwell.gateways.sms import SmsRejectedError, SmsUnavailableError
 TIMEOUT_SECONDS = 10
 CODING_7_BIT = 0
 CODING_UCS_2 = 2
+# Status 403 also reports wrong credentials, which an operator can still correct.
+UNROUTABLE_ANSWER = "Not routable"
 
 
 class KannelSmsGateway:
@@ -32,7 +34,8 @@ class KannelSmsGateway:
         except httpx.HTTPError as error:
             # Not chained: the URL in the original error holds the password and the text.
             raise SmsUnavailableError(f"Kannel request failed: {type(error).__name__}") from None
-        if response.status_code == httpx.codes.BAD_REQUEST:
-            raise SmsRejectedError("Kannel answered status 400")
+        is_unroutable = response.text.startswith(UNROUTABLE_ANSWER)
+        if response.status_code == httpx.codes.BAD_REQUEST or is_unroutable:
+            raise SmsRejectedError(f"Kannel answered status {response.status_code}")
         if response.status_code != httpx.codes.ACCEPTED:
             raise SmsUnavailableError(f"Kannel answered status {response.status_code}")

@@ -71,12 +71,11 @@ class FakeHyperswitch:
             "amount": body["amount"],
             "amount_received": None,
             "currency": body["currency"],
-            "payment_link": None,
+            "payment_link": {"link": f"{self.url}/payment_link/ringwell/{payment_id}"},
         }
         if self.payments.setdefault(payment_id, payment) is not payment:
             return build_error(400, "HE_01", "The payment already exists in our records")
-        link = f"{self.url}/payment_link/ringwell/{payment_id}"
-        return {**payment, "payment_link": {"link": link, "payment_link_id": uuid4().hex}}
+        return payment
 
     def _get_payment(self, payment_id):
         return self.payments.get(payment_id) or build_error(404, "HE_02", "Payment does not exist")
@@ -104,4 +103,9 @@ class FakeHyperswitch:
         return self.refunds[body["refund_id"]]
 
     def _get_refund(self, refund_id):
-        return self.refunds.get(refund_id) or build_error(404, "HE_02", "Refund does not exist")
+        refund = self.refunds.get(refund_id)
+        if refund is None:
+            return build_error(404, "HE_02", "Refund does not exist")
+        if request.args.get("force_sync") == "true" and refund["status"] == "pending":
+            refund["status"] = self.refund_status
+        return refund

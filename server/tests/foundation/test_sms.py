@@ -39,8 +39,8 @@ def test_expired_message_is_not_sent(gateways, time_machine):
     assert gateways.sms.messages == []
 
 
-def send_through_kannel(httpserver, status, text="Hello"):
-    httpserver.expect_request("/cgi-bin/sendsms").respond_with_data("", status)
+def send_through_kannel(httpserver, status, text="Hello", answer=""):
+    httpserver.expect_request("/cgi-bin/sendsms").respond_with_data(answer, status)
     gateway = KannelSmsGateway(httpserver.url_for("/"), "ringwell", "secret", None)
     gateway.send_message(PHONE, text, VALIDITY)
     return httpserver.log[0][0].args
@@ -63,3 +63,8 @@ def test_kannel_sends_non_ascii_text_as_ucs2(httpserver):
 def test_kannel_failure_says_whether_to_retry(httpserver, status, expected_error):
     with pytest.raises(expected_error):
         send_through_kannel(httpserver, status)
+
+
+def test_unroutable_number_is_not_retried(httpserver):
+    with pytest.raises(SmsRejectedError):
+        send_through_kannel(httpserver, 403, answer="Not routable. Do not try again.")

@@ -62,6 +62,13 @@ def test_only_succeeded_counts_as_paid(gateway, hyperswitch, charge_request, sta
     assert gateway.find_charge(charge_request.payment_id).status is expected
 
 
+def test_checkout_url_of_a_lost_response_is_read_again(gateway, charge_request):
+    checkout_url = gateway.create_charge(charge_request).checkout_url
+
+    assert gateway.create_charge(charge_request).checkout_url == checkout_url
+    assert gateway.find_charge(charge_request.payment_id).checkout_url == checkout_url
+
+
 def test_unknown_charge_is_none(gateway):
     assert gateway.find_charge(uuid4()) is None
 
@@ -94,6 +101,22 @@ def test_refund_under_review_is_pending(gateway, hyperswitch, charge_request):
     assert gateway.refund_charge(charge_request.payment_id, uuid4(), 1750) is GatewayStatus.PENDING
 
 
+def test_pending_refund_is_read_from_the_processor(gateway, hyperswitch, charge_request):
+    hyperswitch.complete_checkout(gateway.create_charge(charge_request).checkout_url)
+    arguments = (charge_request.payment_id, uuid4(), 1750)
+    hyperswitch.refund_status = "pending"
+    gateway.refund_charge(*arguments)
+    hyperswitch.refund_status = "succeeded"
+
+    assert gateway.refund_charge(*arguments) is GatewayStatus.SUCCEEDED
+
+
+def test_refund_that_the_switch_refuses_to_create_has_failed(gateway, charge_request):
+    gateway.create_charge(charge_request)
+
+    assert gateway.refund_charge(charge_request.payment_id, uuid4(), 1750) is GatewayStatus.FAILED
+
+
 def test_wrong_api_key_is_an_unknown_result(hyperswitch, charge_request):
     gateway = HyperswitchGateway(hyperswitch.url, "wrong-key", WEBHOOK_KEY, RETURN_URL)
 
@@ -116,8 +139,9 @@ def test_signed_webhook_names_its_payment(gateway, hyperswitch, charge_request):
     assert gateway.parse_webhook(*webhook) == charge_request.payment_id
 
 
-def test_webhook_of_another_application_names_no_payment(gateway, hyperswitch):
-    webhook = hyperswitch.build_webhook("payment_succeeded", {"payment_id": "invoice-17"})
+@pytest.mark.parametrize("reference", ["invoice-17", None])
+def test_webhook_of_another_application_names_no_payment(gateway, hyperswitch, reference):
+    webhook = hyperswitch.build_webhook("payment_succeeded", {"payment_id": reference})
 
     assert gateway.parse_webhook(*webhook) is None
 
