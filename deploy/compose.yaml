@@ -49,7 +49,16 @@ services:
 
   worker:
     <<: *server
-    command: celery --app ringwell.wsgi:celery worker --concurrency 2 --without-gossip --without-mingle
+    command: >-
+      celery --app ringwell.wsgi:celery worker --queues default
+      --concurrency 2 --without-gossip --without-mingle
+
+  # Payments, the model server, mail and reports, kept apart so that they never delay an alert.
+  slow-worker:
+    <<: *server
+    command: >-
+      celery --app ringwell.wsgi:celery worker --queues gateways,reports --hostname slow@%h
+      --concurrency 2 --without-gossip --without-mingle
 
   # Run exactly one.
   beat:

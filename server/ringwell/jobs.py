@@ -1,36 +1,64 @@
 """Celery set-up, tasks enqueued after a commit, and periodic jobs."""
 
-from collections.abc import Callable
+import enum
+import time
+import uuid
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Any, cast
 
+import structlog
 from celery import Celery, Task, shared_task
+from celery.exceptions import SoftTimeLimitExceeded
 from flask import Flask, current_app
 
 from ringwell.after_commit import run_after_commit
 from ringwell.clock import get_now
+from ringwell.extensions import db
 
 TASK_TIME_LIMIT_SECONDS = 300
 BROKER_TIMEOUT_SECONDS = 2
 
 JobFunction = Callable[[datetime], None]
 
+logger = structlog.get_logger()
+
+
+class QueueName(enum.StrEnum):
+    """`DEFAULT` carries alerts and SMS. It has its own workers, so slow work cannot delay them."""
+
+    DEFAULT = "default"
+    GATEWAYS = "gateways"
+    REPORTS = "reports"
+
+
+TASK_QUEUES = {
+    "delete_image_files": QueueName.GATEWAYS,
+    "generate_report_batch": QueueName.REPORTS,
+    "mail_care_team": QueueName.GATEWAYS,
+    "reply_to_manager_message": QueueName.GATEWAYS,
+    "send_refund": QueueName.GATEWAYS,
+}
+
 
 @dataclass(frozen=True)
 class PeriodicJob:
     function: JobFunction
     interval: timedelta
+    queue: QueueName
 
 
 periodic_jobs: dict[str, PeriodicJob] = {}
 
 
-def periodic_job(interval: timedelta) -> Callable[[JobFunction], JobFunction]:
+def periodic_job(
+    interval: timedelta, queue: QueueName = QueueName.DEFAULT
+) -> Callable[[JobFunction], JobFunction]:
     """Register an idempotent `function(now)` that beat runs every `interval`, under its name."""
 
     def register_job(function: JobFunction) -> JobFunction:
-        periodic_jobs[function.__name__] = PeriodicJob(function, interval)
+        periodic_jobs[function.__name__] = PeriodicJob(function, interval, queue)
         return function
 
     return register_job
@@ -39,6 +67,29 @@ def periodic_job(interval: timedelta) -> Callable[[JobFunction], JobFunction]:
 @shared_task(name="run_periodic_job")
 def run_periodic_job(job_name: str) -> None:
     periodic_jobs[job_name].function(get_now())
+
+
+def process_rows(
+    row_ids: Iterable[uuid.UUID],
+    process_row: Callable[[uuid.UUID], object],
+    time_budget: timedelta = timedelta.max,
+) -> None:
+    """Call `process_row` for each id and commit. A failure is logged and affects that row only.
+
+    No further row starts once `time_budget` is spent; the job's next run finds the rest.
+    """
+    deadline = time.monotonic() + time_budget.total_seconds()
+    for row_id in list(row_ids):
+        try:
+            process_row(row_id)
+            db.session.commit()
+        except SoftTimeLimitExceeded:
+            raise
+        except Exception:
+            db.session.rollback()
+            logger.exception("job_row_failed", row_id=str(row_id))
+        if time.monotonic() >= deadline:
+            return
 
 
 def get_celery() -> Celery:
@@ -60,6 +111,11 @@ def create_celery(app: Flask, broker_url: str) -> Celery:
     celery: Celery = Celery("ringwell", task_cls=AppContextTask, broker=broker_url)
     celery.conf.update(
         task_ignore_result=True,
+        task_default_queue=QueueName.DEFAULT.value,
+        task_queues={name.value: {"routing_key": name.value} for name in QueueName},
+        task_routes={name: {"queue": queue.value} for name, queue in TASK_QUEUES.items()},
+        # A prefetched task would wait behind a slow one while another process is idle.
+        worker_prefetch_multiplier=1,
         task_soft_time_limit=TASK_TIME_LIMIT_SECONDS,
         task_time_limit=TASK_TIME_LIMIT_SECONDS + 30,
         worker_hijack_root_logger=False,
@@ -72,7 +128,7 @@ def create_celery(app: Flask, broker_url: str) -> Celery:
                 "args": (name,),
                 "schedule": job.interval,
                 # After a worker outage, run the job once rather than once per missed interval.
-                "options": {"expires": job.interval.total_seconds()},
+                "options": {"expires": job.interval.total_seconds(), "queue": job.queue.value},
             }
             for name, job in periodic_jobs.items()
         },

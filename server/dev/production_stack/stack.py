@@ -21,7 +21,7 @@ from dev.settings import RAISED_RATE_LIMIT, REPOSITORY_ROOT
 
 SERVER_DIRECTORY = REPOSITORY_ROOT / "server"
 COMPOSE = yaml.safe_load((REPOSITORY_ROOT / "deploy" / "compose.yaml").read_text("utf-8"))
-SERVICE_NAMES = ("redis", "api", "realtime", "worker", "beat", "nginx")
+SERVICE_NAMES = ("redis", "api", "realtime", "worker", "slow-worker", "beat", "nginx")
 
 
 class ProductionStack:

@@ -104,6 +104,9 @@ class Refund(Base):
     amount: Mapped[int]
     # The gateway's id of the current attempt. It changes only after a definite failure.
     attempt_id: Mapped[uuid.UUID] = mapped_column(default=uuid.uuid4)
+    failure_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreatedAt]
     next_attempt_at: Mapped[datetime]
     confirmed_at: Mapped[datetime | None]
+
+    payment: Mapped[Payment] = relationship()

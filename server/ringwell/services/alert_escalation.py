@@ -1,11 +1,13 @@
 """Follows up on alerts by SMS, since a notification cannot wake a suspended phone."""
 
-from collections.abc import Iterator
+import uuid
+from collections.abc import Callable
 from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, select
 
 from ringwell.extensions import db
+from ringwell.jobs import process_rows
 from ringwell.models.alert import Alert, AlertState
 from ringwell.services.alert_details import find_latest_reading, list_alert_viewers
 from ringwell.services.alert_notifications import REPEAT_INTERVAL, build_public_text, notify_alert
@@ -17,10 +19,13 @@ MAX_EPISODE_AGE = timedelta(hours=24)
 
 def escalate_alerts(now: datetime) -> None:
     """Decide once for each notification, ten minutes after it, whether it goes by SMS."""
-    for alert in _claim_alerts(Alert.sms_due_at <= now):
+
+    def escalate_alert(alert: Alert) -> None:
         alert.sms_due_at = None
         if _needs_sms(alert, now):
             _send_alert_sms(alert)
+
+    _process_alerts(Alert.sms_due_at <= now, escalate_alert)
 
 
 def send_deferred_notifications(now: datetime) -> None:
@@ -30,18 +35,22 @@ def send_deferred_notifications(now: datetime) -> None:
         & Alert.has_deferred_notification
         & (Alert.notified_at <= now - REPEAT_INTERVAL)
     )
-    for alert in _claim_alerts(is_due):
-        notify_alert(alert, now)
+    _process_alerts(is_due, lambda alert: notify_alert(alert, now))
 
 
-def _claim_alerts(condition: ColumnElement[bool]) -> Iterator[Alert]:
-    """Yield each alert that still meets `condition` under its lock, and commit after each."""
-    candidates = db.session.execute(select(Alert.id, Alert.user_id).where(condition)).all()
-    for alert_id, user_id in candidates:
+def _process_alerts(condition: ColumnElement[bool], process_alert: Callable[[Alert], None]) -> None:
+    """Call `process_alert` for each alert that still meets `condition` under its lock."""
+
+    def process_patient(user_id: uuid.UUID) -> None:
         lock_alerts(user_id)
-        if alert := db.session.scalar(select(Alert).where(Alert.id == alert_id, condition)):
-            yield alert
-        db.session.commit()
+        for alert in db.session.scalars(
+            select(Alert).filter_by(user_id=user_id).where(condition)
+        ).all():
+            process_alert(alert)
+
+    process_rows(
+        db.session.scalars(select(Alert.user_id).where(condition).distinct()), process_patient
+    )
 
 
 def _needs_sms(alert: Alert, now: datetime) -> bool:

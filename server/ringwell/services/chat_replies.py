@@ -11,6 +11,7 @@ from ringwell.config import get_settings
 from ringwell.extensions import db
 from ringwell.gateways import get_gateways
 from ringwell.gateways.ai import AiGatewayError
+from ringwell.jobs import process_rows
 from ringwell.models.care_team_notice import NoticeReason
 from ringwell.models.manager_chat import ManagerMessage, ManagerSender, ManagerThread, ReplyKind
 from ringwell.models.profile import Profile
@@ -114,11 +115,13 @@ def reply_to_message(message_id: uuid.UUID) -> None:
 
 
 def hand_off_unanswered_messages(now: datetime) -> None:
-    rows = db.session.execute(
-        select(Profile, ManagerMessage.id)
-        .join(ManagerMessage, ManagerMessage.user_id == Profile.id)
+    def hand_off_message(message_id: uuid.UUID) -> None:
+        user_id = db.session.get_one(ManagerMessage, message_id).user_id
+        _store_reply(db.session.get_one(Profile, user_id), message_id, None, now)
+
+    message_ids = db.session.scalars(
+        select(ManagerMessage.id)
         .where(ManagerMessage.needs_ai_reply, ManagerMessage.at < now - AI_REPLY_TIMEOUT)
         .order_by(ManagerMessage.at)
-    ).all()
-    for profile, message_id in rows:
-        _store_reply(profile, message_id, None, now)
+    )
+    process_rows(message_ids, hand_off_message)

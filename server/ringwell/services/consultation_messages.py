@@ -3,11 +3,11 @@
 import uuid
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import select, update
 
 from ringwell.clock import get_now
 from ringwell.extensions import db
+from ringwell.jobs import process_rows
 from ringwell.models.consultation import (
     OPEN_STATES,
     Consultation,
@@ -82,23 +82,26 @@ def mark_read(consultation: Consultation) -> None:
 
 def announce_unread_updates(now: datetime) -> None:
     """Send one SMS per consultation whose reply or prescription is unread after the delay."""
-    consultations = db.session.scalars(
-        select(Consultation)
-        .options(selectinload(Consultation.patient))
-        .where(
-            Consultation.unread_since <= now - UNREAD_SMS_DELAY, ~Consultation.is_unread_announced
+    is_due = (
+        Consultation.unread_since <= now - UNREAD_SMS_DELAY
+    ) & ~Consultation.is_unread_announced
+
+    def announce_update(consultation_id: uuid.UUID) -> None:
+        consultation = db.session.scalar(
+            update(Consultation)
+            .where(Consultation.id == consultation_id, is_due)
+            .values(is_unread_announced=True)
+            .returning(Consultation)
         )
-        .with_for_update(of=Consultation, key_share=True, skip_locked=True)
-    ).all()
-    for consultation in consultations:
-        consultation.is_unread_announced = True
-        patient = consultation.patient
-        text = (
-            f"Ringwell: {consultation.doctor.name} has written to {patient.display_name}. "
-            "Open the Consult tab in the app to read it."
-        )
-        send_sms(patient.phone, text, user_id=patient.id)
-    db.session.commit()
+        if consultation is not None:
+            patient = consultation.patient
+            text = (
+                f"Ringwell: {consultation.doctor.name} has written to {patient.display_name}. "
+                "Open the Consult tab in the app to read it."
+            )
+            send_sms(patient.phone, text, user_id=patient.id)
+
+    process_rows(db.session.scalars(select(Consultation.id).where(is_due)), announce_update)
 
 
 def _record_doctor_reply(consultation: Consultation, now: datetime) -> None:

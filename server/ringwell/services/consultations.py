@@ -10,6 +10,7 @@ from sqlalchemy import select
 from ringwell.config import get_settings
 from ringwell.errors import NotFoundError
 from ringwell.extensions import db
+from ringwell.jobs import process_rows
 from ringwell.models.consultation import REPLY_TIMEOUT, Consultation, ConsultationState
 from ringwell.models.medical_record import MedicalRecord
 from ringwell.models.payment import Payment, Refund
@@ -117,22 +118,24 @@ def close_consultation(consultation: Consultation, now: datetime, *, by_doctor: 
 
 
 def refund_unanswered_consultations(now: datetime) -> None:
-    """Refund each consultation that has waited `REPLY_TIMEOUT`, in a transaction of its own."""
-    due_rows = db.session.execute(
-        select(Consultation.id, Consultation.user_id).where(
-            Consultation.state == ConsultationState.WAITING,
-            Consultation.paid_at <= now - REPLY_TIMEOUT,
-        )
-    ).all()
-    for consultation_id, user_id in due_rows:
-        lock_profile(user_id)
+    """Refund each consultation that has waited `REPLY_TIMEOUT`."""
+
+    def refund_if_waiting(consultation_id: uuid.UUID) -> None:
+        lock_profile(db.session.get_one(Consultation, consultation_id).user_id)
         consultation = lock_consultation(consultation_id)
         # The doctor's first reply takes the same lock, so only one of the two happens.
         if consultation.state is ConsultationState.WAITING:
             _refund_consultation(consultation, now)
             body = f"We are sorry that {consultation.doctor.name} could not reply in time."
             notify_patient(consultation, "Your consultation was refunded", body)
-        db.session.commit()
+
+    due_ids = db.session.scalars(
+        select(Consultation.id).where(
+            Consultation.state == ConsultationState.WAITING,
+            Consultation.paid_at <= now - REPLY_TIMEOUT,
+        )
+    )
+    process_rows(due_ids, refund_if_waiting)
 
 
 def refund_waiting_consultations(user_id: uuid.UUID, now: datetime) -> None:

@@ -12,7 +12,7 @@ from ringwell.encryption import decrypt_bytes, encrypt_bytes
 from ringwell.errors import ApiError, NotFoundError
 from ringwell.extensions import db
 from ringwell.gateways import get_gateways
-from ringwell.jobs import enqueue_task
+from ringwell.jobs import enqueue_task, process_rows
 from ringwell.models.image import Image, ImageVariant, PendingImageDeletion
 from ringwell.services.image_processing import MAX_IMAGE_BYTES, process_image
 
@@ -94,11 +94,9 @@ def delete_unattached_images(now: datetime) -> None:
 
 
 def delete_pending_files() -> None:
-    pending_deletions = db.session.scalars(
-        select(PendingImageDeletion).with_for_update(skip_locked=True)
-    )
-    for pending_deletion in pending_deletions.all():
+    def delete_files(image_id: uuid.UUID) -> None:
         for variant in ImageVariant:
-            get_gateways().storage.delete_file(get_storage_name(pending_deletion.image_id, variant))
-        db.session.delete(pending_deletion)
-    db.session.commit()
+            get_gateways().storage.delete_file(get_storage_name(image_id, variant))
+        db.session.execute(delete(PendingImageDeletion).filter_by(image_id=image_id))
+
+    process_rows(db.session.scalars(select(PendingImageDeletion.image_id)), delete_files)

@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import func, select, update
 
 from ringwell.extensions import db
+from ringwell.jobs import process_rows
 from ringwell.models.alert import Alert, AlertKind, AlertState
 from ringwell.models.device import Device
 from ringwell.services.alert_notifications import notify_alert
@@ -26,7 +27,8 @@ def raise_no_data_alerts(now: datetime) -> None:
         & ~Device.has_no_data_alert
         & (now - NO_DATA_THRESHOLD >= LAST_DATA_AT)
     )
-    for device_id in db.session.scalars(select(Device.id).where(is_due)).all():
+
+    def process_device(device_id: uuid.UUID) -> None:
         # The UPDATE waits for a concurrent upload and then evaluates `is_due` again.
         row = db.session.execute(
             update(Device)
@@ -36,7 +38,8 @@ def raise_no_data_alerts(now: datetime) -> None:
         ).one_or_none()
         if row is not None:
             _raise_no_data_alert(*row, now=now)
-        db.session.commit()
+
+    process_rows(db.session.scalars(select(Device.id).where(is_due)), process_device)
 
 
 def _raise_no_data_alert(user_id: uuid.UUID, last_data_at: datetime, *, now: datetime) -> None:

@@ -8,6 +8,7 @@ from sqlalchemy import delete, exists, select, update
 
 from ringwell.errors import ApiError
 from ringwell.extensions import db
+from ringwell.jobs import process_rows
 from ringwell.models.drug import Drug
 from ringwell.models.order import Order, OrderAddress, OrderState
 from ringwell.pagination import Page, PageQuery, paginate
@@ -69,15 +70,18 @@ def close_order(order: Order, now: datetime) -> None:
 
 def cancel_stale_orders(now: datetime) -> None:
     """Cancel the orders left unpaid for a day, so that their prices cannot be kept forever."""
-    orders = db.session.scalars(
-        select(Order).where(
-            Order.state == OrderState.UNPAID, Order.created_at < now - UNPAID_ORDER_LIFETIME
-        )
-    ).all()
-    for order in map(lock_order_with_owner, orders):
+
+    def cancel_if_unpaid(order_id: uuid.UUID) -> None:
+        order = lock_order_with_owner(db.session.get_one(Order, order_id))
         if order.state is OrderState.UNPAID and not order.is_reserved:
             close_order(order, now)
-        db.session.commit()
+
+    stale_ids = db.session.scalars(
+        select(Order.id).where(
+            Order.state == OrderState.UNPAID, Order.created_at < now - UNPAID_ORDER_LIFETIME
+        )
+    )
+    process_rows(stale_ids, cancel_if_unpaid)
 
 
 def has_order_in_transit(user_id: uuid.UUID) -> bool:

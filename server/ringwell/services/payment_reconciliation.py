@@ -5,17 +5,19 @@ from collections.abc import Mapping
 from datetime import datetime, timedelta
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from ringwell.errors import ApiError
 from ringwell.extensions import db
 from ringwell.gateways import get_gateways
 from ringwell.gateways.payment import GatewayStatus, InvalidWebhookError, PaymentGatewayError
+from ringwell.jobs import process_rows
 from ringwell.models.payment import Payment, PaymentState
 from ringwell.services.payment_settlement import lock_payment, release_payment, settle_payment
 
 # Longer than any gateway call, so a charge that is still missing after it was never created.
 CHARGE_CREATION_TIMEOUT = timedelta(minutes=1)
+RECONCILIATION_TIME_BUDGET = timedelta(seconds=15)
 
 logger = structlog.get_logger()
 
@@ -33,16 +35,16 @@ def reconcile_payment(payment: Payment, now: datetime) -> None:
 
 
 def reconcile_payments(now: datetime) -> None:
-    # Pending ones come first, so that their expiry does not wait behind a slow gateway's backlog.
-    payments = db.session.scalars(
-        select(Payment)
-        .where(~Payment.is_reconciled)
-        .order_by(Payment.state != PaymentState.PENDING, Payment.expires_at)
-    ).all()
-    for payment in payments:
-        reconcile_payment(payment, now)
-        if payment.state is PaymentState.PENDING and now >= payment.expires_at:
-            _expire_payment(payment.id)
+    """Ask the gateway for a limited time, then expire the overdue payments whatever it said."""
+    is_overdue = (Payment.state == PaymentState.PENDING) & (Payment.expires_at <= now)
+    unreconciled = select(Payment.id).where(~Payment.is_reconciled)
+    process_rows(
+        # In a fixed order, a few slow charges could spend the budget of every run.
+        db.session.scalars(unreconciled.order_by(~is_overdue, func.random())),
+        lambda payment_id: reconcile_payment(db.session.get_one(Payment, payment_id), now),
+        RECONCILIATION_TIME_BUDGET,
+    )
+    process_rows(db.session.scalars(unreconciled.where(is_overdue)), _expire_payment)
 
 
 def cancel_payment(payment: Payment, now: datetime) -> None:

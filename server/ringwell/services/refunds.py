@@ -1,20 +1,23 @@
 """Returns money and credits exactly once, and retries until the gateway confirms."""
 
 import uuid
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 import structlog
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
+from sqlalchemy.orm import joinedload
 
 from ringwell.extensions import db
 from ringwell.gateways import get_gateways
 from ringwell.gateways.payment import GatewayStatus, PaymentGatewayError
-from ringwell.jobs import enqueue_task
+from ringwell.jobs import enqueue_task, process_rows
 from ringwell.models.credit import CreditReason
 from ringwell.models.payment import Payment, PaymentState, Refund
 from ringwell.services.credits import add_credit_entry
 
 FAILED_REFUND_RETRY_DELAY = timedelta(hours=6)
+RETRY_TIME_BUDGET = timedelta(seconds=15)
 
 logger = structlog.get_logger()
 
@@ -68,7 +71,9 @@ def send_refund(payment_id: uuid.UUID, now: datetime) -> None:
         logger.error("refund_failed", payment_id=str(payment_id))
         db.session.execute(
             update_attempt.values(
-                attempt_id=uuid.uuid4(), next_attempt_at=now + FAILED_REFUND_RETRY_DELAY
+                attempt_id=uuid.uuid4(),
+                failure_count=Refund.failure_count + 1,
+                next_attempt_at=now + FAILED_REFUND_RETRY_DELAY,
             )
         )
     db.session.commit()
@@ -76,9 +81,30 @@ def send_refund(payment_id: uuid.UUID, now: datetime) -> None:
 
 def send_unconfirmed_refunds(now: datetime) -> None:
     payment_ids = db.session.scalars(
-        select(Refund.payment_id).where(
-            Refund.confirmed_at.is_(None), Refund.next_attempt_at <= now
-        )
+        select(Refund.payment_id)
+        .where(Refund.confirmed_at.is_(None), Refund.next_attempt_at <= now)
+        # In a fixed order, a few slow refunds could spend the budget of every run.
+        .order_by(func.random())
+    )
+    process_rows(payment_ids, lambda payment_id: send_refund(payment_id, now), RETRY_TIME_BUDGET)
+
+
+def list_unconfirmed_refunds() -> Sequence[Refund]:
+    return db.session.scalars(
+        select(Refund)
+        .options(joinedload(Refund.payment))
+        .filter_by(confirmed_at=None)
+        .order_by(Refund.created_at)
     ).all()
-    for payment_id in payment_ids:
-        send_refund(payment_id, now)
+
+
+def confirm_refund(payment_id: uuid.UUID, now: datetime) -> bool:
+    """Record a refund that was paid outside the gateway. Return whether one was unconfirmed."""
+    confirmed_id = db.session.scalar(
+        update(Refund)
+        .filter_by(payment_id=payment_id, confirmed_at=None)
+        .values(confirmed_at=now)
+        .returning(Refund.payment_id)
+    )
+    db.session.commit()
+    return confirmed_id is not None

@@ -1,6 +1,5 @@
 """Asks the AI gateway to explain reports, and retries failures with backoff."""
 
-import time
 import uuid
 from collections.abc import Sequence
 from datetime import datetime, timedelta
@@ -12,6 +11,7 @@ from sqlalchemy import select, update
 from ringwell.extensions import db
 from ringwell.gateways import get_gateways
 from ringwell.gateways.ai import AiGatewayError, ReportFacts
+from ringwell.jobs import process_rows
 from ringwell.measure_statistics import MeasureStatistics
 from ringwell.models.report import Report
 from ringwell.services.ai_text import finalize_ai_text
@@ -27,26 +27,19 @@ logger = structlog.get_logger()
 def explain_due_reports(
     now: datetime, time_budget: timedelta, user_ids: Sequence[uuid.UUID] | None = None
 ) -> None:
-    """Explain due reports, newest first, until `time_budget` is spent.
+    """Explain due reports, newest first, until `time_budget` is spent."""
+    is_due = Report.explanation_due_at <= now
 
-    The budget keeps a slow model server from occupying the workers that also send SMS.
-    """
-    deadline = time.monotonic() + time_budget.total_seconds()
-    statement = select(Report).where(Report.explanation_due_at <= now)
+    def explain_if_due(report_id: uuid.UUID) -> None:
+        statement = select(Report).where(Report.id == report_id, is_due)
+        if report := db.session.scalar(statement.execution_options(populate_existing=True)):
+            _explain_report(report, now)
+
+    statement = select(Report.id).where(is_due).order_by(Report.last_date.desc())
     if user_ids is not None:
         statement = statement.where(Report.user_id.in_(user_ids))
-    reports = db.session.scalars(
-        statement.order_by(Report.last_date.desc())
-        .limit(MAX_REPORTS_PER_RUN)
-        .execution_options(populate_existing=True)
-    ).all()
-    for report in reports:
-        # An attached report would be revisited by every commit in this loop.
-        db.session.expunge(report)
-    for report in reports:
-        _explain_report(report, now)
-        if time.monotonic() >= deadline:
-            break
+    report_ids = db.session.scalars(statement.limit(MAX_REPORTS_PER_RUN))
+    process_rows(report_ids, explain_if_due, time_budget)
 
 
 def _explain_report(report: Report, now: datetime) -> None:

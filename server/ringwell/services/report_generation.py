@@ -8,11 +8,11 @@ from collections.abc import Sequence
 from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-import structlog
 from sqlalchemy import case, exists, or_, select
 
 from ringwell.calendar_periods import ONE_DAY, CalendarPeriod, list_periods_ending_between
 from ringwell.extensions import db
+from ringwell.jobs import process_rows
 from ringwell.local_time import get_day_bounds, get_day_start, get_local_date
 from ringwell.models.device import Device
 from ringwell.models.measurement import Measurement
@@ -26,8 +26,6 @@ from ringwell.services.sleep import PERIOD_SEPARATION
 
 REPORT_TIME = time(8)
 MAX_CATCH_UP = timedelta(days=366)
-
-logger = structlog.get_logger()
 
 
 def get_due_date(now: datetime, time_zone: str) -> date:
@@ -59,13 +57,7 @@ def list_due_user_ids(now: datetime) -> Sequence[uuid.UUID]:
 
 
 def generate_reports_for_users(user_ids: Sequence[uuid.UUID], now: datetime) -> None:
-    """Process each patient in her own transaction, so that one failure spares the others."""
-    for user_id in user_ids:
-        try:
-            generate_user_reports(user_id, now)
-        except Exception:
-            db.session.rollback()
-            logger.exception("report_generation_failed", user_id=str(user_id))
+    process_rows(user_ids, lambda user_id: generate_user_reports(user_id, now))
 
 
 def generate_user_reports(user_id: uuid.UUID, now: datetime) -> None:

@@ -10,11 +10,12 @@ from ringwell.clock import get_now
 from ringwell.extensions import db
 from ringwell.gateways import get_gateways
 from ringwell.gateways.sms import SmsRejectedError, SmsUnavailableError
-from ringwell.jobs import enqueue_task
+from ringwell.jobs import enqueue_task, process_rows
 from ringwell.models.sms import PendingSms
 
 DEFAULT_VALIDITY = timedelta(hours=24)
 RETRY_INTERVAL = timedelta(seconds=30)
+RETRY_TIME_BUDGET = timedelta(seconds=10)
 
 logger = structlog.get_logger()
 
@@ -65,10 +66,15 @@ def deliver_message(message_id: uuid.UUID, now: datetime) -> None:
     db.session.commit()
 
 
-def enqueue_pending_messages(now: datetime) -> None:
+def retry_pending_messages(now: datetime) -> None:
+    """Deliver in this process, so that an unresponsive gateway occupies only one worker."""
     db.session.execute(delete(PendingSms).where(PendingSms.expires_at <= now))
-    for message_id in db.session.scalars(
-        select(PendingSms.id).where(PendingSms.next_attempt_at <= now)
-    ):
-        enqueue_task("deliver_sms", str(message_id))
     db.session.commit()
+    message_ids = db.session.scalars(
+        select(PendingSms.id)
+        .where(PendingSms.next_attempt_at <= now)
+        .order_by(PendingSms.next_attempt_at)
+    )
+    process_rows(
+        message_ids, lambda message_id: deliver_message(message_id, now), RETRY_TIME_BUDGET
+    )

@@ -4,7 +4,7 @@ from celery import shared_task
 
 from ringwell.clock import get_now
 from ringwell.extensions import db
-from ringwell.jobs import enqueue_task, periodic_job
+from ringwell.jobs import QueueName, enqueue_task, periodic_job
 from ringwell.services import care_team_notices
 
 # Flask-Mail opens its SMTP connection without a timeout.
@@ -20,7 +20,7 @@ def mail_care_team() -> None:
     care_team_notices.mail_pending_notices(get_now())
 
 
-@periodic_job(timedelta(minutes=1))
+@periodic_job(timedelta(minutes=1), QueueName.GATEWAYS)
 def retry_care_team_mail(now: datetime) -> None:
     enqueue_task("mail_care_team")
     db.session.commit()

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from celery import shared_task
 
 from ringwell.extensions import db
-from ringwell.jobs import enqueue_task, periodic_job
+from ringwell.jobs import QueueName, enqueue_task, periodic_job
 from ringwell.services import report_explanations, report_generation
 
 BATCH_SIZE = 100
@@ -23,7 +23,7 @@ def generate_report_batch(user_ids: list[str], now: str) -> None:
     process_batch([uuid.UUID(user_id) for user_id in user_ids], datetime.fromisoformat(now))
 
 
-@periodic_job(timedelta(minutes=2))
+@periodic_job(timedelta(minutes=2), QueueName.REPORTS)
 def generate_reports(now: datetime) -> None:
     """Process the first batch of due patients here, and hand the others to the workers."""
     user_ids = report_generation.list_due_user_ids(now)
@@ -34,6 +34,6 @@ def generate_reports(now: datetime) -> None:
     process_batch(user_ids[:BATCH_SIZE], now)
 
 
-@periodic_job(timedelta(minutes=1))
+@periodic_job(timedelta(minutes=1), QueueName.REPORTS)
 def retry_report_explanations(now: datetime) -> None:
     report_explanations.explain_due_reports(now, RETRY_EXPLANATION_BUDGET)

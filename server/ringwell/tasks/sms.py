@@ -15,4 +15,4 @@ def deliver_sms(message_id: str) -> None:
 
 @periodic_job(timedelta(seconds=30))
 def retry_pending_sms(now: datetime) -> None:
-    sms.enqueue_pending_messages(now)
+    sms.retry_pending_messages(now)

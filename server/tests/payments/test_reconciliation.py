@@ -12,7 +12,10 @@ from ringwell.extensions import db
 from ringwell.gateways.payment import GatewayStatus
 from ringwell.models.consultation import ConsultationState
 from ringwell.models.payment import Payment, PaymentState
+from ringwell.services import payment_reconciliation
 from ringwell.services.consultation_payment import PayableConsultation
+from tests.factories.consult import ConsultationFactory
+from tests.support.database import count_rows
 from tests.support.jobs import run_job
 from tests.support.payments import list_ledger_deltas, send_payment
 
@@ -101,6 +104,24 @@ def test_reservation_expires_while_the_gateway_is_down(client, pending_payment, 
     run_reconciliation(minutes_later=30)
 
     assert client.get("/payment-quote?price=1800").json == {"usableCredits": 100}
+
+
+def test_reservations_expire_when_the_time_budget_is_spent(client, patient, gateways, monkeypatch):
+    monkeypatch.setattr(payment_reconciliation, "RECONCILIATION_TIME_BUDGET", timedelta(0))
+    gateways.payment.mode = PaymentMode.PENDING
+    for consultation in ConsultationFactory.create_batch(3, user_id=patient.id):
+        send_payment(client, consultation)
+
+    run_reconciliation(minutes_later=30)
+
+    assert count_rows(Payment, state=PaymentState.EXPIRED) == 3
+
+
+def test_checkout_url_of_a_lost_response_is_recovered(client, pending_payment):
+    checkout_url, pending_payment.checkout_url = pending_payment.checkout_url, None
+    db.session.commit()
+
+    assert client.get(f"/payments/{pending_payment.id}").json["checkoutUrl"] == checkout_url
 
 
 def test_money_after_expiry_is_returned(patient, consultation, pending_payment, gateways):

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import delete
+from sqlalchemy import delete, text
 
 from dev.gateways.payment import PaymentMode
 from ringwell.clock import get_now
@@ -77,6 +77,41 @@ def test_failed_refund_is_retried_after_six_hours(
     run_job("retry_refunds", get_now() + timedelta(hours=hours_later))
 
     assert gateways.payment.compute_net_amount() == net_amount
+
+
+@pytest.fixture
+def failed_payment_id(client, waiting, gateways):
+    gateways.payment.refund_status = GatewayStatus.FAILED
+    return client.post(f"/consultations/{waiting.id}/cancel").json["paymentId"]
+
+
+def test_operator_sees_a_refund_that_keeps_failing(app, failed_payment_id):
+    run_job("retry_refunds", get_now() + timedelta(hours=6))
+
+    cells = app.test_cli_runner().invoke(args=["refunds", "list"]).output.strip().split("\t")
+
+    assert (cells[0], cells[2], cells[4]) == (failed_payment_id, "1700 USD", "2")
+
+
+def test_refund_that_an_operator_confirmed_is_not_sent_again(app, failed_payment_id, gateways):
+    app.test_cli_runner().invoke(args=["refunds", "confirm", failed_payment_id])
+    gateways.payment.refund_status = GatewayStatus.SUCCEEDED
+
+    run_job("retry_refunds", get_now() + timedelta(hours=6))
+
+    assert gateways.payment.refunded_amounts == {}
+
+
+def test_unreadable_consultation_does_not_block_the_other_refunds(client, patient, waiting):
+    other = create_waiting_consultation(client, patient)
+    db.session.execute(
+        text("UPDATE consultation SET complaint = 'corrupt' WHERE id = :id"), {"id": waiting.id}
+    )
+    db.session.commit()
+
+    run_job("refund_unanswered_consultations", get_now() + timedelta(days=1))
+
+    assert other.state is ConsultationState.REFUNDED
 
 
 def test_refund_completes_after_the_account_is_deleted(patient, waiting, gateways):

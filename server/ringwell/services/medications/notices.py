@@ -1,10 +1,12 @@
 """Notifies about a low supply and an expiring prescription. Neither text names a medicine."""
 
+import uuid
 from datetime import datetime, timedelta
 
-from sqlalchemy import Date, cast, extract, func, select
+from sqlalchemy import select
 
 from ringwell.extensions import db
+from ringwell.jobs import process_rows
 from ringwell.models.medication import Medication
 from ringwell.models.notification import NotificationChannel
 from ringwell.models.prescription import Prescription
@@ -21,23 +23,32 @@ EXPIRY_LEAD_TIME = timedelta(days=1)
 
 def notify_low_supplies(now: datetime) -> None:
     """Notify once per low supply, in the daytime, unless a refill is already ordered."""
-    wall_clock = func.timezone(Profile.time_zone, now)
-    medications = db.session.scalars(
-        select(Medication)
-        .join(Profile)
+    user_ids = db.session.scalars(
+        select(Medication.user_id)
         .where(
             Medication.low_supply_notified_at.is_(None),
-            # The bound of every zone, which lets the query use the partial index.
+            # No time zone is more than a day ahead of UTC.
             Medication.runs_out_on <= now.date() + LOW_SUPPLY_PERIOD + timedelta(days=1),
-            Medication.runs_out_on <= cast(wall_clock, Date) + LOW_SUPPLY_PERIOD.days,
-            extract("hour", wall_clock).between(FIRST_LOCAL_HOUR, LAST_LOCAL_HOUR),
         )
+        .distinct()
+    )
+    process_rows(user_ids, lambda user_id: _notify_low_supply(user_id, now))
+
+
+def _notify_low_supply(user_id: uuid.UUID, now: datetime) -> None:
+    local_now = now.astimezone(db.session.get_one(Profile, user_id).zone)
+    if not FIRST_LOCAL_HOUR <= local_now.hour <= LAST_LOCAL_HOUR:
+        return
+    medications = db.session.scalars(
+        select(Medication)
+        .filter_by(user_id=user_id, low_supply_notified_at=None)
+        .where(Medication.runs_out_on <= local_now.date() + LOW_SUPPLY_PERIOD)
         .with_for_update(of=Medication, key_share=True, skip_locked=True)
     ).all()
     unordered = [medication for medication in medications if not find_open_order(medication)]
     for medication in unordered:
         medication.low_supply_notified_at = now
-    for user_id in {medication.user_id for medication in unordered}:
+    if unordered:
         notify_user(
             user_id,
             kind="low_supply",
@@ -45,7 +56,6 @@ def notify_low_supplies(now: datetime) -> None:
             body="You have a week or less left. Tap to renew it.",
             channel=NotificationChannel.REMINDERS,
         )
-    db.session.commit()
 
 
 def notify_expiring_prescriptions(now: datetime) -> None:
