@@ -85,11 +85,17 @@ describe('scheduled reminders', () => {
   let timeZoneSpy;
 
   beforeEach(() => {
-    jest.spyOn(Date, 'now').mockReturnValue(Date.parse(`${TODAY}T06:00:00Z`));
+    jest.useFakeTimers({
+      now: Date.parse(`${TODAY}T06:00:00Z`),
+      advanceTimers: true,
+    });
     timeZoneSpy = jest.spyOn(dates, 'getDeviceTimeZone').mockReturnValue('UTC');
   });
 
-  afterEach(() => jest.restoreAllMocks());
+  afterEach(() => {
+    timeZoneSpy.mockRestore();
+    jest.useRealTimers();
+  });
 
   const setUpPhone = async (times = ['16:00']) => {
     const { api, adapters, services } = await createTestServices();
@@ -175,7 +181,7 @@ describe('scheduled reminders', () => {
 
   test('an overdue alarm that has not fired yet is kept', async () => {
     const { services, listTodaysTimes } = await setUpPhone();
-    Date.now.mockReturnValue(Date.parse(`${TODAY}T16:02:00Z`));
+    jest.setSystemTime(Date.parse(`${TODAY}T16:02:00Z`));
 
     await scheduleDoseReminders(services);
 

@@ -18,13 +18,13 @@ const listSentStatuses = api =>
 
 describe('My medicines', () => {
   beforeEach(() => {
-    const offsetMs = new Date(2027, 2, 1, 8, 5).getTime() - Date.now();
-    jest
-      .spyOn(Date, 'now')
-      .mockImplementation(() => new Date().getTime() + offsetMs);
+    jest.useFakeTimers({
+      now: new Date(2027, 2, 1, 8, 5),
+      advanceTimers: true,
+    });
   });
 
-  afterEach(() => jest.restoreAllMocks());
+  afterEach(() => jest.useRealTimers());
 
   const renderList = (fields, notificationState) =>
     renderScreen(MedicationsScreen, {
