@@ -7,7 +7,7 @@ import csv
 import io
 import re
 import zlib
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 from pathlib import Path
 from typing import NamedTuple
 
@@ -67,9 +67,9 @@ FORMS = {
 }
 
 
-def load_demo_catalog() -> None:
-    """Import the demo catalogue through the importer. The caller commits."""
-    import_catalog(read_catalog(build_demo_csv().splitlines()))
+def load_demo_catalog(generic_names: Collection[str] | None = None) -> None:
+    """Import the demo catalogue, or only its `generic_names`. The caller commits."""
+    import_catalog(read_catalog(build_demo_csv(generic_names).splitlines()))
 
 
 def get_demo_drug(name: str, strength: str, pack: str | None = None) -> Drug:
@@ -83,8 +83,13 @@ def get_demo_drug(name: str, strength: str, pack: str | None = None) -> Drug:
     return db.session.scalars(statement.where(Drug.pack == pack) if pack else statement).one()
 
 
-def build_demo_csv() -> str:
-    rows = [row for medicine in _read_medicines() for row in _expand_medicine(medicine)]
+def build_demo_csv(generic_names: Collection[str] | None = None) -> str:
+    rows = [
+        row
+        for medicine in _read_medicines()
+        if generic_names is None or medicine.generic_name.lower() in generic_names
+        for row in _expand_medicine(medicine)
+    ]
     output = io.StringIO()
     writer = csv.DictWriter(output, ["sku", *rows[0]])
     writer.writeheader()

@@ -12,7 +12,7 @@ from ringwell.app import create_app
 from ringwell.extensions import db, limiter
 from tests.factories.accounts import ProfileFactory
 from tests.support.clients import ApiClient, create_client
-from tests.support.database import delete_all_rows
+from tests.support.database import delete_all_rows, disable_synchronous_commit
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -26,6 +26,7 @@ hypothesis_settings.load_profile("seeded")
 @pytest.fixture(scope="session")
 def migrated_app():
     with create_temporary_database("ringwell_test") as database_url:
+        disable_synchronous_commit(database_url)
         settings = create_dev_settings(database_url=database_url, database_pool_size=25)
         app = create_app(settings, create_fake_gateways(settings))
         app.testing = True

@@ -29,6 +29,7 @@ REQUEST_BODIES = {
     "updateShareGrant": {"scopes": ["vitals"]},
 }
 QUERY_STRINGS = {
+    "getPatientTrend": "kind=hr&range=day",
     "getPaymentQuote": "price=100",
     "getSharedTrend": "kind=hr&range=day",
     "getTrend": "kind=hr&range=day",

@@ -4,7 +4,15 @@ from contextlib import contextmanager
 
 from sqlalchemy import event, func, select, text
 
+from dev.databases import connect_to_server, get_database_name
 from ringwell.extensions import db
+
+
+def disable_synchronous_commit(database_url):
+    """Let commits return before the disk write. Only a crash of PostgreSQL could show that."""
+    name = get_database_name(database_url)
+    with connect_to_server(database_url) as connection:
+        connection.execute(f'ALTER DATABASE "{name}" SET synchronous_commit = off')
 
 
 def delete_all_rows():

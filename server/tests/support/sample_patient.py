@@ -5,6 +5,7 @@ import uuid
 from sqlalchemy import select, update
 
 from dev import seeds
+from dev.demo_catalog import load_demo_catalog
 from dev.seeding import seed_database
 from dev.settings import ACCOUNTS
 from ringwell.clock import get_now
@@ -19,6 +20,7 @@ from ringwell.services.profiles import find_profile
 from tests.factories.accounts import ShareGrantFactory
 from tests.support.clients import create_client
 
+SEEDED_GENERIC_NAMES = ("amlodipine", "aspirin", "cholecalciferol", "metformin")
 TABLES_BY_PARAMETER = {
     "address_id": "address",
     "alert_id": "alert",
@@ -40,6 +42,7 @@ TABLES_BY_PARAMETER = {
 
 def create_complete_patient():
     import_submodules(seeds)
+    load_demo_catalog(SEEDED_GENERIC_NAMES)
     seed_database()
     patient = find_profile(ACCOUNTS["patient"]["phone"])
     client = create_client(patient)
