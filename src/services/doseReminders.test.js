@@ -87,14 +87,12 @@ describe('scheduled reminders', () => {
   beforeEach(() => {
     jest.useFakeTimers({
       now: Date.parse(`${TODAY}T06:00:00Z`),
-      advanceTimers: true,
     });
     timeZoneSpy = jest.spyOn(dates, 'getDeviceTimeZone').mockReturnValue('UTC');
   });
 
   afterEach(() => {
     timeZoneSpy.mockRestore();
-    jest.useRealTimers();
   });
 
   const setUpPhone = async (times = ['16:00']) => {

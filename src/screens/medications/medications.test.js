@@ -16,16 +16,9 @@ const listSentStatuses = api =>
     .findRequests('PUT', `/medications/${MEDICATION_ID}/dose-record`)
     .map(({ body }) => body.status);
 
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 1, 8, 5) }));
+
 describe('My medicines', () => {
-  beforeEach(() => {
-    jest.useFakeTimers({
-      now: new Date(2027, 2, 1, 8, 5),
-      advanceTimers: true,
-    });
-  });
-
-  afterEach(() => jest.useRealTimers());
-
   const renderList = (fields, notificationState) =>
     renderScreen(MedicationsScreen, {
       setUp: ({ api, services }) => {
