@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from datetime import date, datetime, time, timedelta
 from random import Random
 
+from dev.settings import SIMULATED_NIGHT
 from ringwell.local_time import get_day_bounds, get_local_date, get_local_instant, list_dates
 from ringwell.models.reading import ReadingKind, SleepStage
 from ringwell.schemas.readings import UploadedReading
@@ -12,6 +13,7 @@ from ringwell.schemas.readings import UploadedReading
 HEART_RATE_INTERVAL = timedelta(minutes=5)
 SPO2_INTERVAL = timedelta(hours=1)
 SLEEP_CYCLE_COUNT = 5
+EARLIEST_BEDTIME_MINUTE = 22 * 60 + 25
 CHARGING_INTERVAL_DAYS = 5
 
 
@@ -21,29 +23,42 @@ def generate_readings(now: datetime, time_zone: str, day_count: int) -> list[Upl
     readings: list[UploadedReading] = []
     for local_date in list_dates(today - timedelta(days=day_count), today):
         random = Random(local_date.toordinal())
-        night = list(_generate_night(local_date, time_zone, random))
+        bedtime_minute, stages = _plan_night(random)
+        # The ring simulator uploads its own most recent nights, which must not overlap others.
+        if (today - local_date).days < SIMULATED_NIGHT["nightCount"]:
+            bedtime_minute, stages = SIMULATED_NIGHT["bedtimeMinute"], SIMULATED_NIGHT["stages"]
+        night = list(_generate_night(local_date, time_zone, bedtime_minute, stages))
         readings += night
         readings += _generate_samples(local_date, time_zone, night[-1].end_at, random)
     return [reading for reading in readings if reading.end_at <= now]
 
 
-def _generate_night(local_date: date, time_zone: str, random: Random) -> Iterator[UploadedReading]:
-    """Yield the night that ends on `local_date`: deep sleep early and REM sleep late."""
-    start_at = get_local_instant(local_date - timedelta(days=1), time(22, 25), time_zone)
-    start_at += timedelta(minutes=random.randint(0, 50))
+def _plan_night(random: Random) -> tuple[int, list[tuple[str, int]]]:
+    """Return the bedtime as a minute of the day, and the stages: deep sleep early, REM late."""
+    bedtime_minute = EARLIEST_BEDTIME_MINUTE + random.randint(0, 50)
+    stages: list[tuple[str, int]] = []
     for cycle_index in range(SLEEP_CYCLE_COUNT):
-        stage_minutes = [
+        stages += [
             (SleepStage.LIGHT, random.randint(18, 36)),
             (SleepStage.DEEP, random.randint(28, 42) - 8 * cycle_index),
             (SleepStage.LIGHT, random.randint(12, 28)),
             (SleepStage.REM, random.randint(6, 16) + 4 * cycle_index),
             (SleepStage.AWAKE, random.choice([0, 0, 4, 7, 12])),
         ]
-        for stage, minutes in stage_minutes:
-            if minutes > 0:
-                end_at = start_at + timedelta(minutes=minutes)
-                yield UploadedReading(ReadingKind.SLEEP, minutes, start_at, end_at, stage)
-                start_at = end_at
+    return bedtime_minute, stages
+
+
+def _generate_night(
+    local_date: date, time_zone: str, bedtime_minute: int, stages: list[tuple[str, int]]
+) -> Iterator[UploadedReading]:
+    """Yield the night that ends on `local_date`."""
+    bedtime = time(bedtime_minute // 60, bedtime_minute % 60)
+    start_at = get_local_instant(local_date - timedelta(days=1), bedtime, time_zone)
+    for stage, minutes in stages:
+        if minutes > 0:
+            end_at = start_at + timedelta(minutes=minutes)
+            yield UploadedReading(ReadingKind.SLEEP, minutes, start_at, end_at, SleepStage(stage))
+            start_at = end_at
 
 
 def _generate_samples(

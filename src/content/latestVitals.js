@@ -8,7 +8,6 @@ import {
 } from '../utils/dates';
 
 const HOUR_MS = 60 * 60_000;
-const USUAL_SLEEP_TOLERANCE_MINUTES = 45;
 
 export const LATEST_METRICS = {
   hr: {
@@ -78,24 +77,31 @@ export const getTodaysSleep = (period, { timeZone, now }) =>
 export const formatSleepTimes = (period, { timeZone }) =>
   `${formatTime(period.startAt, timeZone)} to ${formatTime(period.endAt, timeZone)}`;
 
-export const getSleepStatus = (night, usualMinutesAsleep, context) => {
+/** Returns `{label, icon, tone}`. `usualRange` is the server's `{min, max}`, in minutes. */
+export const compareWithUsualSleep = ({ minutesAsleep }, usualRange) => {
+  if (minutesAsleep < usualRange.min) {
+    return {
+      label: 'Less than usual',
+      icon: 'arrow-down-circle',
+      tone: 'accent',
+    };
+  }
+  return minutesAsleep > usualRange.max
+    ? { label: 'More than usual', icon: 'arrow-up-circle', tone: 'accent' }
+    : { label: 'About usual', icon: 'check-circle', tone: 'primary' };
+};
+
+export const getSleepStatus = (night, usualRange, context) => {
   if (!night) {
     return getMissingStatus('No sleep recorded');
   }
-  if (!usualMinutesAsleep) {
-    return {
-      label: formatSleepTimes(night, context),
-      icon: 'bed-outline',
-      tone: 'primary',
-    };
-  }
-  const difference = night.minutesAsleep - usualMinutesAsleep;
-  if (Math.abs(difference) <= USUAL_SLEEP_TOLERANCE_MINUTES) {
-    return { label: 'About your usual', icon: 'check-circle', tone: 'primary' };
-  }
-  return difference < 0
-    ? { label: 'Less than usual', icon: 'arrow-down-circle', tone: 'accent' }
-    : { label: 'More than usual', icon: 'arrow-up-circle', tone: 'accent' };
+  return usualRange
+    ? compareWithUsualSleep(night, usualRange)
+    : {
+        label: formatSleepTimes(night, context),
+        icon: 'bed-outline',
+        tone: 'primary',
+      };
 };
 
 /** Returns one sentence for screen readers and read-aloud. */

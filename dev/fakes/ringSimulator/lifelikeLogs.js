@@ -4,6 +4,7 @@ import {
   MINUTE_MS,
   getDayStart,
 } from '../../../src/services/ring/wallTime';
+import simulatedNight from '../../simulatedNight.json';
 
 /** @import {RingLogs} from './colmiLogPackets' */
 
@@ -12,22 +13,9 @@ const SLOT_MINUTES = 5;
 const STEADY_BPM = 72;
 const STEADY_DURATION_MS = 30 * MINUTE_MS;
 const WALK_HOUR = 10;
-const BEDTIME_MS = 22 * HOUR_MS + 48 * MINUTE_MS;
-const NIGHT_STAGES = [
-  ['light', 24],
-  ['deep', 46],
-  ['light', 38],
-  ['rem', 17],
-  ['light', 52],
-  ['deep', 31],
-  ['awake', 14],
-  ['light', 61],
-  ['rem', 33],
-  ['light', 49],
-  ['awake', 12],
-  ['rem', 36],
-  ['light', 35],
-];
+// The server's seed stores the same nights, so a sync adds no overlapping sleep to a demo account.
+const { bedtimeMinute, nightCount, stages: NIGHT_STAGES } = simulatedNight;
+const BEDTIME_MS = bedtimeMinute * MINUTE_MS;
 const NIGHT_MS =
   NIGHT_STAGES.reduce((sum, [, minutes]) => sum + minutes, 0) * MINUTE_MS;
 
@@ -65,7 +53,7 @@ const getSteps = (wallTime, ringNow) => {
 };
 
 const listNights = ringNow =>
-  [3, 2, 1]
+  Array.from({ length: nightCount }, (_, index) => nightCount - index)
     .map(daysAgo => getDayStart(ringNow) - daysAgo * DAY_MS + BEDTIME_MS)
     .filter(start => start + NIGHT_MS <= ringNow)
     .map(start => ({ start, stages: NIGHT_STAGES }));

@@ -5,10 +5,9 @@ from collections.abc import Callable
 from ringwell.gateways.chat_facts import AlertFacts, ChatFacts, ReadingFacts
 from ringwell.gateways.question_topics import Topic, detect_topics, list_named_alert_kinds
 from ringwell.gateways.wording import format_duration, format_number
+from ringwell.usual_sleep import USUAL_SLEEP_TOLERANCE_MINUTES
 
 LOW_BATTERY_PERCENT = 20
-# A night within this many minutes of the usual length is "about your usual", as on Home.
-SLEEP_TOLERANCE_MINUTES = 45
 BEATS = " beats a minute"
 SYNC_ADVICE = "Check that the ring is charged, on your finger and near your phone."
 
@@ -98,7 +97,7 @@ def _describe_sleep(facts: ChatFacts) -> str:
         direction = "more" if difference > 0 else "less"
         sentences.append(
             "That is about your usual."
-            if abs(difference) <= SLEEP_TOLERANCE_MINUTES
+            if abs(difference) <= USUAL_SLEEP_TOLERANCE_MINUTES
             else f"That is {format_duration(abs(difference))} {direction} than your usual."
         )
     if night.deep_minutes:

@@ -1,4 +1,5 @@
 import uuid
+from dataclasses import replace
 from typing import Any
 
 from ringwell.access import get_current_profile, require_patient
@@ -25,6 +26,7 @@ def get_trend(query: dict[str, Any]) -> Trend:
 @blueprint.arguments(TrendQuerySchema, location="query")
 @blueprint.response(200, SharedTrendSchema)
 def get_shared_trend(query: dict[str, Any], owner_id: uuid.UUID) -> Trend:
-    """Return a relative's trend, in the relative's time zone. Needs the vitals scope."""
-    owner = authorize_viewer_read(owner_id, Scope.VITALS).owner
-    return build_trend(owner, query["kind"], query["range"], query["local_date"])
+    """Return a relative's trend. Needs the vitals scope, and the alerts scope for its limits."""
+    grant = authorize_viewer_read(owner_id, Scope.VITALS)
+    trend = build_trend(grant.owner, query["kind"], query["range"], query["local_date"])
+    return trend if Scope.ALERTS in grant.scopes else replace(trend, limits=None)

@@ -66,9 +66,12 @@ class UsualRangeSchema(ResponseSchema):
     max = fields.Float()
 
 
-class TrendLimitsSchema(ResponseSchema):
+class SharedTrendLimitsSchema(ResponseSchema):
     low = fields.Float(allow_none=True)
     high = fields.Float(allow_none=True)
+
+
+class TrendLimitsSchema(SharedTrendLimitsSchema):
     set_by_name = fields.String(allow_none=True, metadata={"description": "Null for the defaults"})
 
 
@@ -88,7 +91,7 @@ class TrendSleepPeriodSchema(ResponseSchema):
 
 
 class SharedTrendSchema(ResponseSchema):
-    """A trend without anything that concerns alerts."""
+    """A viewer's trend. It never names the doctor who set the limits."""
 
     kind = fields.Enum(TrendKind, by_value=True)
     range = fields.Enum(PeriodKind, by_value=True, attribute="period.kind")
@@ -102,6 +105,11 @@ class SharedTrendSchema(ResponseSchema):
     stats = fields.Nested(StatisticsSchema, allow_none=True)
     secondary_stats = fields.Nested(StatisticsSchema, allow_none=True)
     usual_range = fields.Nested(UsualRangeSchema, allow_none=True)
+    limits = fields.Nested(
+        SharedTrendLimitsSchema,
+        allow_none=True,
+        metadata={"description": "Null without the alerts scope"},
+    )
     sleep_periods = fields.Nested(TrendSleepPeriodSchema, many=True)
     latest_date = fields.Date(
         allow_none=True, metadata={"description": "For an empty period: the last date with data"}
@@ -109,4 +117,6 @@ class SharedTrendSchema(ResponseSchema):
 
 
 class TrendSchema(SharedTrendSchema):
+    """One measure over one calendar period."""
+
     limits = fields.Nested(TrendLimitsSchema, allow_none=True)

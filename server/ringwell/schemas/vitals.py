@@ -5,6 +5,7 @@ import enum
 from marshmallow import fields
 
 from ringwell.schemas.base import ResponseSchema
+from ringwell.schemas.trends import UsualRangeSchema
 
 
 class ValueStatus(enum.StrEnum):
@@ -50,4 +51,4 @@ class VitalsSchema(ResponseSchema):
     spo2 = fields.Nested(LatestValueSchema, allow_none=True)
     last_night = fields.Nested(SleepSummarySchema, allow_none=True)
     naps = fields.Nested(SleepSummarySchema, many=True)
-    usual_minutes_asleep = fields.Float(allow_none=True)
+    usual_sleep = fields.Nested(UsualRangeSchema, allow_none=True)

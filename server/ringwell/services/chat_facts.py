@@ -63,7 +63,7 @@ def _build_night_facts(vitals: Vitals, profile: Profile) -> NightFacts | None:
         awake_minutes=night.stage_minutes[SleepStage.AWAKE],
         fell_asleep=format_clock_time(night.start_at, profile.zone),
         woke_up=format_clock_time(night.end_at, profile.zone),
-        usual_minutes_asleep=vitals.usual_minutes_asleep,
+        usual_minutes_asleep=vitals.usual_sleep.median_minutes if vitals.usual_sleep else None,
     )
 
 

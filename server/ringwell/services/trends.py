@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, field
 from datetime import date, datetime, time, timedelta
-from statistics import median, quantiles
+from statistics import median
 from typing import NamedTuple
 
 from sqlalchemy import select
@@ -27,6 +27,7 @@ from ringwell.schemas.trends import TrendKind
 from ringwell.services import measurement_checks, measurement_series, reading_series
 from ringwell.services.alert_limits import get_alert_limits
 from ringwell.services.sleep import SleepPeriod, list_sleep_periods
+from ringwell.usual_sleep import USUAL_SLEEP_WINDOW, compute_usual_sleep
 
 MAX_POINT_COUNT = 300
 DAY_BUCKET_DURATION = timedelta(minutes=15)
@@ -83,7 +84,7 @@ def build_trend(
     if kind in (TrendKind.BLOOD_PRESSURE, TrendKind.GLUCOSE):
         _add_measurements(trend, profile)
     elif kind == TrendKind.SLEEP:
-        _add_sleep(trend, profile, usual_dates)
+        _add_sleep(trend, profile, window_end)
     else:
         _add_spot_samples(trend, profile, usual_dates)
 
@@ -123,9 +124,9 @@ def _add_spot_samples(trend: Trend, profile: Profile, usual_dates: list[date]) -
         trend.limits = TrendLimits(limits.spo2_low, None, set_by_name)
 
 
-def _add_sleep(trend: Trend, profile: Profile, usual_dates: list[date]) -> None:
+def _add_sleep(trend: Trend, profile: Profile, window_end: date) -> None:
     period = trend.period
-    first_date = min(period.previous.first_date, usual_dates[0])
+    first_date = min(period.previous.first_date, window_end - USUAL_SLEEP_WINDOW)
     sleep_periods = list_sleep_periods(profile.id, profile.time_zone, first_date, period.last_date)
     series = reading_series.build_sleep_series(sleep_periods)
     trend.unit = READING_UNITS[ReadingKind.SLEEP]
@@ -136,10 +137,9 @@ def _add_sleep(trend: Trend, profile: Profile, usual_dates: list[date]) -> None:
             item for item in sleep_periods if item.local_date == period.last_date
         ]
 
-    nights = [night.avg for night in series.select(usual_dates).values()]
-    if len(nights) >= USUAL_RANGE_MIN_DAY_COUNT:
-        deciles = quantiles(nights, n=10, method="inclusive")
-        trend.usual_range = UsualRange(round(deciles[0]), round(deciles[-1]))
+    minutes_by_date = {night_date: night.avg for night_date, night in series.aggregates.items()}
+    if usual_sleep := compute_usual_sleep(minutes_by_date, window_end):
+        trend.usual_range = UsualRange(usual_sleep.min, usual_sleep.max)
 
 
 def _add_measurements(trend: Trend, profile: Profile) -> None:

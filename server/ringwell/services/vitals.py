@@ -3,7 +3,6 @@
 import uuid
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
-from statistics import median
 
 from sqlalchemy import DateTime, Integer, bindparam, case, cast, func, select, true, union_all
 
@@ -16,11 +15,10 @@ from ringwell.models.reading import Reading, ReadingKind
 from ringwell.schemas.vitals import ValueStatus
 from ringwell.services.devices import find_paired_device
 from ringwell.services.sleep import SleepPeriod, list_sleep_periods
+from ringwell.usual_sleep import USUAL_SLEEP_WINDOW, UsualSleep, compute_usual_sleep
 
 SAMPLED_KINDS = (ReadingKind.HR, ReadingKind.SPO2)
 SPARKLINE_HOUR_COUNT = 24
-USUAL_SLEEP_DAY_COUNT = 7
-USUAL_SLEEP_MIN_NIGHT_COUNT = 3
 
 # One index probe per device and kind, however long the history is.
 _newest_readings = union_all(
@@ -74,7 +72,7 @@ class Vitals:
     spo2: LatestValue | None
     last_night: SleepPeriod | None
     naps: list[SleepPeriod]
-    usual_minutes_asleep: float | None
+    usual_sleep: UsualSleep | None
 
 
 def get_vitals(profile: Profile, limits: AlertLimits, now: datetime) -> Vitals:
@@ -82,21 +80,18 @@ def get_vitals(profile: Profile, limits: AlertLimits, now: datetime) -> Vitals:
     _fill_sparklines(profile.id, latest_values, now)
 
     today = get_local_date(now, profile.time_zone)
-    first_date = today - timedelta(days=USUAL_SLEEP_DAY_COUNT)
+    first_date = today - USUAL_SLEEP_WINDOW
     periods = list_sleep_periods(profile.id, profile.time_zone, first_date, today)
     nights = {period.local_date: period for period in periods if not period.is_nap}
-    last_night = nights.pop(today, None)
-    has_usual_sleep = len(nights) >= USUAL_SLEEP_MIN_NIGHT_COUNT
+    minutes_by_date = {night_date: night.minutes_asleep for night_date, night in nights.items()}
 
     return Vitals(
         ring=find_paired_device(profile.id),
         hr=latest_values.get(ReadingKind.HR),
         spo2=latest_values.get(ReadingKind.SPO2),
-        last_night=last_night,
+        last_night=nights.get(today),
         naps=[period for period in periods if period.is_nap and period.local_date == today],
-        usual_minutes_asleep=(
-            median(night.minutes_asleep for night in nights.values()) if has_usual_sleep else None
-        ),
+        usual_sleep=compute_usual_sleep(minutes_by_date, today),
     )
 
 

@@ -94,10 +94,18 @@ def test_a_viewer_with_the_alerts_scope_sees_the_reports_alerts(
     assert len(viewer_client.get(shared_path + report_path).json["alerts"]) == 1
 
 
-def test_a_shared_trend_has_no_alert_limits(create_viewer_client, shared_path):
+def test_a_shared_trend_has_no_limits_without_the_alerts_scope(create_viewer_client, shared_path):
     trend = get_trend(create_viewer_client(Scope.VITALS), "hr", "day", path_prefix=shared_path)
 
-    assert "limits" not in trend
+    assert trend["limits"] is None
+
+
+def test_the_alerts_scope_adds_the_limits_but_not_who_set_them(create_viewer_client, shared_path):
+    viewer_client = create_viewer_client(Scope.VITALS, Scope.ALERTS)
+
+    trend = get_trend(viewer_client, "hr", "day", path_prefix=shared_path)
+
+    assert trend["limits"] == {"low": 45, "high": 120}
 
 
 @pytest.mark.parametrize(

@@ -100,7 +100,7 @@ const LargeTiles = ({ vitals, openAlerts, context, onOpen, onOpenAlert }) => {
       <Tile
         metric={SLEEP_METRIC}
         value={night && formatDuration(night.minutesAsleep)}
-        status={getSleepStatus(night, vitals.usualMinutesAsleep, context)}
+        status={getSleepStatus(night, vitals.usualSleep, context)}
         label={describeSleep(night)}
         onPress={() => onOpen('sleep')}
       />

@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { summarizeTrend } from '../../content/trends';
-import { formatSleepTimes } from '../../content/latestVitals';
+import {
+  compareWithUsualSleep,
+  formatSleepTimes,
+} from '../../content/latestVitals';
 import { SLEEP_STAGES } from '../../content/sleepStages';
 import { colors, radii, spacing, useDisplay } from '../../theme';
 import { formatDuration } from '../../utils/dates';
 import Hypnogram from '../charts/Hypnogram';
-import { AppText, Divider } from '../common';
+import { AppText, Divider, StatusPill } from '../common';
 import MetricValue from '../home/MetricValue';
 import NoteLine from './NoteLine';
 
@@ -44,7 +47,7 @@ const StageTotal = ({ stage, minutes, share }) => {
 
 /** One night: time asleep, the hypnogram, the time in each stage, and that day's naps. */
 const SleepNight = ({ trend, today }) => {
-  const { sleepPeriods, timeZone } = trend;
+  const { sleepPeriods, timeZone, usualRange } = trend;
   const night = sleepPeriods.find(period => !period.isNap);
   const naps = sleepPeriods.filter(period => period.isNap);
   const longestStageMinutes = Math.max(...Object.values(night.stageMinutes));
@@ -52,10 +55,16 @@ const SleepNight = ({ trend, today }) => {
   return (
     <>
       <View accessible style={styles.total}>
-        <MetricValue text={formatDuration(night.minutesAsleep)} />
         <AppText weight="medium" color={colors.textSecondary}>
+          <MetricValue text={formatDuration(night.minutesAsleep)} />
           asleep
         </AppText>
+        {usualRange && (
+          <StatusPill
+            {...compareWithUsualSleep(night, usualRange)}
+            style={styles.comparison}
+          />
+        )}
       </View>
       <Hypnogram
         segments={night.segments}
@@ -88,9 +97,11 @@ const styles = StyleSheet.create({
   total: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
   },
+  comparison: { alignSelf: 'center' },
   stage: { gap: spacing.xs, paddingVertical: 2 },
   stageRow: {
     flexDirection: 'row',

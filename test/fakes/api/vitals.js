@@ -17,7 +17,7 @@ export const EMPTY_VITALS = {
   spo2: null,
   lastNight: null,
   naps: [],
-  usualMinutesAsleep: null,
+  usualSleep: null,
 };
 
 /** Returns an open low-oxygen alert for `api.state.alerts`, which began at `at`. */
