@@ -30,21 +30,30 @@ const DevPanel = ({ services, network }) => {
   }
   return (
     <>
-      <h1>Ringwell preview</h1>
-      <AccountPanel services={services} />
-      <PhonePanel services={services} network={network} />
-      {status === 'signedIn' && (
-        <>
-          <RingPanel services={services} />
-          <VitalsPanel services={services} />
-          <ReportsPanel services={services} />
-          <CarePanel services={services} />
-          <ConsultPanel services={services} />
-          <PharmacyPanel services={services} />
-          <MedicationsPanel services={services} />
-          <FamilyPanel services={services} />
-        </>
-      )}
+      <header>
+        <h1>Ringwell preview</h1>
+        <p>
+          {status === 'signedIn'
+            ? 'These controls act as the ring, the phone and the people around the patient.'
+            : 'Start with Ruth Adler, who has five weeks of readings. More controls appear after sign-in.'}
+        </p>
+      </header>
+      <div className="sections">
+        <AccountPanel services={services} />
+        <PhonePanel services={services} network={network} />
+        {status === 'signedIn' && (
+          <>
+            <RingPanel services={services} />
+            <VitalsPanel services={services} />
+            <ReportsPanel services={services} />
+            <CarePanel services={services} />
+            <ConsultPanel services={services} />
+            <PharmacyPanel services={services} />
+            <MedicationsPanel services={services} />
+            <FamilyPanel services={services} />
+          </>
+        )}
+      </div>
     </>
   );
 };

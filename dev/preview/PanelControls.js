@@ -11,9 +11,10 @@ export const PanelSection = ({ title, children }) => (
   </section>
 );
 
-/** Is disabled while an asynchronous `onPress` runs, and shows its error. */
+/** Is disabled while an asynchronous `onPress` runs, and shows its error or a check mark. */
 export const PanelButton = ({ label, onPress, selected, disabled = false }) => {
   const [isRunning, setIsRunning] = useState(false);
+  const [isDone, setIsDone] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
 
   const handleClick = async () => {
@@ -21,6 +22,7 @@ export const PanelButton = ({ label, onPress, selected, disabled = false }) => {
     setErrorMessage(null);
     try {
       await onPress();
+      setIsDone(true);
     } catch (error) {
       setErrorMessage(error.response?.data?.message ?? error.message);
     } finally {
@@ -32,9 +34,11 @@ export const PanelButton = ({ label, onPress, selected, disabled = false }) => {
     <>
       <button
         type="button"
+        className={isDone ? 'done' : undefined}
         aria-pressed={selected}
         disabled={disabled || isRunning}
         onClick={handleClick}
+        onMouseLeave={() => setIsDone(false)}
       >
         {label}
       </button>

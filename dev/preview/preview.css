@@ -23,21 +23,23 @@ body {
     display: flex;
     align-items: center;
     justify-content: center;
-    gap: 40px;
+    gap: 32px;
     background: #d8d3cb;
   }
   #phone {
     width: 390px;
-    height: min(844px, 100vh - 48px);
+    flex: none;
+    height: min(844px, 100vh - 68px);
     overflow: hidden;
-    border: 10px solid #10312b;
-    border-radius: 40px;
+    border: solid #10312b;
+    border-width: 22px 10px;
+    border-radius: 36px / 48px;
     box-shadow: 0 20px 50px rgba(16, 49, 43, 0.3);
   }
   #dev-panel {
     display: block;
     width: 350px;
-    height: min(864px, 100vh - 28px);
+    height: min(888px, 100vh - 24px);
     overflow-y: auto;
     color: #212121;
     font:
@@ -48,8 +50,21 @@ body {
   }
 }
 
+@media (min-width: 1200px) {
+  #dev-panel {
+    width: 712px;
+  }
+  #dev-panel .sections {
+    columns: 2;
+    column-gap: 12px;
+  }
+}
+
+#dev-panel header {
+  margin: 4px 0 12px;
+}
 #dev-panel h1 {
-  margin: 0 0 12px;
+  margin: 0 0 4px;
   color: #10312b;
   font-size: 20px;
 }
@@ -61,6 +76,7 @@ body {
   padding: 14px;
   border-radius: 16px;
   background: #fff;
+  break-inside: avoid;
 }
 #dev-panel h2,
 #dev-panel p,
@@ -88,6 +104,13 @@ body {
   font: inherit;
   text-align: left;
   cursor: pointer;
+}
+#dev-panel button:hover {
+  border-color: #006657;
+}
+#dev-panel button.done:not([aria-pressed])::after {
+  content: ' ✓' / '';
+  color: #006657;
 }
 #dev-panel button:disabled {
   opacity: 0.5;

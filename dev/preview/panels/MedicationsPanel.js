@@ -6,9 +6,10 @@ const MedicationsPanel = ({ services: { notifications } }) => {
     const [nextReminder] = (await notifications.listScheduled())
       .filter(({ data }) => data.kind === 'dose')
       .sort((first, second) => first.at - second.at);
-    if (nextReminder) {
-      await notifications.display(nextReminder);
+    if (!nextReminder) {
+      throw new Error('No dose reminder is scheduled. Add a medicine first.');
     }
+    await notifications.display(nextReminder);
   };
 
   // The job notifies only in the daytime.

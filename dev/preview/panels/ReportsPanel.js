@@ -6,7 +6,10 @@ const ReportsPanel = ({ services }) => {
   const [isAiFailing, setIsAiFailing] = useState(false);
 
   useEffect(() => {
-    devApi.get('/dev/ai').then(({ data }) => setIsAiFailing(data.isFailing));
+    devApi.get('/dev/ai').then(
+      ({ data }) => setIsAiFailing(data.isFailing),
+      () => setIsAiFailing(false),
+    );
   }, []);
 
   const handleAiToggle = async isFailing => {
