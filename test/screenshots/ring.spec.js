@@ -35,10 +35,8 @@ test('pairing problems', async ({ app, page, server }) => {
   await setScenario(app, 'noRingFound');
   await app.navigate('RingPairing');
   await captureWhenVisible(app, 'No ring found', 'pairing-none-found');
-  await pressButton(page, 'I can’t see my ring');
-  await captureWhenVisible(app, 'Wake it up', 'pairing-help');
   await setScenario(app, 'unsupportedRing');
-  await pressButton(page, 'Search again');
+  await pressButton(page, 'Retry');
   await pressButton(page, /R11_7B20/);
   await captureWhenVisible(
     app,
@@ -61,6 +59,9 @@ test('pairing scan and connection', async ({ app, page, server }) => {
   await app.stallRequests('/devices');
   await app.navigate('RingPairing');
   await captureWhenVisible(app, '2 rings found', 'pairing-scan');
+  await pressButton(page, 'I can’t see my ring');
+  await captureWhenVisible(app, 'Wake it up', 'pairing-help');
+  await pressButton(page, 'Close');
   await pressButton(page, /R02_4C1A/);
   await captureWhenVisible(app, /Connecting to/, 'pairing-connecting');
 });
@@ -90,6 +91,9 @@ test('devices', async ({ app, page, server }) => {
   await pressButton(page, 'See my readings');
   await app.navigate('Devices');
   await captureWhenVisible(app, 'Last sync', 'devices');
+  await app.setOffline(true);
+  await captureWhenVisible(app, 'You’re offline', 'devices-offline');
+  await app.setOffline(false);
   await pressButton(page, 'Unpair this ring');
   await captureWhenVisible(app, 'Unpair this ring?', 'devices-unpair');
 });
@@ -117,6 +121,13 @@ test('devices on a new phone', async ({ app, server }) => {
   );
   await app.open(patient, 'Devices');
   await captureWhenVisible(app, 'Not connected', 'devices-reconnect');
+});
+
+test('devices while loading', async ({ app, page, server }) => {
+  await app.stallRequests('/devices');
+  await app.open(await server.createPatient(), 'Devices');
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
+  await app.captureScene('devices-loading');
 });
 
 test('devices when the server fails', async ({ app, server }) => {

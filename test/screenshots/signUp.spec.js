@@ -25,6 +25,7 @@ test('sign-in', async ({ app, page, server }) => {
   const code = await requestCode({ page, server, phone: createPhoneNumber() });
   await enterCode(page, code === '000000' ? '111111' : '000000');
   await page.getByRole('alert').waitFor();
+  await app.captureScene('sign-in-code-error');
   await enterCode(page, '482');
   await app.captureScene('sign-in-code');
 });
@@ -64,4 +65,6 @@ test('onboarding', async ({ app, page, server }) => {
   await pressButton(page, 'Next');
   await page.getByText('Notifications are off').waitFor();
   await app.captureScene('tour-alerts');
+  await pressButton(page, 'Next');
+  await app.captureScene('tour-care');
 });

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from '../playwright/fixtures';
+
+// Every request to `path` is intercepted, so the ids need not exist.
+const ID = randomUUID();
+const ROUTES = [
+  { scene: 'access-log', name: 'AccessLog', path: '/me/access-log*' },
+  { scene: 'signed-in-phones', name: 'SignedInPhones', path: '/me/sessions*' },
+  { scene: 'credits', name: 'Credits', path: '/credits*' },
+  { scene: 'alerts', name: 'Alerts', path: '/alerts*' },
+  {
+    scene: 'alert-detail',
+    name: 'AlertDetail',
+    params: { alertId: ID },
+    path: '/alerts/**',
+  },
+  { scene: 'reports', name: 'Reports', path: '/reports*' },
+  {
+    scene: 'report-detail',
+    name: 'ReportDetail',
+    params: { reportId: ID },
+    path: '/reports/*',
+  },
+  {
+    scene: 'measurements',
+    name: 'MeasurementTrend',
+    params: { kind: 'glucose' },
+    path: '/measurements*',
+  },
+  { scene: 'family', name: 'Family', path: '/share-grants*' },
+  {
+    scene: 'family-messages',
+    name: 'Encouragements',
+    path: '/encouragements*',
+  },
+  {
+    scene: 'family-dashboard',
+    name: 'SharedPatient',
+    params: { ownerId: ID },
+    path: '/shared-patients/*/home',
+  },
+];
+
+const waitUntilVisible = locator =>
+  expect(locator.filter({ visible: true }).first()).toBeVisible();
+
+for (const { scene, name, params, path } of ROUTES) {
+  test(`${name} before its data has loaded`, async ({ app, page, server }) => {
+    const stalledRoutes = [];
+    await page.route(`/api${path}`, route => stalledRoutes.push(route));
+    await app.open(await server.createPatient(), name, params);
+    await waitUntilVisible(page.getByLabel('Loading'));
+    await app.captureScene(`${scene}-loading`);
+
+    await app.setOffline(true);
+    await Promise.all(stalledRoutes.map(route => route.abort()));
+    await waitUntilVisible(page.getByText('This needs a connection'));
+    await app.captureScene(`${scene}-offline-uncached`);
+
+    await app.failRequests(path);
+    await app.setOffline(false);
+    await waitUntilVisible(page.getByRole('button', { name: 'Try again' }));
+    await app.captureScene(`${scene}-error`);
+  });
+}
