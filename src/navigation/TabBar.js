@@ -3,7 +3,7 @@ import { CountBadge, Icon, Touchable } from '../components/common';
 import { colors, radii, spacing, textVariants, useDisplay } from '../theme';
 
 // The bar must be this many times as wide as the font size for the longest label to fit its tab.
-const BAR_WIDTH_IN_EM = 24;
+const BAR_WIDTH_IN_EM = 26;
 const MAX_LABEL_SIZE = 16;
 
 const useNoBadge = () => 0;
@@ -49,6 +49,13 @@ const Tab = ({ tab, isSelected, onPress }) => {
 
 /** The green tab bar. It is the one place that caps text size, so that five labels always fit. */
 const TabBar = ({ tabs, state, navigation, insets }) => {
+  const { width, minTapTarget } = useDisplay();
+  const spareWidth = Math.max(0, width - tabs.length * minTapTarget);
+  const padding = {
+    paddingHorizontal: Math.min(spacing.xs, spareWidth / 2),
+    paddingBottom: insets.bottom,
+  };
+
   const handlePress = route => {
     const event = navigation.emit({
       type: 'tabPress',
@@ -61,7 +68,7 @@ const TabBar = ({ tabs, state, navigation, insets }) => {
   };
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" style={[styles.bar, padding]}>
       {state.routes.map((route, index) => (
         <Tab
           key={route.key}

@@ -1,7 +1,12 @@
 import { extractDigits } from './digits';
 import { formatMoney } from './money';
 import { parsePhone } from './phone';
-import { formatCount, formatList, getInitials } from './text';
+import {
+  formatCount,
+  formatList,
+  getInitials,
+  joinValuesToUnits,
+} from './text';
 
 test.each([
   ['１２３４５６', '123456'],
@@ -51,4 +56,12 @@ test.each([
   [null, ''],
 ])('getInitials of %s is "%s"', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+test.each([
+  ['Down to 87% at 3:20 am', 'Down to 87% at 3:20\u00a0am'],
+  ['7 h 02 min on 9 January', '7\u00a0h 02\u00a0min on 9\u00a0January'],
+  ['Take 1 amlodipine tablet', 'Take 1 amlodipine tablet'],
+])('joinValuesToUnits joins only the units in "%s"', (text, expected) => {
+  expect(joinValuesToUnits(text)).toBe(expected);
 });

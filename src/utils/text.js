@@ -8,6 +8,17 @@ export const formatList = items =>
     ? items.join('')
     : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 
+const UNIT_PATTERN = '(?:am|pm|bpm|mmHg|mmol|mg|mcg|mL|min|h)\\b';
+const MONTH_PATTERN = 'Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec';
+const SPACE_BEFORE_UNIT_PATTERN = new RegExp(
+  `(\\d) (?=${UNIT_PATTERN}|${MONTH_PATTERN})`,
+  'g',
+);
+
+/** Replaces the space in "3:00 am", "72 bpm" or "9 January" with a no-break space. */
+export const joinValuesToUnits = text =>
+  text.replace(SPACE_BEFORE_UNIT_PATTERN, '$1\u00a0');
+
 export const capitalize = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 const splitName = name =>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useNow } from '../../hooks/useNow';
+import { formatCount } from '../../utils/text';
 import { Button, showErrorToast, showToast } from '../common';
 
 const RESEND_DELAY_MS = 30_000;
@@ -30,7 +31,7 @@ const ResendCodeButton = ({ resend }) => {
       variant="text"
       label={
         secondsLeft > 0
-          ? `Send a new code in ${secondsLeft} s`
+          ? `Send a new code in ${formatCount(secondsLeft, 'second')}`
           : 'Send a new code'
       }
       disabled={secondsLeft > 0}

@@ -15,7 +15,7 @@ import NotificationPrompt from './NotificationPrompt';
 
 const WelcomeTour = ({ onFinish }) => {
   const { isViewerOnly } = useProfile();
-  const { isShort, isLarge } = useDisplay();
+  const { isShort, isLarge, isVeryNarrow } = useDisplay();
   const [pageIndex, setPageIndex] = useState(0);
   const pages = isViewerOnly ? VIEWER_TOUR : PATIENT_TOUR;
   const {
@@ -47,17 +47,19 @@ const WelcomeTour = ({ onFinish }) => {
       }
     >
       <View style={styles.page}>
-        <RingIllustration size={pictureSize} haloColor={tones[tone].color}>
-          {icon && (
-            <IconBadge
-              icon={icon}
-              tone={tone}
-              size={pictureSize / 2}
-              round
-              solid
-            />
-          )}
-        </RingIllustration>
+        {!isVeryNarrow && (
+          <RingIllustration size={pictureSize} haloColor={tones[tone].color}>
+            {icon && (
+              <IconBadge
+                icon={icon}
+                tone={tone}
+                size={pictureSize / 2}
+                round
+                solid
+              />
+            )}
+          </RingIllustration>
+        )}
         <AppText
           variant="headline"
           role="heading"

@@ -1,23 +1,24 @@
+import { StyleSheet, View } from 'react-native';
 import { ALERT_KINDS, formatAlertSummary } from '../../content/alerts';
 import { formatMeasurementTime } from '../../content/latestVitals';
 import { SAFETY_STEPS } from '../../content/measurementSafety';
 import { useProfile } from '../../hooks/useProfile';
+import { spacing } from '../../theme';
 import { formatCount, getFirstName } from '../../utils/text';
 import { AppText, ListRow, RowGroup } from '../common';
+import SafetySteps from '../measurements/SafetySteps';
 
 const formatSeen = (seenAt, context) =>
   seenAt ? `Seen ${formatMeasurementTime(seenAt, context)}` : 'Not seen yet';
 
 const AdviceRow = ({ kind }) =>
   SAFETY_STEPS[kind] ? (
-    <ListRow icon="hand-back-right-outline" title="What to do">
-      {SAFETY_STEPS[kind].map((step, index) => (
-        <AppText
-          key={step}
-          variant="caption"
-        >{`${index + 1}. ${step}`}</AppText>
-      ))}
-    </ListRow>
+    <View style={styles.safetySteps}>
+      <AppText variant="label" role="heading">
+        What to do
+      </AppText>
+      <SafetySteps alertKind={kind} />
+    </View>
   ) : (
     <ListRow
       icon="hand-back-right-outline"
@@ -96,5 +97,9 @@ const AlertResponses = ({ alert, context }) => {
     </RowGroup>
   );
 };
+
+const styles = StyleSheet.create({
+  safetySteps: { gap: spacing.sm, paddingVertical: spacing.md },
+});
 
 export default AlertResponses;

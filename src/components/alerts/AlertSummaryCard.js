@@ -7,9 +7,6 @@ import { colors, useDisplay } from '../../theme';
 import { AppText, Card, StatusPill } from '../common';
 import AlertChart from './AlertChart';
 
-const keepUnitsWithNumbers = text =>
-  text.replace(/(\d) (am|pm|bpm|min|h)\b/g, '$1\u00a0$2');
-
 /** What was measured and when, with the chart once the detail has loaded. */
 const AlertSummaryCard = ({ alert, context }) => {
   const { isLarge } = useDisplay();
@@ -24,7 +21,7 @@ const AlertSummaryCard = ({ alert, context }) => {
         {formatAlertHeadline(alert, context)}
       </AppText>
       <AppText color={colors.textSecondary}>
-        {keepUnitsWithNumbers(describeAlert(alert, context))}
+        {describeAlert(alert, context)}
       </AppText>
       {alert.points?.length > 0 && (
         <AlertChart alert={alert} context={context} />

@@ -1,11 +1,14 @@
+import { Children } from 'react';
 import { Text } from 'react-native';
 import { colors, useDisplay } from '../../theme';
+import { joinValuesToUnits } from '../../utils/text';
 
 const FONT_WEIGHTS = { regular: '400', medium: '500', bold: '700' };
 const SECONDARY_VARIANTS = ['caption', 'axis'];
 
 /**
- * All text goes through this component, which applies the display mode's type scale.
+ * All text goes through this component, which applies the display mode's type scale and
+ * keeps a value on the same line as its unit.
  * @param {object} props
  * @param {'metric'|'title'|'headline'|'heading'|'label'|'body'|'caption'|'axis'} [props.variant]
  * @param {string} [props.color] A value of `colors`.
@@ -18,6 +21,7 @@ const AppText = ({
   weight,
   align,
   style,
+  children,
   ...textProps
 }) => {
   const { typography } = useDisplay();
@@ -33,7 +37,11 @@ const AppText = ({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {Children.map(children, child =>
+        typeof child === 'string' ? joinValuesToUnits(child) : child,
+      )}
+    </Text>
   );
 };
 

@@ -1,13 +1,29 @@
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useProfile } from '../../hooks/useProfile';
+import { useServices } from '../../hooks/useServices';
 import { formatPhone } from '../../utils/phone';
-import { EmptyState, ListRow, RowGroup, SectionTitle } from '../common';
+import {
+  EmptyState,
+  ListRow,
+  RowGroup,
+  SectionTitle,
+  showErrorToast,
+} from '../common';
 import FollowedPatients from './FollowedPatients';
 
 /** Home for someone who has no ring and is here for a relative. */
 const FollowerHome = () => {
   const { phone } = useProfile();
   const openRoute = useOpenRoute();
+  const { share } = useServices();
+  const requestInvitation = () =>
+    share
+      .shareText({
+        title: 'Follow you on Ringwell',
+        message: `I’d like to follow your health on Ringwell. In the app, open Me, then Family, and invite my number: ${formatPhone(phone)}`,
+      })
+      .catch(showErrorToast);
+
   return (
     <>
       <FollowedPatients
@@ -16,7 +32,10 @@ const FollowerHome = () => {
             icon="account-heart-outline"
             tone="heartRate"
             title="Waiting for an invitation"
-            message={`Ask your relative to open Family in Ringwell and invite ${formatPhone(phone)}.`}
+            message={`Ask your relative to open Family in Ringwell and invite ${formatPhone(phone)}. They will appear here by themselves.`}
+            actionLabel="Ask my relative"
+            actionIcon="message-text-outline"
+            onAction={requestInvitation}
           />
         }
       />

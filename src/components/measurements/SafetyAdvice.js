@@ -1,11 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ALERT_KINDS } from '../../content/alerts';
 import { SAFETY_STEPS } from '../../content/measurementSafety';
 import { expandUnits, formatMeasurement } from '../../content/measures';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { colors, spacing } from '../../theme';
 import {
-  AppText,
   Button,
   Card,
   Disclaimer,
@@ -14,6 +12,8 @@ import {
   Screen,
   StatusPill,
 } from '../common';
+import MetricValue from '../home/MetricValue';
+import SafetySteps from './SafetySteps';
 
 /** The whole screen after a dangerous reading. `isSaved` is false when it did not reach the server. */
 const SafetyAdvice = ({ measurement, alertKind, isSaved, onClose }) => {
@@ -43,9 +43,7 @@ const SafetyAdvice = ({ measurement, alertKind, isSaved, onClose }) => {
           label={title}
           style={styles.pill}
         />
-        <AppText variant="title" color={colors.danger}>
-          {formatMeasurement(measurement)}
-        </AppText>
+        <MetricValue variant="title" text={formatMeasurement(measurement)} />
       </Card>
       {!isSaved && (
         <Notice
@@ -54,15 +52,8 @@ const SafetyAdvice = ({ measurement, alertKind, isSaved, onClose }) => {
         />
       )}
       <EmergencyCallButton prompt={emergencyPrompt} />
-      <Card style={styles.steps}>
-        {steps.map((step, index) => (
-          <View key={step} accessible style={styles.step}>
-            <AppText weight="bold" color={colors.danger}>
-              {index + 1}
-            </AppText>
-            <AppText style={styles.stepText}>{step}</AppText>
-          </View>
-        ))}
+      <Card>
+        <SafetySteps alertKind={alertKind} />
       </Card>
       {isSaved && (
         <Notice
@@ -78,9 +69,6 @@ const SafetyAdvice = ({ measurement, alertKind, isSaved, onClose }) => {
 
 const styles = StyleSheet.create({
   pill: { paddingHorizontal: 0 },
-  steps: { gap: spacing.md },
-  step: { flexDirection: 'row', gap: spacing.md },
-  stepText: { flex: 1 },
 });
 
 export default SafetyAdvice;

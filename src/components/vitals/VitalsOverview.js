@@ -3,13 +3,18 @@ import { useState } from 'react';
 import { getPatientQueryOptions } from '../../api/patientPath';
 import { getSpokenTrend } from '../../content/trends';
 import { useTrend } from '../../hooks/useTrend';
+import { useDisplay } from '../../theme';
 import { Screen, SegmentedControl } from '../common';
 import LatestMeasurements from '../measurements/LatestMeasurements';
 import RecentReports from '../reports/RecentReports';
 import TrendPanel from './TrendPanel';
 
-const RING_MEASURE_OPTIONS = [
-  { value: 'hr', label: 'Heart rate' },
+const listMeasureOptions = isVeryNarrow => [
+  {
+    value: 'hr',
+    label: isVeryNarrow ? 'Heart' : 'Heart rate',
+    accessibilityLabel: 'Heart rate',
+  },
   { value: 'spo2', label: 'SpO₂', accessibilityLabel: 'SpO₂, blood oxygen' },
   { value: 'sleep', label: 'Sleep' },
 ];
@@ -27,6 +32,7 @@ const VitalsOverview = ({
   children,
   ...screenProps
 }) => {
+  const { isVeryNarrow } = useDisplay();
   const queryClient = useQueryClient();
   const [kind, setKind] = useState(initialKind);
   const selection = useTrend({ kind, timeZone, ownerId });
@@ -54,7 +60,7 @@ const VitalsOverview = ({
       {children}
       <SegmentedControl
         label="Measure"
-        options={RING_MEASURE_OPTIONS}
+        options={listMeasureOptions(isVeryNarrow)}
         value={kind}
         onChange={setKind}
       />

@@ -31,7 +31,7 @@ const ExportScreen = () => {
       }
     >
       <AppText color={colors.textSecondary}>
-        You get one ZIP file with everything Ringwell holds about you.
+        You get one download with everything Ringwell holds about you.
       </AppText>
       <RowGroup>
         <ListRow

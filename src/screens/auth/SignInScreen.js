@@ -6,7 +6,6 @@ import {
   AppText,
   Button,
   GradientHeader,
-  IconButton,
   Logo,
   Notice,
   RingIllustration,
@@ -25,7 +24,6 @@ import { colors, spacing, useDisplay } from '../../theme';
 
 const Hero = () => {
   const { isLarge, isVeryNarrow, width } = useDisplay();
-  const [, chooseDisplayMode] = useDisplayMode();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const isCompact = isKeyboardVisible || isLarge || isVeryNarrow || width < 360;
 
@@ -39,25 +37,17 @@ const Hero = () => {
       Ringwell
     </AppText>
   );
-  const textSizeButton = (
-    <IconButton
-      icon="format-size"
-      label={isLarge ? 'Use standard text' : 'Use large text'}
-      variant="glass"
-      onPress={() => chooseDisplayMode(isLarge ? 'standard' : 'large')}
-    />
-  );
 
   return isCompact ? (
     <GradientHeader style={styles.compactHero}>
       <Logo size={48} />
       {name}
-      {textSizeButton}
     </GradientHeader>
   ) : (
     <GradientHeader style={styles.hero}>
-      <View style={styles.corner}>{textSizeButton}</View>
-      <RingIllustration size={176} haloColor={colors.primaryBorder} />
+      <View style={styles.illustration}>
+        <RingIllustration size={176} haloColor={colors.primaryBorder} />
+      </View>
       {name}
       <AppText
         variant="label"
@@ -75,6 +65,8 @@ const Hero = () => {
 const SignInScreen = ({ navigation }) => {
   const hasExpired = useSelector(state => state.session.hasExpired);
   const form = useForm({ defaultValues: { phone: '' } });
+  const [displayMode, chooseDisplayMode] = useDisplayMode();
+  const isLarge = displayMode === 'large';
   const requestCode = useRequestCode();
 
   const handleSendCode = createSubmitHandler(form, async ({ phone }) => {
@@ -121,13 +113,21 @@ const SignInScreen = ({ navigation }) => {
           </AppText>
         </Touchable>
       </View>
+      <Button
+        variant="text"
+        icon="format-size"
+        label={isLarge ? 'Use standard text' : 'Use large text'}
+        onPress={() => chooseDisplayMode(isLarge ? 'standard' : 'large')}
+        style={styles.textSizeButton}
+      />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', paddingBottom: spacing.xxl + spacing.sm },
-  corner: { alignSelf: 'flex-end', marginBottom: -spacing.lg },
+  textSizeButton: { marginTop: 'auto' },
+  illustration: { paddingTop: spacing.xxl },
   tagline: { maxWidth: 260 },
   compactHero: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   compactName: { flex: 1 },

@@ -3,27 +3,34 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { toProfileChanges } from '../../components/account/profileForm';
 import SignOutButton from '../../components/account/SignOutButton';
-import { AppText, Button, ProgressBar, Screen } from '../../components/common';
+import {
+  AppText,
+  Button,
+  IconBadge,
+  ProgressBar,
+  Screen,
+} from '../../components/common';
 import { createSubmitHandler, FormError } from '../../components/forms';
 import { useUpdateProfile } from '../../hooks/useProfile';
 import { tourRequested } from '../../store/preferencesSlice';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, useDisplay } from '../../theme';
 import { listSteps } from './steps';
 
 /** One question of onboarding. The steps share one form, which the last step saves. */
 const OnboardingStepScreen = ({ navigation, route }) => {
   const dispatch = useDispatch();
   const updateProfile = useUpdateProfile();
+  const { isNarrow, isVeryNarrow, isShort } = useDisplay();
   const form = useFormContext();
   const { control } = form;
   const { isSubmitting } = useFormState({ control });
   const steps = listSteps(useWatch({ control, name: 'isViewerOnly' }));
   const allSteps = listSteps(false);
   const stepIndex = allSteps.findIndex(step => step.routeName === route.name);
-  const { question, explanation, fieldNames, renderFields } =
+  const { icon, tone, question, explanation, fieldNames, renderFields } =
     allSteps[stepIndex];
   const nextStep = steps[stepIndex + 1];
-  const title = `Step ${stepIndex + 1} of ${steps.length}`;
+  const position = `${stepIndex + 1} of ${steps.length}`;
 
   const handleFinish = createSubmitHandler(form, async values => {
     dispatch(tourRequested());
@@ -48,7 +55,7 @@ const OnboardingStepScreen = ({ navigation, route }) => {
 
   return (
     <Screen
-      title={title}
+      title={isVeryNarrow ? position : `Step ${position}`}
       readAloudText={`${question} ${explanation ?? ''}`}
       offlineMessage="Your answers stay here. You need a connection for the last step."
       footer={
@@ -59,8 +66,16 @@ const OnboardingStepScreen = ({ navigation, route }) => {
         />
       }
     >
-      <ProgressBar progress={(stepIndex + 1) / steps.length} label={title} />
+      <ProgressBar
+        progress={(stepIndex + 1) / steps.length}
+        label={`Step ${position}`}
+      />
       <View style={styles.question}>
+        {!isNarrow && !isShort && (
+          <View style={styles.badge}>
+            <IconBadge icon={icon} tone={tone} size={56} round solid />
+          </View>
+        )}
         <AppText variant="headline" role="heading">
           {question}
         </AppText>
@@ -78,6 +93,7 @@ const OnboardingStepScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
+  badge: { alignItems: 'flex-start', paddingBottom: spacing.sm },
   question: {
     gap: spacing.xs,
     paddingTop: spacing.md,

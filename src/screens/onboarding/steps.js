@@ -11,6 +11,8 @@ import DisplayModeChoice from './DisplayModeChoice';
 const STEPS = [
   {
     routeName: 'Purpose',
+    icon: 'hand-heart-outline',
+    tone: 'primary',
     question: 'What brings you to Ringwell?',
     fieldNames: ['isViewerOnly'],
     isForViewers: true,
@@ -24,6 +26,8 @@ const STEPS = [
   },
   {
     routeName: 'Name',
+    icon: 'account-outline',
+    tone: 'primary',
     question: 'What is your name?',
     explanation: 'Your care team and your family will see it.',
     fieldNames: ['name'],
@@ -40,6 +44,8 @@ const STEPS = [
   },
   {
     routeName: 'BirthYear',
+    icon: 'cake-variant-outline',
+    tone: 'accent',
     question: 'What year were you born?',
     explanation: 'Your age helps doctors understand your readings.',
     fieldNames: ['birthYear'],
@@ -49,6 +55,8 @@ const STEPS = [
   },
   {
     routeName: 'Sex',
+    icon: 'human-male-female',
+    tone: 'sleep',
     question: 'What is your sex?',
     explanation: 'Doctors take it into account when they prescribe.',
     fieldNames: ['sex'],
@@ -56,6 +64,8 @@ const STEPS = [
   },
   {
     routeName: 'Conditions',
+    icon: 'heart-pulse',
+    tone: 'heartRate',
     question: 'Do you have any of these conditions?',
     explanation: 'Choose all that apply, or none.',
     fieldNames: ['conditions', 'otherConditions'],
@@ -63,8 +73,10 @@ const STEPS = [
   },
   {
     routeName: 'DisplayMode',
+    icon: 'format-size',
+    tone: 'bloodOxygen',
     question: 'Which text size suits you?',
-    explanation: 'You can change this later in Me.',
+    explanation: 'Tap one to try it. You can change it at any time.',
     fieldNames: [],
     renderFields: () => <DisplayModeChoice />,
   },

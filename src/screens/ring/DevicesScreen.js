@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
   ErrorState,
@@ -9,7 +10,7 @@ import {
 import { RING_STATUSES } from '../../content/ring';
 import { useRingState } from '../../hooks/useRing';
 import { useServices } from '../../hooks/useServices';
-import { radii } from '../../theme';
+import { radii, spacing } from '../../theme';
 import PairedRing from './PairedRing';
 
 const DevicesScreen = ({ navigation }) => {
@@ -44,10 +45,15 @@ const DevicesScreen = ({ navigation }) => {
       );
     }
     return (
-      <>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Loading"
+        style={styles.skeleton}
+      >
         <Skeleton height={232} radius={radii.card} />
         <SkeletonRows count={2} />
-      </>
+      </View>
     );
   };
 
@@ -61,5 +67,7 @@ const DevicesScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });
 
 export default DevicesScreen;

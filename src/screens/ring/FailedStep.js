@@ -50,7 +50,11 @@ const FailedStep = ({
     return (
       <>
         <Button label="Retry" icon="refresh" onPress={() => pairRing(ring)} />
-        <Button label="Search again" variant="outline" onPress={startScan} />
+        <Button
+          label="Choose another ring"
+          variant="outline"
+          onPress={startScan}
+        />
       </>
     );
   };

@@ -3,6 +3,8 @@ import { Button, Notice } from '../../components/common';
 import FoundRings from '../../components/ring/FoundRings';
 import RingHelpSheet from '../../components/ring/RingHelpSheet';
 import ScanProgress from '../../components/ring/ScanProgress';
+import TipList from '../../components/ring/TipList';
+import { RING_HELP_STEPS } from '../../content/ring';
 import { useRingState } from '../../hooks/useRing';
 import PairingFrame from './PairingFrame';
 
@@ -25,6 +27,7 @@ const ScanStep = ({ step, rings, startScan, pairRing }) => {
   const { device } = useRingState();
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const isScanning = step === 'scanning';
+  const hasFoundNone = !isScanning && rings.length === 0;
   const outcome = rings.length > 0 ? FOUND : NONE_FOUND;
 
   const handleSearchAgain = () => {
@@ -39,18 +42,18 @@ const ScanStep = ({ step, rings, startScan, pairRing }) => {
       {...(isScanning ? SCANNING : outcome)}
       progress={isScanning && <ScanProgress />}
       footer={
-        <>
-          {!isScanning && rings.length === 0 && (
-            <Button label="Retry" icon="refresh" onPress={startScan} />
-          )}
+        hasFoundNone ? (
+          <Button label="Retry" icon="refresh" onPress={startScan} />
+        ) : (
           <Button
             label="I can’t see my ring"
             variant="outline"
             onPress={() => setIsHelpVisible(true)}
           />
-        </>
+        )
       }
     >
+      {hasFoundNone && <TipList tips={RING_HELP_STEPS} />}
       {rings.length > 0 && <FoundRings rings={rings} onSelect={pairRing} />}
       {rings.length > 0 && device && (
         <Notice

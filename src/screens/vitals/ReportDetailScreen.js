@@ -21,7 +21,7 @@ import {
   REPORT_PERIODS,
 } from '../../content/reports';
 import { useReport } from '../../hooks/useReports';
-import { colors, radii } from '../../theme';
+import { colors, radii, useDisplay } from '../../theme';
 import { withPatientContext } from './withPatientContext';
 
 const skeleton = (
@@ -34,6 +34,7 @@ const skeleton = (
 
 const ReportDetailScreen = ({ route, context }) => {
   const { reportId, ownerId } = route.params;
+  const { isVeryNarrow } = useDisplay();
   const query = useReport(reportId, ownerId);
   const report = query.data;
   const { patientName } = context;
@@ -41,7 +42,9 @@ const ReportDetailScreen = ({ route, context }) => {
 
   return (
     <Screen
-      title={report ? REPORT_PERIODS[report.period].title : 'Report'}
+      title={
+        report && !isVeryNarrow ? REPORT_PERIODS[report.period].title : 'Report'
+      }
       readAloudText={report && getSpokenReport(report)}
       onRefresh={query.refetch}
       offlineMessage={
@@ -57,7 +60,11 @@ const ReportDetailScreen = ({ route, context }) => {
         {() => (
           <>
             <View>
-              <AppText variant="headline" color={colors.primary} role="heading">
+              <AppText
+                variant={isVeryNarrow ? 'heading' : 'headline'}
+                color={colors.primary}
+                role="heading"
+              >
                 {formatReportPeriod(report)}
               </AppText>
               <AppText variant="caption">

@@ -31,7 +31,7 @@ const ReportsScreen = ({ route, context }) => {
         query={query}
         errorTitle="We couldn’t load the reports"
         header={
-          <ChipGroup>
+          <ChipGroup scroll>
             <Chip
               label="All"
               selected={!period}
