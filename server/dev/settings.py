@@ -11,7 +11,6 @@ from sqlalchemy import make_url
 from ringwell.config import DatabaseUrl, Settings
 
 REPOSITORY_ROOT = Path(__file__).parents[2]
-SIMULATED_NIGHT = json.loads((REPOSITORY_ROOT / "dev" / "simulatedNight.json").read_text("utf-8"))
 ACCOUNTS = json.loads((REPOSITORY_ROOT / "dev" / "accounts.json").read_text("utf-8"))
 RAISED_RATE_LIMIT = "1000000 per minute"
 

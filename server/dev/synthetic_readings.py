@@ -1,11 +1,12 @@
 """Lifelike ring readings for demo accounts. The same arguments give the same readings."""
 
+import json
 import math
 from collections.abc import Iterator
 from datetime import date, datetime, time, timedelta
 from random import Random
 
-from dev.settings import SIMULATED_NIGHT
+from dev.settings import REPOSITORY_ROOT
 from ringwell.local_time import get_day_bounds, get_local_date, get_local_instant, list_dates
 from ringwell.models.reading import ReadingKind, SleepStage
 from ringwell.schemas.readings import UploadedReading
@@ -15,18 +16,20 @@ SPO2_INTERVAL = timedelta(hours=1)
 SLEEP_CYCLE_COUNT = 5
 EARLIEST_BEDTIME_MINUTE = 22 * 60 + 25
 CHARGING_INTERVAL_DAYS = 5
+SIMULATED_NIGHT_PATH = REPOSITORY_ROOT / "dev" / "simulatedNight.json"
 
 
 def generate_readings(now: datetime, time_zone: str, day_count: int) -> list[UploadedReading]:
     """Return `day_count` days of in-range readings that end at or before `now`."""
     today = get_local_date(now, time_zone)
+    simulated_night = json.loads(SIMULATED_NIGHT_PATH.read_text("utf-8"))
     readings: list[UploadedReading] = []
     for local_date in list_dates(today - timedelta(days=day_count), today):
         random = Random(local_date.toordinal())
         bedtime_minute, stages = _plan_night(random)
         # The ring simulator uploads its own most recent nights, which must not overlap others.
-        if (today - local_date).days < SIMULATED_NIGHT["nightCount"]:
-            bedtime_minute, stages = SIMULATED_NIGHT["bedtimeMinute"], SIMULATED_NIGHT["stages"]
+        if (today - local_date).days < simulated_night["nightCount"]:
+            bedtime_minute, stages = simulated_night["bedtimeMinute"], simulated_night["stages"]
         night = list(_generate_night(local_date, time_zone, bedtime_minute, stages))
         readings += night
         readings += _generate_samples(local_date, time_zone, night[-1].end_at, random)
