@@ -69,5 +69,9 @@ export const CONSULTATION_STATES = {
   refunded: { label: 'Refunded', icon: 'cash-refund', tone: 'neutral' },
 };
 
+/** Returns the status at `now`, because a cached prescription can expire while the phone is offline. */
+export const getPrescriptionStatus = ({ status, expiresAt }, now) =>
+  status === 'valid' && new Date(expiresAt) <= now ? 'expired' : status;
+
 export const REFUND_PROMISE =
   'If the doctor does not reply within 24 hours, you get your money and credits back.';

@@ -17,7 +17,8 @@ const ROLE_NAMES = {
 export const getSenderLabel = ({ staffMember }) =>
   staffMember
     ? {
-        label: `${ROLE_NAMES[staffMember.role]} · ${staffMember.name}`,
+        label: ROLE_NAMES[staffMember.role],
+        name: staffMember.name,
         icon: 'account-check',
         tone: 'primary',
       }

@@ -64,6 +64,7 @@ export const useCreateConsultation = () => {
   const { http, queryClient } = useServices();
   return async (body, idempotencyKey) => {
     const consultation = await createConsultation(http, body, idempotencyKey);
+    queryClient.setQueryData(getDetailKey(consultation.id), consultation);
     queryClient.invalidateQueries({ queryKey: LIST_KEY });
     return consultation;
   };

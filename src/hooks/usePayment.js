@@ -69,7 +69,7 @@ const usePendingPayment = (paymentId, placeholderData, onFinal) => {
  * @param {Payment | null} [options.pendingPayment] The pending payment of `payable`.
  * @param {object} [options.request] Without `payable`: the body that `createPayable` sends.
  * @param {(idempotencyKey: string) => Promise<object | null>} [options.createPayable] Resolves to a `payable`, or to null to stop before paying.
- * @param {Payment['state']} [options.initialFailure] How a payment on the previous screen ended.
+ * @param {Payment['state'] | 'unknown'} [options.initialFailure] How a payment on the previous screen ended.
  * @param {(payment: Payment) => void} [options.onPaid]
  * @param {(payment: Payment) => void} [options.onUnpaid] Hands a declined or pending payment over to another screen.
  */
@@ -173,7 +173,7 @@ export const usePayment = ({
     creditsUsed,
     amount: price - creditsUsed,
     pendingPayment,
-    /** "declined", "expired" or "refunded", after a payment that did not succeed. */
+    /** "declined", "expired", "refunded" or "unknown", after a payment that did not succeed. */
     failure,
     error: mutation.error,
     isSubmitting: mutation.isPending,

@@ -25,7 +25,12 @@ const convertUnsentMessages = (unsentMessages, isOnline) => {
       id: message.id,
       sender: 'patient',
       at: message.queuedAt,
+      threadPath: message.threadPath,
+      body: message.body,
       photoUri: message.photoUri,
+      isPhotoRefused: Boolean(
+        message.refusal && message.photoUri && !message.body.imageId,
+      ),
       status: getStatus(message, isBlocked),
       refusal: message.refusal,
       hasActions: Boolean(message.refusal || (message.isDelayed && isOnline)),

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { uploadImage } from '../api/images';
+import { isTransientError } from '../utils/errors';
 import { createObservable } from './createObservable';
 
 /**
@@ -48,6 +49,11 @@ export const createPhotoUploads = http => {
     getState: state.getState,
     subscribe: state.subscribe,
     retryUpload: enqueueUpload,
+    /** Retries every upload that failed because of the connection or the server. */
+    retryInterrupted: () =>
+      listUploads()
+        .filter(({ error }) => isTransientError(error))
+        .forEach(({ id }) => enqueueUpload(id)),
     addPhotos: photos => {
       const added = photos.map(photo => ({
         id: createUuid(),

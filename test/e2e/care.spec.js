@@ -31,7 +31,7 @@ test('an alert leads to an AI reply, a live staff reply and a summarised record'
 
   await runManagerAction(server, 'reply_to_chats', patient);
   await expect(
-    page.getByText('Health manager · Grace Whitfield'),
+    page.getByText(/Health manager\s*Grace Whitfield/),
   ).toBeVisible();
 
   await page.getByRole('tab', { name: 'Records' }).click();

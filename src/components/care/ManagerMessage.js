@@ -2,18 +2,22 @@ import { getSenderLabel, splitDisclaimer } from '../../content/managerChat';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { colors } from '../../theme';
 import MessageBubble from '../chat/MessageBubble';
-import { AppText, Button, Divider, EmergencyCallButton } from '../common';
+import {
+  AppText,
+  Button,
+  Disclaimer,
+  Divider,
+  EmergencyCallButton,
+} from '../common';
 import { QuotedAlert } from './AttachedAlert';
 
 const AiContent = ({ message: { text, replyKind } }) => {
   const openRoute = useOpenRoute();
   const { body, disclaimer } = splitDisclaimer(text);
+  const isEmergency = replyKind === 'emergency';
   return (
     <>
-      <AppText
-        selectable
-        weight={replyKind === 'emergency' ? 'medium' : undefined}
-      >
+      <AppText selectable weight={isEmergency ? 'medium' : undefined}>
         {body}
       </AppText>
       {replyKind === 'referral' && (
@@ -25,14 +29,15 @@ const AiContent = ({ message: { text, replyKind } }) => {
           onPress={() => openRoute('Consult')}
         />
       )}
-      {disclaimer && (
-        <>
-          <Divider />
+      {isEmergency && <EmergencyCallButton prompt="" />}
+      {disclaimer && <Divider />}
+      {/* The short form keeps the call button in view on the smallest screen. */}
+      {disclaimer &&
+        (isEmergency ? (
+          <Disclaimer compact />
+        ) : (
           <AppText variant="caption">{disclaimer}</AppText>
-        </>
-      )}
-      {/* Last, so that it is in view on the smallest screen. */}
-      {replyKind === 'emergency' && <EmergencyCallButton prompt="" />}
+        ))}
     </>
   );
 };

@@ -1,6 +1,7 @@
 import { Image, StyleSheet } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { colors, radii, spacing } from '../../theme';
-import { getErrorMessage } from '../../utils/errors';
+import { getErrorMessage, isTransientError } from '../../utils/errors';
 import {
   AppText,
   Button,
@@ -18,8 +19,16 @@ const UploadState = ({
   title,
   onRetry,
 }) => {
+  const isOnline = useIsOnline();
   if (imageId) {
     return <StatusPill label="Uploaded" icon="check-circle" />;
+  }
+  if (!isOnline && isTransientError(error)) {
+    return (
+      <AppText variant="caption">
+        It will upload when you’re back online.
+      </AppText>
+    );
   }
   if (!error) {
     return (

@@ -37,7 +37,7 @@ const Toolbar = ({ composerProps, onSend }) =>
  * A chat with older pages, delivery states and a composer, inside `<Screen scroll={false}>`.
  * @param {object} props
  * @param {ReturnType<typeof import('../../hooks/useThread').useThread>} props.thread
- * @param {(message: object) => {label: string, icon: string, tone?: string}} [props.getSenderLabel] Names the sender of a message that is not the patient's.
+ * @param {(message: object) => {label: string, icon: string, tone?: string, name?: string}} [props.getSenderLabel] Names the sender of a message that is not the patient's.
  * @param {(message: object) => import('react').ReactElement} [props.renderMessage] Replaces the plain `MessageBubble`.
  * @param {import('react').ReactNode} [props.header] Scrolls above the oldest message.
  * @param {import('react').ReactNode} [props.footer] Scrolls below the newest message.

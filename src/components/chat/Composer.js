@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Image, Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { MAX_MESSAGE_LENGTH } from '../../api/messages';
 import { useDraft } from '../../hooks/useDraft';
 import { colors, radii, spacing, useDisplay } from '../../theme';
@@ -9,14 +10,17 @@ import PhotoSourceButtons from '../photos/PhotoSourceButtons';
 import ComposerAttachment from './ComposerAttachment';
 
 const MAX_VISIBLE_LINE_COUNT = 4;
+const MAX_VISIBLE_LINE_COUNT_WHEN_SHORT = 2;
 
 /**
  * The text box with its photo and send buttons. `accessory` goes above it, and `fallbackText` is
  * the placeholder and the message when nothing is typed.
  */
 const Composer = ({ threadPath, accessory, fallbackText = '', onSend }) => {
-  const { typography, minTapTarget, fontScale, isNarrow } = useDisplay();
+  const { typography, minTapTarget, fontScale, isNarrow, isShort } =
+    useDisplay();
   const [text, setText] = useDraft(threadPath);
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const [photoUri, setPhotoUri] = useState();
   const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
 
@@ -25,6 +29,12 @@ const Composer = ({ threadPath, accessory, fallbackText = '', onSend }) => {
   const canSend = Boolean(messageText || photoUri) && excessLength <= 0;
   const lineHeight = typography.body.lineHeight * fontScale;
   const paddingVertical = Math.max((minTapTarget - lineHeight) / 2, spacing.sm);
+  const maxLineCount = isShort
+    ? MAX_VISIBLE_LINE_COUNT_WHEN_SHORT
+    : MAX_VISIBLE_LINE_COUNT;
+  // Between two buttons, a line of large text holds only one or two words.
+  const hidesPhotoButton =
+    isNarrow && Boolean(text ? isKeyboardVisible : fallbackText);
   const defaultPlaceholder = isNarrow ? 'Message' : 'Write a message';
 
   const handleSend = () => {
@@ -60,11 +70,13 @@ const Composer = ({ threadPath, accessory, fallbackText = '', onSend }) => {
         </AppText>
       )}
       <View style={styles.bar}>
-        <IconButton
-          icon="camera-outline"
-          label="Add a photo"
-          onPress={handleAddPhoto}
-        />
+        {!hidesPhotoButton && (
+          <IconButton
+            icon="camera-outline"
+            label="Add a photo"
+            onPress={handleAddPhoto}
+          />
+        )}
         <TextInput
           aria-label="Message"
           placeholder={fallbackText || defaultPlaceholder}
@@ -80,8 +92,7 @@ const Composer = ({ threadPath, accessory, fallbackText = '', onSend }) => {
             {
               paddingTop: paddingVertical,
               paddingBottom: paddingVertical,
-              maxHeight:
-                lineHeight * MAX_VISIBLE_LINE_COUNT + 2 * paddingVertical,
+              maxHeight: lineHeight * maxLineCount + 2 * paddingVertical,
             },
           ]}
         />

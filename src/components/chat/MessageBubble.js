@@ -8,7 +8,7 @@ import MessageStatus from './MessageStatus';
 const TAIL_RADIUS = 6;
 
 /**
- * One message. `senderLabel` holds `StatusPill` props for a message that is not the patient's.
+ * One message. `senderLabel` holds `StatusPill` props and an optional `name`, for a message that is not the patient's.
  * `children` replace the plain text.
  */
 const MessageBubble = ({ message, senderLabel, isUrgent, children }) => {
@@ -21,7 +21,11 @@ const MessageBubble = ({ message, senderLabel, isUrgent, children }) => {
       {!isOwn && (
         <View style={styles.sender}>
           <StatusPill {...senderLabel} />
-          <AppText variant="caption">{formatTime(message.at)}</AppText>
+          <AppText variant="caption">
+            {[senderLabel.name, formatTime(message.at)]
+              .filter(Boolean)
+              .join(' · ')}
+          </AppText>
         </View>
       )}
       <View

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme';
-import { Touchable } from '../common';
+import { Icon, Touchable } from '../common';
 import PhotoGallery from '../photos/PhotoGallery';
 import SignedImage from '../photos/SignedImage';
 
@@ -10,12 +10,15 @@ const MessagePhoto = ({ message: { image, photoUri } }) => {
   const [isOpen, setIsOpen] = useState(false);
   if (!image) {
     return (
-      <Image
-        source={{ uri: photoUri }}
-        alt="Your photo"
-        accessibilityIgnoresInvertColors
-        style={styles.photo}
-      />
+      <View style={styles.photo}>
+        <Icon name="image-outline" color={colors.outline} />
+        <Image
+          source={{ uri: photoUri }}
+          alt="Your photo"
+          accessibilityIgnoresInvertColors
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
     );
   }
   return (
@@ -34,6 +37,9 @@ const styles = StyleSheet.create({
   photo: {
     width: 200,
     height: 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
     borderRadius: radii.badge,
     backgroundColor: colors.surfaceMuted,
   },

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { getPrescriptionStatus } from '../../content/consultations';
 import { useFormatMoney } from '../../hooks/useConfig';
-import {
-  useCancelConsultation,
-  useCloseConsultation,
-} from '../../hooks/useConsultations';
+import { useCancelConsultation } from '../../hooks/useConsultations';
+import { useNow } from '../../hooks/useNow';
 import { colors } from '../../theme';
 import { formatDate, formatLongDate, formatTime } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import NotificationPrompt from '../account/NotificationPrompt';
 import { AppText, Button, GradientCard, Notice, StatusPill } from '../common';
 import ConfirmedAction from './ConfirmedAction';
+import PrescriptionCard from './PrescriptionCard';
 
 /** Returns, for example, "$17.00 and 100 credits". */
 const usePaidText = ({ fee, creditsUsed }) => {
@@ -66,29 +66,37 @@ const WaitingStatus = ({ consultation }) => {
   );
 };
 
-const ActiveStatus = ({ consultation: { id, doctor } }) => (
-  <ConfirmedAction
-    label="End consultation"
-    variant="text"
-    mutation={useCloseConsultation(id)}
-    destructive
-    title="End this consultation?"
-    message={`You can still read it, but ${doctor.name} can no longer reply or write a prescription. The fee is not refunded.`}
-    confirmLabel="End it"
-    cancelLabel="Keep it open"
-  />
-);
+const Prescriptions = ({ consultation: { prescriptions } }) =>
+  [...prescriptions]
+    .reverse()
+    .map(prescription => (
+      <PrescriptionCard key={prescription.id} prescription={prescription} />
+    ));
 
-const ClosedStatus = ({ consultation }) => (
-  <>
-    <Notice
-      tone="primary"
-      icon="check-circle-outline"
-      message={`Finished on ${formatDate(consultation.closedAt)}. You paid ${usePaidText(consultation)}.`}
-    />
-    <ConsultAgainButton doctor={consultation.doctor} />
-  </>
-);
+// The thread opens at its end, so the next step comes last: the order, or a new consultation.
+const ClosedStatus = ({ consultation }) => {
+  const { closedAt, complaint, doctor, prescriptions } = consultation;
+  const now = useNow();
+  const statuses = prescriptions.map(prescription =>
+    getPrescriptionStatus(prescription, now),
+  );
+  return (
+    <>
+      <Notice
+        tone="primary"
+        icon="check-circle-outline"
+        message={`Finished on ${formatDate(closedAt)}. You paid ${usePaidText(consultation)}.`}
+      />
+      <Prescriptions consultation={consultation} />
+      {!statuses.includes('valid') && (
+        <ConsultAgainButton
+          doctor={doctor}
+          complaint={statuses.includes('expired') ? complaint : undefined}
+        />
+      )}
+    </>
+  );
+};
 
 const RefundedStatus = ({ consultation }) => {
   const { complaint, creditsUsed, doctor, refund } = consultation;
@@ -127,7 +135,7 @@ const CancelledStatus = ({ consultation: { complaint, doctor } }) => (
 
 const STATUS_COMPONENTS = {
   waiting: WaitingStatus,
-  active: ActiveStatus,
+  active: Prescriptions,
   closed: ClosedStatus,
   refunded: RefundedStatus,
   cancelled: CancelledStatus,

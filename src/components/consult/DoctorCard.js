@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useFormatMoney } from '../../hooks/useConfig';
-import { spacing } from '../../theme';
+import { spacing, useDisplay } from '../../theme';
 import { Avatar, ListRow, RowGroup, StatusPill } from '../common';
 
 const ONLINE_STATUS = {
@@ -17,6 +17,7 @@ const OFFLINE_STATUS = {
 /** A doctor's name, title, online state and fee. Other props go to `ListRow`. */
 const DoctorCard = ({ doctor, ...rowProps }) => {
   const formatMoney = useFormatMoney();
+  const { isNarrow } = useDisplay();
   const status = doctor.online ? ONLINE_STATUS : OFFLINE_STATUS;
   return (
     <RowGroup>
@@ -25,7 +26,7 @@ const DoctorCard = ({ doctor, ...rowProps }) => {
         title={doctor.name}
         subtitle={doctor.title}
         value={formatMoney(doctor.fee)}
-        showChevron={false}
+        showChevron={isNarrow && Boolean(rowProps.onPress)}
         {...rowProps}
       >
         {doctor.isAvailable && <StatusPill {...status} style={styles.status} />}

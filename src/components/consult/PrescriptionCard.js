@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { getPrescriptionStatus } from '../../content/consultations';
 import { useNow } from '../../hooks/useNow';
 import { colors, spacing } from '../../theme';
 import { formatDate, formatLongDate, formatTime } from '../../utils/dates';
@@ -11,10 +12,6 @@ const STATUSES = {
   expired: { label: 'Expired', icon: 'clock-alert-outline', tone: 'neutral' },
   revoked: { label: 'Withdrawn', icon: 'cancel', tone: 'danger' },
 };
-
-// A cached prescription can expire while the phone is offline.
-const getCurrentStatus = ({ status, expiresAt }, now) =>
-  status === 'valid' && new Date(expiresAt) <= now ? 'expired' : status;
 
 const describeValidity = (status, { doctorName, expiresAt, reissuedAt }) => {
   if (status === 'revoked') {
@@ -28,7 +25,7 @@ const describeValidity = (status, { doctorName, expiresAt, reissuedAt }) => {
 
 const PrescriptionCard = ({ prescription }) => {
   const navigation = useNavigation();
-  const status = getCurrentStatus(prescription, useNow());
+  const status = getPrescriptionStatus(prescription, useNow());
   const prescriptionId = prescription.id;
 
   return (

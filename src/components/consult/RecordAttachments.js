@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRecords } from '../../hooks/useRecords';
+import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import RecordRow from '../care/RecordRow';
 import { Button, EmptyState, ListRow, PagedList, Sheet } from '../common';
@@ -26,26 +28,26 @@ const RecordChoices = ({ recordIds, onChange, onAddRecord, onDone }) => {
   };
 
   return (
-    <PagedList
-      query={recordsQuery}
-      extraData={recordIds}
-      errorTitle="We couldn’t load your records"
-      renderItem={renderRecord}
-      empty={
-        <EmptyState
-          icon="file-document-outline"
-          title="No records yet"
-          message="Photograph a lab result or a letter, then attach it here."
-          actionLabel="Add a record"
-          onAction={onAddRecord}
-        />
-      }
-      footer={
-        recordsQuery.data?.length > 0 && (
-          <Button label="Done" onPress={onDone} />
-        )
-      }
-    />
+    <>
+      <PagedList
+        query={recordsQuery}
+        extraData={recordIds}
+        errorTitle="We couldn’t load your records"
+        renderItem={renderRecord}
+        empty={
+          <EmptyState
+            icon="file-document-outline"
+            title="No records yet"
+            message="Photograph a lab result or a letter, then attach it here."
+            actionLabel="Add a record"
+            onAction={onAddRecord}
+          />
+        }
+      />
+      {recordsQuery.data?.length > 0 && (
+        <Button label="Done" onPress={onDone} style={styles.doneButton} />
+      )}
+    </>
   );
 };
 
@@ -88,5 +90,9 @@ const RecordAttachments = ({ recordIds, onChange }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  doneButton: { margin: spacing.lg, marginTop: spacing.sm },
+});
 
 export default RecordAttachments;

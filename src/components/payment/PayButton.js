@@ -9,14 +9,15 @@ const FAILURE_MESSAGES = {
   declined: 'Your payment was declined. You have not been charged.',
   expired: 'The payment was not finished. You can try again.',
   refunded: 'Your earlier payment was refunded. Tap Pay to start again.',
+  unknown:
+    'We couldn’t confirm your payment. Please try again. You won’t be charged twice.',
 };
-
-const UNKNOWN_RESULT_MESSAGE =
-  'We couldn’t confirm that. Please try again. You won’t be charged twice.';
 
 const getProblemMessage = ({ error, failure }) => {
   if (error) {
-    return error.isRetryable ? UNKNOWN_RESULT_MESSAGE : getErrorMessage(error);
+    return error.isRetryable
+      ? FAILURE_MESSAGES.unknown
+      : getErrorMessage(error);
   }
   return FAILURE_MESSAGES[failure];
 };

@@ -63,6 +63,7 @@ const AddRecordScreen = ({ navigation }) => {
   const remainingCount = MAX_RECORD_PHOTO_COUNT - uploads.length;
 
   const handleSave = createSubmitHandler(form, async values => {
+    photoUploads.retryInterrupted();
     const finishedUploads = await photoUploads.waitForUploads();
     const problem = getPhotoProblem(finishedUploads);
     if (problem) {

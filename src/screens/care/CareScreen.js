@@ -1,7 +1,9 @@
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { MANAGER_THREAD_PATH } from '../../api/managerChat';
 import CompactSectionBar from '../../components/care/CompactSectionBar';
 import { IconButton, Screen, SegmentedControl } from '../../components/common';
 import { useUnreadMessageCount } from '../../hooks/useManagerChat';
+import { useThread } from '../../hooks/useThread';
 import { useDisplay } from '../../theme';
 import ChatSection from './ChatSection';
 import FollowUpsSection from './FollowUpsSection';
@@ -17,6 +19,10 @@ const OFFLINE_MESSAGES = {
 const CareScreen = ({ navigation, route }) => {
   const { section = 'chat', alertId } = route.params ?? {};
   const unreadCount = useUnreadMessageCount();
+  const thread = useThread(MANAGER_THREAD_PATH);
+  const latestReply = thread.messages.find(
+    ({ sender }) => sender !== 'patient',
+  );
   const { isShort } = useDisplay();
   const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
 
@@ -40,6 +46,7 @@ const CareScreen = ({ navigation, route }) => {
       variant="tab"
       title="Care"
       scroll={false}
+      readAloudText={section === 'chat' ? latestReply?.text : undefined}
       header={isShort ? <CompactSectionBar {...sectionProps} /> : undefined}
       offlineMessage={isShort ? '' : OFFLINE_MESSAGES[section]}
       actions={
@@ -59,6 +66,7 @@ const CareScreen = ({ navigation, route }) => {
     >
       {section === 'chat' && (
         <ChatSection
+          thread={thread}
           alertId={alertId}
           onDetachAlert={() => navigation.setParams({ alertId: undefined })}
         />

@@ -1,4 +1,3 @@
-import { MANAGER_THREAD_PATH } from '../../api/managerChat';
 import { PendingAlert } from '../../components/care/AttachedAlert';
 import ChatWelcome from '../../components/care/ChatWelcome';
 import ManagerMessage from '../../components/care/ManagerMessage';
@@ -6,7 +5,6 @@ import SuggestedQuestions from '../../components/care/SuggestedQuestions';
 import ChatThread from '../../components/chat/ChatThread';
 import { ALERT_QUESTION } from '../../content/managerChat';
 import { useMarkChatRead } from '../../hooks/useManagerChat';
-import { useThread } from '../../hooks/useThread';
 import { useDisplay } from '../../theme';
 
 const renderMessage = message => <ManagerMessage message={message} />;
@@ -17,12 +15,11 @@ const allowsSuggestions = newestMessage =>
   (newestMessage.sender !== 'patient' &&
     newestMessage.replyKind !== 'emergency');
 
-const ChatSection = ({ alertId, onDetachAlert }) => {
-  const thread = useThread(MANAGER_THREAD_PATH);
+const ChatSection = ({ thread, alertId, onDetachAlert }) => {
   const { query, messages, sendMessage } = thread;
   useMarkChatRead(query.data?.[0]?.id);
 
-  const { isShort } = useDisplay();
+  const { isNarrow, isShort } = useDisplay();
   const isEmpty = messages.length === 0;
   const showsSuggestions =
     Boolean(query.data) &&
@@ -43,7 +40,7 @@ const ChatSection = ({ alertId, onDetachAlert }) => {
       footer={
         showsSuggestions && (
           <SuggestedQuestions
-            scroll={!isEmpty}
+            scroll={!isEmpty || isNarrow}
             onAsk={text => sendMessage({ text })}
           />
         )

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakePhoto } from '../../../dev/fakes/fakePickers';
 import { buildManagerMessage } from '../../../test/fakes/api/care';
 import { buildAlert } from '../../../test/fakes/api/vitals';
 import { abort } from '../../../test/fakes/createFakeApi';
@@ -67,6 +68,27 @@ test('a refused message shows the reason and can be sent again', async () => {
   await user.press(getButton('Try again'));
 
   expect(await screen.findByText(/Sent \d/)).toBeOnTheScreen();
+});
+
+test('the text of a message with a refused photo can be sent alone', async () => {
+  const { api, services, user } = await renderChat();
+  api.post('/images', () =>
+    abort(422, 'image_damaged', 'This photo is damaged.'),
+  );
+  await act(() =>
+    services.outbox.sendMessage(PATH, {
+      text: 'My rash',
+      photoUri: createFakePhoto().uri,
+    }),
+  );
+
+  await user.press(
+    await screen.findByRole('button', { name: 'Send text only' }),
+  );
+
+  expect(await screen.findByText(/Sent \d/)).toBeOnTheScreen();
+  expect(api.state.managerMessages).toMatchObject([{ text: 'My rash' }]);
+  expect(services.outbox.countUnsent()).toBe(0);
 });
 
 test('an overlong message is kept and cannot be sent', async () => {

@@ -57,6 +57,19 @@ describe('adding a record', () => {
     ]);
   });
 
+  test('an interrupted upload resumes after a reconnect', async () => {
+    const { api, user, setOnline } = await renderScreen(AddRecordScreen);
+    api.post('/images', () => abort(503, 'unavailable', 'Please try again.'));
+    await fillForm(user);
+    await setOnline(false);
+    await screen.findByText('It will upload when you’re back online.');
+
+    api.post('/images', () => buildImage());
+    await setOnline(true);
+
+    expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
+  });
+
   test('a denied camera offers the system settings', async () => {
     const { adapters, user } = await renderScreen(AddRecordScreen);
     adapters.permissions.setState({ camera: 'blocked' });

@@ -8,7 +8,7 @@ import {
   SectionTitle,
   SkeletonRows,
 } from '../../components/common';
-import AreaGrid from '../../components/consult/AreaGrid';
+import AreaPicker from '../../components/consult/AreaPicker';
 import CurrentConsultationCard from '../../components/consult/CurrentConsultationCard';
 import DoctorCard from '../../components/consult/DoctorCard';
 import { suggestArea } from '../../content/consultations';
@@ -72,7 +72,7 @@ const ConsultScreen = ({ navigation }) => {
         />
       ))}
       <SectionTitle>What is it about?</SectionTitle>
-      <AreaGrid value={area} onChange={setArea} />
+      <AreaPicker value={area} onChange={setArea} />
       <SectionTitle>{area.label} doctors</SectionTitle>
       <QueryState
         query={doctorsQuery}

@@ -1,11 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getConsultationThreadPath } from '../../api/consultations';
 import ChatThread from '../../components/chat/ChatThread';
 import { Screen } from '../../components/common';
 import ComplaintCard from '../../components/consult/ComplaintCard';
 import ConsultationStatus from '../../components/consult/ConsultationStatus';
 import EmergencyAdvice from '../../components/consult/EmergencyAdvice';
-import PrescriptionCard from '../../components/consult/PrescriptionCard';
+import EndConsultationButton from '../../components/consult/EndConsultationButton';
 import { useMarkRead } from '../../hooks/useConsultations';
 import { useThread } from '../../hooks/useThread';
 import { spacing } from '../../theme';
@@ -13,7 +13,7 @@ import { spacing } from '../../theme';
 const OPEN_STATES = ['waiting', 'active'];
 
 const ConsultationChat = ({ consultation }) => {
-  const { id, doctor, emergencyAdvice, prescriptions, state } = consultation;
+  const { id, doctor, emergencyAdvice, state } = consultation;
   const thread = useThread(getConsultationThreadPath(id));
   const isOpen = OPEN_STATES.includes(state);
   const latestReply = thread.messages.find(({ sender }) => sender === 'doctor');
@@ -33,16 +33,15 @@ const ConsultationChat = ({ consultation }) => {
         readOnly={!isOpen}
         getSenderLabel={() => ({ label: doctor.title, icon: 'stethoscope' })}
         header={
-          <ComplaintCard consultation={consultation} style={styles.complaint} />
+          <View style={styles.header}>
+            <ComplaintCard consultation={consultation} />
+            {state === 'active' && (
+              <EndConsultationButton consultation={consultation} />
+            )}
+          </View>
         }
         footer={
           <>
-            {[...prescriptions].reverse().map(prescription => (
-              <PrescriptionCard
-                key={prescription.id}
-                prescription={prescription}
-              />
-            ))}
             <ConsultationStatus consultation={consultation} />
             {emergencyAdvice ? (
               <EmergencyAdvice advice={emergencyAdvice} />
@@ -54,6 +53,8 @@ const ConsultationChat = ({ consultation }) => {
   );
 };
 
-const styles = StyleSheet.create({ complaint: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, marginBottom: spacing.sm },
+});
 
 export default ConsultationChat;

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ListRow, Notice, RowGroup, Screen } from '../../components/common';
 import DoctorCard from '../../components/consult/DoctorCard';
+import OngoingConsultationNotice from '../../components/consult/OngoingConsultationNotice';
 import RecordAttachments from '../../components/consult/RecordAttachments';
 import {
   SwitchField,
@@ -37,8 +39,13 @@ const NewConsultationForm = ({ title, doctor, initialComplaint }) => {
   });
   const request = { doctorId: doctor.id, ...useWatch({ control }) };
 
-  const openConsultation = ({ consultationId, state }) =>
+  // The created consultation, while its payment has no result.
+  const unconfirmedId = useRef(null);
+
+  const openConsultation = ({ consultationId, state }) => {
+    unconfirmedId.current = null;
     navigation.replace('Consultation', { consultationId, paymentState: state });
+  };
 
   const payment = usePayment({
     scope: 'newConsultation',
@@ -54,6 +61,7 @@ const NewConsultationForm = ({ title, doctor, initialComplaint }) => {
         openConsultation({ consultationId: id });
         return null;
       }
+      unconfirmedId.current = id;
       return { consultationId: id };
     },
     onPaid: openConsultation,
@@ -61,7 +69,16 @@ const NewConsultationForm = ({ title, doctor, initialComplaint }) => {
   });
 
   const submitPayment = async () => {
-    if (!(await payment.pay())) {
+    if (await payment.pay()) {
+      return;
+    }
+    if (unconfirmedId.current) {
+      // The payment may have succeeded, and an edited form would pay for a second consultation.
+      openConsultation({
+        consultationId: unconfirmedId.current,
+        state: 'unknown',
+      });
+    } else {
       // `PayButton` shows the error. This keeps the unsaved-changes guard active.
       setError('root.payment', { type: 'server' });
     }
@@ -78,6 +95,7 @@ const NewConsultationForm = ({ title, doctor, initialComplaint }) => {
         />
       }
     >
+      <OngoingConsultationNotice doctor={doctor} />
       <DoctorCard doctor={doctor} />
       <TextField
         control={control}

@@ -8,6 +8,11 @@ import PaymentSummary from '../../components/payment/PaymentSummary';
 import { useCancelConsultation } from '../../hooks/useConsultations';
 import { usePayment } from '../../hooks/usePayment';
 
+const FAILURE_TITLES = {
+  declined: 'Payment declined',
+  unknown: 'Payment not confirmed',
+};
+
 /** `paymentState` is how the payment on the previous screen ended. */
 const UnpaidConsultation = ({ consultation, paymentState }) => {
   const { id, doctor, emergencyAdvice, fee, pendingPayment } = consultation;
@@ -24,14 +29,18 @@ const UnpaidConsultation = ({ consultation, paymentState }) => {
     <Screen
       title="Consultation"
       offlineMessage="Your request is saved. You can pay when you’re back online."
-      footer={<PayButton payment={payment} />}
+      footer={!payment.pendingPayment && <PayButton payment={payment} />}
     >
       {emergencyAdvice ? <EmergencyAdvice advice={emergencyAdvice} /> : null}
-      <Notice
-        icon="credit-card-outline"
-        title={payment.pendingPayment ? 'Payment in progress' : 'Not paid yet'}
-        message={`${doctor.name} receives your request once it is paid.`}
-      />
+      {payment.pendingPayment ? (
+        <PayButton payment={payment} />
+      ) : (
+        <Notice
+          icon="credit-card-outline"
+          title={FAILURE_TITLES[payment.failure] ?? 'Not paid yet'}
+          message={`${doctor.name} receives your request once it is paid.`}
+        />
+      )}
       <DoctorCard doctor={{ ...doctor, fee }} />
       <ComplaintCard consultation={consultation} />
       <PaymentSummary payment={payment} priceLabel="Consultation" />

@@ -33,6 +33,18 @@ describe('the Consult tab', () => {
     });
   });
 
+  test('in large mode the area is chosen in a sheet', async () => {
+    const { user } = await renderScreen(ConsultScreen, {
+      profile,
+      displayMode: 'large',
+    });
+
+    await user.press(await findButton(/Change subject/));
+    await user.press(await screen.findByRole('radio', { name: 'Heart' }));
+
+    expect(await screen.findByText('Heart doctors')).toBeVisible();
+  });
+
   test('offline, a consultation cannot be started and the banner says so', async () => {
     const { setOnline } = await renderScreen(ConsultScreen, { profile });
     await findButton(/Dr. Ada Okafor/);
@@ -88,6 +100,22 @@ describe('a new consultation', () => {
 
     await waitFor(() => expect(getOpenedRoute()?.name).toBe('Consultation'));
     expect(api.findRequests('POST', '/payments')).toEqual([]);
+  });
+
+  test('an open consultation with the same doctor is offered first', async () => {
+    const { getOpenedRoute, user } = await renderScreen(NewConsultationScreen, {
+      params: { doctorId: DOCTOR.id },
+      setUp: ({ api }) =>
+        api.state.consultations.push(
+          buildConsultation({ state: 'waiting', paidAt: PAID_AT }),
+        ),
+    });
+
+    await user.press(await findButton(/^Go to it/));
+
+    expect(getOpenedRoute().params).toEqual({
+      consultationId: CONSULTATION_ID,
+    });
   });
 
   test('a declined payment opens the saved request', async () => {
