@@ -5,6 +5,8 @@ import { textVariants } from './tokens';
 
 const LARGE_TYPE_SCALE = 1.5;
 
+const COMPACT_WIDTH = 375;
+
 // Breakpoints, in points divided by the combined type scale.
 const NARROW_WIDTH = 300;
 const VERY_NARROW_WIDTH = 235;
@@ -17,6 +19,7 @@ const SHORT_HEIGHT = 450;
  * @property {number} fontScale The system font scale, which applies on top of `typeScale`.
  * @property {number} minTapTarget 48, or 64 in large mode.
  * @property {number} width The width of the app's frame.
+ * @property {boolean} isCompact An icon, a text and a control do not fit side by side.
  * @property {boolean} isNarrow Two texts do not fit side by side.
  * @property {boolean} isVeryNarrow A text needs the full width, so decoration is dropped.
  * @property {boolean} isShort Fixed bars would leave too little space for content.
@@ -46,6 +49,7 @@ export const getDisplay = ({ displayMode, width, height, fontScale }) => {
     fontScale,
     width,
     minTapTarget: isLarge ? 64 : 48,
+    isCompact: width < COMPACT_WIDTH || width / combinedScale < NARROW_WIDTH,
     isNarrow: width / combinedScale < NARROW_WIDTH,
     isVeryNarrow: width / combinedScale < VERY_NARROW_WIDTH,
     isShort: height / combinedScale < SHORT_HEIGHT,

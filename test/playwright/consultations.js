@@ -23,3 +23,10 @@ export const createConsultation = async (
 
 export const payConsultation = (server, account, consultationId) =>
   server.post('/payments', { consultationId, applyCredits: true }, account);
+
+/** Passes the JSON of each response to `path` through `transform`, for states that would affect parallel tests. */
+export const transformResponses = (page, path, transform) =>
+  page.route(`/api${path}`, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: transform(await response.json()) });
+  });

@@ -95,6 +95,14 @@ test('adding a record', async ({ page, app, server }) => {
   await app.captureScene('care-add-record-uploads');
 });
 
+test('adding a record offline', async ({ page, app, server }) => {
+  await app.open(await server.createPatient(), 'AddRecord');
+  await app.setOffline(true);
+  await choosePhotos(page, PHOTO_FILE);
+  await expect(page.getByText('It will upload when')).toBeVisible();
+  await app.captureScene('care-add-record-offline');
+});
+
 test('follow-ups', async ({ page, app, server }) => {
   const patient = await server.createPatient({ seeds: ['follow-ups'] });
   await app.open(patient, 'Care', { section: 'followUps' });

@@ -4,8 +4,13 @@ import {
   payConsultation,
   runDoctorAction,
   setPaymentMode,
+  transformResponses,
 } from '../playwright/consultations';
 import { expect, test } from '../playwright/fixtures';
+
+const LONG_DOCTOR_NAME = 'Dr. Maria-Guadalupe Wojciechowski';
+const LONG_DRUG_NAME =
+  'Amlodipine / Valsartan / Hydrochlorothiazide 10 mg / 320 mg / 25 mg';
 
 const waitForText = (page, text) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -25,6 +30,93 @@ test('Consult tab and list', async ({ app, page, server }) => {
   await waitForText(page, 'Refunded');
   await app.captureScene('consult-list');
 });
+
+test('choosing a subject in large mode', async ({ app, page, server }) => {
+  await app.open(
+    await server.createPatient({ displayMode: 'large' }),
+    'Consult',
+  );
+  await waitForText(page, 'Dr. Luis Moreno');
+  await pressButton(page, /Change subject/);
+  await waitForText(page, 'Joints');
+  await app.captureScene('consult-subjects');
+});
+
+test('an unavailable doctor with a long name', async ({
+  app,
+  page,
+  server,
+}) => {
+  const ruth = await server.createPatient();
+  const { id } = await findDoctor(server, ruth, 'Okafor');
+  await transformResponses(page, `/doctors/${id}`, doctor => ({
+    ...doctor,
+    name: LONG_DOCTOR_NAME,
+    isAvailable: false,
+  }));
+  await app.open(ruth, 'NewConsultation', { doctorId: id });
+  await waitForText(page, 'is no longer available');
+  await app.captureScene('consult-doctor-unavailable');
+});
+
+test('a payment in progress, then without a result', async ({
+  app,
+  page,
+  server,
+}) => {
+  const ruth = await server.createPatient();
+  await payConsultation(server, ruth, await createConsultation(server, ruth));
+  const { id } = await findDoctor(server, ruth, 'Okafor');
+  const stalledRoutes = [];
+  await page.route('/api/payments', route => stalledRoutes.push(route));
+  await app.open(ruth, 'NewConsultation', {
+    doctorId: id,
+    complaint: 'My ankles are swollen.',
+  });
+  await waitForText(page, 'You already have one open');
+  await pressButton(page, 'Pay $18.00');
+  await expect.poll(() => stalledRoutes.length).toBe(1);
+  await app.captureScene('consult-paying');
+
+  await stalledRoutes[0].abort();
+  await waitForText(page, 'Payment not confirmed');
+  await app.captureScene('consult-payment-unknown');
+});
+
+for (const [status, label] of [
+  ['expired', 'Expired'],
+  ['revoked', 'Withdrawn'],
+]) {
+  test(`a prescription that is ${status}, with long names`, async ({
+    app,
+    page,
+    server,
+  }) => {
+    const ruth = await server.createPatient({ seeds: ['consultations'] });
+    const { items } = await server.get('/consultations', ruth);
+    const { id } = items.find(({ state }) => state === 'closed');
+    await transformResponses(
+      page,
+      `/consultations/${id}`,
+      ({ doctor, prescriptions: [prescription], ...fields }) => ({
+        ...fields,
+        doctor: { ...doctor, name: LONG_DOCTOR_NAME },
+        prescriptions: [
+          {
+            ...prescription,
+            status,
+            doctorName: LONG_DOCTOR_NAME,
+            expiresAt: prescription.issuedAt,
+            items: [{ ...prescription.items[0], displayName: LONG_DRUG_NAME }],
+          },
+        ],
+      }),
+    );
+    await app.open(ruth, 'Consultation', { consultationId: id });
+    await waitForText(page, label);
+    await app.captureScene(`consult-prescription-${status}`);
+  });
+}
 
 test('Consult tab error, and the empty list', async ({ app, page, server }) => {
   await app.failRequests('/doctors*');

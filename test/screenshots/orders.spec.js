@@ -1,3 +1,4 @@
+import { setPaymentMode } from '../playwright/consultations';
 import { expect, test } from '../playwright/fixtures';
 import {
   createOrder,
@@ -89,6 +90,16 @@ test('order from unpaid to refunded', async ({ page, app, server }) => {
   await runPharmacist(server, patient, 'cancel_orders');
   await expect(page.getByText('From the pharmacist')).toBeVisible();
   await app.captureScene('order-refunded');
+});
+
+test('order with a pending payment', async ({ page, app, server }) => {
+  const { patient, lines } = await createShopper(server);
+  const { id: orderId } = await createOrder(server, patient, lines);
+  await setPaymentMode(server, patient, 'pending');
+  await server.post('/payments', { orderId, applyCredits: true }, patient);
+  await app.open(patient, 'OrderStatus', { orderId });
+  await expect(page.getByText('Waiting for your payment')).toBeVisible();
+  await app.captureScene('order-pending');
 });
 
 test('orders', async ({ page, app, server }) => {

@@ -37,7 +37,7 @@ def process_image(content: bytes) -> ProcessedImage:
         raise ApiError(
             422,
             "image_unsupported",
-            "This file is not a photo we can read. Please choose a JPEG, PNG, WebP or HEIC photo.",
+            "This file is not a photo we can read. Please take a new photo or choose another.",
         ) from error
     except Image.DecompressionBombError as error:
         raise ApiError(

@@ -10,8 +10,6 @@ const describeRecord = record =>
     record.images.length > 1 && formatCount(record.images.length, 'photo'),
   ]
     .filter(Boolean)
-    // No-break spaces let a line end only between two facts.
-    .map(fact => fact.replaceAll(' ', '\u00A0'))
     .join(' · ');
 
 /** A record in a list. It is a checkbox when `checked` is a boolean. */

@@ -6,6 +6,8 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 const BUTTON_HEIGHT = 56;
+// On a narrow screen a longer label wraps, which would strand the icon at the edge.
+const MAX_NARROW_LABEL_LENGTH = 19;
 
 const VARIANTS = {
   primary: { fill: colors.primary, color: colors.onPrimary, haptic: 'medium' },
@@ -47,7 +49,9 @@ const Button = ({
   style,
   ...touchableProps
 }) => {
-  const { minTapTarget, isVeryNarrow } = useDisplay();
+  const { minTapTarget, isNarrow, isVeryNarrow } = useDisplay();
+  const hasIconSpace =
+    !isVeryNarrow && !(isNarrow && label.length > MAX_NARROW_LABEL_LENGTH);
   const isRunning = useRef(false);
   const {
     fill,
@@ -91,7 +95,7 @@ const Button = ({
       {...touchableProps}
     >
       {loading && <ActivityIndicator color={color} aria-hidden />}
-      {!loading && icon && !isVeryNarrow && (
+      {!loading && icon && hasIconSpace && (
         <Icon name={icon} size={22} color={color} />
       )}
       <AppText

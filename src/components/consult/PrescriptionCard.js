@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { getPrescriptionStatus } from '../../content/consultations';
 import { useNow } from '../../hooks/useNow';
+import { useUsablePrescriptions } from '../../hooks/useOrders';
 import { colors, spacing } from '../../theme';
 import { formatDate, formatLongDate, formatTime } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
@@ -9,6 +10,11 @@ import { AppText, Button, Card, Divider, StatusPill } from '../common';
 
 const STATUSES = {
   valid: { label: 'Ready to order', icon: 'check', tone: 'primary' },
+  ordered: {
+    label: 'Ordered',
+    icon: 'package-variant-closed',
+    tone: 'primary',
+  },
   expired: { label: 'Expired', icon: 'clock-alert-outline', tone: 'neutral' },
   revoked: { label: 'Withdrawn', icon: 'cancel', tone: 'danger' },
 };
@@ -17,15 +23,29 @@ const describeValidity = (status, { doctorName, expiresAt, reissuedAt }) => {
   if (status === 'revoked') {
     return `${doctorName} has withdrawn this prescription, so it cannot be ordered. If you already have these medicines, ask a doctor before you take them.`;
   }
+  if (status === 'ordered') {
+    return 'You have ordered everything on this prescription.';
+  }
   if (status === 'valid') {
     return `Order by ${formatTime(expiresAt)} on ${formatLongDate(expiresAt)}.`;
   }
   return `It expired on ${formatDate(expiresAt)}.${reissuedAt ? ' A new one replaces it.' : ''}`;
 };
 
+const useShownStatus = prescription => {
+  const status = getPrescriptionStatus(prescription, useNow());
+  const usableQuery = useUsablePrescriptions({ staleTime: 0 });
+  // Only a fresh list can rule a prescription out.
+  const isOrdered =
+    usableQuery.isSuccess &&
+    usableQuery.fetchStatus === 'idle' &&
+    !usableQuery.data.some(({ id }) => id === prescription.id);
+  return status === 'valid' && isOrdered ? 'ordered' : status;
+};
+
 const PrescriptionCard = ({ prescription }) => {
   const navigation = useNavigation();
-  const status = getPrescriptionStatus(prescription, useNow());
+  const status = useShownStatus(prescription);
   const prescriptionId = prescription.id;
 
   return (
@@ -73,6 +93,13 @@ const PrescriptionCard = ({ prescription }) => {
           icon="cart-outline"
           label="Order these medicines"
           onPress={() => navigation.navigate('Cart', { prescriptionId })}
+        />
+      )}
+      {status === 'ordered' && (
+        <Button
+          variant="outline"
+          label="See my orders"
+          onPress={() => navigation.navigate('Orders')}
         />
       )}
     </Card>

@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, useDisplay } from '../../theme';
 import { ListRow } from '../common';
-import { useIsCompact } from './useIsCompact';
 
 // A name such as "Hydrochlorothiazide" would break in the middle beside the buttons.
 const LONG_WORD_PATTERN = /\S{13}/;
 
 /** A `ListRow` whose buttons (`children`) are on its right, or under it when space is short. */
 const ActionRow = ({ children, ...rowProps }) => {
-  const isCompact = useIsCompact();
+  const { isCompact } = useDisplay();
   return isCompact || LONG_WORD_PATTERN.test(rowProps.title) ? (
     <View>
       <ListRow {...rowProps} />

@@ -6,7 +6,7 @@ import {
   formatDoseTime,
 } from '../../content/medications';
 import { useServices } from '../../hooks/useServices';
-import { spacing } from '../../theme';
+import { spacing, useDisplay } from '../../theme';
 import { toWallClock } from '../../utils/dates';
 import { Button, Card, Chip, ChipGroup, IconButton } from '../common';
 import { DateField, FieldFrame, TextField } from '../forms';
@@ -15,10 +15,9 @@ import {
   DOSE_TIMES_RULES,
   MAX_DOSE_TIME_COUNT,
 } from './medicationForm';
-import { useIsCompact } from './useIsCompact';
 
 const DoseTimeCard = ({ control, index, onRemove }) => {
-  const isCompact = useIsCompact();
+  const { isCompact } = useDisplay();
   const [time, unit] = useWatch({
     control,
     name: [`doseTimes.${index}.time`, 'unit'],

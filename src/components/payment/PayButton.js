@@ -25,13 +25,21 @@ const getProblemMessage = ({ error, failure }) => {
 /**
  * The footer of a `usePayment` result: Pay, or the pending payment, under any problem.
  * @param {object} props
+ * @param {boolean} [props.isCheckingPrice] The caller is still loading the price.
  * @param {() => unknown} [props.onPress] Replaces `payment.pay`, to validate a form first.
  */
-const PayButton = ({ payment, disabled = false, onPress = payment.pay }) => {
+const PayButton = ({
+  payment,
+  disabled = false,
+  isCheckingPrice = false,
+  onPress = payment.pay,
+}) => {
   const isOnline = useIsOnline();
   const formatMoney = useFormatMoney();
   const problemMessage = getProblemMessage(payment);
   useAnnouncement(problemMessage);
+  const isChecking =
+    isOnline && (isCheckingPrice || payment.quoteQuery.isLoading);
 
   return (
     <>
@@ -48,9 +56,13 @@ const PayButton = ({ payment, disabled = false, onPress = payment.pay }) => {
       ) : (
         <Button
           icon="lock-outline"
-          label={`Pay ${formatMoney(payment.amount)}`}
-          loading={payment.isSubmitting}
-          disabled={disabled || !isOnline || payment.quoteQuery.isLoading}
+          label={
+            isChecking
+              ? 'Checking the price…'
+              : `Pay ${formatMoney(payment.amount)}`
+          }
+          loading={payment.isSubmitting || isChecking}
+          disabled={disabled || !isOnline}
           onPress={onPress}
         />
       )}

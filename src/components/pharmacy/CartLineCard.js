@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { joinUnits } from '../../content/pharmacy';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { drugRemoved, savedForLaterChanged } from '../../store/cartSlice';
-import { spacing } from '../../theme';
+import { spacing, useDisplay } from '../../theme';
 import { Button, Card } from '../common';
 import DrugStatusPill from './DrugStatusPill';
 import LineRow from './LineRow';
@@ -13,6 +13,7 @@ const CartLineCard = ({ line, isPrescribed }) => {
   const { drug, qty, isSavedForLater } = line;
   const dispatch = useDispatch();
   const openRoute = useOpenRoute();
+  const { isCompact } = useDisplay();
 
   return (
     <Card style={styles.card}>
@@ -24,7 +25,7 @@ const CartLineCard = ({ line, isPrescribed }) => {
       >
         <DrugStatusPill drug={drug} isPrescribed={isPrescribed} />
       </LineRow>
-      <View style={styles.actions}>
+      <View style={isCompact ? styles.stackedActions : styles.actions}>
         {isSavedForLater ? (
           <Button
             compact
@@ -59,6 +60,7 @@ const CartLineCard = ({ line, isPrescribed }) => {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.xs },
+  stackedActions: { gap: spacing.xs },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

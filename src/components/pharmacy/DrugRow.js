@@ -18,7 +18,7 @@ const DrugRow = ({ drug, isPrescribed }) => {
   const dispatch = useDispatch();
   const openRoute = useOpenRoute();
   const formatMoney = useFormatMoney();
-  const { isNarrow } = useDisplay();
+  const { isCompact, isNarrow } = useDisplay();
   const cartQty = useSelector(state => selectCartQty(state, drug.id));
 
   const canAdd = drug.availability === 'in_stock';
@@ -35,7 +35,7 @@ const DrugRow = ({ drug, isPrescribed }) => {
   return (
     <View>
       <ListRow
-        {...getDrugBadge(drug)}
+        {...(!isCompact && getDrugBadge(drug))}
         title={joinUnits(drug.displayName)}
         subtitle={
           namesIngredients
@@ -69,7 +69,7 @@ const DrugRow = ({ drug, isPrescribed }) => {
           compact
           variant="outline"
           icon="plus"
-          label={cartQty ? `Add another (${cartQty})` : 'Add to cart'}
+          label={cartQty ? `Add more (${cartQty} in cart)` : 'Add to cart'}
           aria-label={addLabel}
           onPress={handleAdd}
           style={styles.stackedButton}

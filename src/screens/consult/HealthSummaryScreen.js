@@ -56,7 +56,7 @@ const HealthSummaryScreen = () => {
                 </AppText>
               ) : null}
               <AppText color={colors.onPrimaryMuted}>
-                {formatDate(from)} to {formatDate(to)}
+                Readings from {formatDate(from)} to {formatDate(to)}
               </AppText>
             </GradientCard>
             {sections.map(section => (

@@ -175,6 +175,8 @@ describe('a consultation', () => {
   test.each([
     ['Expired', { expiresAt: '2020-01-01T00:00:00Z' }],
     ['Withdrawn', { status: 'revoked' }],
+    // The fake API lists no usable prescription.
+    ['Ordered', {}],
   ])('a prescription marked %s cannot be ordered', async (label, fields) => {
     await renderPrescription(buildPrescription(fields));
 

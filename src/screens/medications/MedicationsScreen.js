@@ -17,11 +17,10 @@ import MedicationRow from '../../components/medications/MedicationRow';
 import OrderDrafts from '../../components/medications/OrderDrafts';
 import ReminderNotices from '../../components/medications/ReminderNotices';
 import ReviewNotice from '../../components/medications/ReviewNotice';
-import { useIsCompact } from '../../components/medications/useIsCompact';
 import WeekCard from '../../components/medications/WeekCard';
 import { describeMedications } from '../../content/medications';
 import { useMedicationsToday } from '../../hooks/useMedications';
-import { radii } from '../../theme';
+import { radii, useDisplay } from '../../theme';
 import { summarizeWeek } from '../../utils/doses';
 
 const TodaysDoses = ({ doses, now }) => (
@@ -48,7 +47,7 @@ const TodaysDoses = ({ doses, now }) => (
 
 const MedicationsScreen = ({ navigation, route }) => {
   const orderId = route.params?.orderId;
-  const isCompact = useIsCompact();
+  const { isCompact } = useDisplay();
   const { query, doses, lowMedications, today, now } = useMedicationsToday();
   const openForm = () => navigation.navigate('MedicationForm');
 

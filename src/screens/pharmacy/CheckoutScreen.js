@@ -69,7 +69,7 @@ const CheckoutScreen = ({ navigation, route }) => {
   const blockedLines = cart.lines.filter(line => line.block);
   const missingStep =
     blockedLines.length > 0
-      ? 'Sort out the medicines marked in red to pay.'
+      ? 'To pay, first sort out the medicines at the top.'
       : addressQuery.data?.length === 0 && 'Add a delivery address to pay.';
 
   return (
@@ -80,6 +80,7 @@ const CheckoutScreen = ({ navigation, route }) => {
         <>
           <PayButton
             payment={payment}
+            isCheckingPrice={!cart.isChecked && cart.previewQuery.isFetching}
             disabled={!address || !cart.isChecked || blockedLines.length > 0}
           />
           {missingStep ? (

@@ -26,7 +26,7 @@ import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useFindPrescribedItem } from '../../hooks/useOrders';
 import { useProfile } from '../../hooks/useProfile';
 import { drugAdded, selectCartQty } from '../../store/cartSlice';
-import { radii } from '../../theme';
+import { radii, useDisplay } from '../../theme';
 import { formatCount } from '../../utils/text';
 
 const OrderingNotice = ({ drug, prescribed, isOtherPackPrescribed }) => {
@@ -99,7 +99,11 @@ const DrugDetailScreen = ({ navigation, route }) => {
   const query = useDrug(route.params.drugId);
   const formatMoney = useFormatMoney();
   const findPrescribedItem = useFindPrescribedItem();
+  const { isShort } = useDisplay();
   const shownDrug = query.data?.drug;
+  const cartActions = shownDrug?.availability === 'in_stock' && (
+    <CartActions drug={shownDrug} />
+  );
 
   const renderDetail = ({ drug, packs }) => (
     <>
@@ -137,6 +141,8 @@ const DrugDetailScreen = ({ navigation, route }) => {
           </RowGroup>
         </>
       )}
+      {/* On a short screen, a footer would come after the whole label text. */}
+      {isShort && cartActions}
       <DrugFacts drug={drug} />
     </>
   );
@@ -150,11 +156,7 @@ const DrugDetailScreen = ({ navigation, route }) => {
         shownDrug &&
         `${shownDrug.displayName}, ${shownDrug.packLabel}. ${shownDrug.labelSummary}`
       }
-      footer={
-        shownDrug?.availability === 'in_stock' && (
-          <CartActions drug={shownDrug} />
-        )
-      }
+      footer={!isShort && cartActions}
     >
       <QueryState
         query={query}

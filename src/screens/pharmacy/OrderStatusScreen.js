@@ -60,7 +60,7 @@ const OrderView = ({ query, navigation }) => {
 
   const renderFooter = () => {
     if (isUnpaid) {
-      return <PayButton payment={payment} />;
+      return !payment.pendingPayment && <PayButton payment={payment} />;
     }
     return order.cancelledAt ? (
       orderAgainButton
@@ -78,9 +78,15 @@ const OrderView = ({ query, navigation }) => {
     <Screen
       title={TITLE}
       onRefresh={query.refetch}
+      offlineMessage={
+        isUnpaid
+          ? 'You can pay when you’re back online.'
+          : 'Your order may have moved on since.'
+      }
       readAloudText={`Your order of ${formatList(order.items.map(item => item.displayName))}: ${ORDER_STATES[order.state].label}.`}
       footer={renderFooter()}
     >
+      {isUnpaid && payment.pendingPayment && <PayButton payment={payment} />}
       <QueryState query={query}>
         {() => <OrderHeadline order={order} refundText={refundText} />}
       </QueryState>

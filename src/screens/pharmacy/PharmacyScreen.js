@@ -72,6 +72,7 @@ const PharmacyScreen = ({ route }) => {
       variant="tab"
       title="Pharmacy"
       scroll={false}
+      offlineMessage="Searching needs a connection."
       actions={<CartButton />}
       subheader={
         <SearchBox

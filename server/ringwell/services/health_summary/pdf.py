@@ -16,6 +16,7 @@ LABEL_WIDTH_MM = 52
 PRIMARY_COLOR = "#006657"
 TEXT_COLOR = "#212121"
 SECONDARY_TEXT_COLOR = "#5C5346"
+ALLERGY_COLOR = "#9F2241"
 RULE_COLOR = "#DDC9A3"
 NOTICE = (
     "From a consumer smart ring and the patient’s own entries. For reference only: this is not a "
@@ -45,7 +46,9 @@ class SummaryPdf(FPDF):
         self.add_page()
         self.add_text("Ringwell health summary", scale=1.1, style="B", color=PRIMARY_COLOR)
         self.add_text(summary.patient_name, scale=2, style="B")
-        self.add_text(" · ".join(filter(None, [summary.patient_details, period])))
+        self.add_text(
+            " · ".join(filter(None, [summary.patient_details, f"Readings from {period}"]))
+        )
         for section in summary.sections:
             self.add_section(section)
         self.ln(self.base_size / 2)
@@ -57,7 +60,7 @@ class SummaryPdf(FPDF):
         self.ln(self.base_size / 2.5)
         self.add_text(section.title, scale=1.2, style="B", color=PRIMARY_COLOR)
         self.set_draw_color(RULE_COLOR)
-        self.line(self.l_margin, self.y, self.w - self.r_margin, self.y)
+        self.line(self.l_margin + self.c_margin, self.y, self.w - self.r_margin, self.y)
         self.ln(1)
         if not section.entries:
             self.add_text(section.empty_text, color=SECONDARY_TEXT_COLOR)
@@ -65,7 +68,11 @@ class SummaryPdf(FPDF):
             for entry in section.entries:
                 self.add_entry(entry)
         else:
-            self.add_text("; ".join(entry.label for entry in section.entries))
+            labels = "; ".join(entry.label for entry in section.entries)
+            if section.key == "allergies":
+                self.add_text(labels, style="B", color=ALLERGY_COLOR)
+            else:
+                self.add_text(labels)
 
     def add_entry(self, entry: Entry) -> None:
         if self.will_page_break(self.base_size * 2):
