@@ -4,12 +4,21 @@ import { draftSaved, selectDraft } from '../store/outboxSlice';
 
 const SAVE_DELAY_MS = 500;
 
-/** Returns `[text, setText]` for the composer of `threadPath`. The text survives leaving and a restart. */
-export const useDraft = threadPath => {
+/**
+ * Returns `[text, setText]` for the composer of `threadPath`. The text survives leaving and a
+ * restart. `prefillText` fills the composer if it is empty.
+ */
+export const useDraft = (threadPath, prefillText) => {
   const store = useStore();
   const [text, setText] = useState(() =>
     selectDraft(store.getState(), threadPath),
   );
+
+  useEffect(() => {
+    if (prefillText) {
+      setText(currentText => currentText || prefillText);
+    }
+  }, [prefillText]);
 
   const saveDraft = useEffectEvent(() => {
     if (text !== selectDraft(store.getState(), threadPath)) {

@@ -42,6 +42,7 @@ const Toolbar = ({ composerProps, onSend }) =>
  * @param {import('react').ReactNode} [props.header] Scrolls above the oldest message.
  * @param {import('react').ReactNode} [props.footer] Scrolls below the newest message.
  * @param {import('react').ReactNode} [props.accessory] Stays above the text box.
+ * @param {string} [props.prefillText] Fills the text box if it is empty.
  * @param {string} [props.fallbackText] Is sent when nothing is typed.
  * @param {boolean} [props.readOnly] Hides the composer.
  * @param {(content: {text: string, photoUri?: string}) => void} [props.onSend] Defaults to `thread.sendMessage`.
@@ -55,6 +56,7 @@ const ChatThread = ({
   header,
   footer,
   accessory,
+  prefillText,
   fallbackText,
   readOnly = false,
   onSend = thread.sendMessage,
@@ -95,7 +97,9 @@ const ChatThread = ({
         renderMessage(currentMessage.message)
       }
       renderInputToolbar={Toolbar}
-      composerProps={readOnly ? null : { threadPath, accessory, fallbackText }}
+      composerProps={
+        readOnly ? null : { threadPath, accessory, prefillText, fallbackText }
+      }
       onSend={([{ content }]) => onSend(content)}
     />
   );

@@ -16,10 +16,16 @@ const MAX_VISIBLE_LINE_COUNT_WHEN_SHORT = 2;
  * The text box with its photo and send buttons. `accessory` goes above it, and `fallbackText` is
  * the placeholder and the message when nothing is typed.
  */
-const Composer = ({ threadPath, accessory, fallbackText = '', onSend }) => {
+const Composer = ({
+  threadPath,
+  accessory,
+  prefillText,
+  fallbackText = '',
+  onSend,
+}) => {
   const { typography, minTapTarget, fontScale, isNarrow, isShort } =
     useDisplay();
-  const [text, setText] = useDraft(threadPath);
+  const [text, setText] = useDraft(threadPath, prefillText);
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const [photoUri, setPhotoUri] = useState();
   const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);

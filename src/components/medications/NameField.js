@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { getDrugBadge } from '../../content/pharmacy';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDrugSearch } from '../../hooks/useDrugs';
+import { capitalize } from '../../utils/text';
 import { ListRow, RowGroup } from '../common';
 import { TextField } from '../forms';
 import { NAME_RULES } from './medicationForm';
@@ -20,7 +21,7 @@ const CatalogMatches = ({ searchText, onPick }) => {
           key={drug.id}
           {...getDrugBadge(drug)}
           title={drug.displayName}
-          subtitle={drug.dosageForm}
+          subtitle={capitalize(drug.dosageForm)}
           aria-label={`Choose ${drug.displayName}, ${drug.dosageForm}`}
           onPress={() => onPick(drug)}
         />

@@ -25,6 +25,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 import { useProfile } from '../../hooks/useProfile';
 import { useCreateRecord } from '../../hooks/useRecords';
+import { useDisplay } from '../../theme';
 import { toLocalDate } from '../../utils/dates';
 
 const TYPE_OPTIONS = Object.entries(RECORD_TYPES).map(
@@ -46,6 +47,7 @@ const getPhotoProblem = uploads => {
 
 const AddRecordScreen = ({ navigation }) => {
   const { timeZone } = useProfile();
+  const { isCompact } = useDisplay();
   const isOnline = useIsOnline();
   const photoUploads = usePhotoUploads();
   const createRecord = useCreateRecord();
@@ -83,8 +85,8 @@ const AddRecordScreen = ({ navigation }) => {
       footer={
         <>
           <FormError control={control} />
-          {/* Several photos push the field and its own message out of view. */}
-          {uploads.length > 2 && formState.errors.type && (
+          {/* Photos or large text push the field and its own message out of view. */}
+          {(isCompact || uploads.length > 2) && formState.errors.type && (
             <Notice tone="danger" message={formState.errors.type.message} />
           )}
           <Button

@@ -15,9 +15,12 @@ const OFFLINE_MESSAGES = {
   followUps: 'These are your last saved follow-ups.',
 };
 
-/** Route params: `section` is "chat", "records" or "followUps"; `alertId` is attached to the next message. */
+/**
+ * Route params: `section` is "chat", "records" or "followUps"; `alertId` is attached to the next
+ * message, and `prefillText` fills the composer.
+ */
 const CareScreen = ({ navigation, route }) => {
-  const { section = 'chat', alertId } = route.params ?? {};
+  const { section = 'chat', alertId, prefillText } = route.params ?? {};
   const unreadCount = useUnreadMessageCount();
   const thread = useThread(MANAGER_THREAD_PATH);
   const latestReply = thread.messages.find(
@@ -38,7 +41,8 @@ const CareScreen = ({ navigation, route }) => {
   const sectionProps = {
     options: sections,
     value: section,
-    onChange: value => navigation.setParams({ section: value }),
+    onChange: value =>
+      navigation.setParams({ section: value, prefillText: undefined }),
   };
 
   return (
@@ -68,7 +72,10 @@ const CareScreen = ({ navigation, route }) => {
         <ChatSection
           thread={thread}
           alertId={alertId}
-          onDetachAlert={() => navigation.setParams({ alertId: undefined })}
+          prefillText={prefillText}
+          onClearParams={() =>
+            navigation.setParams({ alertId: undefined, prefillText: undefined })
+          }
         />
       )}
       {section === 'records' && <RecordsSection />}

@@ -15,11 +15,11 @@ const allowsSuggestions = newestMessage =>
   (newestMessage.sender !== 'patient' &&
     newestMessage.replyKind !== 'emergency');
 
-const ChatSection = ({ thread, alertId, onDetachAlert }) => {
+const ChatSection = ({ thread, alertId, prefillText, onClearParams }) => {
   const { query, messages, sendMessage } = thread;
   useMarkChatRead(query.data?.[0]?.id);
 
-  const { isNarrow, isShort } = useDisplay();
+  const { isCompact, isShort } = useDisplay();
   const isEmpty = messages.length === 0;
   const showsSuggestions =
     Boolean(query.data) &&
@@ -29,7 +29,7 @@ const ChatSection = ({ thread, alertId, onDetachAlert }) => {
 
   const handleSend = content => {
     sendMessage({ ...content, alertId });
-    onDetachAlert();
+    onClearParams();
   };
 
   return (
@@ -40,14 +40,15 @@ const ChatSection = ({ thread, alertId, onDetachAlert }) => {
       footer={
         showsSuggestions && (
           <SuggestedQuestions
-            scroll={!isEmpty || isNarrow}
+            scroll={!isEmpty || isCompact}
             onAsk={text => sendMessage({ text })}
           />
         )
       }
       accessory={
-        alertId && <PendingAlert alertId={alertId} onRemove={onDetachAlert} />
+        alertId && <PendingAlert alertId={alertId} onRemove={onClearParams} />
       }
+      prefillText={prefillText}
       fallbackText={alertId && ALERT_QUESTION}
       onSend={handleSend}
     />

@@ -44,7 +44,7 @@ const FollowUpHeader = ({ followUp }) => {
   );
 };
 
-const FollowUpAction = ({ followUp: { id, kind, state } }) => {
+const FollowUpAction = ({ followUp: { id, kind, state, title } }) => {
   const openRoute = useOpenRoute();
   const markRead = useMarkArticleRead(id);
   const isOnline = useIsOnline();
@@ -64,7 +64,15 @@ const FollowUpAction = ({ followUp: { id, kind, state } }) => {
       variant={state === 'missed' ? 'primary' : 'outline'}
       icon="message-text-outline"
       label={state === 'done' ? 'Ask a question' : 'Ask for another time'}
-      onPress={() => openRoute('Care', { section: 'chat' })}
+      onPress={() =>
+        openRoute('Care', {
+          section: 'chat',
+          prefillText:
+            state === 'done'
+              ? `About “${title}”: `
+              : `Could you move “${title}” to another time?`,
+        })
+      }
     />
   );
 };
@@ -93,6 +101,11 @@ const FollowUpDetailScreen = ({ navigation, route }) => {
       title={isArticle ? 'Article' : 'Follow-up'}
       readAloudText={
         followUp && `${followUp.title}. ${convertToPlainText(followUp.body)}`
+      }
+      offlineMessage={
+        isArticle
+          ? 'You can mark this as read when you’re back online.'
+          : undefined
       }
       onRefresh={query.refetch}
     >

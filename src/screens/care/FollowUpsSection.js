@@ -16,7 +16,12 @@ const PlannedFollowUps = ({ followUps }) => {
         title="Nothing planned"
         message="Calls, reviews and articles from your health manager will appear here."
         actionLabel="Ask for a follow-up"
-        onAction={() => openRoute('Care', { section: 'chat' })}
+        onAction={() =>
+          openRoute('Care', {
+            section: 'chat',
+            prefillText: 'Could you plan a call with me?',
+          })
+        }
       />
     );
   }

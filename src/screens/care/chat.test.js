@@ -113,6 +113,19 @@ test('a draft survives a visit to another section', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('My ankles');
 });
 
+test('a prefilled message can be sent as it is', async () => {
+  const { api, user } = await renderChat({
+    params: { prefillText: 'Could you call me?' },
+  });
+
+  await user.press(getButton('Send'));
+
+  await screen.findByText(/Sent \d/);
+  expect(api.state.managerMessages).toMatchObject([
+    { text: 'Could you call me?' },
+  ]);
+});
+
 test('an attached alert goes with one message only', async () => {
   const alert = buildAlert();
   const { api, user } = await renderChat({

@@ -73,6 +73,7 @@ const MedicationDetailScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={TITLE}
+      readAloudText={`${medication.name}. ${medication.instructions ?? ''}`}
       offlineMessage="You can make changes when you’re back online."
       onRefresh={query.refetch}
     >

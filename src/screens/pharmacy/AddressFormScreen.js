@@ -108,12 +108,15 @@ const AddressFormScreen = ({ navigation, route }) => {
       title={address ? 'Edit address' : 'New address'}
       offlineMessage="You can save this when you’re back online."
       footer={
-        <Button
-          label="Save address"
-          loading={formState.isSubmitting}
-          disabled={!isOnline}
-          onPress={handleSave}
-        />
+        <>
+          <FormError control={control} />
+          <Button
+            label="Save address"
+            loading={formState.isSubmitting}
+            disabled={!isOnline}
+            onPress={handleSave}
+          />
+        </>
       }
     >
       <TextField
@@ -175,7 +178,6 @@ const AddressFormScreen = ({ navigation, route }) => {
           />
         )}
       </RowGroup>
-      <FormError control={control} />
       {address && (
         <DeleteAddressButton
           address={address}
