@@ -39,6 +39,42 @@ const ROUTES = [
     params: { ownerId: ID },
     path: '/shared-patients/*/home',
   },
+  {
+    scene: 'record',
+    name: 'RecordDetail',
+    params: { recordId: ID },
+    path: '/records/*',
+  },
+  {
+    scene: 'follow-up',
+    name: 'FollowUpDetail',
+    params: { followUpId: ID },
+    path: '/follow-ups/*',
+  },
+  { scene: 'doctors', name: 'Consult', path: '/doctors*' },
+  { scene: 'consultations', name: 'Consultations', path: '/consultations*' },
+  {
+    scene: 'consultation',
+    name: 'Consultation',
+    params: { consultationId: ID },
+    path: '/consultations/*',
+  },
+  { scene: 'health-summary', name: 'HealthSummary', path: '/health-summary' },
+  {
+    scene: 'drug-detail',
+    name: 'DrugDetail',
+    params: { drugId: ID },
+    path: '/drugs/*',
+  },
+  { scene: 'orders', name: 'Orders', path: '/orders*' },
+  {
+    scene: 'order',
+    name: 'OrderStatus',
+    params: { orderId: ID },
+    path: '/orders/*',
+  },
+  { scene: 'addresses', name: 'Addresses', path: '/addresses' },
+  { scene: 'medicines', name: 'Medications', path: '/medications' },
 ];
 
 const waitUntilVisible = locator =>
