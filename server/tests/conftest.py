@@ -4,10 +4,12 @@ import flask_migrate
 import pytest
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
+from structlog.testing import CapturingLogger
 
 from dev.databases import create_temporary_database
 from dev.gateways import create_fake_gateways
 from dev.settings import create_dev_settings
+from ringwell import after_commit, jobs
 from ringwell.app import create_app
 from ringwell.extensions import db, limiter
 from tests.factories.accounts import ProfileFactory
@@ -40,7 +42,17 @@ def migrated_app():
 
 
 @pytest.fixture
-def app(migrated_app, tmp_path, monkeypatch):
+def suppressed_errors(monkeypatch):
+    """Errors that jobs and after-commit callbacks logged and skipped. Any left is a failure."""
+    logger = CapturingLogger()
+    for module in (after_commit, jobs):
+        monkeypatch.setattr(module, "logger", logger)
+    yield logger.calls
+    assert logger.calls == []
+
+
+@pytest.fixture
+def app(migrated_app, tmp_path, monkeypatch, suppressed_errors):
     """The application inside an application context, with empty tables and new fake gateways."""
     extensions = migrated_app.extensions
     settings = extensions["settings"].model_copy(update={"storage_directory": tmp_path / "files"})

@@ -79,8 +79,9 @@ def record_socket(auth_session: AuthSession, socket_id: str) -> None:
 
 
 def remove_socket(socket_id: str) -> None:
-    db.session.execute(delete(SocketConnection).filter_by(socket_id=socket_id))
-    db.session.commit()
+    # `revoke_sessions` reaches this from an after-commit callback, where the session is unusable.
+    with db.engine.begin() as connection:
+        connection.execute(delete(SocketConnection).filter_by(socket_id=socket_id))
 
 
 def list_signed_in_phones(current_session: AuthSession, query: PageQuery) -> Page[SignedInPhone]:

@@ -15,7 +15,7 @@ from tests.factories.accounts import ProfileFactory
 ROW_IDS = [uuid.UUID(int=1), uuid.UUID(int=2)]
 
 
-def test_failing_row_is_rolled_back_and_the_others_are_committed(app):
+def test_failing_row_is_rolled_back_and_the_others_are_committed(app, suppressed_errors):
     user_ids = [profile.id for profile in ProfileFactory.create_batch(3, name="Before")]
 
     def rename_profile(user_id):
@@ -28,6 +28,7 @@ def test_failing_row_is_rolled_back_and_the_others_are_committed(app):
     db.session.rollback()
     names = db.session.scalars(select(Profile.name).order_by(Profile.phone)).all()
     assert names == ["After", "Before", "After"]
+    assert suppressed_errors.pop().kwargs == {"row_id": str(user_ids[1])}
 
 
 def test_no_row_starts_after_the_time_budget_is_spent(app):

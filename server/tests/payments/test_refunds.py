@@ -102,7 +102,9 @@ def test_refund_that_an_operator_confirmed_is_not_sent_again(app, failed_payment
     assert gateways.payment.refunded_amounts == {}
 
 
-def test_unreadable_consultation_does_not_block_the_other_refunds(client, patient, waiting):
+def test_unreadable_consultation_does_not_block_the_other_refunds(
+    client, patient, waiting, suppressed_errors
+):
     other = create_waiting_consultation(client, patient)
     db.session.execute(
         text("UPDATE consultation SET complaint = 'corrupt' WHERE id = :id"), {"id": waiting.id}
@@ -112,6 +114,7 @@ def test_unreadable_consultation_does_not_block_the_other_refunds(client, patien
     run_job("refund_unanswered_consultations", get_now() + timedelta(days=1))
 
     assert other.state is ConsultationState.REFUNDED
+    assert suppressed_errors.pop().args == ("job_row_failed",)
 
 
 def test_refund_completes_after_the_account_is_deleted(patient, waiting, gateways):
