@@ -30,7 +30,7 @@ class DailySeries:
     # Two averages that differ by less than this are steady.
     tolerance: float
 
-    def select(self, dates: Iterable[date]) -> dict[date, Aggregate]:
+    def filter_dates(self, dates: Iterable[date]) -> dict[date, Aggregate]:
         return {day: self.aggregates[day] for day in dates if day in self.aggregates}
 
 
@@ -67,11 +67,11 @@ def compute_statistics(
     series: DailySeries, period: CalendarPeriod, *, includes_comparison: bool = True
 ) -> MeasureStatistics | None:
     """Return the statistics of `period`, or None without data. Every reading weighs the same."""
-    days = series.select(period.dates)
+    days = series.filter_dates(period.dates)
     if not days:
         return None
     merged = merge_aggregates(days.values())
-    previous_days = series.select(period.previous.dates) if includes_comparison else {}
+    previous_days = series.filter_dates(period.previous.dates) if includes_comparison else {}
     previous_avg = merge_aggregates(previous_days.values()).avg if previous_days else None
     return MeasureStatistics(
         min=round(merged.min, DECIMAL_PLACES),

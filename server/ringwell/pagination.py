@@ -56,8 +56,10 @@ def paginate(
     """Return one page of `statement`. `sort_columns` are non-null and together unique."""
     if query["cursor"]:
         sort_key = tuple_(*sort_columns)
-        position = decode_cursor(query["cursor"], sort_columns)
-        statement = statement.where(sort_key < position if is_descending else sort_key > position)
+        cursor_values = decode_cursor(query["cursor"], sort_columns)
+        statement = statement.where(
+            sort_key < cursor_values if is_descending else sort_key > cursor_values
+        )
     ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
     try:
         rows = db.session.scalars(statement.order_by(*ordering).limit(query["limit"] + 1)).all()

@@ -43,7 +43,7 @@ def add_sample_prescription(
         items=[
             PrescriptionItem(
                 drug=drug,
-                position=index,
+                line_index=index,
                 qty=qty,
                 dose=SAMPLE_DOSES.get(drug.name, DEFAULT_SAMPLE_DOSE),
             )

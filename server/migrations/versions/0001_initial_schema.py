@@ -1348,7 +1348,7 @@ def upgrade() -> None:
         "prescription_item",
         sa.Column("prescription_id", sa.Uuid(), nullable=False),
         sa.Column("drug_id", sa.Uuid(), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
         sa.Column("dose", sa.LargeBinary(), nullable=False),
         sa.Column("qty", sa.Integer(), nullable=False),
         sa.CheckConstraint("qty > 0", name=op.f("ck_prescription_item_qty_positive")),

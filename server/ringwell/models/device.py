@@ -1,4 +1,4 @@
-"""A smart ring. Unpairing keeps the row, since its readings hang on it."""
+"""A smart ring. Unpairing keeps the row, since its readings reference it."""
 
 from datetime import datetime
 

@@ -28,7 +28,7 @@ class PrescriptionItem(Base):
         ForeignKey("prescription.id", ondelete="CASCADE"), primary_key=True
     )
     drug_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("drug.id"), primary_key=True)
-    position: Mapped[int] = mapped_column(default=0)
+    line_index: Mapped[int] = mapped_column(default=0)
     dose: Mapped[str] = mapped_column(EncryptedText)
     # The number of packs.
     qty: Mapped[int]
@@ -52,7 +52,7 @@ class Prescription(OwnedMixin, Base):
 
     doctor: Mapped[Doctor] = relationship(lazy="selectin")
     items: Mapped[list[PrescriptionItem]] = relationship(
-        lazy="selectin", order_by=PrescriptionItem.position, passive_deletes="all"
+        lazy="selectin", order_by=PrescriptionItem.line_index, passive_deletes="all"
     )
 
     @property

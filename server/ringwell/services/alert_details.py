@@ -11,13 +11,14 @@ from sqlalchemy import Row, func, select
 from ringwell.access import list_viewer_ids
 from ringwell.extensions import db
 from ringwell.models.alert import Alert, AlertEpisode, AlertKind, AlertRecipient
-from ringwell.models.measurement import GlucoseUnit, Measurement, MeasurementKind
+from ringwell.models.measurement import GlucoseUnit, MeasurementKind
 from ringwell.models.profile import Profile
 from ringwell.models.reading import Reading, ReadingKind
 from ringwell.models.share_grant import Scope
 from ringwell.schemas.vitals import ValueStatus
 from ringwell.services.alert_limits import get_alert_limits
 from ringwell.services.measurement_checks import get_alert_kind
+from ringwell.services.measurement_series import find_latest_measurement
 from ringwell.services.vitals import get_latest_values
 
 READING_KINDS = {
@@ -74,7 +75,7 @@ def build_alert_detail(alert: Alert, *, includes_vitals: bool = True) -> dict[st
 def find_latest_reading(alert: Alert) -> LatestReading | None:
     """Return the patient's newest reading of the quantity that `alert` is about."""
     if alert.kind in MEASUREMENT_KINDS:
-        return _find_latest_measurement(alert.user_id, MEASUREMENT_KINDS[alert.kind])
+        return _describe_latest_measurement(alert.user_id, MEASUREMENT_KINDS[alert.kind])
     if alert.kind not in READING_KINDS:
         return None
     latest_values = get_latest_values(alert.user_id, get_alert_limits(alert.user_id))
@@ -102,13 +103,8 @@ def list_alert_viewers(alert: Alert) -> list[AlertViewer]:
     ]
 
 
-def _find_latest_measurement(user_id: uuid.UUID, kind: MeasurementKind) -> LatestReading | None:
-    measurement = db.session.scalar(
-        select(Measurement)
-        .filter_by(user_id=user_id, kind=kind)
-        .order_by(Measurement.measured_at.desc())
-        .limit(1)
-    )
+def _describe_latest_measurement(user_id: uuid.UUID, kind: MeasurementKind) -> LatestReading | None:
+    measurement = find_latest_measurement(user_id, kind)
     if measurement is None:
         return None
     is_in_range = get_alert_kind(measurement) is None

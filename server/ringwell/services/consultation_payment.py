@@ -16,7 +16,7 @@ from ringwell.services.payables import Payable
 class PayableConsultation:
     consultation: Consultation
 
-    def reserve(self) -> int:
+    def reserve_purchase(self) -> int:
         if self.consultation.state is not ConsultationState.UNPAID:
             raise ApiError(
                 409, "consultation_not_payable", "This consultation has ended and cannot be paid."
@@ -24,7 +24,7 @@ class PayableConsultation:
         check_doctor_available(self.consultation.doctor)
         return self.consultation.fee
 
-    def release(self) -> None:
+    def release_purchase(self) -> None:
         """A consultation reserves nothing but credits, which the payment itself holds."""
 
     def mark_paid(self, payment: Payment, now: datetime) -> None:

@@ -74,7 +74,6 @@ def ship_order(order_id: uuid.UUID, now: datetime) -> Order:
 
 
 def deliver_order(order_id: uuid.UUID, now: datetime) -> Order:
-    """The one place where an order becomes delivered, which happens once."""
     order = _lock_for_change(order_id, (OrderState.SHIPPED,))
     set_order_state(order, OrderState.DELIVERED, now)
     top_up_supplies(order, now)

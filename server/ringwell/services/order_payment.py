@@ -19,7 +19,7 @@ from ringwell.services.prescription_usage import compute_balances, lock_prescrip
 class PayableOrder:
     order: Order
 
-    def reserve(self) -> int:
+    def reserve_purchase(self) -> int:
         """Check the prescription and the stock again, under their locks, and take them."""
         order = self.order
         if order.state is not OrderState.UNPAID:
@@ -34,7 +34,7 @@ class PayableOrder:
         order.is_reserved = True
         return order.subtotal
 
-    def release(self) -> None:
+    def release_purchase(self) -> None:
         release_reservation(self.order)
 
     def mark_paid(self, payment: Payment, now: datetime) -> None:

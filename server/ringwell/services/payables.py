@@ -13,14 +13,14 @@ from ringwell.models.payment import Payment
 class Payable(Protocol):
     """A locked consultation or order. No method commits."""
 
-    def reserve(self) -> int:
+    def reserve_purchase(self) -> int:
         """Hold what the payment buys and return the price in cents.
 
         Raises `ApiError` unless the payable is unpaid and still valid.
         """
 
-    def release(self) -> None:
-        """Undo `reserve`. The payable stays unpaid."""
+    def release_purchase(self) -> None:
+        """Undo `reserve_purchase`. The payable stays unpaid."""
 
     def mark_paid(self, payment: Payment, now: datetime) -> None:
         """Record the successful `payment`. The money has moved, so this must not refuse."""

@@ -59,7 +59,7 @@ def settle_payment(payment_id: UUID, charge: Charge, now: datetime) -> None:
 def release_payment(payment: Payment, final_state: PaymentState) -> None:
     """End a locked payment's reservation, if it is still pending. Does not commit."""
     if payment.state is PaymentState.PENDING:
-        lock_payable(payment).release()
+        lock_payable(payment).release_purchase()
         payment.state = final_state
         payment.checkout_url = None
 

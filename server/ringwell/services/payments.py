@@ -104,7 +104,7 @@ def _reserve_payment(user_id: UUID, request: PaymentRequest, now: datetime) -> P
     if live_payment is not None:
         return live_payment
 
-    price = payable.reserve()
+    price = payable.reserve_purchase()
     payment.credits_used = compute_usable_credits(user_id, price) if request.apply_credits else 0
     payment.amount = price - payment.credits_used
     return payment

@@ -19,7 +19,7 @@ from ringwell.services.consultation_state import (
     lock_consultation,
 )
 from ringwell.services.idempotency import create_once
-from ringwell.services.prescription_usage import get_used_quantities
+from ringwell.services.prescription_usage import get_used_quantities, lock_prescription
 
 PRESCRIPTION_VALIDITY = timedelta(days=3)
 
@@ -55,7 +55,7 @@ def issue_prescription(
 
 def revoke_prescription(prescription: Prescription, now: datetime) -> None:
     """Stop further orders and the packing of paid ones. A repeat changes nothing."""
-    consultation = _lock_prescription(prescription)
+    consultation = _lock_with_consultation(prescription)
     if prescription.revoked_at is None:
         prescription.revoked_at = now
         title = f"{consultation.doctor.name} has withdrawn a prescription"
@@ -65,7 +65,7 @@ def revoke_prescription(prescription: Prescription, now: datetime) -> None:
 
 def reissue_prescription(prescription: Prescription, now: datetime) -> Prescription:
     """Issue a copy of an unused, expired prescription, once and without a fee."""
-    consultation = _lock_prescription(prescription)
+    consultation = _lock_with_consultation(prescription)
     if prescription.get_status(now) is not PrescriptionStatus.EXPIRED:
         raise ApiError(409, "not_expired", "Only an expired prescription can be reissued.")
     if prescription.reissued_at is not None:
@@ -84,10 +84,10 @@ def reissue_prescription(prescription: Prescription, now: datetime) -> Prescript
     return new_prescription
 
 
-def _lock_prescription(prescription: Prescription) -> Consultation:
+def _lock_with_consultation(prescription: Prescription) -> Consultation:
     """Lock the prescription's consultation and then the prescription. Returns the former."""
     consultation = lock_consultation(prescription.consultation_id)
-    db.session.refresh(prescription, with_for_update={"key_share": True})
+    lock_prescription(prescription.id)
     return consultation
 
 
@@ -108,7 +108,7 @@ def _build_prescription(
         issued_at=now,
         expires_at=now + PRESCRIPTION_VALIDITY,
         items=[
-            PrescriptionItem(**item, position=index, drug=drugs_by_id[item["drug_id"]])
+            PrescriptionItem(**item, line_index=index, drug=drugs_by_id[item["drug_id"]])
             for index, item in enumerate(items)
         ],
     )

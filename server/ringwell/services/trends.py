@@ -109,7 +109,7 @@ def _add_spot_samples(trend: Trend, profile: Profile, usual_dates: list[date]) -
     else:
         trend.points = _list_daily_points(trend, series)
 
-    days = series.select(usual_dates).values()
+    days = series.filter_dates(usual_dates).values()
     if len(days) >= USUAL_RANGE_MIN_DAY_COUNT:
         trend.usual_range = UsualRange(
             median(day.min for day in days), median(day.max for day in days)
@@ -188,7 +188,7 @@ def _list_daily_points(
             aggregate,
             secondary_days[day].avg if day in secondary_days else None,
         )
-        for day, aggregate in series.select(trend.period.dates).items()
+        for day, aggregate in series.filter_dates(trend.period.dates).items()
     ]
 
 

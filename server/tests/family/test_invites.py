@@ -13,7 +13,7 @@ from tests.support.jobs import run_concurrently, run_job
 VIEWER_PHONE = "+447700900123"
 
 
-def invite(client, phone=VIEWER_PHONE, scopes=("vitals",)):
+def send_invite(client, phone=VIEWER_PHONE, scopes=("vitals",)):
     return client.post("/share-grants", json={"viewerPhone": phone, "scopes": scopes})
 
 
@@ -33,14 +33,14 @@ def sign_in_viewer(anonymous_client, gateways):
 
 
 def test_invite_is_texted_with_the_owners_name(client, gateways):
-    invite(client)
+    send_invite(client)
 
     [text] = gateways.sms.list_texts(VIEWER_PHONE)
     assert "Ruth Adler" in text
 
 
 def test_invite_stays_pending_until_the_phone_signs_in(client, sign_in_viewer):
-    invite(client)
+    send_invite(client)
     states_before_sign_in = list_states(client)
 
     sign_in_viewer()
@@ -50,7 +50,7 @@ def test_invite_stays_pending_until_the_phone_signs_in(client, sign_in_viewer):
 
 def test_signed_in_viewer_accepts_by_opening_the_app(client):
     viewer_client = create_client(ProfileFactory(phone=VIEWER_PHONE))
-    invite(client)
+    send_invite(client)
 
     viewer_client.get("/shared-patients")
 
@@ -58,7 +58,7 @@ def test_signed_in_viewer_accepts_by_opening_the_app(client):
 
 
 def test_owner_is_told_who_accepted(client, sign_in_viewer):
-    invite(client)
+    send_invite(client)
 
     sign_in_viewer()
 
@@ -67,7 +67,7 @@ def test_owner_is_told_who_accepted(client, sign_in_viewer):
 
 
 def test_invite_cannot_be_accepted_after_30_days(client, patient, sign_in_viewer, time_machine):
-    invite(client)
+    send_invite(client)
     time_machine.move_to(get_now() + timedelta(days=30, seconds=1))
 
     sign_in_viewer()
@@ -76,7 +76,7 @@ def test_invite_cannot_be_accepted_after_30_days(client, patient, sign_in_viewer
 
 
 def test_job_marks_an_old_invite_expired(client):
-    invite(client)
+    send_invite(client)
 
     run_job("expire_invites", get_now() + timedelta(days=30))
 
@@ -84,16 +84,16 @@ def test_job_marks_an_old_invite_expired(client):
 
 
 def test_expired_invite_can_be_sent_again(client):
-    invite(client)
+    send_invite(client)
     run_job("expire_invites", get_now() + timedelta(days=30))
 
-    invite(client)
+    send_invite(client)
 
     assert list_states(client) == ["pending"]
 
 
 def test_revoked_invite_is_not_accepted(client, sign_in_viewer):
-    client.delete(f"/share-grants/{invite(client).json['id']}")
+    client.delete(f"/share-grants/{send_invite(client).json['id']}")
 
     sign_in_viewer()
 
@@ -101,33 +101,33 @@ def test_revoked_invite_is_not_accepted(client, sign_in_viewer):
 
 
 def test_same_number_in_another_spelling_creates_no_second_grant(client):
-    invite(client)
+    send_invite(client)
 
-    response = invite(client, "+44 (0)7700 900 123")
+    response = send_invite(client, "+44 (0)7700 900 123")
 
     assert (response.status_code, count_rows(ShareGrant)) == (409, 1)
 
 
 def test_concurrent_invites_create_one_grant(patient):
-    responses = run_concurrently([partial(invite, create_client(patient)) for _ in range(3)])
+    responses = run_concurrently([partial(send_invite, create_client(patient)) for _ in range(3)])
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409]
 
 
 def test_inviting_oneself_is_refused(client, patient):
-    assert "your own number" in invite(client, patient.phone).json["message"]
+    assert "your own number" in send_invite(client, patient.phone).json["message"]
 
 
 def test_invite_without_a_scope_is_refused(client):
-    assert "at least one" in invite(client, scopes=[]).json["message"]
+    assert "at least one" in send_invite(client, scopes=[]).json["message"]
 
 
 def test_records_are_not_a_scope(client):
-    assert invite(client, scopes=["records"]).status_code == 422
+    assert send_invite(client, scopes=["records"]).status_code == 422
 
 
 def test_invites_are_rate_limited(client, settings):
     settings.invite_rate_limit = "1 per day"
-    invite(client)
+    send_invite(client)
 
-    assert invite(client, "+12025550171").status_code == 429
+    assert send_invite(client, "+12025550171").status_code == 429

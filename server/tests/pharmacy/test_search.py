@@ -24,7 +24,7 @@ def index_catalog():
     db.session.commit()
 
 
-def search(client, query, **parameters):
+def search_drugs(client, query, **parameters):
     return client.get("/drugs", query_string={"q": query, **parameters}).json
 
 
@@ -54,26 +54,28 @@ def catalog(app):
     ],
 )
 def test_query_finds_the_medicine_first(client, catalog, query, expected_name):
-    assert list_names(search(client, query))[0] == expected_name
+    assert list_names(search_drugs(client, query))[0] == expected_name
 
 
 def test_exact_name_is_not_mixed_with_a_similar_medicine(client, catalog):
-    page = search(client, "hydralazine")
+    page = search_drugs(client, "hydralazine")
 
     assert list_names(page) == ["Hydralazine 25 mg"]
     assert page["correctedQuery"] is None
 
 
 def test_correction_is_reported(client, catalog):
-    assert search(client, "amlodapine 5")["correctedQuery"] == "amlodipine"
+    assert search_drugs(client, "amlodapine 5")["correctedQuery"] == "amlodipine"
 
 
 def test_controlled_medicine_is_shown_as_such_and_not_corrected_to_another(client, catalog):
-    assert [item["availability"] for item in search(client, "tramadol")["items"]] == ["controlled"]
+    assert [item["availability"] for item in search_drugs(client, "tramadol")["items"]] == [
+        "controlled"
+    ]
 
 
 def test_match_on_only_some_words_is_reported(client, catalog):
-    page = search(client, "lipitor sunflower")
+    page = search_drugs(client, "lipitor sunflower")
 
     assert (list_names(page), page["isPartialMatch"]) == (["Lipitor 10 mg"], True)
 
@@ -84,11 +86,13 @@ def test_partial_match_keeps_the_active_ingredient(client):
         DrugFactory(name="Aspirin", strength=strength)
     index_catalog()
 
-    assert list_names(search(client, "baby aspirin")) == ["Aspirin 81 mg", "Aspirin 325 mg"]
+    assert list_names(search_drugs(client, "baby aspirin")) == ["Aspirin 81 mg", "Aspirin 325 mg"]
 
 
 def test_category_filters_the_list(client, catalog):
-    assert list_names(search(client, "", category="Diabetes")) == ["Insulin Glargine 100 units/mL"]
+    assert list_names(search_drugs(client, "", category="Diabetes")) == [
+        "Insulin Glargine 100 units/mL"
+    ]
 
 
 def test_categories_come_from_the_catalog(client, catalog):
@@ -101,16 +105,16 @@ def test_categories_come_from_the_catalog(client, catalog):
 def test_pages_have_no_gaps_or_repeats(client, catalog, query):
     names, cursor = [], ""
     while cursor is not None:
-        page = search(client, query, limit=2, cursor=cursor)
+        page = search_drugs(client, query, limit=2, cursor=cursor)
         names += list_names(page)
         cursor = page["nextCursor"]
 
-    assert names == list_names(search(client, query))
+    assert names == list_names(search_drugs(client, query))
 
 
 @pytest.mark.parametrize("query", ["%", "_", "'\"", "💊", "x" * 200, "9" * 200, "\\"])
 def test_unusual_query_finds_nothing(client, catalog, query):
-    assert search(client, query)["items"] == []
+    assert search_drugs(client, query)["items"] == []
 
 
 @pytest.mark.parametrize("parameters", [{"q": "a\x00"}, {"q": "a" * 10_000}, {"cursor": "-1"}])
@@ -124,7 +128,7 @@ def test_product_is_listed_once_as_its_cheapest_pack_in_stock(client):
     DrugFactory(pack="90 tablets", price=1100)
     index_catalog()
 
-    assert [item["pack"] for item in search(client, "amlodipine")["items"]] == ["30 tablets"]
+    assert [item["pack"] for item in search_drugs(client, "amlodipine")["items"]] == ["30 tablets"]
 
 
 def test_prescribed_pack_stands_for_its_product(client, patient):
@@ -132,7 +136,7 @@ def test_prescribed_pack_stands_for_its_product(client, patient):
     PrescriptionFactory(user_id=patient.id, drug=DrugFactory(pack="90 tablets", price=1100))
     index_catalog()
 
-    assert [item["pack"] for item in search(client, "amlodipine")["items"]] == ["90 tablets"]
+    assert [item["pack"] for item in search_drugs(client, "amlodipine")["items"]] == ["90 tablets"]
 
 
 def test_detail_offers_each_pack_size_once_at_its_best_price(client):

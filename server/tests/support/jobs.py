@@ -1,9 +1,10 @@
 """Runs periodic jobs and concurrent work in tests."""
 
 import threading
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, wait
 
 from flask import current_app
+from sqlalchemy import text
 
 from ringwell.clock import get_now
 from ringwell.extensions import db
@@ -31,3 +32,25 @@ def run_concurrently(functions):
         results = list(executor.map(run_function, functions))
     db.session.expire_all()
     return results
+
+
+def run_before_commit(function):
+    """Start `function` on another connection; commit once it has ended or waits for our locks."""
+    app = current_app._get_current_object()
+    is_blocking = text(
+        "SELECT EXISTS (SELECT FROM pg_locks "
+        "WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+    )
+
+    def run_function():
+        with app.app_context():
+            return function()
+
+    db.session.flush()
+    with ThreadPoolExecutor(1) as executor:
+        future = executor.submit(run_function)
+        while not (future.done() or db.session.scalar(is_blocking)):
+            wait([future], timeout=0.01)
+        db.session.commit()
+    db.session.expire_all()
+    return future.result()
