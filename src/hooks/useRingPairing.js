@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { PROFILE_QUERY_KEY } from '../api/profile';
 import { RingError } from '../services/ring/RingError';
 import { useServices } from './useServices';
 
@@ -26,7 +27,8 @@ const createPermissionError = permission =>
 
 /** Runs the pairing flow, from the permission check to the end of the first sync. */
 export const useRingPairing = () => {
-  const { bluetooth, haptics, permissions, ring, reportError } = useServices();
+  const { bluetooth, haptics, permissions, queryClient, ring, reportError } =
+    useServices();
   const [state, setState] = useState({ step: 'checking' });
   const scanController = useRef(null);
 
@@ -86,6 +88,8 @@ export const useRingPairing = () => {
       showError(error, chosenRing);
       return;
     }
+    // Pairing clears the profile's `isViewerOnly`.
+    queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY });
     setState({ step: 'syncing', ring: chosenRing });
     await ring.sync();
     haptics.trigger('success');

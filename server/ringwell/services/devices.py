@@ -24,7 +24,8 @@ def pair_device(user_id: uuid.UUID, *, ble_id: str, model: str, name: str | None
 
     iOS gives a ring a different `ble_id` on each phone, so the advertised `name` also matches.
     """
-    lock_profile(user_id)
+    # Staff do not list an account that only follows a relative, and a ring makes it a patient.
+    lock_profile(user_id).is_viewer_only = False
     devices = db.session.scalars(
         select(Device).filter_by(user_id=user_id).with_for_update(key_share=True)
     ).all()

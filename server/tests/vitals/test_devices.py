@@ -23,6 +23,14 @@ def test_pairing_a_second_ring_unpairs_the_first(client):
     assert list_device_ids(client) == [second_id]
 
 
+def test_pairing_makes_a_viewer_only_account_a_patient(client):
+    client.patch("/me", json={"isViewerOnly": True})
+
+    pair_ring(client, "first")
+
+    assert client.get("/me").json["isViewerOnly"] is False
+
+
 def test_unpairing_keeps_the_readings(client, ring):
     ring.upload_series("hr", [72])
 
