@@ -71,6 +71,10 @@ test('viewer', async ({ page, app, server }) => {
   await expect(page.getByText('People you follow')).toBeVisible();
   await app.captureScene('family-viewer-home');
 
+  await app.navigate('Vitals');
+  await expect(page.getByText('Your own readings')).toBeVisible();
+  await app.captureScene('family-viewer-vitals');
+
   await page.getByRole('button', { name: LONG_NAME }).click();
   await expect(page.getByText(/Ring synced/)).toBeVisible();
   await app.captureScene('family-dashboard');

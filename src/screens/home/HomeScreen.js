@@ -30,7 +30,11 @@ const HomeScreen = () => {
   return (
     <Screen
       variant="tab"
-      offlineMessage="These are your last saved readings."
+      offlineMessage={
+        hasRing
+          ? 'Your care team gets new readings and alerts once you’re back online.'
+          : undefined
+      }
       onRefresh={handleRefresh}
       header={
         <HomeHeader

@@ -23,10 +23,10 @@ const ExplainingStep = ({ requestPermission }) => (
   </PairingFrame>
 );
 
-const ConnectingStep = ({ ring }) => (
+const ConnectingStep = () => (
   <PairingFrame
-    title={`Connecting to ${ring.name ?? 'your ring'}…`}
-    message="Keep it close to your phone."
+    title="Connecting to your ring…"
+    message="Keep it close to your phone. This takes a few seconds."
     progress={
       <ActivityIndicator
         size="large"

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { Button, IconButton } from '../../components/common';
+import { Button, IconButton, SectionTitle } from '../../components/common';
+import FollowedPatients from '../../components/family/FollowedPatients';
 import VitalsOverview from '../../components/vitals/VitalsOverview';
 import { useProfile } from '../../hooks/useProfile';
 import { useDisplay } from '../../theme';
@@ -7,7 +8,7 @@ import { useDisplay } from '../../theme';
 const HEADER_BUTTON_MIN_WIDTH = 360;
 
 const VitalsScreen = ({ navigation, route }) => {
-  const { timeZone } = useProfile();
+  const { timeZone, isViewerOnly } = useProfile();
   const { isNarrow, isShort, width } = useDisplay();
   const hasRoomForLabel = !isNarrow && width >= HEADER_BUTTON_MIN_WIDTH;
   // A full-width button would push the chart off a short screen.
@@ -40,6 +41,12 @@ const VitalsScreen = ({ navigation, route }) => {
       timeZone={timeZone}
       actions={isButtonInHeader && addButton}
     >
+      {isViewerOnly && (
+        <>
+          <FollowedPatients />
+          <SectionTitle>Your own readings</SectionTitle>
+        </>
+      )}
       {!isButtonInHeader && addButton}
     </VitalsOverview>
   );
