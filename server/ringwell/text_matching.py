@@ -1,18 +1,18 @@
-"""Phrase matching that tolerates the spelling, case and punctuation of typed messages."""
+"""Normalises the spelling, case and punctuation of typed messages."""
 
 import re
 import unicodedata
-from collections.abc import Iterable, Mapping
-from typing import Generic, TypeVar
+from collections.abc import Iterable
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-Label = TypeVar("Label")
-
 # Spellings that are too short, or too far from the word, for the edit distance to resolve.
 _REPLACEMENTS = {
-    "breth": "breath", "breathin": "breathing", "breave": "breathe",
+    "breth": "breath", "breathin": "breathing", "breave": "breathe", "breeth": "breathe",
+    "breef": "breathe", "blud": "blood", "sezure": "seizure", "tung": "tongue", "cnat": "cant",
+    "headake": "headache",
+    "cheast": "chest", "chets": "chest", "droping": "drooping", "elefant": "elephant",
     "cannot": "cant", "canot": "cant", "cnt": "cant", "chst": "chest", "hart": "heart",
     "herts": "hurts", "hurtin": "hurting", "kil": "kill", "meds": "medicines", "n": "and",
     "nite": "night", "num": "numb", "o2": "oxygen", "pane": "pain",
@@ -28,6 +28,11 @@ _PROTECTED_WORDS = frozenset(
     paused plain right saint sheep sight slept speed spells steep stoke store strike strode sweep
     swell tablet table tables taint there these those wreath bring doing thing things would could
     should where while still spain drain again chain least month
+    attach beast bloom blond breached breeding blending causes change changed confined consumed
+    cooking correctly crashing delicious diagnostic diameter doses dripping dying hunting injection
+    injections inspection intention meals medicare meditation overcome pleasure property purse
+    selling shortest situation smelling spelling spent spend think threat three timed tires tried
+    worries
     """.split()  # noqa: SIM905
 )
 
@@ -37,55 +42,27 @@ def _split_words(text: str) -> list[str]:
     folded = re.sub(r"['’‘`]", "", folded)
     folded = re.sub(r"([a-z])\1{2,}", r"\1\1", folded)
     folded = re.sub(r"\bcan not\b", "cant", folded)
-    tokens = re.findall(r"\w+|[.,;:!?\n]+", folded)
+    tokens = re.findall(r"\d+\.\d+|[^\W_]+|[.,;:!?\n]+", folded)
     return [_REPLACEMENTS.get(token, token) if token[0].isalnum() else "." for token in tokens]
 
 
 class SpellingCorrector:
-    """Corrects words to the nearest word of a small `vocabulary`."""
+    """Corrects words to the nearest word of a small `vocabulary`, except for `known_words`."""
 
-    def __init__(self, vocabulary: Iterable[str]) -> None:
+    def __init__(self, vocabulary: Iterable[str], known_words: Iterable[str] = ()) -> None:
         self._vocabulary = sorted(set(vocabulary))
+        self._known_words = _PROTECTED_WORDS.union(self._vocabulary, known_words)
 
     def correct_words(self, text: str) -> list[str]:
         """Return the lower-case words of `text`, with "." at each clause boundary."""
         return [self._correct_word(word) for word in _split_words(text)]
 
     def _correct_word(self, word: str) -> str:
-        if len(word) < 5 or word in _PROTECTED_WORDS:
+        if len(word) < 5 or word in self._known_words:
             return word
         # Typing errors rarely change the first letter; real words at distance 1 often do.
         candidates = [candidate for candidate in self._vocabulary if candidate[0] == word[0]]
-        best = process.extractOne(
-            word, candidates, scorer=OSA.distance, score_cutoff=1 if len(word) < 8 else 2
-        )
+        # The suffix does not count: "checking" is at distance 2 from "choking".
+        max_distance = 1 if len(word.removesuffix("ing")) < 8 else 2
+        best = process.extractOne(word, candidates, scorer=OSA.distance, score_cutoff=max_distance)
         return best[0] if best else word
-
-
-class PhraseMatcher(Generic[Label]):
-    """Labels a text by regular expressions, after correcting its words to the patterns' words.
-
-    Patterns are written over lower-case words without apostrophes, separated by single spaces.
-    """
-
-    def __init__(self, patterns_by_label: Mapping[Label, list[str]]) -> None:
-        self._expressions = [
-            (label, re.compile(rf"\b(?:{pattern})\b"))
-            for label, patterns in patterns_by_label.items()
-            for pattern in patterns
-        ]
-        sources = " ".join(expression.pattern for _, expression in self._expressions)
-        self._corrector = SpellingCorrector(re.findall(r"(?<!\\)[a-z]{4,}", sources))
-
-    def find_matches(self, text: str) -> list[tuple[Label, re.Match[str]]]:
-        """Return every match in `text`, in the order in which the patterns were declared."""
-        corrected = " ".join(self._corrector.correct_words(text))
-        return [
-            (label, match)
-            for label, expression in self._expressions
-            for match in expression.finditer(corrected)
-        ]
-
-    def find_labels(self, text: str) -> list[Label]:
-        """Return the distinct labels that match `text`, in declaration order."""
-        return list(dict.fromkeys(label for label, _ in self.find_matches(text)))

@@ -53,4 +53,5 @@ class ChatFacts:
     # The attached alert, or else the patient's most recent one.
     alert: AlertFacts | None = None
     is_alert_attached: bool = False
+    has_unhandled_alert: bool = False
     next_follow_up: str | None = None

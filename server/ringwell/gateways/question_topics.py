@@ -33,7 +33,7 @@ _KEYWORDS = {
     Topic.BLOOD_OXYGEN: _parse_words("oxygen saturation sats"),
     Topic.FOLLOW_UP: _parse_words("follow followup appointment"),
     Topic.RING: _parse_words(
-        "sync syncing synced synching synched battery connected working charge charged"
+        "sync syncing synced synching synched battery connected working charge charged charging"
     ),
     Topic.OVERVIEW: _parse_words("doing readings numbers vitals"),
 }
@@ -41,7 +41,7 @@ _KEYWORDS = {
 _CONTEXT_WORDS = {
     Topic.ALERT: _parse_words(
         "why get got this that mean means caused triggered happened last night morning low high "
-        "blood oxygen heart rate pressure sugar glucose worry worried should be serious sent send"
+        "blood oxygen heart rate pressure sugar glucose sent send"
     ),
     Topic.SLEEP: _parse_words("last night long much many hours get got well enough deep"),
     Topic.HEART_RATE: _parse_words("rate beat high low"),
@@ -67,6 +67,17 @@ _FILLER_WORDS = _parse_words(
     "normal now of ok okay pls reading right ring thank thanks there today you"
 )
 _COMMON_WORDS = _QUESTION_WORDS | _PERSONAL_WORDS | _FILLER_WORDS
+# Known words can still ask for something that the answers do not contain.
+_INSTRUCTION_REQUEST = re.compile(r"\b(how do i|what am i|what do i)\b")
+_PAST_TENSE = "was|did|asleep|(high|low) today"
+_UNSUPPORTED_QUESTIONS = {
+    Topic.ALERT: re.compile(r"\b(high (blood )?oxygen|low blood pressure)\b"),
+    # The latest heart rate says nothing about an earlier time, or about the heart itself.
+    Topic.HEART_RATE: re.compile(rf"\b({_PAST_TENSE}|heart(?! rate| beat))\b"),
+    Topic.BLOOD_OXYGEN: re.compile(rf"\b({_PAST_TENSE})\b"),
+    Topic.FOLLOW_UP: re.compile(r"\b(was|did|about|for)\b"),
+    Topic.OVERVIEW: re.compile(r"\b(was|did)\b"),
+}
 _ALERT_KIND_PREFIXES = {
     "oxygen": "spo2",
     "heart": "hr",
@@ -86,6 +97,11 @@ def _split_question(question: str) -> list[str]:
     return re.sub(r"\b(can|could) you\b", "please", text).split()
 
 
+def _is_supported(question: str, topics: list[Topic]) -> bool:
+    patterns = [pattern for topic, pattern in _UNSUPPORTED_QUESTIONS.items() if topic in topics]
+    return not any(pattern.search(question) for pattern in (_INSTRUCTION_REQUEST, *patterns))
+
+
 def detect_topics(question: str) -> list[Topic]:
     """Return the topics of `question`, or an empty list unless all of it is understood."""
     words = _split_question(question)
@@ -103,8 +119,9 @@ def detect_topics(question: str) -> list[Topic]:
         return []
     # "Why did I get a heart rate alert?" asks about the alert only.
     if Topic.ALERT in topics:
-        return [Topic.ALERT]
-    return [topic for topic in topics if topic is not Topic.OVERVIEW] or topics
+        topics = [Topic.ALERT]
+    topics = [topic for topic in topics if topic is not Topic.OVERVIEW] or topics
+    return topics if _is_supported(" ".join(words), topics) else []
 
 
 def list_named_alert_kinds(question: str) -> list[str]:

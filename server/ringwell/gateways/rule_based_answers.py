@@ -10,6 +10,10 @@ from ringwell.usual_sleep import USUAL_SLEEP_TOLERANCE_MINUTES
 LOW_BATTERY_PERCENT = 20
 BEATS = " beats a minute"
 SYNC_ADVICE = "Check that the ring is charged, on your finger and near your phone."
+UNHANDLED_ALERT_NOTICE = (
+    "You also have an alert that your care team has not closed yet. You can find it under Alerts."
+)
+READING_TOPICS = frozenset({Topic.HEART_RATE, Topic.BLOOD_OXYGEN, Topic.OVERVIEW})
 
 STATUS_SENTENCES = {
     "in_range": "That is within your alert limits.",
@@ -34,12 +38,14 @@ ALERT_TEMPLATES = {
 
 def answer_question(question: str, facts: ChatFacts) -> str | None:
     """Return an answer to `question`, or None to hand it to staff."""
-    if facts.is_alert_attached:
-        return _describe_alert(facts)
     topics = detect_topics(question)
     if Topic.ALERT in topics and facts.alert and not _matches_alert(question, facts.alert):
         return None
-    return "\n\n".join(_DESCRIBERS[topic](facts) for topic in topics) or None
+    paragraphs = [_DESCRIBERS[topic](facts) for topic in topics]
+    # An in-range latest reading must not hide an earlier episode.
+    if facts.has_unhandled_alert and READING_TOPICS.intersection(topics):
+        paragraphs.append(UNHANDLED_ALERT_NOTICE)
+    return "\n\n".join(paragraphs) or None
 
 
 def _matches_alert(question: str, alert: AlertFacts) -> bool:

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from ringwell.extensions import db
 from ringwell.gateways.chat_facts import AlertFacts, ChatFacts, NightFacts, ReadingFacts, RingFacts
 from ringwell.local_time import get_local_date
-from ringwell.models.alert import Alert, AlertKind
+from ringwell.models.alert import Alert, AlertKind, AlertState
 from ringwell.models.device import Device
 from ringwell.models.profile import Profile
 from ringwell.models.reading import SleepStage
@@ -25,6 +25,9 @@ def build_chat_facts(profile: Profile, attached_alert: Alert | None, now: dateti
     alert = attached_alert or db.session.scalar(
         select(Alert).filter_by(user_id=profile.id).order_by(Alert.notified_at.desc()).limit(1)
     )
+    unhandled_alerts = select(Alert).where(
+        Alert.user_id == profile.id, Alert.state != AlertState.HANDLED
+    )
     follow_up = find_next_follow_up(profile.id, now)
     return ChatFacts(
         heart_rate_bpm=_build_reading_facts(vitals.hr, profile, now),
@@ -33,6 +36,7 @@ def build_chat_facts(profile: Profile, attached_alert: Alert | None, now: dateti
         paired_ring=_build_ring_facts(vitals.ring, profile, now) if vitals.ring else None,
         alert=_build_alert_facts(alert, vitals, profile, now) if alert else None,
         is_alert_attached=attached_alert is not None,
+        has_unhandled_alert=bool(db.session.scalar(select(unhandled_alerts.exists()))),
         next_follow_up=(
             format_day_and_time(follow_up.due_at, profile.zone, now) if follow_up else None
         ),

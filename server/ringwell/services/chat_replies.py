@@ -18,7 +18,11 @@ from ringwell.models.profile import Profile
 from ringwell.services import manager_threads
 from ringwell.services.ai_text import DISCLAIMER, is_safe_ai_text
 from ringwell.services.chat_facts import build_chat_facts
-from ringwell.services.clinical_questions import ClinicalQuestion, detect_clinical_question
+from ringwell.services.clinical_questions import (
+    ClinicalQuestion,
+    detect_clinical_question,
+    mentions_symptom,
+)
 from ringwell.services.red_flags import build_emergency_advice, detect_red_flag
 from ringwell.services.time_wording import format_day_and_time
 from ringwell.services.working_hours import get_working_hours
@@ -44,6 +48,14 @@ def _append_reply(thread: ManagerThread, kind: ReplyKind, text: str, now: dateti
     manager_threads.append_message(thread, reply, now)
 
 
+def _build_emergency_reminder() -> str:
+    """Return the advice that accompanies a hand-off, since red-flag detection can miss."""
+    return (
+        "If you or someone with you is very unwell, hurt or in danger, do not wait for a reply: "
+        f"call {get_settings().emergency_number} now."
+    )
+
+
 def append_fixed_reply(thread: ManagerThread, text: str, now: datetime) -> bool:
     """Reply to a red flag or a clinical question without a model. Return whether `text` had one."""
     if red_flag := detect_red_flag(text):
@@ -55,7 +67,7 @@ def append_fixed_reply(thread: ManagerThread, text: str, now: datetime) -> bool:
         # The message may also report a symptom or a side effect, so staff read it too.
         manager_threads.request_staff_reply(thread, now)
         referral = f"{REFERRALS[clinical_question]} Your health manager will see your message too."
-        _append_reply(thread, ReplyKind.REFERRAL, referral, now)
+        _append_reply(thread, ReplyKind.REFERRAL, f"{referral} {_build_emergency_reminder()}", now)
         return True
     return False
 
@@ -69,14 +81,13 @@ def _describe_handoff(profile: Profile, reply_due_at: datetime, now: datetime) -
         sentences.append(f"You can expect a reply by {deadline}.")
     else:
         sentences.append("I’m sorry, their reply is later than we promised.")
-    sentences.append(f"In an emergency, call {get_settings().emergency_number}.")
-    return " ".join(sentences)
+    return f"{' '.join(sentences)}\n\n{_build_emergency_reminder()}"
 
 
 def _request_answer(profile: Profile, message: ManagerMessage) -> str | None:
     """Return the gateway's answer, or None if it has none, fails, or the filter discards it."""
-    # No gateway sees photos.
-    if message.image_id is not None:
+    # No gateway sees photos, or symptoms: an in-range reading would read as reassurance.
+    if message.image_id is not None or mentions_symptom(message.text):
         return None
     facts = build_chat_facts(profile, message.alert, get_now())
     # Ends the transaction, so that no connection is held while a model runs.

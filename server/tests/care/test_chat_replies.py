@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from ringwell.clock import get_now
-from ringwell.models.alert import AlertKind
+from ringwell.models.alert import AlertKind, AlertState
 from ringwell.models.reading import ReadingKind, SleepStage
 from ringwell.services import manager_chat
 from ringwell.services.ai_text import DISCLAIMER
@@ -114,6 +114,37 @@ def test_red_flag_gets_emergency_advice_while_the_gateway_fails(client, manager_
     assert reply["replyKind"] == "emergency"
     assert "Call 911 now" in reply["text"]
     assert list_work_kinds(manager_client) == ["urgent_chat"]
+
+
+@pytest.mark.parametrize("text", ["Where is my order?", "can i double my metformin"])
+def test_handoff_and_referral_name_the_emergency_number(client, text):
+    assert "do not wait for a reply: call 911 now" in ask_question(client, text)["text"]
+
+
+def test_symptom_goes_to_staff_although_the_gateway_would_answer(client, gateways, monkeypatch):
+    monkeypatch.setattr(gateways.ai, "answer_question", lambda *_: "Your readings look fine.")
+
+    assert ask_question(client, "I feel dizzy, is my pulse ok?")["replyKind"] == "handoff"
+
+
+def test_unrelated_text_with_an_attached_alert_gets_no_reading(client, patient, ring):
+    alert = AlertFactory(user_id=patient.id, at=NOW - timedelta(hours=11))
+    ReadingFactory(device=ring, kind=ReadingKind.SPO2, value=96)
+
+    reply = ask_question(client, "My legs are like jelly", alertId=str(alert.id))
+
+    assert reply["replyKind"] == "handoff"
+
+
+@pytest.mark.parametrize(
+    ("state", "is_mentioned"), [(AlertState.ACKNOWLEDGED, True), (AlertState.HANDLED, False)]
+)
+def test_reading_answer_mentions_an_alert_until_it_is_handled(client, patient, state, is_mentioned):
+    AlertFactory(user_id=patient.id, state=state)
+
+    reply_text = ask_question(client, "How are my readings?")["text"]
+
+    assert ("You also have an alert" in reply_text) is is_mentioned
 
 
 def test_dose_question_is_pointed_to_a_consultation(client):
