@@ -4,6 +4,8 @@ import secrets
 from collections.abc import Callable, Collection
 from typing import Any
 
+from tzlocal import get_localzone_name
+
 from dev.settings import ACCOUNTS
 from ringwell.extensions import db
 from ringwell.models.profile import PRIVACY_NOTICE_VERSION, Profile, Sex
@@ -69,4 +71,7 @@ def seed_database() -> None:
     for _, seed in sorted(shared_seeds, key=lambda entry: entry[0]):
         seed()
         db.session.commit()
-    create_sample_patient(ACCOUNTS["patient"]["phone"], patient_seeds)
+    # The preview sets her time zone to this machine's, so her nights are seeded in that zone.
+    create_sample_patient(
+        ACCOUNTS["patient"]["phone"], patient_seeds, time_zone=get_localzone_name()
+    )
