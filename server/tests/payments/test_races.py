@@ -7,12 +7,13 @@ from types import SimpleNamespace
 import pytest
 
 from ringwell.clock import get_now
-from ringwell.models.consultation import ConsultMessage
+from ringwell.models.consultation import ConsultationState, ConsultMessage
 from ringwell.models.payment import Payment
+from ringwell.services.consultation_state import lock_consultation
 from tests.factories.consult import ConsultationFactory, DoctorFactory
 from tests.support.clients import create_client
 from tests.support.database import count_rows
-from tests.support.jobs import run_concurrently, run_job
+from tests.support.jobs import run_before_commit, run_concurrently, run_job
 from tests.support.payments import create_waiting_consultation, list_ledger_deltas, send_payment
 
 
@@ -65,6 +66,15 @@ def test_reply_racing_the_refund_job_has_one_outcome(client, patient, gateways, 
         gateways.payment.compute_net_amount(),
     )
     assert outcome in [("active", 1, 0, 1700), ("refunded", 0, 100, 0)]
+
+
+def test_refund_job_that_waited_for_a_reply_refunds_nothing(client, patient, gateways):
+    consultation = create_waiting_consultation(client, patient)
+    lock_consultation(consultation.id).state = ConsultationState.ACTIVE
+
+    run_before_commit(run_refund_job)
+
+    assert (consultation.state, gateways.payment.compute_net_amount()) == ("active", 1700)
 
 
 def test_refund_jobs_and_a_cancellation_refund_once(client, patient, gateways):
