@@ -92,11 +92,21 @@ body {
 #dev-panel p {
   color: #5c5346;
 }
+#dev-panel p.sms {
+  box-sizing: border-box;
+  padding: 8px 12px;
+  border-radius: 12px;
+  background: #f6ecdb;
+  color: #212121;
+}
+#dev-panel p.sms strong {
+  display: block;
+}
 #dev-panel p[role='alert'] {
   color: #9f2241;
 }
 #dev-panel button {
-  padding: 7px 12px;
+  padding: 6px 10px;
   border: 1px solid #a8c9c2;
   border-radius: 10px;
   background: #e8f0ee;

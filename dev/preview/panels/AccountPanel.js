@@ -53,12 +53,11 @@ const AccountPanel = ({ services: { session } }) => {
         />
       </PanelSection>
       <PanelSection title="SMS inbox">
-        {messages.length === 0 && (
-          <p>Sign in with any number, and its code appears here.</p>
-        )}
+        <p>Sign in with any number, and its code appears here.</p>
         {messages.map(({ phone, text, at }) => (
-          <p key={`${phone} ${at}`}>
-            <strong>{formatPhone(phone)}</strong> {text}
+          <p key={`${phone} ${at}`} className="sms">
+            <strong>{formatPhone(phone)}</strong>
+            {text}
           </p>
         ))}
       </PanelSection>

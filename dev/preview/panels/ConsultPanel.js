@@ -61,6 +61,9 @@ const ConsultPanel = ({ services }) => {
             })
           }
         />
+        <p>
+          The doctor acts only on a paid consultation. Start one in Consult.
+        </p>
       </PanelSection>
     </>
   );
