@@ -11,7 +11,7 @@ from ringwell.services.codes import consume_code, delete_codes, issue_code
 from ringwell.services.consultations import refund_waiting_consultations
 from ringwell.services.images import delete_user_files
 from ringwell.services.orders import anonymize_orders, has_order_in_transit
-from ringwell.services.payments import has_pending_payment
+from ringwell.services.payments import anonymize_payments, has_pending_payment
 from ringwell.services.profiles import lock_profile
 from ringwell.services.sessions import revoke_sessions
 from ringwell.services.share_grants import delete_grants
@@ -41,6 +41,7 @@ def delete_account(profile: Profile, code: str) -> None:
     revoke_sessions(AuthSession.user_id == profile.id)
     refund_waiting_consultations(profile.id, now)
     anonymize_orders(profile.id, now)
+    anonymize_payments(profile.id)
     delete_user_files(profile.id)
     delete_grants(profile)
     delete_codes(profile.phone)

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, func, select, update
 
 from ringwell.config import get_settings
 from ringwell.errors import NotFoundError
@@ -85,6 +85,17 @@ def has_pending_payment(user_id: UUID) -> bool:
     """A pending payment blocks account deletion. Call this with the profile locked."""
     is_pending = exists().where(Payment.user_id == user_id, Payment.state == PaymentState.PENDING)
     return bool(db.session.scalar(select(is_pending)))
+
+
+def anonymize_payments(user_id: UUID) -> None:
+    """Detach the payments from the account and its consultations. Does not commit.
+
+    The two ON DELETE SET NULL actions cannot do this: PostgreSQL may check one key of a row that
+    this transaction has updated before it has cleared the other.
+    """
+    db.session.execute(
+        update(Payment).filter_by(user_id=user_id).values(user_id=None, consultation_id=None)
+    )
 
 
 def _reserve_payment(user_id: UUID, request: PaymentRequest, now: datetime) -> Payment:

@@ -1,7 +1,6 @@
 """Payments whose result is unknown: timeouts, crashes, expiry and late money."""
 
 import uuid
-from dataclasses import replace
 from datetime import timedelta
 
 import pytest
@@ -9,7 +8,7 @@ import pytest
 from dev.gateways.payment import PaymentMode
 from ringwell.clock import get_now
 from ringwell.extensions import db
-from ringwell.gateways.payment import GatewayStatus
+from ringwell.gateways.payment import Charge, GatewayStatus
 from ringwell.models.consultation import ConsultationState
 from ringwell.models.payment import Payment, PaymentState
 from ringwell.services import payment_reconciliation
@@ -57,21 +56,33 @@ def test_crash_between_the_charge_and_the_commit_is_recovered(
     assert gateways.payment.compute_net_amount() == 1700
 
 
-def test_no_transaction_is_open_during_the_gateway_call(
-    client, consultation, gateways, monkeypatch
+@pytest.mark.parametrize("method_name", ["create_charge", "find_charge", "refund_charge"])
+def test_no_transaction_is_open_during_a_gateway_call(
+    client, consultation, gateways, monkeypatch, method_name
 ):
-    create_charge = gateways.payment.create_charge
+    method = getattr(gateways.payment, method_name)
     transaction_flags = []
 
-    def record_transaction(request):
+    def record_transaction(*arguments):
         transaction_flags.append(db.session().in_transaction())
-        return create_charge(request)
+        return method(*arguments)
 
-    monkeypatch.setattr(gateways.payment, "create_charge", record_transaction)
+    monkeypatch.setattr(gateways.payment, method_name, record_transaction)
+    gateways.payment.mode = PaymentMode.TIMEOUT
 
     send_payment(client, consultation)
+    run_reconciliation()
+    client.post(f"/consultations/{consultation.id}/cancel")
 
     assert transaction_flags == [False]
+
+
+def test_charge_that_may_still_arrive_keeps_its_reservation(client, consultation, gateways):
+    gateways.payment.is_available = False
+    payment_id = send_payment(client, consultation).json["id"]
+    gateways.payment.is_available = True
+
+    assert client.get(f"/payments/{payment_id}").json["state"] == "pending"
 
 
 def test_charge_that_never_arrived_is_released_and_not_resumed(client, consultation, gateways):
@@ -135,16 +146,16 @@ def test_money_after_expiry_is_returned(patient, consultation, pending_payment, 
     assert list_ledger_deltas(patient) == [100]
 
 
-def test_charge_of_another_amount_is_returned(consultation, pending_payment, gateways):
-    charges = gateways.payment.charges
-    charges[pending_payment.id] = replace(
-        charges[pending_payment.id], status=GatewayStatus.SUCCEEDED, amount=5
-    )
+@pytest.mark.parametrize(("amount", "currency"), [(5, "USD"), (1700, "EUR")])
+def test_charge_of_another_amount_or_currency_is_returned(
+    consultation, pending_payment, gateways, amount, currency
+):
+    gateways.payment.charges[pending_payment.id] = Charge(GatewayStatus.SUCCEEDED, amount, currency)
 
     run_reconciliation()
 
     assert consultation.state is ConsultationState.UNPAID
-    assert list(gateways.payment.refunded_amounts.values()) == [5]
+    assert list(gateways.payment.refunded_amounts.values()) == [amount]
 
 
 def test_cancelling_a_payment_closes_its_checkout_page(client, pending_payment, gateways):

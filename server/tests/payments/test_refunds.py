@@ -1,7 +1,8 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
-from sqlalchemy import delete, text
+from sqlalchemy import text
 
 from dev.gateways.payment import PaymentMode
 from ringwell.clock import get_now
@@ -9,8 +10,6 @@ from ringwell.extensions import db
 from ringwell.gateways.payment import GatewayStatus
 from ringwell.models.consultation import ConsultationState
 from ringwell.models.payment import Payment
-from ringwell.models.profile import Profile
-from ringwell.services.consultations import refund_waiting_consultations
 from ringwell.services.payments import has_pending_payment
 from tests.support.database import count_rows
 from tests.support.jobs import run_job
@@ -79,6 +78,22 @@ def test_failed_refund_is_retried_after_six_hours(
     assert gateways.payment.compute_net_amount() == net_amount
 
 
+@pytest.mark.parametrize(
+    ("status", "expected_id_count"), [(GatewayStatus.PENDING, 1), (GatewayStatus.FAILED, 2)]
+)
+def test_retry_takes_a_new_refund_id_only_after_a_failure(
+    client, waiting, gateways, monkeypatch, status, expected_id_count
+):
+    refund_charge = Mock(return_value=status)
+    monkeypatch.setattr(gateways.payment, "refund_charge", refund_charge)
+    client.post(f"/consultations/{waiting.id}/cancel")
+
+    run_job("retry_refunds", get_now() + timedelta(hours=6))
+
+    refund_ids = [call.args[1] for call in refund_charge.call_args_list]
+    assert (len(refund_ids), len(set(refund_ids))) == (2, expected_id_count)
+
+
 @pytest.fixture
 def failed_payment_id(client, waiting, gateways):
     gateways.payment.refund_status = GatewayStatus.FAILED
@@ -117,11 +132,10 @@ def test_unreadable_consultation_does_not_block_the_other_refunds(
     assert suppressed_errors.pop().args == ("job_row_failed",)
 
 
-def test_refund_completes_after_the_account_is_deleted(patient, waiting, gateways):
+def test_refund_completes_after_the_account_is_deleted(client, waiting, gateways):
     gateways.payment.is_available = False
-    refund_waiting_consultations(patient.id, get_now())
-    db.session.execute(delete(Profile).filter_by(id=patient.id))
-    db.session.commit()
+    client.post("/me/deletion-code")
+    client.delete("/me", json={"code": gateways.sms.messages[-1].text[:6]})
     gateways.payment.is_available = True
 
     run_job("retry_refunds")

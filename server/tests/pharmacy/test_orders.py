@@ -130,6 +130,12 @@ def test_packed_order_cannot_be_cancelled(shopper):
     assert shopper.cancel_order(order.id).json["code"] == "order_already_packed"
 
 
+def test_another_persons_order_cannot_be_paid(shopper):
+    order = OrderFactory(user_id=ProfileFactory().id)
+
+    assert shopper.post_payment(str(order.id)).status_code == 404
+
+
 def test_another_persons_order_cannot_be_cancelled(shopper):
     assert shopper.cancel_order(OrderFactory(user_id=ProfileFactory().id).id).status_code == 404
 

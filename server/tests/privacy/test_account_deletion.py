@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from dev.gateways.payment import PaymentMode
 from ringwell.extensions import db
@@ -152,3 +152,19 @@ def test_same_phone_signs_up_as_a_new_account(client, patient, gateways, delete_
     profile = client.post("/auth/verify", json={"phone": phone, "code": code}).json["profile"]
 
     assert (profile["name"], profile["creditBalance"]) == (None, 100)
+
+
+def test_deletion_does_not_depend_on_the_order_of_foreign_keys(client, patient, delete_account):
+    # PostgreSQL runs the actions of the keys to one table in the order of their creation.
+    db.session.execute(
+        text(
+            "ALTER TABLE consultation DROP CONSTRAINT fk_consultation_user_id, "
+            "ADD CONSTRAINT fk_consultation_user_id "
+            "FOREIGN KEY (user_id) REFERENCES profile ON DELETE CASCADE"
+        )
+    )
+    create_waiting_consultation(client, patient)
+
+    delete_account(client)
+
+    assert count_rows(Profile) == 0
