@@ -980,70 +980,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_image_user_id"), "image", ["user_id"], unique=False)
     op.create_table(
-        "medication",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("drug_id", sa.Uuid(), nullable=True),
-        sa.Column("doctor_id", sa.Uuid(), nullable=True),
-        sa.Column("name", sa.LargeBinary(), nullable=False),
-        sa.Column("active_ingredients", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("instructions", sa.LargeBinary(), nullable=False),
-        sa.Column("needs_review", sa.Boolean(), nullable=False),
-        sa.Column(
-            "unit",
-            sa.Enum(
-                "tablet",
-                "capsule",
-                "puff",
-                "drop",
-                "ml",
-                "unit",
-                "patch",
-                "dose",
-                name="doseunit",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "state",
-            sa.Enum(
-                "active", "paused", "stopped", name="medicationstate", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.Column("schedule_history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("counted_units", sa.Double(), nullable=True),
-        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("runs_out_on", sa.Date(), nullable=True),
-        sa.Column("low_supply_notified_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("stopped_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint(
-            "counted_units >= 0", name=op.f("ck_medication_counted_units_not_negative")
-        ),
-        sa.ForeignKeyConstraint(["doctor_id"], ["doctor.id"], name=op.f("fk_medication_doctor_id")),
-        sa.ForeignKeyConstraint(["drug_id"], ["drug.id"], name=op.f("fk_medication_drug_id")),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["profile.id"], name=op.f("fk_medication_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_medication")),
-    )
-    op.create_index(
-        "ix_medication_running_out",
-        "medication",
-        ["runs_out_on"],
-        unique=False,
-        postgresql_where=sa.text("low_supply_notified_at IS NULL"),
-    )
-    op.create_index(
-        op.f("ix_medication_user_id_created_at"),
-        "medication",
-        ["user_id", "created_at"],
-        unique=False,
-    )
-    op.create_table(
         "reading",
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -1141,36 +1077,6 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_consultation_record_record_id"), "consultation_record", ["record_id"], unique=False
-    )
-    op.create_table(
-        "dose_record",
-        sa.Column("medication_id", sa.Uuid(), nullable=False),
-        sa.Column("dose_time_id", sa.Uuid(), nullable=False),
-        sa.Column("date", sa.Date(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("time", sa.Time(), nullable=False),
-        sa.Column("units", sa.Double(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum("taken", "skipped", "undone", name="dosestatus", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["medication_id"],
-            ["medication.id"],
-            name=op.f("fk_dose_record_medication_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["profile.id"], name=op.f("fk_dose_record_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint(
-            "medication_id", "dose_time_id", "date", name=op.f("pk_dose_record")
-        ),
-    )
-    op.create_index(
-        op.f("ix_dose_record_user_id_date"), "dose_record", ["user_id", "date"], unique=False
     )
     op.create_table(
         "manager_message",
@@ -1274,6 +1180,80 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "medication",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("drug_id", sa.Uuid(), nullable=True),
+        sa.Column("doctor_id", sa.Uuid(), nullable=True),
+        sa.Column("prescription_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.LargeBinary(), nullable=False),
+        sa.Column("active_ingredients", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("instructions", sa.LargeBinary(), nullable=False),
+        sa.Column("needs_review", sa.Boolean(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "tablet",
+                "capsule",
+                "puff",
+                "drop",
+                "ml",
+                "unit",
+                "patch",
+                "dose",
+                name="doseunit",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "active", "paused", "stopped", name="medicationstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("schedule_history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("counted_units", sa.Double(), nullable=True),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("runs_out_on", sa.Date(), nullable=True),
+        sa.Column("low_supply_notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stopped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "counted_units >= 0", name=op.f("ck_medication_counted_units_not_negative")
+        ),
+        sa.ForeignKeyConstraint(["doctor_id"], ["doctor.id"], name=op.f("fk_medication_doctor_id")),
+        sa.ForeignKeyConstraint(["drug_id"], ["drug.id"], name=op.f("fk_medication_drug_id")),
+        sa.ForeignKeyConstraint(
+            ["prescription_id"],
+            ["prescription.id"],
+            name=op.f("fk_medication_prescription_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_medication_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_medication")),
+    )
+    op.create_index(
+        op.f("ix_medication_prescription_id"), "medication", ["prescription_id"], unique=False
+    )
+    op.create_index(
+        "ix_medication_running_out",
+        "medication",
+        ["runs_out_on"],
+        unique=False,
+        postgresql_where=sa.text("low_supply_notified_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_medication_user_id_created_at"),
+        "medication",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "order",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -1362,6 +1342,36 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("prescription_id", "drug_id", name=op.f("pk_prescription_item")),
+    )
+    op.create_table(
+        "dose_record",
+        sa.Column("medication_id", sa.Uuid(), nullable=False),
+        sa.Column("dose_time_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("time", sa.Time(), nullable=False),
+        sa.Column("units", sa.Double(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("taken", "skipped", "undone", name="dosestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["medication_id"],
+            ["medication.id"],
+            name=op.f("fk_dose_record_medication_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["profile.id"], name=op.f("fk_dose_record_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "medication_id", "dose_time_id", "date", name=op.f("pk_dose_record")
+        ),
+    )
+    op.create_index(
+        op.f("ix_dose_record_user_id_date"), "dose_record", ["user_id", "date"], unique=False
     )
     op.create_table(
         "order_address",
@@ -1491,16 +1501,16 @@ def downgrade() -> None:
     op.drop_table("payment")
     op.drop_table("order_item")
     op.drop_table("order_address")
+    op.drop_table("dose_record")
     op.drop_table("prescription_item")
     op.drop_table("order")
+    op.drop_table("medication")
     op.drop_table("prescription")
     op.drop_table("manager_message")
-    op.drop_table("dose_record")
     op.drop_table("consultation_record")
     op.drop_table("consult_message")
     op.drop_table("socket_connection")
     op.drop_table("reading")
-    op.drop_table("medication")
     op.drop_table("image")
     op.drop_table("consultation")
     op.drop_table("alert_recipient")

@@ -6,14 +6,15 @@ import uuid
 from typing import Any
 
 import msgspec
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, exists, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from ringwell.extensions import Base
 from ringwell.models.base import CreatedAt, EncryptedText, OwnedMixin, create_profile_foreign_key
 from ringwell.models.doctor import Doctor
 from ringwell.models.drug import Drug
+from ringwell.models.prescription import Prescription
 
 MAX_MEDICATION_COUNT = 40
 MAX_DOSE_TIME_COUNT = 8
@@ -78,6 +79,10 @@ class Medication(OwnedMixin, Base):
     drug_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("drug.id"))
     # Set when `instructions` are this doctor's words, which the patient cannot edit.
     doctor_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("doctor.id"))
+    # The prescription that `instructions` were copied from.
+    prescription_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("prescription.id", ondelete="SET NULL"), index=True
+    )
     name: Mapped[str] = mapped_column(EncryptedText)
     active_ingredients: Mapped[list[str]] = mapped_column(ARRAY(Text))
     instructions: Mapped[str] = mapped_column(EncryptedText, default="")
@@ -93,6 +98,12 @@ class Medication(OwnedMixin, Base):
     low_supply_notified_at: Mapped[dt.datetime | None]
     created_at: Mapped[CreatedAt]
     stopped_at: Mapped[dt.datetime | None]
+
+    is_prescription_revoked: Mapped[bool] = column_property(
+        exists()
+        .where(Prescription.id == prescription_id, Prescription.revoked_at.is_not(None))
+        .correlate_except(Prescription)
+    )
 
     drug: Mapped[Drug | None] = relationship()
     doctor: Mapped[Doctor | None] = relationship(lazy="joined")

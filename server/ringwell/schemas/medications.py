@@ -51,6 +51,10 @@ class MedicationSchema(ResponseSchema):
         allow_none=True, metadata={"description": "Set when `instructions` are a doctor's words"}
     )
     needs_review = fields.Boolean(attribute="medication.needs_review")
+    is_prescription_revoked = fields.Boolean(
+        attribute="medication.is_prescription_revoked",
+        metadata={"description": "The doctor revoked the prescription of `instructions`"},
+    )
     unit = fields.Enum(DoseUnit, by_value=True, attribute="medication.unit")
     state = fields.Enum(MedicationState, by_value=True, attribute="medication.state")
     schedules = fields.Nested(

@@ -18,6 +18,7 @@ from ringwell.services.consultation_state import (
     check_state,
     lock_consultation,
 )
+from ringwell.services.events import emit_to_user
 from ringwell.services.idempotency import create_once
 from ringwell.services.prescription_usage import get_used_quantities, lock_prescription
 
@@ -60,6 +61,7 @@ def revoke_prescription(prescription: Prescription, now: datetime) -> None:
         prescription.revoked_at = now
         title = f"{consultation.doctor.name} has withdrawn a prescription"
         announce_doctor_update(consultation, title, now)
+        emit_to_user(prescription.user_id, "medication:update", {})
     db.session.commit()
 
 

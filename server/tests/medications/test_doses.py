@@ -102,3 +102,13 @@ def test_list_statement_count_does_not_grow(medicines):
         medicines.list_medications()
 
     assert len(statements_with_four) == len(statements_with_one)
+
+
+def test_dose_taken_after_an_undo_and_an_edit_has_the_new_amount(medicines):
+    medication = medicines.add_medication()
+    medicines.put_dose_record(medication, "undone")
+    medicines.put_medication(medication, times=["09:00"], units=2)
+
+    record = medicines.put_dose_record(medication).json
+
+    assert (record["time"], record["units"]) == ("09:00", 2)

@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 
 from ringwell.clock import get_now
+from ringwell.extensions import db
+from ringwell.services.catalog.search_index import rebuild_search_index
 from tests.factories.accounts import ProfileFactory
 from tests.factories.consult import PrescriptionFactory
 from tests.factories.pharmacy import DrugFactory
@@ -52,15 +54,39 @@ def test_invalid_medicine_is_refused(medicines, fields):
     assert medicines.post_medication(**fields).status_code == 422
 
 
-@pytest.mark.parametrize("name", ["amlodipine besylate 10mg", "NORVASC", "Morning amlodipine"])
+@pytest.mark.parametrize(
+    "name",
+    [
+        "amlodipine besylate 10mg",
+        "NORVASC",
+        "Morning amlodipine",
+        "Amlodapine 5",
+        "amlodipin",
+        "Norvask",
+        "Norvasc with aspirin",
+    ],
+)
 def test_typed_name_with_a_listed_ingredient_asks_first(medicines, name):
     DrugFactory(name="Norvasc", brand_name="Norvasc", generic_name="amlodipine")
+    DrugFactory(name="Aspirin")
     medicines.add_medication(DrugFactory())
+    rebuild_search_index()
+    db.session.commit()
 
     response = medicines.post_medication(name=name)
 
     assert response.json["code"] == "same_ingredient"
     assert response.json["details"] == {"medicationNames": ["Amlodipine 5 mg"]}
+
+
+@pytest.mark.parametrize("name", ["Prednisolone", "pred", "Fish oil"])
+def test_name_of_another_medicine_is_not_corrected_to_a_listed_one(medicines, name):
+    DrugFactory(name="Prednisolone")
+    medicines.add_medication(DrugFactory(name="Prednisone"))
+    rebuild_search_index()
+    db.session.commit()
+
+    assert medicines.post_medication(name=name).status_code == 201
 
 
 def test_renaming_to_a_listed_ingredient_asks_first(medicines):
@@ -88,6 +114,45 @@ def test_replacement_does_not_repeat_a_dose_taken_today(medicines):
     )
 
     assert list_dose_times(replacement)[0]["firstDate"] == "2027-03-02"
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_date"), [(None, "2027-03-02"), ("skipped", "2027-03-01")]
+)
+def test_replacement_counts_a_due_dose_unless_skipped(
+    medicines, time_machine, status, expected_date
+):
+    medication = medicines.add_medication(DrugFactory())
+    time_machine.shift(timedelta(hours=3))
+    if status:
+        medicines.put_dose_record(medication, status)
+
+    replacement = medicines.add_medication(times=["20:00"], sameIngredientAction="replace")
+
+    assert list_dose_times(replacement)[0]["firstDate"] == expected_date
+
+
+def test_stopping_and_adding_again_does_not_repeat_a_dose_taken_today(medicines):
+    medication = medicines.add_medication()
+    medicines.put_dose_record(medication)
+    medicines.put_state(medication, "stopped")
+
+    assert list_dose_times(medicines.add_medication())[0]["firstDate"] == "2027-03-02"
+
+
+def test_combination_of_two_medicines_keeps_its_evening_dose(medicines):
+    for name in ("Amlodipine", "Valsartan"):
+        medication = medicines.add_medication(DrugFactory(name=name), times=["08:00", "20:00"])
+        medicines.put_dose_record(medication)
+
+    combination = medicines.add_medication(
+        DrugFactory(name="Amlodipine / Valsartan"),
+        times=["08:00", "20:00"],
+        sameIngredientAction="replace",
+    )
+
+    first_dates = [dose_time["firstDate"] for dose_time in list_dose_times(combination)]
+    assert first_dates == ["2027-03-02", "2027-03-01"]
 
 
 def test_time_that_has_passed_starts_tomorrow(medicines):

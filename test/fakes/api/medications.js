@@ -18,6 +18,7 @@ export const buildMedication = ({ times = ['08:00'], ...fields } = {}) => ({
   instructions: 'One tablet each morning',
   doctorName: 'Dr. Ada Okafor',
   needsReview: false,
+  isPrescriptionRevoked: false,
   unit: 'tablet',
   state: 'active',
   schedules: [buildSchedule(times)],

@@ -26,6 +26,7 @@ def build_medicines_section(profile: Profile, first_date: date, now: datetime) -
             {*iterate_due_doses(medication.schedules, first_date, wall_clock), *statuses}
         )
         details = [
+            "Prescription withdrawn" if medication.is_prescription_revoked else None,
             "Paused" if medication.state is MedicationState.PAUSED else None,
             _describe_schedule(medication) if medication.instructions else None,
             _describe_doses(list(statuses.values()), dose_count),

@@ -47,3 +47,4 @@ def _copy_instructions(medication: Medication, prescription: Prescription, item:
             medication.needs_review |= prescribed_item.dose != medication.instructions
             medication.instructions = prescribed_item.dose
             medication.doctor = prescription.doctor
+            medication.prescription_id = prescription.id

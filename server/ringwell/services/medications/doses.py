@@ -3,6 +3,7 @@
 import uuid
 from datetime import date, datetime, timedelta
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from ringwell.errors import InvalidInputError
@@ -10,6 +11,8 @@ from ringwell.extensions import db
 from ringwell.local_time import get_local_date
 from ringwell.models.medication import DoseRecord, DoseStatus, DoseTime, Medication
 from ringwell.services.events import emit_to_user
+from ringwell.services.medications.queries import list_dose_records
+from ringwell.services.medications.schedules import get_wall_clock, iterate_due_doses
 
 # The phone's date can differ from the profile's until a new time zone is saved.
 DATE_TOLERANCE = timedelta(days=1)
@@ -32,12 +35,15 @@ def record_dose(
     dose_time = _find_dose_time(medication, dose_time_id, date)
     key = {"medication_id": medication.id, "dose_time_id": dose_time_id, "date": date}
     clamped_recorded_at = min(max(recorded_at, medication.created_at), now)
-    answer = {"status": status, "recorded_at": clamped_recorded_at}
+    answer = {
+        "status": status,
+        "recorded_at": clamped_recorded_at,
+        "time": dose_time.time,
+        "units": dose_time.units,
+    }
     db.session.execute(
         insert(DoseRecord)
-        .values(
-            **key, **answer, user_id=medication.user_id, time=dose_time.time, units=dose_time.units
-        )
+        .values(**key, **answer, user_id=medication.user_id)
         .on_conflict_do_update(
             index_elements=list(key),
             set_=answer,
@@ -48,6 +54,35 @@ def record_dose(
     emit_to_user(medication.user_id, "medication:update", {})
     db.session.commit()
     return record
+
+
+def count_predecessor_doses(medication: Medication, time_zone: str, now: datetime) -> int:
+    """Return the most doses taken today of a stopped medicine with a shared ingredient.
+
+    A dose that was due and has no answer counts, since it may have been taken.
+    """
+    today = get_local_date(now, time_zone)
+    predecessors = db.session.execute(
+        select(Medication, Medication.stopped_at).where(
+            Medication.user_id == medication.user_id,
+            Medication.stopped_at > now - DATE_TOLERANCE,
+            Medication.active_ingredients.overlap(medication.active_ingredients),
+        )
+    ).all()
+    records = list_dose_records(medication.user_id, today)
+    dose_counts = []
+    for predecessor, stopped_at in predecessors:
+        # The last schedule is the stop itself, which has no doses.
+        due_doses = iterate_due_doses(
+            predecessor.schedules[:-1], today, get_wall_clock(stopped_at or now, time_zone)
+        )
+        statuses = dict.fromkeys(due_doses, DoseStatus.TAKEN) | {
+            (record.dose_time_id, record.date): record.status
+            for record in records
+            if record.medication_id == predecessor.id and record.status is not DoseStatus.UNDONE
+        }
+        dose_counts.append(list(statuses.values()).count(DoseStatus.TAKEN))
+    return max(dose_counts, default=0)
 
 
 def _find_dose_time(medication: Medication, dose_time_id: uuid.UUID, day: date) -> DoseTime:

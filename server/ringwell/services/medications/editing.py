@@ -14,7 +14,6 @@ from ringwell.local_time import get_local_date
 from ringwell.models.drug import Drug
 from ringwell.models.medication import (
     MAX_MEDICATION_COUNT,
-    DoseStatus,
     Medication,
     MedicationState,
     Schedule,
@@ -22,13 +21,13 @@ from ringwell.models.medication import (
 from ringwell.models.profile import Profile
 from ringwell.services.catalog.drugs import get_drug
 from ringwell.services.events import emit_to_user
+from ringwell.services.medications.doses import count_predecessor_doses
 from ringwell.services.medications.drafts import get_prescription
 from ringwell.services.medications.matching import find_ingredients, is_same_product
 from ringwell.services.medications.queries import (
     MedicationView,
     build_view,
     list_current_medications,
-    list_dose_records,
 )
 from ringwell.services.medications.schedules import (
     append_schedule,
@@ -58,7 +57,7 @@ def create_medication(profile: Profile, body: dict[str, Any], now: datetime) -> 
         message = f"Your list holds up to {MAX_MEDICATION_COUNT} medicines. Please stop one first."
         raise ApiError(409, "too_many_medications", message)
 
-    _apply_schedule(profile, medication, body, replaced, now)
+    _apply_schedule(profile, medication, body, now)
     supply_units = body["supply_units"]
     if supply_units is None:
         supply_units = _find_inherited_supply(medication, replaced)
@@ -73,17 +72,15 @@ def update_medication(
     medication = _lock_current_medication(profile, medication_id)
     previous_ingredients = medication.active_ingredients
     _apply_texts(medication, body)
-    replaced: Sequence[Medication] = []
     if medication.active_ingredients != previous_ingredients:
-        action = body["same_ingredient_action"]
-        replaced = _resolve_same_ingredients(profile, medication, action, now)
+        _resolve_same_ingredients(profile, medication, body["same_ingredient_action"], now)
 
     # A count of tablets says nothing about a supply of millilitres.
     is_same_unit = body["unit"] is medication.unit
     supply_units = compute_supply(medication, profile.time_zone, now) if is_same_unit else None
     medication.unit = body["unit"]
     medication.needs_review = False
-    _apply_schedule(profile, medication, body, replaced, now)
+    _apply_schedule(profile, medication, body, now)
     set_supply(medication, supply_units, profile.time_zone, now)
     return _commit_change(profile, medication, now)
 
@@ -131,6 +128,7 @@ def _link_drug(medication: Medication, drug: Drug, prescription_id: uuid.UUID | 
         if item is None:
             raise InvalidInputError({"drugId": "This medicine is not on that prescription."})
         medication.doctor = prescription.doctor
+        medication.prescription_id = prescription.id
         medication.instructions = item.dose
 
 
@@ -172,18 +170,10 @@ def _find_inherited_supply(medication: Medication, replaced: Sequence[Medication
 
 
 def _apply_schedule(
-    profile: Profile,
-    medication: Medication,
-    body: dict[str, Any],
-    replaced: Sequence[Medication],
-    now: datetime,
+    profile: Profile, medication: Medication, body: dict[str, Any], now: datetime
 ) -> None:
     wall_clock = get_wall_clock(now, profile.time_zone)
-    replaced_ids = {other.id for other in replaced}
-    taken_count = sum(
-        record.medication_id in replaced_ids and record.status is DoseStatus.TAKEN
-        for record in list_dose_records(profile.id, wall_clock.date())
-    )
+    taken_count = count_predecessor_doses(medication, profile.time_zone, now)
     schedules = medication.schedules
     previous = schedules[-1].dose_times if schedules else []
     schedule = Schedule(

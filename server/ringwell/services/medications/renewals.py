@@ -76,6 +76,8 @@ def _plan_consultation(medication: Medication, drug: Drug) -> Renewal:
     complaint = f"I would like to renew my prescription for {medication.name}."
     if medication.doctor is not None:
         complaint += f" My last prescription says: “{medication.instructions}”"
+    if medication.is_prescription_revoked:
+        complaint += " That prescription was withdrawn."
     return Renewal("consultation", doctor=doctor, complaint=complaint)
 
 
