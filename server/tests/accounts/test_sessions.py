@@ -1,11 +1,13 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import update
 
 from ringwell.clock import get_now
 from ringwell.extensions import db
+from ringwell.models.auth import AuthSession
 from ringwell.services.events import emit_to_user
-from tests.factories.accounts import ProfileFactory
+from tests.factories.accounts import ProfileFactory, StaffMemberFactory
 from tests.support.clients import connect_socket, create_client, list_events
 
 
@@ -18,6 +20,19 @@ def test_token_expires_after_30_days(client, time_machine):
     time_machine.move_to(get_now() + timedelta(days=30, seconds=1))
 
     assert client.get("/me").status_code == 401
+
+
+def test_unexpired_token_of_an_expired_session_is_a_401(client):
+    db.session.execute(update(AuthSession).values(expires_at=get_now()))
+    db.session.commit()
+
+    assert client.get("/me").status_code == 401
+
+
+def test_session_of_a_disabled_staff_member_is_a_401(app):
+    staff_client = create_client(StaffMemberFactory(is_enabled=False))
+
+    assert staff_client.get("/staff/me").status_code == 401
 
 
 def test_renewed_token_outlasts_the_first(client, time_machine):
@@ -52,6 +67,10 @@ def test_sign_out_closes_the_socket(client):
 
 def test_socket_with_an_unusable_token_is_refused(app):
     assert not connect_socket("a.b.c").is_connected()
+
+
+def test_socket_with_a_staff_token_is_refused(app):
+    assert not connect_socket(create_client(StaffMemberFactory()).token).is_connected()
 
 
 def test_event_is_sent_only_after_the_commit(client, patient):

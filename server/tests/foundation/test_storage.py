@@ -5,6 +5,7 @@ from cryptography.fernet import Fernet
 from sqlalchemy import select, text
 
 from ringwell.extensions import db
+from ringwell.models.base import EncryptedText
 from ringwell.models.notification import Notification
 from ringwell.services.notifications import notify_user
 
@@ -33,3 +34,18 @@ def test_encrypted_text_stays_readable_after_a_new_key_is_added(settings):
     settings.encryption_keys = [Fernet.generate_key().decode(), *settings.encryption_keys]
 
     assert db.session.scalar(select(Notification.body)) == "A private sentence"
+
+
+@pytest.mark.parametrize(
+    ("table_name", "column_name"),
+    [
+        ("address", "line"),
+        ("consult_message", "text"),
+        ("consultation", "complaint"),
+        ("manager_message", "text"),
+        ("medical_record", "staff_summary"),
+        ("order_address", "line"),
+    ],
+)
+def test_personal_text_is_an_encrypted_column(migrated_app, table_name, column_name):
+    assert isinstance(db.metadata.tables[table_name].columns[column_name].type, EncryptedText)
