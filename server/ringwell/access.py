@@ -10,8 +10,9 @@ from flask import current_app, g, request
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.interfaces import ORMOption
 
 from ringwell.clock import get_now
 from ringwell.errors import ApiError, NotFoundError, StatusError
@@ -24,6 +25,19 @@ from ringwell.models.staff import StaffMember, StaffRole
 
 View = TypeVar("View", bound=Callable[..., Any])
 Owned = TypeVar("Owned", bound=OwnedMixin)
+
+SELECT_SESSION = (
+    select(AuthSession)
+    .options(joinedload(AuthSession.profile), joinedload(AuthSession.staff_member))
+    .where(AuthSession.id == bindparam("session_id"))
+)
+SELECT_VIEWER_GRANT = (
+    select(ShareGrant)
+    .options(joinedload(ShareGrant.owner))
+    .filter_by(owner_id=bindparam("owner_id"), viewer_id=bindparam("viewer_id"))
+    .order_by(ShareGrant.state != GrantState.ACCEPTED)
+    .limit(1)
+)
 
 
 class Principal(enum.StrEnum):
@@ -62,9 +76,7 @@ def require_session(view: View) -> View:
 
 
 def find_active_session(session_id: uuid.UUID) -> AuthSession | None:
-    auth_session = db.session.get(
-        AuthSession, session_id, options=[joinedload(AuthSession.profile)]
-    )
+    auth_session = db.session.scalar(SELECT_SESSION, {"session_id": session_id})
     if auth_session is None or auth_session.expires_at <= get_now():
         return None
     if auth_session.staff_member is not None and not auth_session.staff_member.is_enabled:
@@ -114,12 +126,15 @@ def get_current_staff() -> StaffMember:
     return cast(StaffMember, get_current_session().staff_member)
 
 
-def get_owned(model: type[Owned], resource_id: uuid.UUID, *, for_update: bool = False) -> Owned:
+def get_owned(
+    model: type[Owned], resource_id: uuid.UUID, *options: ORMOption, for_update: bool = False
+) -> Owned:
     """Return the current patient's row of `model`. Another person's row is a 404."""
     statement = select(model).filter_by(id=resource_id, user_id=get_current_profile().id)
+    statement = statement.options(*options)
     if for_update:
         statement = statement.with_for_update(of=model).execution_options(populate_existing=True)
-    resource = db.session.scalar(statement)
+    resource = db.session.scalars(statement).unique().one_or_none()
     if resource is None:
         raise NotFoundError
     return resource
@@ -127,13 +142,8 @@ def get_owned(model: type[Owned], resource_id: uuid.UUID, *, for_update: bool = 
 
 def get_viewer_grant(owner_id: uuid.UUID, scope: Scope | None = None) -> ShareGrant:
     """Return the accepted grant from `owner_id` to the current account, which has `scope`."""
-    grant = db.session.scalar(
-        select(ShareGrant)
-        .options(joinedload(ShareGrant.owner))
-        .filter_by(owner_id=owner_id, viewer_id=get_current_profile().id)
-        .order_by(ShareGrant.state != GrantState.ACCEPTED)
-        .limit(1)
-    )
+    parameters = {"owner_id": owner_id, "viewer_id": get_current_profile().id}
+    grant = db.session.scalar(SELECT_VIEWER_GRANT, parameters)
     if grant is None:
         raise NotFoundError
     if grant.state != GrantState.ACCEPTED:

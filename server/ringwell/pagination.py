@@ -61,8 +61,9 @@ def paginate(
             sort_key < cursor_values if is_descending else sort_key > cursor_values
         )
     ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
+    page_statement = statement.order_by(*ordering).limit(query["limit"] + 1)
     try:
-        rows = db.session.scalars(statement.order_by(*ordering).limit(query["limit"] + 1)).all()
+        rows = db.session.scalars(page_statement).unique().all()
     except DataError as error:
         # The cursor holds a value that PostgreSQL cannot represent.
         raise InvalidInputError(INVALID_CURSOR) from error

@@ -5,7 +5,7 @@ import uuid
 from datetime import datetime
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, joinedload, mapped_column, relationship
 
 from ringwell.clock import get_now
 from ringwell.extensions import Base
@@ -67,3 +67,10 @@ class Prescription(OwnedMixin, Base):
         if self.revoked_at is not None:
             return PrescriptionStatus.REVOKED
         return PrescriptionStatus.VALID if now < self.expires_at else PrescriptionStatus.EXPIRED
+
+
+# Loads a prescription in one statement. A locking read cannot use these joins.
+JOIN_DOCTOR_AND_ITEMS = (
+    joinedload(Prescription.doctor, innerjoin=True),
+    joinedload(Prescription.items),
+)

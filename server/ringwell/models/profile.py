@@ -26,7 +26,10 @@ class DisplayMode(enum.StrEnum):
 
 class Profile(Base):
     __tablename__ = "profile"
-    __table_args__ = (CheckConstraint("credit_balance >= 0", name="credit_balance_not_negative"),)
+    __table_args__ = (
+        CheckConstraint("credit_balance >= 0", name="credit_balance_not_negative"),
+        Index(None, "created_at", "id"),
+    )
 
     id: Mapped[UuidKey]
     phone: Mapped[str] = mapped_column(unique=True)

@@ -3,12 +3,10 @@ from typing import Any
 
 from ringwell.access import get_current_profile, get_viewer_grant, require_patient
 from ringwell.clock import get_now
-from ringwell.models.audit import AuditResource
-from ringwell.models.share_grant import Scope
 from ringwell.openapi import Blueprint
 from ringwell.schemas.home import HomeSchema, SharedHomeSchema
 from ringwell.services import home
-from ringwell.services.audit import record_read
+from ringwell.services.audit import list_status_targets, record_reads
 
 blueprint = Blueprint("home", __name__)
 
@@ -27,7 +25,5 @@ def get_home() -> dict[str, Any]:
 def get_shared_home(owner_id: uuid.UUID) -> dict[str, Any]:
     """Get a patient's dashboard for a viewer with any accepted grant."""
     grant = get_viewer_grant(owner_id)
-    for scope in (Scope.VITALS, Scope.ALERTS):
-        if scope in grant.scopes:
-            record_read(owner_id, AuditResource(scope))
+    record_reads(list_status_targets(owner_id, grant.scopes))
     return home.build_shared_home(grant, get_now())

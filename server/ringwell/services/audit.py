@@ -85,6 +85,12 @@ def record_read(
     record_reads([AuditTarget(user_id, resource, resource_id)])
 
 
+def list_status_targets(owner_id: uuid.UUID, scopes: Sequence[str]) -> list[AuditTarget]:
+    """Return what a viewer with `scopes` reads on `owner_id`'s dashboard or status row."""
+    shown_scopes = [scope for scope in (Scope.VITALS, Scope.ALERTS) if scope in scopes]
+    return [AuditTarget(owner_id, AuditResource(scope)) for scope in shown_scopes]
+
+
 def authorize_viewer_read(owner_id: uuid.UUID, scope: Scope) -> ShareGrant:
     """Check that the current account may read `scope` of `owner_id`, and record the read."""
     grant = get_viewer_grant(owner_id, scope)

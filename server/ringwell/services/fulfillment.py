@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy import select
+from sqlalchemy.orm import lazyload
 
 from ringwell.errors import ApiError, NotFoundError
 from ringwell.extensions import db
@@ -37,7 +38,8 @@ class DispensingRecord:
 
 def list_queue(state: OrderState | None, query: PageQuery) -> Page[Order]:
     """Return the open orders, or those in `state`, the first paid first."""
-    statement = select(Order).where(Order.state.in_([state] if state else OPEN_STATES))
+    states = [state] if state else OPEN_STATES
+    statement = select(Order).options(lazyload(Order.items)).where(Order.state.in_(states))
     return paginate(statement, query, (Order.paid_at, Order.id), is_descending=False)
 
 

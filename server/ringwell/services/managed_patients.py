@@ -12,7 +12,7 @@ from ringwell.models.audit import AuditAction, AuditResource
 from ringwell.models.base import OwnedMixin
 from ringwell.models.profile import Profile
 from ringwell.pagination import Page, PageQuery, paginate
-from ringwell.services.audit import add_audit_entry, record_read
+from ringwell.services.audit import AuditTarget, add_audit_entry, record_read, record_reads
 
 Resource = TypeVar("Resource", bound=OwnedMixin)
 
@@ -64,9 +64,8 @@ def get_resource_for_change(
 
 def record_profile_reads(patient_ids: Iterable[uuid.UUID]) -> None:
     """Audit a list that names each of `patient_ids`."""
-    for patient_id in sorted(set(patient_ids)):
-        add_audit_entry(patient_id, AuditAction.READ, AuditResource.PROFILE)
-    db.session.commit()
+    unique_ids = sorted(set(patient_ids))
+    record_reads([AuditTarget(patient_id, AuditResource.PROFILE) for patient_id in unique_ids])
 
 
 def list_patients(query: dict[str, Any]) -> Page[Profile]:

@@ -32,6 +32,8 @@ COUNT_UNREAD_MESSAGES = select(func.count()).select_from(
         ManagerMessage.at > func.coalesce(_read_at, datetime.fromtimestamp(0, UTC)),
         ManagerMessage.sender != ManagerSender.PATIENT,
     )
+    # The order makes the planner use the index, although it cannot estimate `_read_at`.
+    .order_by(ManagerMessage.at)
     .limit(MAX_UNREAD_COUNT)
     .subquery()
 )

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from sqlalchemy import delete, exists, select, update
+from sqlalchemy.orm import joinedload
 
 from ringwell.errors import ApiError
 from ringwell.extensions import db
@@ -24,7 +25,8 @@ REORDER_DRUG_COUNT = 5
 
 
 def list_orders(user_id: uuid.UUID, query: PageQuery) -> Page[Order]:
-    return paginate(select(Order).filter_by(user_id=user_id), query, (Order.created_at, Order.id))
+    statement = select(Order).options(joinedload(Order.items)).filter_by(user_id=user_id)
+    return paginate(statement, query, (Order.created_at, Order.id))
 
 
 def list_ordered_drugs(user_id: uuid.UUID) -> Sequence[Drug]:

@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, func, select
 from ringwell.extensions import db
 from ringwell.models.drug import Drug
 from ringwell.models.order import Order, OrderItem
-from ringwell.models.prescription import Prescription, PrescriptionItem
+from ringwell.models.prescription import JOIN_DOCTOR_AND_ITEMS, Prescription, PrescriptionItem
 
 
 @dataclass(frozen=True)
@@ -74,9 +74,13 @@ def lock_prescription(prescription_id: uuid.UUID) -> Prescription:
 
 def list_usable_prescriptions(user_id: uuid.UUID, now: datetime) -> list[PrescriptionBalance]:
     """Return the valid prescriptions that have something left, the first to expire first."""
-    prescriptions = db.session.scalars(
-        select(Prescription).where(_is_valid_for(user_id, now)).order_by(Prescription.expires_at)
-    ).all()
+    statement = (
+        select(Prescription)
+        .options(*JOIN_DOCTOR_AND_ITEMS)
+        .where(_is_valid_for(user_id, now))
+        .order_by(Prescription.expires_at)
+    )
+    prescriptions = db.session.scalars(statement).unique().all()
     return [
         balance
         for balance in compute_balances(prescriptions)

@@ -11,7 +11,12 @@ from ringwell.errors import ApiError, InvalidInputError
 from ringwell.extensions import db
 from ringwell.models.consultation import Consultation, ConsultationState
 from ringwell.models.drug import Drug
-from ringwell.models.prescription import Prescription, PrescriptionItem, PrescriptionStatus
+from ringwell.models.prescription import (
+    JOIN_DOCTOR_AND_ITEMS,
+    Prescription,
+    PrescriptionItem,
+    PrescriptionStatus,
+)
 from ringwell.pagination import Page, PageQuery, paginate
 from ringwell.services.consultation_state import (
     announce_doctor_update,
@@ -32,7 +37,7 @@ class ItemRequest(TypedDict):
 
 
 def list_prescriptions(user_id: uuid.UUID, query: PageQuery) -> Page[Prescription]:
-    statement = select(Prescription).filter_by(user_id=user_id)
+    statement = select(Prescription).options(*JOIN_DOCTOR_AND_ITEMS).filter_by(user_id=user_id)
     return paginate(statement, query, (Prescription.issued_at, Prescription.id))
 
 

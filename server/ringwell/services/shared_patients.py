@@ -4,16 +4,15 @@ import uuid
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import ScalarSelect, func, select
+from sqlalchemy import ScalarSelect, bindparam, func, select
 
 from ringwell.extensions import db
 from ringwell.models.alert import Alert, AlertState
-from ringwell.models.audit import AuditResource
 from ringwell.models.device import Device
 from ringwell.models.profile import Profile
 from ringwell.models.share_grant import GrantState, Scope, ShareGrant
 from ringwell.pagination import Page
-from ringwell.services.audit import AuditTarget, record_reads
+from ringwell.services.audit import list_status_targets, record_reads
 from ringwell.services.share_grants import accept_invites
 
 
@@ -33,7 +32,7 @@ def select_alert_count(state: AlertState) -> ScalarSelect[int]:
     return select(func.count()).where(condition).scalar_subquery()
 
 
-GRANTS_WITH_STATUS = (
+SELECT_SHARED_PATIENTS = (
     select(
         Profile,
         ShareGrant.scopes,
@@ -44,7 +43,7 @@ GRANTS_WITH_STATUS = (
         select_alert_count(AlertState.ACKNOWLEDGED),
     )
     .join(ShareGrant, ShareGrant.owner_id == Profile.id)
-    .where(ShareGrant.state == GrantState.ACCEPTED)
+    .where(ShareGrant.viewer_id == bindparam("viewer_id"), ShareGrant.state == GrantState.ACCEPTED)
     .order_by(Profile.name, Profile.id)
 )
 
@@ -52,7 +51,7 @@ GRANTS_WITH_STATUS = (
 def list_shared_patients(viewer: Profile) -> Page[SharedPatient]:
     """Accept the viewer's pending invites, then return everyone she follows, as one page."""
     accept_invites(viewer)
-    rows = db.session.execute(GRANTS_WITH_STATUS.where(ShareGrant.viewer_id == viewer.id))
+    rows = db.session.execute(SELECT_SHARED_PATIENTS, {"viewer_id": viewer.id})
     patients = [
         SharedPatient(
             owner_id=owner.id,
@@ -67,10 +66,9 @@ def list_shared_patients(viewer: Profile) -> Page[SharedPatient]:
     ]
     record_reads(
         [
-            AuditTarget(patient.owner_id, AuditResource(scope))
+            target
             for patient in patients
-            for scope in (Scope.VITALS, Scope.ALERTS)
-            if scope in patient.scopes
+            for target in list_status_targets(patient.owner_id, patient.scopes)
         ]
     )
     return Page(patients, None)

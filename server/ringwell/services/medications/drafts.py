@@ -5,12 +5,14 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
+from sqlalchemy.orm import joinedload
+
 from ringwell.access import get_owned
 from ringwell.errors import ApiError
 from ringwell.models.drug import Drug
 from ringwell.models.medication import MAX_SUPPLY_UNITS, DoseUnit
 from ringwell.models.order import Order
-from ringwell.models.prescription import Prescription
+from ringwell.models.prescription import JOIN_DOCTOR_AND_ITEMS, Prescription
 from ringwell.services.medications.matching import is_same_product, parse_pack
 from ringwell.services.medications.queries import list_current_medications
 
@@ -34,7 +36,7 @@ class MedicationDraft:
 
 def get_prescription(prescription_id: uuid.UUID) -> Prescription:
     """Return the current patient's prescription, unless the doctor revoked it."""
-    prescription = get_owned(Prescription, prescription_id)
+    prescription = get_owned(Prescription, prescription_id, *JOIN_DOCTOR_AND_ITEMS)
     if prescription.revoked_at is not None:
         message = "Your doctor has withdrawn this prescription. Please ask before you take it."
         raise ApiError(409, "prescription_revoked", message)
@@ -44,7 +46,7 @@ def get_prescription(prescription_id: uuid.UUID) -> Prescription:
 def list_order_drafts(
     user_id: uuid.UUID, order_id: uuid.UUID, now: datetime
 ) -> list[MedicationDraft]:
-    order = get_owned(Order, order_id)
+    order = get_owned(Order, order_id, joinedload(Order.items))
     prescription = get_prescription(order.prescription_id) if order.prescription_id else None
     is_fresh = order.delivered_at is not None and now - order.delivered_at < FRESH_DELIVERY_PERIOD
     pack_counts = {item.drug: item.qty if is_fresh else 0 for item in order.items}

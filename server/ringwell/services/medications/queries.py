@@ -7,7 +7,7 @@ from datetime import date, datetime, timedelta
 from typing import Any
 
 from sqlalchemy import Row, bindparam, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload
 
 from ringwell.extensions import db
 from ringwell.local_time import get_local_date
@@ -24,6 +24,12 @@ SELECT_RECENT_MEDICATIONS = (
         Medication.user_id == bindparam("user_id"),
         Medication.stopped_at.is_(None) | (Medication.stopped_at > bindparam("stopped_after")),
     )
+    .order_by(Medication.created_at, Medication.id)
+)
+SELECT_CURRENT_MEDICATIONS = (
+    select(Medication)
+    .options(joinedload(Medication.drug))
+    .filter_by(user_id=bindparam("user_id"), stopped_at=None)
     .order_by(Medication.created_at, Medication.id)
 )
 SELECT_DOSE_RECORDS = (
@@ -73,9 +79,4 @@ def list_dose_records(user_id: uuid.UUID, first_date: date) -> Sequence[Row[Any]
 
 def list_current_medications(user_id: uuid.UUID) -> Sequence[Medication]:
     """Return the active and paused medicines, oldest first."""
-    return db.session.scalars(
-        select(Medication)
-        .options(selectinload(Medication.drug))
-        .filter_by(user_id=user_id, stopped_at=None)
-        .order_by(Medication.created_at, Medication.id)
-    ).all()
+    return db.session.scalars(SELECT_CURRENT_MEDICATIONS, {"user_id": user_id}).all()
