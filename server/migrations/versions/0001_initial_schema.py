@@ -157,6 +157,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_profile")),
         sa.UniqueConstraint("phone", name=op.f("uq_profile_phone")),
     )
+    op.create_index(op.f("ix_profile_created_at_id"), "profile", ["created_at", "id"], unique=False)
     op.create_table(
         "staff_member",
         sa.Column("id", sa.Uuid(), nullable=False),

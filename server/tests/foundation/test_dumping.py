@@ -24,7 +24,7 @@ class ParentSchema(Schema):
     clock_time = fields.Time("%H:%M")
     sex = fields.Enum(Sex, by_value=True)
     sex_name = fields.Enum(Sex, attribute="sex", dump_only=True)
-    values = fields.List(fields.Float())
+    points = fields.List(fields.Float())
     data = fields.Dict(keys=fields.String(), values=fields.String())
     child = fields.Nested(ChildSchema)
     children = fields.Nested(ChildSchema, many=True)
@@ -41,7 +41,7 @@ VALUES = {
     "day": date(2026, 3, 2),
     "clock_time": time(8, 30),
     "sex": Sex.FEMALE,
-    "values": [1, None],
+    "points": [1, None],
     "data": {"alertId": "a"},
     "child": SimpleNamespace(count=0),
     "children": [{"count": 2.0}],
