@@ -7,6 +7,12 @@ const GLUCOSE_LOW_LIMIT_MG_DL = 54;
 const GLUCOSE_HIGH_LIMIT_MG_DL = 400;
 export const MG_DL_PER_MMOL_L = 18.016;
 
+/** The limits in words, by measurement kind. */
+export const MEASUREMENT_LIMIT_TEXTS = {
+  blood_pressure: `A top number of ${SYSTOLIC_LIMIT} or more, or a bottom number of ${DIASTOLIC_LIMIT} or more`,
+  glucose: `Under ${GLUCOSE_LOW_LIMIT_MG_DL} mg/dL or over ${GLUCOSE_HIGH_LIMIT_MG_DL} mg/dL`,
+};
+
 /** Steps by alert kind. */
 export const SAFETY_STEPS = {
   bp_high: [

@@ -1,4 +1,5 @@
-import { LATEST_METRICS } from '../../content/latestVitals';
+import { MEASUREMENT_LIMIT_TEXTS } from '../../content/measurementSafety';
+import { MEASURES } from '../../content/measures';
 import { useAlertLimits } from '../../hooks/useAlerts';
 import { formatDate } from '../../utils/dates';
 import { AppText, ListRow, RowGroup, SectionTitle } from '../common';
@@ -12,18 +13,19 @@ const AlertLimitsCard = ({ timeZone }) => {
   const subtitles = {
     hr: `Over ${limits.hrHigh} bpm at rest, or under ${limits.hrLow}, for 10 minutes`,
     spo2: `Under ${limits.spo2Low}% three times in a row`,
+    ...MEASUREMENT_LIMIT_TEXTS,
   };
   return (
     <>
       <SectionTitle>When we alert you</SectionTitle>
       <RowGroup>
-        {Object.entries(LATEST_METRICS).map(([kind, { icon, tone, title }]) => (
+        {Object.entries(subtitles).map(([kind, subtitle]) => (
           <ListRow
             key={kind}
-            icon={icon}
-            tone={tone}
-            title={title}
-            subtitle={subtitles[kind]}
+            icon={MEASURES[kind].icon}
+            tone={MEASURES[kind].tone}
+            title={MEASURES[kind].title}
+            subtitle={subtitle}
           />
         ))}
         <ListRow
@@ -35,8 +37,8 @@ const AlertLimitsCard = ({ timeZone }) => {
       </RowGroup>
       <AppText variant="caption" align="center">
         {limits.setAt
-          ? `Set for you by ${limits.setByName ?? 'your doctor'} on ${formatDate(limits.setAt, timeZone)}.`
-          : 'These are the standard limits. A doctor can change them during a consultation.'}
+          ? `Heart and oxygen limits were set for you by ${limits.setByName ?? 'your doctor'} on ${formatDate(limits.setAt, timeZone)}.`
+          : 'These are the standard limits. A doctor can change the heart and oxygen ones during a consultation.'}
       </AppText>
     </>
   );
