@@ -1,7 +1,7 @@
 // Wording for reports.
 import { formatDuration } from '../utils/dates';
 import { abbreviateMonths, countDays, formatPeriod } from '../utils/periods';
-import { formatCount } from '../utils/text';
+import { formatCount, preventLineBreaks } from '../utils/text';
 import {
   describeChange,
   expandUnits,
@@ -97,7 +97,7 @@ export const formatReportSummary = report => {
     sleep && formatValue(sleep.avg, 'min'),
   ]
     .filter(Boolean)
-    .map(text => text.replaceAll(' ', '\u00a0'))
+    .map(preventLineBreaks)
     .join(' · ');
 };
 

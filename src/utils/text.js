@@ -19,6 +19,8 @@ const SPACE_BEFORE_UNIT_PATTERN = new RegExp(
 export const joinValuesToUnits = text =>
   text.replace(SPACE_BEFORE_UNIT_PATTERN, '$1\u00a0');
 
+export const preventLineBreaks = text => text.replaceAll(' ', '\u00a0');
+
 export const capitalize = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 const splitName = name =>

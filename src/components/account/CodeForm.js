@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { colors } from '../../theme';
 import { formatPhone } from '../../utils/phone';
+import { preventLineBreaks } from '../../utils/text';
 import { AppText, Button } from '../common';
 import { CodeField, createSubmitHandler, FormError } from '../forms';
 import ResendCodeButton from './ResendCodeButton';
@@ -42,9 +43,7 @@ const CodeForm = ({
     <>
       <AppText color={colors.textSecondary}>
         We texted a six-digit code to{' '}
-        <AppText weight="bold">
-          {formatPhone(phone).replace(/ /g, '\u00a0')}
-        </AppText>
+        <AppText weight="bold">{preventLineBreaks(formatPhone(phone))}</AppText>
         . It works for 10 minutes.
       </AppText>
       <CodeField

@@ -1,4 +1,5 @@
 import { useConfig } from '../../hooks/useConfig';
+import { preventLineBreaks } from '../../utils/text';
 import Button from './Button';
 import { callPhone } from './callPhone';
 
@@ -12,7 +13,7 @@ const EmergencyCallButton = ({
     <Button
       variant="danger"
       icon="phone"
-      label={`${prompt} Call ${emergencyNumber}`.trim()}
+      label={`${prompt} ${preventLineBreaks(`Call ${emergencyNumber}`)}`.trim()}
       onPress={() => callPhone(emergencyNumber)}
       style={style}
     />

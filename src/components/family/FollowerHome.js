@@ -2,6 +2,7 @@ import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { formatPhone } from '../../utils/phone';
+import { preventLineBreaks } from '../../utils/text';
 import {
   EmptyState,
   ListRow,
@@ -32,7 +33,7 @@ const FollowerHome = () => {
             icon="account-heart-outline"
             tone="heartRate"
             title="Waiting for an invitation"
-            message={`Ask your relative to open Family in Ringwell and invite ${formatPhone(phone)}. They will appear here by themselves.`}
+            message={`Ask your relative to open Family in Ringwell and invite ${preventLineBreaks(formatPhone(phone))}.`}
             actionLabel="Ask my relative"
             actionIcon="message-text-outline"
             onAction={requestInvitation}

@@ -1,7 +1,16 @@
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../theme';
 import { formatAge, formatTime } from '../../utils/dates';
 import { getFirstName } from '../../utils/text';
-import { Avatar, callPhone, IconButton, ListRow, RowGroup } from '../common';
+import {
+  AppText,
+  Avatar,
+  callPhone,
+  IconButton,
+  ListRow,
+  RowGroup,
+} from '../common';
 
 const describeRing = ({ name, vitals, timeZone }, now) => {
   if (!vitals) {
@@ -26,10 +35,6 @@ const PatientContactCard = ({ home }) => {
       <ListRow
         leading={<Avatar name={home.name} />}
         title={describeRing(home, now)}
-        subtitle={
-          isInOtherZone &&
-          `It is ${patientTime} for ${firstName}. All times here are ${firstName}’s.`
-        }
         action={
           <IconButton
             icon="phone"
@@ -39,8 +44,15 @@ const PatientContactCard = ({ home }) => {
           />
         }
       />
+      {isInOtherZone && (
+        <AppText variant="caption" style={styles.timeNote}>
+          {`It is ${patientTime} for ${firstName}. All times here are ${firstName}’s.`}
+        </AppText>
+      )}
     </RowGroup>
   );
 };
+
+const styles = StyleSheet.create({ timeNote: { paddingVertical: spacing.md } });
 
 export default PatientContactCard;

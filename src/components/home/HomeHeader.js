@@ -16,7 +16,7 @@ import {
   StatusPill,
   Touchable,
 } from '../common';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 const getGreeting = ({ timeZone, now }) => {
   const hour = toWallClock(now, timeZone).hour();

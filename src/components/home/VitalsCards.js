@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { spacing, useDisplay } from '../../theme';
 import SleepCard from './SleepCard';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import ValueCard from './ValueCard';
 
 /** The three cards of a `Vitals` payload. `onOpen` receives 'hr', 'spo2' or 'sleep'. */

@@ -45,13 +45,13 @@ const SafetyAdvice = ({ measurement, alertKind, isSaved, onClose }) => {
         />
         <MetricValue variant="title" text={formatMeasurement(measurement)} />
       </Card>
+      <EmergencyCallButton prompt={emergencyPrompt} />
       {!isSaved && (
         <Notice
           title="Not saved, so nobody has been told"
           message="Check that this matches your meter, unit included. If it does, follow these steps now and save it afterwards."
         />
       )}
-      <EmergencyCallButton prompt={emergencyPrompt} />
       <Card>
         <SafetySteps alertKind={alertKind} />
       </Card>

@@ -61,7 +61,7 @@ const AccessLogScreen = () => {
       <PagedList
         query={query}
         renderItem={renderEntry}
-        errorTitle="We couldn’t load this list"
+        errorTitle="We couldn’t load who viewed your data"
         header={
           query.data?.length > 0 && (
             <AppText color={colors.textSecondary}>

@@ -9,6 +9,7 @@ import {
   showToast,
   StatusPill,
 } from '../../components/common';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSignedInPhones, useSignOutPhone } from '../../hooks/usePrivacy';
 import { colors } from '../../theme';
@@ -20,6 +21,7 @@ const SignedInPhonesScreen = () => {
   const query = useSignedInPhones();
   const signOutPhone = useSignOutPhone();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
   const [chosenPhone, setChosenPhone] = useState(null);
 
   const handleChoose = phone => {
@@ -37,7 +39,7 @@ const SignedInPhonesScreen = () => {
 
   const renderPhone = ({ item: phone }) => (
     <ListRow
-      icon="cellphone"
+      icon={isCompact ? undefined : 'cellphone'}
       tone={phone.isCurrent ? 'primary' : 'neutral'}
       title={getPhoneName(phone)}
       subtitle={`Signed in ${formatDate(phone.createdAt)}`}

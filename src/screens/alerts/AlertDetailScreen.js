@@ -15,6 +15,7 @@ import {
   Screen,
   Skeleton,
 } from '../../components/common';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import {
   ALERT_KINDS,
   describeAlert,
@@ -35,9 +36,10 @@ const SKELETON = (
   </Card>
 );
 
-/** Returns the patient's buttons as `{inline, footer}`, with the emergency call kept in view. */
+/** Returns the patient's buttons as `{leading, inline, footer}`, with the emergency call kept in view. */
 const usePatientButtons = (alertId, alert) => {
-  const { isLarge } = useDisplay();
+  const { isLarge, isShort } = useDisplay();
+  const isCompact = useIsCompact();
   const isOnline = useIsOnline();
   const emergencyCall = (
     <EmergencyCallButton
@@ -45,13 +47,20 @@ const usePatientButtons = (alertId, alert) => {
     />
   );
   const askManager = <AskManagerButton alertId={alertId} />;
-  // Large text or the offline banner would push an inline call button off the screen.
-  const isCallInFooter = isLarge || !isOnline;
+  const acknowledge = alert?.state === 'open' && (
+    <AcknowledgeButton alertId={alertId} />
+  );
+  // The footer of a short screen scrolls with the content.
+  if (isShort) {
+    return { leading: emergencyCall, inline: askManager, footer: acknowledge };
+  }
+  // Large text, a small phone or the offline banner would push an inline call button off the screen.
+  const isCallInFooter = isLarge || isCompact || !isOnline;
   return {
     inline: isCallInFooter ? askManager : emergencyCall,
     footer: (
       <>
-        {alert?.state === 'open' && <AcknowledgeButton alertId={alertId} />}
+        {acknowledge}
         {isCallInFooter ? emergencyCall : askManager}
       </>
     ),
@@ -92,6 +101,7 @@ const AlertDetailScreen = ({ route, context }) => {
       onRefresh={query.refetch}
       footer={buttons.footer}
     >
+      {buttons.leading}
       <QueryState
         query={query}
         skeleton={SKELETON}

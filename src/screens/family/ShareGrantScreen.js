@@ -10,7 +10,7 @@ const ShareGrantScreen = ({ navigation, route }) => {
       title="Sharing"
       offlineMessage="You can change sharing when you’re back online."
     >
-      <QueryState query={grants} errorTitle="We couldn’t load this">
+      <QueryState query={grants} errorTitle="We couldn’t load what you share">
         {() =>
           grant ? (
             <ShareGrantForm grant={grant} />

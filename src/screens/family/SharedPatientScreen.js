@@ -1,5 +1,6 @@
 import { EmptyState, QueryState, Screen } from '../../components/common';
 import HomeSkeleton from '../../components/home/HomeSkeleton';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { describeVitals } from '../../content/latestVitals';
 import { useHome } from '../../hooks/useHome';
 import { useNow } from '../../hooks/useNow';
@@ -11,6 +12,7 @@ import SharedDashboard from './SharedDashboard';
 const SharedPatientScreen = ({ navigation, route }) => {
   const query = useHome(route.params.ownerId);
   const { isNarrow } = useDisplay();
+  const isCompact = useIsCompact();
   const now = useNow();
   const home = query.data;
 
@@ -30,7 +32,10 @@ const SharedPatientScreen = ({ navigation, route }) => {
   }
   return (
     <Screen
-      title={(isNarrow ? getFirstName(home?.name) : home?.name) || 'Family'}
+      title={
+        (isNarrow || isCompact ? getFirstName(home?.name) : home?.name) ||
+        'Family'
+      }
       readAloudText={
         home?.vitals &&
         describeVitals(home.vitals, { timeZone: home.timeZone, now })
@@ -41,7 +46,7 @@ const SharedPatientScreen = ({ navigation, route }) => {
       <QueryState
         query={query}
         skeleton={<HomeSkeleton />}
-        errorTitle="We couldn’t load this"
+        errorTitle="We couldn’t load your relative’s health"
       >
         {() => <SharedDashboard home={home} />}
       </QueryState>

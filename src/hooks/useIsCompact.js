@@ -1,8 +1,8 @@
-import { useDisplay } from '../../theme';
+import { useDisplay } from '../theme';
 
 const COMPACT_WIDTH = 385;
 
-/** Whether Home needs its shorter texts to fit the width. */
+/** Whether the screen is narrower than an ordinary phone's, after the system font scale. */
 export const useIsCompact = () => {
   const { width, fontScale } = useDisplay();
   return width / fontScale < COMPACT_WIDTH;
