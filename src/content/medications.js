@@ -5,7 +5,7 @@ import {
   getMinutesUntil,
   isSuperseded,
 } from '../utils/doses';
-import { formatCount, formatList } from '../utils/text';
+import { formatCount, formatList, getShortDoctorName } from '../utils/text';
 
 const DUE_NOW_MINUTES = 60;
 
@@ -180,8 +180,6 @@ export const describeMedications = (doses, lowMedications, now) =>
   ]
     .map(sentence => `${sentence}.`)
     .join(' ');
-
-const getShortDoctorName = name => name.replace(/^(Dr\.?) .* /, '$1 ');
 
 /** Returns the labels of the button for `renewal`, which is undefined until it has loaded. */
 export const getRenewalLabels = renewal => {

@@ -109,13 +109,9 @@ export const ORDER_STATES = {
 export const formatAddress = ({ line, city, postcode }) =>
   `${line}, ${city} ${postcode}`.trim();
 
-/** Keeps each amount of `text` on one line with its unit. */
-export const joinUnits = text =>
-  text.replace(/(\d) (?=mg|mcg|g\b|mL|units)/g, '$1\u00a0');
-
 /** Formats as "Metformin 500 mg × 2", with the count kept on one line. */
 export const formatLineTitle = (displayName, qty) =>
-  `${joinUnits(displayName)} ×\u00a0${qty}`;
+  `${displayName} ×\u00a0${qty}`;
 
 export const getDailyMedUrl = labelSetId =>
   `https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=${encodeURIComponent(labelSetId)}`;

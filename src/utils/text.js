@@ -8,7 +8,8 @@ export const formatList = items =>
     ? items.join('')
     : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 
-const UNIT_PATTERN = '(?:am|pm|bpm|mmHg|mmol|mg|mcg|mL|min|minutes|h)\\b';
+const UNIT_PATTERN =
+  '(?:am|pm|bpm|mmHg|mmol|mg|mcg|g|units|mL|min|minutes|h)\\b';
 const MONTH_PATTERN = 'Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec';
 const SPACE_BEFORE_UNIT_PATTERN = new RegExp(
   `(\\d) (?=${UNIT_PATTERN}|${MONTH_PATTERN})`,
@@ -30,6 +31,9 @@ const splitName = name =>
     .split(/\s+/);
 
 export const getFirstName = name => splitName(name)[0];
+
+/** Returns "Dr. Okafor" for "Dr. Ada Okafor". */
+export const getShortDoctorName = name => name.replace(/^(Dr\.?) .* /, '$1 ');
 
 /** Returns "AO" for "Dr. Ada Okafor". */
 export const getInitials = name => {

@@ -5,7 +5,7 @@ import { useCancelConsultation } from '../../hooks/useConsultations';
 import { useNow } from '../../hooks/useNow';
 import { colors } from '../../theme';
 import { formatDate, formatLongDate, formatTime } from '../../utils/dates';
-import { formatCount } from '../../utils/text';
+import { formatCount, getShortDoctorName } from '../../utils/text';
 import NotificationPrompt from '../account/NotificationPrompt';
 import { AppText, Button, GradientCard, Notice, StatusPill } from '../common';
 import ConfirmedAction from './ConfirmedAction';
@@ -25,7 +25,7 @@ const ConsultAgainButton = ({ doctor, complaint }) => {
     doctor.isAvailable && (
       <Button
         variant="outline"
-        label={`Ask ${doctor.name} again`}
+        label={`Ask ${getShortDoctorName(doctor.name)} again`}
         onPress={() =>
           navigation.navigate('NewConsultation', {
             doctorId: doctor.id,

@@ -6,7 +6,7 @@ import { useUsablePrescriptions } from '../../hooks/useOrders';
 import { colors, spacing } from '../../theme';
 import { formatDate, formatLongDate, formatTime } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
-import { AppText, Button, Card, Divider, StatusPill } from '../common';
+import { AppText, Button, Card, Divider, Notice, StatusPill } from '../common';
 
 const STATUSES = {
   valid: { label: 'Ready to order', icon: 'check', tone: 'primary' },
@@ -46,6 +46,7 @@ const useShownStatus = prescription => {
 const PrescriptionCard = ({ prescription }) => {
   const navigation = useNavigation();
   const status = useShownStatus(prescription);
+  const validityText = describeValidity(status, prescription);
   const prescriptionId = prescription.id;
 
   return (
@@ -84,10 +85,14 @@ const PrescriptionCard = ({ prescription }) => {
           )}
         </View>
       ))}
-      <Divider />
-      <AppText variant="caption">
-        {describeValidity(status, prescription)}
-      </AppText>
+      {status === 'revoked' ? (
+        <Notice tone="danger" message={validityText} />
+      ) : (
+        <>
+          <Divider />
+          <AppText variant="caption">{validityText}</AppText>
+        </>
+      )}
       {status === 'valid' && (
         <Button
           icon="cart-outline"

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { getConsultationParams, joinUnits } from '../../content/pharmacy';
+import { getConsultationParams } from '../../content/pharmacy';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import {
   drugRemoved,
@@ -59,7 +59,7 @@ const BlockCard = ({ line, canSaveForLater }) => {
           color={colors.danger}
           style={!isNarrow && styles.message}
         >
-          {joinUnits(block.message)}
+          {block.message}
         </AppText>
       </View>
       {remedy && <Button {...remedy} />}

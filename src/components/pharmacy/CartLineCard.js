@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { joinUnits } from '../../content/pharmacy';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { drugRemoved, savedForLaterChanged } from '../../store/cartSlice';
 import { spacing, useDisplay } from '../../theme';
@@ -20,7 +19,7 @@ const CartLineCard = ({ line, isPrescribed }) => {
       <LineRow
         drug={drug}
         qty={qty}
-        {...(!isSavedForLater && { title: joinUnits(drug.displayName) })}
+        {...(!isSavedForLater && { title: drug.displayName })}
         onPress={() => openRoute('DrugDetail', { drugId: drug.id })}
       >
         <DrugStatusPill drug={drug} isPrescribed={isPrescribed} />

@@ -1,11 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  getDrugBadge,
-  hasListedPrice,
-  joinUnits,
-} from '../../content/pharmacy';
+import { getDrugBadge, hasListedPrice } from '../../content/pharmacy';
 import { useFormatMoney } from '../../hooks/useConfig';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { drugAdded, selectCartQty } from '../../store/cartSlice';
@@ -36,7 +32,7 @@ const DrugRow = ({ drug, isPrescribed }) => {
     <View>
       <ListRow
         {...(!isCompact && getDrugBadge(drug))}
-        title={joinUnits(drug.displayName)}
+        title={drug.displayName}
         subtitle={
           namesIngredients
             ? drug.packLabel

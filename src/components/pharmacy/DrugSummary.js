@@ -1,9 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  getDrugBadge,
-  hasListedPrice,
-  joinUnits,
-} from '../../content/pharmacy';
+import { getDrugBadge, hasListedPrice } from '../../content/pharmacy';
 import { useFormatMoney } from '../../hooks/useConfig';
 import { colors, spacing, useDisplay } from '../../theme';
 import { AppText, Card, IconBadge, StatusPill } from '../common';
@@ -23,7 +19,7 @@ const DrugSummary = ({ drug, isPrescribed }) => {
           weight="bold"
           role="heading"
         >
-          {joinUnits(drug.displayName)}
+          {drug.displayName}
         </AppText>
         <AppText color={colors.textSecondary}>{drug.packLabel}</AppText>
       </View>

@@ -1,4 +1,4 @@
-import { joinUnits, ORDER_STATES } from '../../content/pharmacy';
+import { ORDER_STATES } from '../../content/pharmacy';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { formatCount, formatList } from '../../utils/text';
 import { AppText, ListRow } from '../common';
@@ -8,7 +8,7 @@ const MAX_NAMED_ITEM_COUNT = 2;
 const summarizeItems = items => {
   const names = items
     .slice(0, MAX_NAMED_ITEM_COUNT)
-    .map(item => joinUnits(item.displayName));
+    .map(item => item.displayName);
   const otherCount = items.length - names.length;
   return formatList(
     otherCount ? [...names, formatCount(otherCount, 'other')] : names,

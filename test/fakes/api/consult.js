@@ -59,6 +59,20 @@ export const buildConsultation = fields => ({
   ...fields,
 });
 
+const DETAIL_KEYS = [
+  'recordIds',
+  'includeHealthSummary',
+  'prescriptions',
+  'pendingPayment',
+  'refund',
+  'emergencyAdvice',
+];
+
+const toListItem = consultation =>
+  Object.fromEntries(
+    Object.entries(consultation).filter(([key]) => !DETAIL_KEYS.includes(key)),
+  );
+
 /** The routes of one consultation answer with `api.state.consultation`. */
 export default api => {
   api.state.doctors = [DOCTOR];
@@ -76,9 +90,9 @@ export default api => {
   );
   api.get('/consultations', ({ query }) =>
     createPage(
-      api.state.consultations.filter(
-        ({ closedAt }) => !closedAt === query.isOngoing,
-      ),
+      api.state.consultations
+        .filter(({ closedAt }) => !closedAt === query.isOngoing)
+        .map(toListItem),
     ),
   );
   api.post('/consultations', () => api.state.consultation);
