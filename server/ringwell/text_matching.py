@@ -11,7 +11,7 @@ from rapidfuzz.distance import OSA
 _REPLACEMENTS = {
     "breth": "breath", "breathin": "breathing", "breave": "breathe", "breeth": "breathe",
     "breef": "breathe", "blud": "blood", "sezure": "seizure", "tung": "tongue", "cnat": "cant",
-    "headake": "headache",
+    "headake": "headache", "enuff": "enough", "geting": "getting",
     "cheast": "chest", "chets": "chest", "droping": "drooping", "elefant": "elephant",
     "cannot": "cant", "canot": "cant", "cnt": "cant", "chst": "chest", "hart": "heart",
     "herts": "hurts", "hurtin": "hurting", "kil": "kill", "meds": "medicines", "n": "and",

@@ -37,7 +37,8 @@ _MEDICINE = (
 _CHANGE_VERB = (
     r"(?:(?:doubl|tripl|halv|increas|decreas|reduc|rais|lower|skip|stop|paus|cut|up|hold|withhold"
     r"|omit|discontinu|quit|drop|taper|wean|split|switch|swap|start|restart|begin|resum|delay)"
-    r"(?:e|ing|ping|ting)?|(?:come|coming|go|going|leave|stay|ease|back) off|leave out|bump)"
+    r"(?:e|ing|ping|ting)?|(?:come|coming|go|going|leave|stay|ease|back) off"
+    r"|(?:leave|miss) out|bump)"
 )
 _ORGAN = (
     r"(?:heart(?! rate)|valves?|arter(?:y|ies)|veins?|vessels?|lungs?|airways?|kidneys?|liver"
@@ -45,7 +46,7 @@ _ORGAN = (
 )
 _DEFECT = (
     r"(?:fail\w*|weak\w*|leak\w*|block\w*|clog\w*|narrow\w*|harden\w*|enlarged|damage\w*|fluid"
-    r"|water on|skipping"
+    r"|water on|skipping|trapped|pinched|(?:over|under)active"
     r"|inflam\w+|strain\w*|scar(?:red|ring)|collaps\w+|poor|faulty|problems?|trouble"
     r"|(?:not|isn['’]t|aren['’]t) (?:working|pumping))"
 )
@@ -55,14 +56,17 @@ _DOSE_PATTERNS = (
     rf"\b{_CHANGE_VERB} (?:[\w'’-]+ ){{0,3}}{_MEDICINE}\b",
     rf"\b{_MEDICINE} (?:\w+ ){{1,3}}(?:doubled|halved|increased|reduced|lowered|raised|stopped)\b",
     r"\b(?:stop|quit) taking\b|\btake (?:another|an extra|a second|one more|two more)"
-    r"(?: one)?(?! (?!if|when|after|at|in|now|tonight)\w)",
+    r"(?: one| half)?(?! (?!if|when|after|at|in|now|tonight)\w)",
     rf"\b(?:take|try|use|have|chew|swallow|inject|put|place|add) (?:{_QUANTITY}|some) "
     rf"(?:\w+ )?(?:of )?{_MEDICINE}\b",
     rf"\b{_MEDICINE} (?:more|less) (?:often|frequently)\b|\d (?:once|twice) daily\b",
     rf"\b(?:take|taking|{_MEDICINE}) (?:\w+ ){{0,3}}"
     r"(?:(?:once|twice|\w+ times) (?:a day|per day|daily)|every \w+ hours)\b",
     rf"\b{_MEDICINE} (?:of |to |is )?\d",
-    r"\btake (?:one|two|three|half|\d) (?:at|before|after|with|in the|every|each|tonight|now)\b",
+    r"\btake (?:one|two|three|half|\d) "
+    r"(?:at|before|after|with|in the|every|each|tonight|tomorrow|today|now|instead)\b",
+    rf"\btake (?:your |the )?{_MEDICINE} (?:with|at|before|after|in the)\b",
+    r"\b(?:spray|inhaler) (?:once|twice|\w+ times)\b",
 )
 _DIAGNOSIS_PATTERNS = (
     # Word endings that mark a medical condition; "diagnosis" and "prognosis" name none.
@@ -80,10 +84,12 @@ _DIAGNOSIS_PATTERNS = (
     r"|af|hypo|sciatica|lupus|eczema|psoriasis|concussion|fractures?|stones)\b",
     rf"\b(?:{_ORGAN} (?:\w+ ){{0,3}}{_DEFECT}|{_DEFECT} (?:\w+ ){{0,3}}{_ORGAN})\b",
     r"\b(?:have|has|having|suggests?|indicates?|signs? of|points? to) "
-    r"(?:an? )?(?:(?:high|low) blood (?:pressure|sugar)(?! reading)|irregular heart\w*|anxiety)\b",
+    r"(?:an? )?(?:(?:high|low) blood (?:pressure|sugar)(?! reading)|irregular heart\w*|anxiety"
+    r"|cold(?! \w)|bug)\b",
+    r"\b(?:low|lack of|short of) (?:iron|potassium|sodium|magnesium|vitamin|b12)\b",
     # The phrasing of a diagnosis, whatever condition follows.
-    r"\b(?:diagnosed|i suspect|a case of|symptoms? of|(?:is|are|like) classic|almost certainly"
-    r"|diagnosis is|suffer(?:s|ing)? from)\b",
+    r"\b(?:diagnosed|i suspect|a case of|symptoms? of|showing signs of|(?:is|are|like) classic"
+    r"|almost certainly|diagnosis is|suffer(?:s|ing)? from)\b",
 )
 _FORBIDDEN_PATTERN = re.compile(
     "|".join(f"(?:{pattern})" for pattern in (*_DOSE_PATTERNS, *_DIAGNOSIS_PATTERNS))
