@@ -13,6 +13,7 @@ import {
 import PayButton from '../../components/payment/PayButton';
 import PaymentSummary from '../../components/payment/PaymentSummary';
 import { REFUND_PROMISE } from '../../content/consultations';
+import { useConfig } from '../../hooks/useConfig';
 import { useCreateConsultation } from '../../hooks/useConsultations';
 import { usePayment } from '../../hooks/usePayment';
 
@@ -29,6 +30,7 @@ const COMPLAINT_RULES = {
 
 const NewConsultationForm = ({ title, doctor, initialComplaint }) => {
   const navigation = useNavigation();
+  const { emergencyNumber } = useConfig();
   const createConsultation = useCreateConsultation();
   const { control, handleSubmit, setError, setValue } = useForm({
     defaultValues: {
@@ -102,7 +104,7 @@ const NewConsultationForm = ({ title, doctor, initialComplaint }) => {
         name="complaint"
         rules={COMPLAINT_RULES}
         label="What do you need help with?"
-        hint="Say what has changed, and which medicines you need again. Not for emergencies."
+        hint={`Say what has changed, and which medicines you need again. In an emergency, call ${emergencyNumber}.`}
         multiline
         readOnly={payment.isSubmitting}
       />
