@@ -1,3 +1,4 @@
+import { transformResponses } from '../playwright/consultations';
 import { test } from '../playwright/fixtures';
 import { setClock, waitForText } from '../playwright/medications';
 import { pressButton } from '../playwright/signUp';
@@ -92,6 +93,21 @@ test('Running low, late reminders and offline', async ({
   await app.setOffline(true);
   await waitForText(page, 'Reminders still work');
   await app.captureScene('medicines-offline');
+});
+
+test('A long medicine name', async ({ app, page, server }) => {
+  const ruth = await server.createPatient({ seeds: ['medications'] });
+  await setClock(page, '12:05');
+  await transformResponses(page, '/medications', list => ({
+    ...list,
+    items: list.items.map(item => ({
+      ...item,
+      name: 'Valsartan / Hydrochlorothiazide 320 mg / 25 mg',
+    })),
+  }));
+  await app.open(ruth, 'Medications');
+  await waitForText(page, 'Renew with Dr. Okafor');
+  await app.captureScene('medicines-long-name');
 });
 
 test('No medicines', async ({ app, page, server }) => {

@@ -5,7 +5,7 @@ const SECTION_BADGES = {
   conditions: { icon: 'clipboard-pulse-outline', tone: 'primary' },
   allergies: { icon: 'alert-outline', tone: 'danger' },
   medicines: { icon: 'pill', tone: 'accent' },
-  ring: { icon: 'heart-pulse', tone: 'heartRate' },
+  ring: { icon: 'circle-double', tone: 'primary' },
   measurements: { icon: 'gauge', tone: 'bloodOxygen' },
   alerts: { icon: 'bell-outline', tone: 'danger' },
 };

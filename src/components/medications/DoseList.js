@@ -7,7 +7,7 @@ import {
   getDayPart,
 } from '../../content/medications';
 import { useServices } from '../../hooks/useServices';
-import { spacing } from '../../theme';
+import { spacing, useDisplay } from '../../theme';
 import { formatSpokenDuration } from '../../utils/dates';
 import { getMinutesUntil, isSuperseded } from '../../utils/doses';
 import {
@@ -30,6 +30,7 @@ const describeDose = ({ medication, time }) =>
   `${medication.name}, ${formatDoseTime(time)}`;
 
 const DoseRow = ({ dose, now, isPast, onTake, onSkip, onUndo }) => {
+  const { isCompact } = useDisplay();
   const { icon, tone } = getDayPart(dose.time);
   const dueTime = isPast ? formatDoseTime(dose.time) : formatDueTime(dose, now);
   const rowProps = {
@@ -44,11 +45,13 @@ const DoseRow = ({ dose, now, isPast, onTake, onSkip, onUndo }) => {
     return (
       <ListRow
         {...rowProps}
-        value={<StatusPill {...pill} />}
+        value={!isCompact && <StatusPill {...pill} />}
         aria-label={`${describeDose(dose)}: ${pill.label}. Undo`}
         showChevron={false}
         onPress={onUndo}
-      />
+      >
+        {isCompact && <StatusPill {...pill} style={styles.stackedPill} />}
+      </ListRow>
     );
   }
   // A past dose is only logged afterwards: "Take" would invite a double dose.
@@ -148,6 +151,7 @@ const DoseList = ({ doses, now, isPastDay = false }) => {
 };
 
 const styles = StyleSheet.create({
+  stackedPill: { marginTop: spacing.xs },
   skipButton: { paddingHorizontal: spacing.sm },
 });
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { DOSE_UNITS, formatRunOut } from '../../content/medications';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, useDisplay } from '../../theme';
 import { getDaysLeft } from '../../utils/doses';
 import { formatCount } from '../../utils/text';
 import { AppText, Card, ListRow } from '../common';
@@ -10,10 +10,11 @@ import SupplyBar from './SupplyBar';
 
 const LowSupplyCard = ({ medication, now }) => {
   const openRoute = useOpenRoute();
+  const { isCompact } = useDisplay();
   return (
     <Card style={styles.card}>
       <ListRow
-        icon={DOSE_UNITS[medication.unit].icon}
+        icon={!isCompact && DOSE_UNITS[medication.unit].icon}
         tone="heartRate"
         title={medication.name}
         subtitle={formatRunOut(medication, now)}

@@ -27,6 +27,8 @@ const UnpaidConsultation = ({ consultation, paymentState }) => {
 
   return (
     <Screen
+      // A new key scrolls to the top, where a pending payment is shown.
+      key={payment.pendingPayment?.id}
       title="Consultation"
       offlineMessage="Your request is saved. You can pay when you’re back online."
       footer={!payment.pendingPayment && <PayButton payment={payment} />}

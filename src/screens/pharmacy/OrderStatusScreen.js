@@ -76,6 +76,8 @@ const OrderView = ({ query, navigation }) => {
 
   return (
     <Screen
+      // A new key scrolls to the top, where a pending payment is shown.
+      key={payment.pendingPayment?.id}
       title={TITLE}
       onRefresh={query.refetch}
       offlineMessage={
