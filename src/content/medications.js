@@ -166,9 +166,24 @@ export const describeToday = (doses, now) => {
 
 const SPOKEN_STATUSES = { taken: ', taken', skipped: ', skipped', open: '' };
 
+/** Returns one sentence per listed medicine whose prescription was revoked. */
+export const describeRevocations = medications =>
+  medications
+    .filter(
+      ({ state, isPrescriptionRevoked }) =>
+        isPrescriptionRevoked && state !== 'stopped',
+    )
+    .map(
+      ({ name }) => `${name}: prescription withdrawn, please ask your doctor`,
+    );
+
 /** The read-aloud text of My medicines. */
-export const describeMedications = (doses, lowMedications, now) =>
+export const describeMedications = (
+  { medications, doses, lowMedications },
+  now,
+) =>
   [
+    ...describeRevocations(medications),
     describeToday(doses, now) ?? 'No doses today',
     ...doses.map(
       dose =>

@@ -7,7 +7,7 @@ import { useServices } from './useServices';
 
 const ROUTES_BY_KIND = {
   ordered: ({ orderId }) => ['OrderStatus', { orderId }],
-  cart: () => ['Cart'],
+  cart: () => ['Checkout'],
   consulting: ({ consultationId }) => ['Consultation', { consultationId }],
   consultation: ({ doctorId, complaint }) => [
     'NewConsultation',
@@ -32,6 +32,8 @@ export const useRenewal = medication => {
       queryClient.setQueryData(queryKey, current);
       if (current.kind === 'cart') {
         dispatch(cartFilled([{ drug: current.drug, qty: current.qty }]));
+        // Checkout opens on top, so Pay is the next tap and Back leads to the cart.
+        openRoute('Cart');
       }
       openRoute(...ROUTES_BY_KIND[current.kind](current, medication));
     },

@@ -49,15 +49,17 @@ const buildReminder = ({ id, at, time, openCount }, isLast) => ({
 });
 
 /**
- * Returns the next `reminders`, the ids of today's answered ones, and the ids of today's overdue
- * ones, which Android may still be about to deliver.
+ * Returns the next `reminders`, and from yesterday and today the ids of the answered ones and of
+ * the overdue ones, which Android may still be about to deliver.
  * @param {import('../utils/doses').DosePlan} plan
  */
 export const planDoseReminders = (plan, timeZone, now) => {
   const today = toLocalDate(now, timeZone);
   const isUpcoming = ({ at, openCount }) => openCount > 0 && at > now;
-  const todaysMoments = listDoseMoments(plan, today, today, timeZone);
-  const upcoming = todaysMoments.filter(isUpcoming);
+  const recentMoments = [addDays(today, -1), today].flatMap(date =>
+    listDoseMoments(plan, date, today, timeZone),
+  );
+  const upcoming = recentMoments.filter(isUpcoming);
   for (
     let dayOffset = 1;
     dayOffset <= HORIZON_DAY_COUNT && upcoming.length < MAX_REMINDER_COUNT;
@@ -69,7 +71,7 @@ export const planDoseReminders = (plan, timeZone, now) => {
     );
   }
   const listIds = predicate =>
-    todaysMoments.filter(predicate).map(({ id }) => id);
+    recentMoments.filter(predicate).map(({ id }) => id);
   return {
     reminders: upcoming
       .slice(0, MAX_REMINDER_COUNT)

@@ -65,6 +65,16 @@ describe('planDoseReminders', () => {
     expect(instant).toBe('2027-11-01T01:30');
   });
 
+  test('an alarm that is overdue since before midnight is kept', () => {
+    const { overdueIds } = planDoseReminders(
+      { medications: [buildMedication({ times: ['23:55'] })], records: [] },
+      'UTC',
+      Date.parse('2027-03-02T00:02:00Z'),
+    );
+
+    expect(overdueIds).toEqual(['dose:2027-03-01T23:55:00.000Z']);
+  });
+
   test('a weekly medicine reminds only on its weekday', () => {
     const schedules = [buildSchedule(['08:00'], { weekdays: [7] })];
 

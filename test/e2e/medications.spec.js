@@ -14,16 +14,22 @@ import { pressButton } from '../playwright/signUp';
 const pressMatchingButton = (page, name) =>
   page.getByRole('button', { name }).click();
 
+/** Returns the id of the closed consultation. */
+const createPrescription = async (server, patient) => {
+  const consultationId = await createConsultation(server, patient);
+  await payConsultation(server, patient, consultationId);
+  await runDoctorAction(server, patient, 'reply_as_doctor');
+  await runDoctorAction(server, patient, 'prescribe_and_close');
+  return consultationId;
+};
+
 test('a prescription becomes an order, reminders, a low supply and a renewal', async ({
   app,
   page,
   server,
 }) => {
   const ruth = await server.createPatient({ seeds: ['address'] });
-  const consultationId = await createConsultation(server, ruth);
-  await payConsultation(server, ruth, consultationId);
-  await runDoctorAction(server, ruth, 'reply_as_doctor');
-  await runDoctorAction(server, ruth, 'prescribe_and_close');
+  const consultationId = await createPrescription(server, ruth);
   await app.open(ruth, 'Consultation', { consultationId });
 
   await test.step('order the prescription', async () => {
@@ -98,6 +104,25 @@ test('large mode renews in three taps from Home', async ({
   await pressMatchingButton(page, /^Pay/);
 
   await waitForText(page, 'Waiting for Dr. Ada Okafor');
+});
+
+test('large mode renews through the cart in three taps from Home', async ({
+  app,
+  page,
+  server,
+}) => {
+  const ruth = await server.createPatient({
+    seeds: ['address', 'medications'],
+    displayMode: 'large',
+  });
+  await createPrescription(server, ruth);
+  await app.open(ruth);
+
+  await page.getByRole('tab', { name: 'Pharmacy' }).click();
+  await pressButton(page, 'Renew: Amlodipine 5 mg');
+  await pressMatchingButton(page, /^Pay/);
+
+  await waitForText(page, 'Set dose reminders');
 });
 
 test('a dose answered offline reaches the server once', async ({

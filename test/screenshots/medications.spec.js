@@ -35,6 +35,22 @@ test('My medicines, the week and one medicine', async ({
   await app.captureScene('medicine-stop');
 });
 
+test('A withdrawn prescription', async ({ app, page, server }) => {
+  await transformResponses(page, '/medications', list => ({
+    ...list,
+    items: list.items.map((item, index) => ({
+      ...item,
+      isPrescriptionRevoked: index === 0,
+    })),
+  }));
+  await app.open(
+    await server.createPatient({ seeds: ['medications'] }),
+    'Medications',
+  );
+  await waitForText(page, 'has withdrawn the prescription');
+  await app.captureScene('medicines-withdrawn');
+});
+
 test('Adding a medicine by hand', async ({ app, page, server }) => {
   await app.open(
     await server.createPatient({ seeds: ['medications'] }),

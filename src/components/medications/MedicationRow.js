@@ -24,6 +24,14 @@ const MedicationRow = ({ medication, now }) => {
       {medication.runsOutOn && (
         <AppText variant="caption">{formatDaysLeft(medication, now)}</AppText>
       )}
+      {medication.isPrescriptionRevoked && (
+        <StatusPill
+          label="Prescription withdrawn"
+          icon="alert"
+          tone="danger"
+          style={styles.pill}
+        />
+      )}
       {isPaused && (
         <StatusPill
           label="Paused"

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { describeToday } from '../../content/medications';
+import { describeRevocations, describeToday } from '../../content/medications';
 import { useMedicationsToday } from '../../hooks/useMedications';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { formatCount } from '../../utils/text';
@@ -9,8 +9,9 @@ import LowSupplyRow from './LowSupplyRow';
 /** For a `RowGroup` on Home and the Pharmacy tab: "My medicines", then each one that is running low. */
 const MedicineRows = () => {
   const openRoute = useOpenRoute();
-  const { doses, lowMedications, now } = useMedicationsToday();
+  const { query, doses, lowMedications, now } = useMedicationsToday();
   const facts = [
+    ...describeRevocations(query.data?.medications ?? []),
     describeToday(doses, now),
     lowMedications.length > 0 &&
       `${formatCount(lowMedications.length, 'medicine')} running low`,

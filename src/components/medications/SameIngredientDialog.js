@@ -12,7 +12,7 @@ const SameIngredientDialog = ({
   <ConfirmDialog
     visible={visible}
     title={`Does this replace ${formatList(medicationNames)}?`}
-    message={`${name.trim()} ${medicationNames.includes(name.trim()) ? 'is already on your list' : 'has the same active ingredient'}, so taking both could be a double dose. Replacing stops the old reminders.`}
+    message={`${name.trim()} ${medicationNames.includes(name.trim()) ? 'is already on your list' : 'seems to have the same active ingredient'}, so taking both could be a double dose. Replacing stops the old reminders.`}
     confirmLabel="Yes, replace it"
     cancelLabel="Go back"
     onConfirm={() => onAnswer('replace')}

@@ -8,10 +8,11 @@ import {
   showToast,
 } from '../../components/common';
 import InstructionsCard from '../../components/medications/InstructionsCard';
-import ReviewNotice from '../../components/medications/ReviewNotice';
+import MedicationNotices from '../../components/medications/MedicationNotices';
 import StateActions from '../../components/medications/StateActions';
 import SupplyCard from '../../components/medications/SupplyCard';
 import {
+  describeRevocations,
   formatAmount,
   formatDoseTime,
   formatWeekdays,
@@ -73,12 +74,16 @@ const MedicationDetailScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={TITLE}
-      readAloudText={`${medication.name}. ${medication.instructions ?? ''}`}
+      readAloudText={[
+        ...describeRevocations([medication]),
+        medication.name,
+        medication.instructions,
+      ].join('. ')}
       offlineMessage="You can make changes when you’re back online."
       onRefresh={query.refetch}
     >
       <InstructionsCard medication={medication} />
-      {medication.needsReview && <ReviewNotice medication={medication} />}
+      <MedicationNotices medication={medication} />
       {medication.state === 'paused' && (
         <Notice
           icon="pause"

@@ -12,11 +12,12 @@ import {
   SkeletonRows,
 } from '../../components/common';
 import DoseList from '../../components/medications/DoseList';
+import LastNightsDoses from '../../components/medications/LastNightsDoses';
 import LowSupplyCard from '../../components/medications/LowSupplyCard';
+import MedicationNotices from '../../components/medications/MedicationNotices';
 import MedicationRow from '../../components/medications/MedicationRow';
 import OrderDrafts from '../../components/medications/OrderDrafts';
 import ReminderNotices from '../../components/medications/ReminderNotices';
-import ReviewNotice from '../../components/medications/ReviewNotice';
 import WeekCard from '../../components/medications/WeekCard';
 import { describeMedications } from '../../content/medications';
 import { useMedicationsToday } from '../../hooks/useMedications';
@@ -78,12 +79,11 @@ const MedicationsScreen = ({ navigation, route }) => {
     return (
       <>
         <ReminderNotices />
-        {medications
-          .filter(({ needsReview }) => needsReview)
-          .map(medication => (
-            <ReviewNotice key={medication.id} medication={medication} />
-          ))}
+        {medications.map(medication => (
+          <MedicationNotices key={medication.id} medication={medication} />
+        ))}
         {!isCompact && weekCard}
+        <LastNightsDoses plan={plan} today={today} now={now} />
         <TodaysDoses doses={doses} now={now} />
         {isCompact && weekCard}
         {lowMedications.length > 0 && <SectionTitle>Running low</SectionTitle>}
@@ -127,7 +127,10 @@ const MedicationsScreen = ({ navigation, route }) => {
       }
       readAloudText={
         query.data?.medications.length > 0 &&
-        describeMedications(doses, lowMedications, now)
+        describeMedications(
+          { doses, lowMedications, medications: query.data.medications },
+          now,
+        )
       }
       offlineMessage="Reminders still work, and the doses you mark are saved."
       onRefresh={query.refetch}

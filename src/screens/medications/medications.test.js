@@ -59,6 +59,30 @@ describe('My medicines', () => {
     expect(screen.getAllByRole('button', { name: /^Take:/ })).toHaveLength(1);
   });
 
+  test('an answer after midnight is recorded for last night', async () => {
+    jest.setSystemTime(new Date(2027, 2, 2, 0, 10));
+    const { api, user } = await renderList({ times: ['23:30'] });
+
+    await user.press(await findButton('Took it: Amlodipine 5 mg, 11:30 pm'));
+
+    await waitFor(() => expect(listSentStatuses(api)).toEqual(['taken']));
+    expect(api.requests.find(({ body }) => body?.date).body.date).toBe(
+      '2027-03-01',
+    );
+  });
+
+  test('a revoked prescription shows a warning and keeps its doses', async () => {
+    await renderList({ isPrescriptionRevoked: true });
+
+    expect(
+      await screen.findByText(
+        'Dr. Ada Okafor has withdrawn the prescription for Amlodipine 5 mg',
+      ),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/^Please ask the doctor/)).toBeOnTheScreen();
+    expect(await findButton(/^Take:/)).toBeEnabled();
+  });
+
   test('seven days left offers a filled-in consultation', async () => {
     const { api, user, getOpenedRoute } = await renderList({
       runsOutOn: '2027-03-08',

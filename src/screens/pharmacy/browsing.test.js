@@ -40,6 +40,21 @@ describe('Pharmacy', () => {
     ).toEqual(['', 'asprin']);
   });
 
+  test('the searchText parameter fills the field and is searched for', async () => {
+    const { api } = await renderWithState(
+      PharmacyScreen,
+      {},
+      { params: { searchText: 'Fish oil' } },
+    );
+
+    expect(screen.getByLabelText('Search medicines')).toHaveDisplayValue(
+      'Fish oil',
+    );
+    await waitFor(() =>
+      expect(api.findRequests('GET', '/drugs').at(-1).query.q).toBe('Fish oil'),
+    );
+  });
+
   test('the plus button puts one pack in the cart', async () => {
     const { services, user } = await renderWithState(PharmacyScreen, {});
 
