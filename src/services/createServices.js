@@ -13,6 +13,7 @@ import { createPushService } from './PushService';
 import { createQueryCacheHandler, createQueryClient } from './queryCache';
 import { createRingService } from './ring/RingService';
 import { createSession } from './session';
+import { createSignedOutNotifier } from './signedOutNotification';
 import { cacheMessage } from './threadCache';
 
 const RING_QUERY_KEYS = [['home'], ['trends'], ['alerts']];
@@ -137,6 +138,7 @@ export const createServices = (adapters, config, transports = {}) => {
   session.addAccountHandler(outbox);
   session.addAccountHandler(doseLog);
   session.addAccountHandler({ stop: () => notifications.cancelAll() });
+  session.addAccountHandler(createSignedOutNotifier(notifications));
 
   return {
     ...adapters,

@@ -16,6 +16,7 @@ const RENEWAL_AGE_MS = 24 * 60 * 60_000;
  * @property {(userId: string) => unknown} [start] After sign-in, and at launch when signed in.
  * @property {(userId: string) => unknown} [clear] On sign-out and deletion, before `stop`; not after a 401.
  * @property {(userId: string) => unknown} [stop] Whenever the session ends.
+ * @property {(userId: string) => unknown} [expire] After a 401, once every handler has stopped.
  * @property {(userId: string) => number | Promise<number>} [countUnsent] Items that sign-out would lose.
  */
 
@@ -119,9 +120,13 @@ export const createSession = ({
       return enqueueTransition(async () => {
         if (userId && userId === getUserId()) {
           await endAccount(sessionExpired());
+          await callHandlers('expire', userId);
         }
       });
     },
+
+    /** Resolves once the transitions that are already queued have finished. */
+    waitForTransitions: () => enqueueTransition(() => {}),
 
     /** Erases the account's data from the phone, then revokes the token if the server is reachable. */
     signOut: async () => {

@@ -17,6 +17,7 @@ const runBackgroundSteps = async services => {
       backgroundSteps.map(step => step(services).catch(reportError)),
     );
     // The system may suspend the process as soon as the run resolves.
+    await session.waitForTransitions();
     await persistor.flush();
   }
 };

@@ -2,7 +2,7 @@
 import { v4 as createUuid } from 'uuid';
 import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { createRingSimulator } from '../../../../dev/fakes/ringSimulator';
-import { createFakeApi } from '../../../../test/fakes/createFakeApi';
+import { abort, createFakeApi } from '../../../../test/fakes/createFakeApi';
 import { createFakeSocket } from '../../../../test/fakes/createFakeSocket';
 import { createServices } from '../../createServices';
 import { startBackgroundSync } from '../backgroundSync';
@@ -160,6 +160,14 @@ it('completes while the server is unreachable', async () => {
   await signIn();
   api.isReachable = false;
   expect(await runHeadlessTask()).toEqual([]);
+});
+
+it('notifies of a 401 before the run completes', async () => {
+  await signIn();
+  api.get('/notifications', () =>
+    abort(401, 'unauthorized', 'Please sign in.'),
+  );
+  expect(await runHeadlessTask()).toEqual(['signed-out']);
 });
 
 it('sends no request while signed out', async () => {
