@@ -72,7 +72,7 @@ export const listReportRows = ({ period, stats, glucoseUnit }) =>
       const unit = MEASURES[kind].unit ?? glucoseUnit;
       const isAverage = primary.count > 1;
       const spread = secondary
-        ? `Top number ${formatRange(primary, unit).replace(` ${unit}`, '')}`
+        ? `Top number ${preventLineBreaks(formatRange(primary, unit).replace(` ${unit}`, ''))}`
         : formatRange(primary, unit);
       return {
         kind,

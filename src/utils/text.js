@@ -9,7 +9,7 @@ export const formatList = items =>
     : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 
 const UNIT_PATTERN =
-  '(?:am|pm|bpm|mmHg|mmol|mg|mcg|g|units|mL|min|minutes|h)\\b';
+  '(?:am|pm|bpm|mmHg|mmol|mg|mcg|g|units|mL|min|minutes|seconds|h)\\b';
 const MONTH_PATTERN = 'Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec';
 const SPACE_BEFORE_UNIT_PATTERN = new RegExp(
   `(\\d) (?=${UNIT_PATTERN}|${MONTH_PATTERN})`,

@@ -95,6 +95,8 @@ for (const { scene, name, params, path } of ROUTES) {
 
     await app.failRequests(path);
     await app.setOffline(false);
+    // The socket's reconnection refetches the query, which would replace the error with a skeleton.
+    await app.waitUntilSignedIn();
     await waitUntilVisible(page.getByRole('button', { name: 'Try again' }));
     await app.captureScene(`${scene}-error`);
   });

@@ -61,7 +61,7 @@ test('pairing scan and connection', async ({ app, page, server }) => {
   await captureWhenVisible(app, '2 rings found', 'pairing-scan');
   await pressButton(page, 'I can’t see my ring');
   await captureWhenVisible(app, 'Wake it up', 'pairing-help');
-  await pressButton(page, 'Close');
+  await pressButton(page, /^Close$/);
   await pressButton(page, /R02_4C1A/);
   await captureWhenVisible(app, /Connecting to/, 'pairing-connecting');
 });

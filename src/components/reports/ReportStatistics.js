@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatNumber, MEASURES } from '../../content/measures';
 import { listReportRows } from '../../content/reports';
 import { getMeasureColor } from '../../content/trends';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing, useDisplay } from '../../theme';
 import { AppText, ListRow, RowGroup } from '../common';
 import MetricValue from '../home/MetricValue';
@@ -12,13 +13,15 @@ const ICON_COLUMN_WIDTH = 56;
 
 const StatisticsRow = ({ row }) => {
   const { isNarrow } = useDisplay();
+  // On a small phone the title and the value need the icon's width.
+  const hasIcon = !useIsCompact();
   const { kind, unit, avg, secondaryAvg, isAverage, spread, change } = row;
   const { title, icon, tone } = MEASURES[kind];
   const number = formatNumber(avg, unit, secondaryAvg);
   return (
     <View accessible>
       <ListRow
-        icon={icon}
+        icon={hasIcon ? icon : undefined}
         tone={tone}
         title={title}
         subtitle={spread}
@@ -33,7 +36,7 @@ const StatisticsRow = ({ row }) => {
         }
       />
       {change && (
-        <View style={[styles.change, !isNarrow && styles.indented]}>
+        <View style={[styles.change, hasIcon && !isNarrow && styles.indented]}>
           <NoteLine
             {...change}
             variant="caption"
