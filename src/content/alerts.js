@@ -1,11 +1,11 @@
 // Wording for alerts. A `context` is `{timeZone, now, patientName?}`; with `patientName` the text
 // addresses a family viewer.
 import { formatDuration, getDayOffset, toWallClock } from '../utils/dates';
+import { MINUTE_MS } from '../utils/timeUnits';
 import { formatMeasurementTime } from './latestVitals';
 import { MG_DL_PER_MMOL_L } from './measurementSafety';
 import { expandUnits, formatValue as formatQuantity } from './measures';
 
-const MINUTE_MS = 60_000;
 const NIGHT_END_HOUR = 6;
 
 const HEART_RATE = {

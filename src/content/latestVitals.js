@@ -6,8 +6,7 @@ import {
   formatTime,
   getDayOffset,
 } from '../utils/dates';
-
-const HOUR_MS = 60 * 60_000;
+import { HOUR_MS } from '../utils/timeUnits';
 
 export const LATEST_METRICS = {
   hr: {

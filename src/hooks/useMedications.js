@@ -124,9 +124,11 @@ export const useDoseReminders = permission => {
   const services = useServices();
   const { data: plan } = useDosePlan();
   useEffect(() => {
-    const reschedule = () =>
+    const rescheduleReminders = () =>
       scheduleDoseReminders(services).catch(services.reportError);
-    reschedule();
-    return focusManager.subscribe(isFocused => isFocused && reschedule());
+    rescheduleReminders();
+    return focusManager.subscribe(
+      isFocused => isFocused && rescheduleReminders(),
+    );
   }, [services, plan, permission]);
 };

@@ -1,11 +1,11 @@
 import { createTestServices } from '../../test/createTestServices';
 import { buildFollowUp } from '../../test/fakes/api/care';
+import { HOUR_MS } from '../utils/timeUnits';
 import {
   buildFollowUpReminders,
   refreshFollowUpReminders,
 } from './followUpReminders';
 
-const HOUR_MS = 60 * 60_000;
 const NOW = Date.parse('2026-03-03T09:00:00Z');
 
 const buildDueIn = hourCount =>

@@ -15,16 +15,16 @@ const listUnsent = services => selectOutboxMessages(services.store.getState());
 
 /** Makes the next POST run `handler` instead of the ordinary route. */
 const overrideNextPost = (api, handler) => {
-  const store = ({ body }) => storeManagerMessage(api.state, body);
+  const storeMessage = ({ body }) => storeManagerMessage(api.state, body);
   api.post(PATH, request => {
-    api.post(PATH, store);
-    return handler(() => store(request));
+    api.post(PATH, storeMessage);
+    return handler(() => storeMessage(request));
   });
 };
 
 const loseNextResponse = api =>
-  overrideNextPost(api, store => {
-    store();
+  overrideNextPost(api, storeMessage => {
+    storeMessage();
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
   });
 

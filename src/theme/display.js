@@ -39,7 +39,7 @@ const scaleTypography = typeScale =>
   );
 
 /** @returns {Display} */
-export const getDisplay = ({ displayMode, width, height, fontScale }) => {
+const getDisplay = ({ displayMode, width, height, fontScale }) => {
   const isLarge = displayMode === 'large';
   const typeScale = isLarge ? LARGE_TYPE_SCALE : 1;
   const combinedScale = typeScale * fontScale;

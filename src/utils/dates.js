@@ -3,11 +3,11 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { formatCount } from './text';
+import { MINUTE_MS } from './timeUnits';
 
 dayjs.extend(utc);
 
 const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const MINUTE_MS = 60_000;
 const formattersByTimeZone = new Map();
 
 export const getDeviceTimeZone = () =>

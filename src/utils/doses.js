@@ -16,7 +16,7 @@ import { addDays, getDayOffset, toWallClock } from './dates';
 
 /** @typedef {{medications: Medication[], records: DoseRecord[]}} DosePlan */
 
-export const LOW_SUPPLY_DAY_COUNT = 7;
+const LOW_SUPPLY_DAY_COUNT = 7;
 const WEEK_DAY_COUNT = 7;
 
 export const getDoseKey = ({ doseTimeId, date }) => `${doseTimeId}:${date}`;

@@ -1,6 +1,5 @@
 import { toWallClock } from './dates';
-
-const DAY_MS = 24 * 60 * 60_000;
+import { DAY_MS } from './timeUnits';
 
 /**
  * Returns the Date at which clocks in `timeZone` show `time` ('HH:mm') on `localDate`. A repeated

@@ -3,7 +3,7 @@ import { createSpotReading } from '../../src/services/readings/createReading';
 import { mergeLatestReadings } from '../../src/services/readings/latestReadings';
 import { INITIAL_RING_STATE } from '../../src/services/ring/RingService';
 
-export const FAKE_RING = {
+const FAKE_RING = {
   bleId: 'fake-ring',
   name: 'R02_4C1A',
   rssi: -50,

@@ -10,7 +10,7 @@ export const NETWORK_ERROR = new ApiError({
  * included, and fails each request while `error` is set.
  */
 export const createRecordingHttp = () => {
-  const respond = async getData => {
+  const createResponse = async getData => {
     if (http.error) {
       throw http.error;
     }
@@ -35,10 +35,10 @@ export const createRecordingHttp = () => {
     device: null,
     batches: [],
     spo2Limit: 90,
-    get: path => respond(getHandlers[path]),
-    post: (path, body) => respond(() => postHandlers[path](body)),
+    get: path => createResponse(getHandlers[path]),
+    post: (path, body) => createResponse(() => postHandlers[path](body)),
     delete: () =>
-      respond(() => {
+      createResponse(() => {
         http.device = null;
       }),
     listReadings: kind =>

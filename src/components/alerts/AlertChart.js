@@ -2,9 +2,9 @@ import { ALERT_KINDS, formatAlertSummary } from '../../content/alerts';
 import { LATEST_METRICS } from '../../content/latestVitals';
 import { tones } from '../../theme';
 import { formatTime } from '../../utils/dates';
+import { MINUTE_MS } from '../../utils/timeUnits';
 import LineChart from '../charts/LineChart';
 
-const MINUTE_MS = 60_000;
 const MAX_GAPS_MS = { hr: 20 * MINUTE_MS, spo2: 120 * MINUTE_MS };
 
 /** The readings around the alert's episode, which is tinted. */

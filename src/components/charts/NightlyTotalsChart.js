@@ -1,5 +1,6 @@
 import { Rect } from 'react-native-svg';
 import { colors } from '../../theme';
+import { DAY_MS } from '../../utils/timeUnits';
 import ChartFrame from './ChartFrame';
 import { createScale, getAxisTicks } from './chartGeometry';
 import HorizontalLines from './HorizontalLines';
@@ -7,7 +8,6 @@ import { useChartLayout } from './useChartLayout';
 
 const PLOT_HEIGHT = 150;
 const BAR_WIDTH_RATIO = 0.62;
-const DAY_MS = 24 * 60 * 60_000;
 
 const formatHours = hours => `${hours} h`;
 

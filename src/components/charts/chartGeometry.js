@@ -106,7 +106,7 @@ export const findNearestIndex = (targets, x) => {
   return distances.indexOf(Math.min(...distances));
 };
 
-export const clamp = (value, lowest, highest) =>
+const clampValue = (value, lowest, highest) =>
   Math.min(Math.max(value, lowest), highest);
 
 /**
@@ -119,7 +119,7 @@ export const positionLabels = (labels, { left, right }, characterWidth) => {
   labels.forEach(({ x, label }) => {
     const width = (label.length + 1) * characterWidth;
     const centredLeft = x - width / 2;
-    const labelLeft = clamp(centredLeft, left, right - width);
+    const labelLeft = clampValue(centredLeft, left, right - width);
     const previous = positioned.at(-1);
     // A box is a character wider than its text, so neighbours may share half of that.
     if (

@@ -34,7 +34,7 @@ const BloodPressureFields = ({ form }) => {
     name: 'systolic',
     replacesText: true,
   });
-  const activate = name => setActive({ name, replacesText: true });
+  const activateField = name => setActive({ name, replacesText: true });
 
   const handleKey = key => {
     const isBackspace = key === BACKSPACE_KEY;
@@ -42,7 +42,7 @@ const BloodPressureFields = ({ form }) => {
       isBackspace && !form.getValues(active.name) ? 'systolic' : active.name;
     const text = typeKey(form, name, key, active.replacesText);
     if (name === 'systolic' && !isBackspace && isSystolicComplete(text)) {
-      activate('diastolic');
+      activateField('diastolic');
     } else {
       setActive({ name, replacesText: false });
     }
@@ -54,12 +54,12 @@ const BloodPressureFields = ({ form }) => {
         control={form.control}
         fields={FIELDS}
         activeName={active.name}
-        onActivate={activate}
+        onActivate={activateField}
       />
       <Keypad
         onKey={handleKey}
         onNext={() =>
-          activate(active.name === 'systolic' ? 'diastolic' : 'systolic')
+          activateField(active.name === 'systolic' ? 'diastolic' : 'systolic')
         }
       />
     </>

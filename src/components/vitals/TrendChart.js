@@ -6,11 +6,11 @@ import {
   summarizeTrend,
 } from '../../content/trends';
 import { useDisplay } from '../../theme';
+import { HOUR_MS } from '../../utils/timeUnits';
 import LineChart from '../charts/LineChart';
 import NightlyTotalsChart from '../charts/NightlyTotalsChart';
 import { getTimeAxis } from './timeAxis';
 
-const HOUR_MS = 60 * 60_000;
 // Rings measure heart rate at least hourly, and SpO2 about once an hour.
 const DAY_MAX_GAPS_MS = { hr: 1.25 * HOUR_MS, spo2: 2 * HOUR_MS };
 // One missing day breaks the line, also next to a 25-hour day.

@@ -1,7 +1,6 @@
 import { formatPeriod, getPeriod } from '../../utils/periods';
+import { HOUR_MS } from '../../utils/timeUnits';
 import { getTimeAxis } from './timeAxis';
-
-const HOUR_MS = 60 * 60_000;
 
 test.each([
   [

@@ -45,11 +45,14 @@ const FollowUpsSection = () => {
   const plannedQuery = usePlannedFollowUps();
   const pastQuery = usePastFollowUps();
   const pastCount = pastQuery.data?.length ?? 0;
-  const refetch = () =>
+  const refetchLists = () =>
     Promise.all([plannedQuery.refetch(), pastQuery.refetch()]);
 
   // One state stands for both lists: that of the planned items until they have loaded.
-  const query = { ...(plannedQuery.data ? pastQuery : plannedQuery), refetch };
+  const query = {
+    ...(plannedQuery.data ? pastQuery : plannedQuery),
+    refetch: refetchLists,
+  };
 
   return (
     <PagedList

@@ -63,7 +63,7 @@ const createConnection = (manager, bleId, characteristics) => {
     disconnectListeners.splice(0).forEach(listener => listener());
   };
 
-  const disconnect = async () => {
+  const closeConnection = async () => {
     if (isOpen) {
       isOpen = false;
       await cancelConnection(manager, bleId);
@@ -75,7 +75,7 @@ const createConnection = (manager, bleId, characteristics) => {
     throw toRingError(error, 'disconnected');
   };
 
-  const read = async uuid => {
+  const readCharacteristic = async uuid => {
     const { value } = await characteristics
       .get(uuid)
       .read()
@@ -83,7 +83,7 @@ const createConnection = (manager, bleId, characteristics) => {
     return toByteArray(value ?? '');
   };
 
-  const write = async (uuid, bytes) => {
+  const writeCharacteristic = async (uuid, bytes) => {
     const characteristic = characteristics.get(uuid);
     const value = fromByteArray(bytes);
     const request = characteristic.isWritableWithResponse
@@ -92,14 +92,14 @@ const createConnection = (manager, bleId, characteristics) => {
     await request.catch(throwDisconnected);
   };
 
-  const subscribe = async listeners => {
+  const monitorCharacteristics = async listeners => {
     for (const [uuid, listener] of Object.entries(listeners)) {
       const subscription = characteristics
         .get(uuid)
         .monitor((error, update) => {
           // An error ends the subscription, and only a new connection restores it.
           if (error) {
-            disconnect();
+            closeConnection();
           } else if (update.value) {
             listener(toByteArray(update.value));
           }
@@ -111,10 +111,10 @@ const createConnection = (manager, bleId, characteristics) => {
 
   subscriptions.push(manager.onDeviceDisconnected(bleId, handleDisconnect));
   return {
-    read,
-    write,
-    subscribe,
-    disconnect,
+    read: readCharacteristic,
+    write: writeCharacteristic,
+    subscribe: monitorCharacteristics,
+    disconnect: closeConnection,
     hasCharacteristic: uuid => characteristics.has(uuid),
     onDisconnect: listener => disconnectListeners.push(listener),
   };
@@ -176,7 +176,7 @@ export const createBluetoothTransport = () => {
     };
   };
 
-  const connect = async bleId => {
+  const openConnection = async bleId => {
     await watchCancellation;
     // The check rejects on iOS for a peripheral that the system no longer knows.
     const isConnected = await getManager()
@@ -221,7 +221,7 @@ export const createBluetoothTransport = () => {
   return {
     getState,
     startScan,
-    connect,
+    connect: openConnection,
     watchPeripheral,
     onStateChange: listener => subscribeToState(listener, false),
   };

@@ -41,12 +41,12 @@ const hasExactAlarmPermission = async () => {
   return android.alarm !== AndroidNotificationSetting.DISABLED;
 };
 
-const display = async notification => {
+const displayNotification = async notification => {
   await notifee.createChannels(CHANNELS);
   await notifee.displayNotification(encodeNotification(notification));
 };
 
-const schedule = async notification => {
+const scheduleNotification = async notification => {
   await notifee.createChannels(CHANNELS);
   // Without the permission, notifee drops an exact alarm and reports no error.
   const type = (await hasExactAlarmPermission())
@@ -72,8 +72,8 @@ export const createNotifications = () => ({
   getPermission,
   requestPermission,
   hasExactAlarmPermission,
-  display,
-  schedule,
+  display: displayNotification,
+  schedule: scheduleNotification,
   listScheduled,
   cancel: id => notifee.cancelNotification(id),
   cancelAll: () => notifee.cancelAllNotifications(),

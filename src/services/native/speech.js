@@ -42,13 +42,13 @@ const speakChunk = async (text, interruption) => {
 export const createSpeech = () => {
   let interruptCurrent;
 
-  const stop = () => {
+  const stopSpeech = () => {
     interruptCurrent?.();
     return NativeSpeech.stop();
   };
 
-  const speak = async text => {
-    const stopping = stop();
+  const speakText = async text => {
+    const stopping = stopSpeech();
     let isInterrupted = false;
     const interruption = new Promise(resolve => {
       interruptCurrent = () => {
@@ -66,5 +66,5 @@ export const createSpeech = () => {
     }
   };
 
-  return { speak, stop };
+  return { speak: speakText, stop: stopSpeech };
 };

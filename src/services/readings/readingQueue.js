@@ -68,7 +68,7 @@ export const createReadingQueue = userId => {
   };
 
   // An entry without readings records a sync.
-  const enqueue = ({ deviceId, readings, battery }) =>
+  const enqueueReadings = ({ deviceId, readings, battery }) =>
     runLoaded(async ({ tail, unsentCount, latestReadings }) => {
       const sorted = sortByStart(readings);
       const entries = splitIntoChunks(sorted).map((chunk, offset) => [
@@ -122,7 +122,7 @@ export const createReadingQueue = userId => {
       await removeBatch(batch);
     });
 
-  const clear = () =>
+  const clearQueue = () =>
     runLoaded(async () => {
       await commitIndex(EMPTY_INDEX);
       const keys = await AsyncStorage.getAllKeys();
@@ -134,10 +134,10 @@ export const createReadingQueue = userId => {
   return {
     getState,
     subscribe,
-    enqueue,
+    enqueue: enqueueReadings,
     peekBatch,
     deadLetterBatch,
-    clear,
+    clear: clearQueue,
     load: () => runLoaded(() => {}),
     confirmBatch: batch => runLoaded(() => removeBatch(batch)),
   };

@@ -64,10 +64,10 @@ export const createReadingUploader = options => {
 
   const drain = createSingleFlight(drainQueue);
 
-  const stop = () => {
+  const stopUploads = () => {
     abortController.abort();
     clearTimeout(retryTimer);
   };
 
-  return { upload: drain.runAgain, stop };
+  return { upload: drain.runAgain, stop: stopUploads };
 };

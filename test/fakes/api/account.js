@@ -1,6 +1,6 @@
 import { createPage } from '../createFakeApi';
 
-export const buildProfile = overrides => ({
+const buildProfile = overrides => ({
   id: '00000000-0000-4000-8000-000000000001',
   phone: '+12025550101',
   name: 'Ruth Adler',

@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildAlert, EMPTY_VITALS } from '../../../../test/fakes/api/vitals';
 import { renderScreen } from '../../../../test/renderScreen';
+import { DAY_MS } from '../../../utils/timeUnits';
 import HomeScreen from '../HomeScreen';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 const buildVitals = (ageMs = 0) => {
   const at = new Date(Date.now() - ageMs).toISOString();
