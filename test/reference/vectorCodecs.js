@@ -15,16 +15,8 @@ import * as requests from '../../src/services/ring/colmi/requests';
 import { RingError } from '../../src/services/ring/RingError';
 import * as standard from '../../src/services/ring/standard/codec';
 import { readSfloat } from '../../src/services/ring/standard/fields';
-import {
-  decodeBloodPressure,
-  decodeGlucose,
-} from '../../src/services/ring/standard/meterCodec';
-import {
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-  convertToInstant,
-} from '../../src/services/ring/wallTime';
+import { convertToInstant } from '../../src/services/ring/wallTime';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/timeUnits';
 
 const parseHex = hex => Uint8Array.from(Buffer.from(hex, 'hex'));
 const formatTime = (time, length) =>
@@ -168,8 +160,6 @@ const CODECS = {
   sigDeviceString: adaptValueDecoder(bytes => ({
     text: standard.decodeDeviceString(bytes),
   })),
-  sigBloodPressure: adaptValueDecoder(decodeBloodPressure),
-  sigGlucose: adaptValueDecoder(decodeGlucose),
 };
 
 export const runVector = vector => {

@@ -12,12 +12,8 @@ import {
   SLEEP_STAGE,
 } from '../../../src/services/ring/colmi/protocol';
 import { encodeBcd } from '../../../src/services/ring/colmi/requests';
-import {
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-  getDayStart,
-} from '../../../src/services/ring/wallTime';
+import { getDayStart } from '../../../src/services/ring/wallTime';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/utils/timeUnits';
 
 /**
  * What a simulated ring has recorded. Times are wall times, and 0 means no value.

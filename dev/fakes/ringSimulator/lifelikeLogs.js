@@ -1,9 +1,5 @@
-import {
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-  getDayStart,
-} from '../../../src/services/ring/wallTime';
+import { getDayStart } from '../../../src/services/ring/wallTime';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/utils/timeUnits';
 import simulatedNight from '../../simulatedNight.json';
 
 /** @import {RingLogs} from './colmiLogPackets' */

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../../src/services/ring/wallTime';
+import { HOUR_MS, MINUTE_MS } from '../../../src/utils/timeUnits';
 import { EMPTY_LOGS, LIFELIKE_LOGS } from './lifelikeLogs';
 
 const LOW_SPO2_PERCENT = 88;

@@ -12,10 +12,8 @@ import {
   REAL_TIME_NOT_WORN,
   SETTINGS_ACTION,
 } from '../../../src/services/ring/colmi/protocol';
-import {
-  MINUTE_MS,
-  getPhoneUtcOffsetMinutes,
-} from '../../../src/services/ring/wallTime';
+import { getPhoneUtcOffsetMinutes } from '../../../src/services/ring/wallTime';
+import { MINUTE_MS } from '../../../src/utils/timeUnits';
 import {
   encodeActivityLog,
   encodeHeartRateLog,
@@ -112,7 +110,7 @@ export const createSimulatedColmiRing = ({ bleId, name, rssi, logs }) => {
     return encodeLog(logs, getWallTime());
   };
 
-  const write = (uuid, request) => {
+  const handleWrite = (uuid, request) => {
     const isBigData = uuid === BIG_DATA_WRITE_UUID;
     const notifyUuid = isBigData ? BIG_DATA_NOTIFY_UUID : COMMAND_NOTIFY_UUID;
     const packets = firmware.transformReply(
@@ -142,7 +140,7 @@ export const createSimulatedColmiRing = ({ bleId, name, rssi, logs }) => {
       BIG_DATA_NOTIFY_UUID,
     ],
     firmware,
-    write,
+    write: handleWrite,
     getWallTime,
     attach(newCentral) {
       central = newCentral;

@@ -19,7 +19,7 @@ import {
 const DISCOVERY_INTERVAL_MS = 700;
 const CONNECT_DURATION_MS = 600;
 
-const wait = durationMs =>
+const waitForDuration = durationMs =>
   new Promise(resolve => setTimeout(resolve, durationMs));
 
 const createConnection = (peripheral, onClose) => {
@@ -93,9 +93,9 @@ export const createSimulatedTransport = peripherals => {
     return () => clearInterval(interval);
   };
 
-  const connect = async bleId => {
+  const openConnection = async bleId => {
     if (!connections.has(bleId)) {
-      await wait(CONNECT_DURATION_MS);
+      await waitForDuration(CONNECT_DURATION_MS);
       assertBluetoothOn(getBluetoothState());
       const peripheral = findReachable(bleId);
       if (!peripheral) {
@@ -140,7 +140,7 @@ export const createSimulatedTransport = peripherals => {
 
   return {
     startScan,
-    connect,
+    connect: openConnection,
     watchPeripheral,
     onStateChange,
     setEnvironment,

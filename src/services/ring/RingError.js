@@ -33,7 +33,7 @@ export class RingError extends Error {
 }
 
 // A reply error fails one request and leaves the connection usable.
-export const isReplyError = error =>
+const isReplyError = error =>
   error instanceof RingError && REPLY_ERROR_CODES.includes(error.code);
 
 // Resolves to null when `request` rejects with a reply error.

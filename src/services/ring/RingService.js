@@ -83,7 +83,7 @@ export const createRingService = ({ adapters, http, onServerChange }) => {
   let account = null;
   let appStateSubscription = null;
 
-  const sync = async () => {
+  const syncAccount = async () => {
     await account?.sync();
   };
 
@@ -110,17 +110,17 @@ export const createRingService = ({ adapters, http, onServerChange }) => {
     });
     appStateSubscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
-        sync();
+        syncAccount();
       }
     });
-    sync();
+    syncAccount();
   };
 
   return {
     getState,
     subscribe,
     setAccount,
-    sync,
+    sync: syncAccount,
     scan: options => scanForRings(adapters.bluetooth, options),
     pair: ring => account.pair(ring),
     unpair: () => account.unpair(getState().device.id),

@@ -166,7 +166,7 @@ export const openRingAccount = options => {
   };
 
   // Readings that are already queued do not wait for the ring, nor the ring for the server.
-  const sync = async () => {
+  const syncAccount = async () => {
     await loading;
     const pendingWork = [refreshPairing(), uploader.upload()];
     if (link === null) {
@@ -177,7 +177,7 @@ export const openRingAccount = options => {
   };
 
   // A failure leaves the previous ring paired.
-  const pair = ({ bleId, name }) =>
+  const pairRing = ({ bleId, name }) =>
     runExclusive(async () => {
       await stopLink();
       try {
@@ -190,14 +190,14 @@ export const openRingAccount = options => {
       }
     });
 
-  const unpair = deviceId =>
+  const unpairRing = deviceId =>
     runExclusive(async () => {
       await unpairDevice(http, deviceId);
       await removePairing();
       onServerChange();
     });
 
-  const close = () => {
+  const closeAccount = () => {
     isClosed = true;
     uploader.stop();
     unsubscribeFromQueue();
@@ -205,7 +205,7 @@ export const openRingAccount = options => {
   };
 
   const clearData = async () => {
-    close();
+    closeAccount();
     await Promise.all([queue.clear(), pairingStore.replace(null)]);
   };
 
@@ -213,5 +213,12 @@ export const openRingAccount = options => {
   const unsubscribeFromQueue = queue.subscribe(publishQueue);
   const loading = runExclusive(loadAccount).catch(crashReporter.notify);
 
-  return { sync, pair, unpair, close, clearData, upload: uploader.upload };
+  return {
+    sync: syncAccount,
+    pair: pairRing,
+    unpair: unpairRing,
+    close: closeAccount,
+    clearData,
+    upload: uploader.upload,
+  };
 };

@@ -172,7 +172,7 @@ export const startRingLink = options => {
     syncTask.run();
   }, SYNC_INTERVAL_MS);
 
-  const stop = async () => {
+  const stopLink = async () => {
     isStopped = true;
     clearInterval(interval);
     unsubscribeFromState?.();
@@ -182,5 +182,5 @@ export const startRingLink = options => {
   };
 
   syncTask.run();
-  return { sync: syncTask.run, stop };
+  return { sync: syncTask.run, stop: stopLink };
 };

@@ -1,9 +1,8 @@
 // A ring has a wall clock without a time zone. A "wall time" is such a clock's
 // reading in epoch milliseconds, encoded as if it were UTC.
+import { DAY_MS, MINUTE_MS } from '../../utils/timeUnits';
 
-export const MINUTE_MS = 60 * 1000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+const MIDNIGHT_MARGIN_MS = 3 * MINUTE_MS;
 
 // Returns the wall time of the midnight that starts the day of `wallTime`.
 export const getDayStart = wallTime => Math.floor(wallTime / DAY_MS) * DAY_MS;
@@ -16,3 +15,11 @@ export const convertToInstant = (wallTime, utcOffsetMinutes) =>
 
 export const convertToWallTime = (instant, utcOffsetMinutes) =>
   instant + utcOffsetMinutes * MINUTE_MS;
+
+// This close to midnight, the ring and the phone can disagree on which day is "today".
+export const isNearMidnight = wallTime =>
+  getDayStart(wallTime - MIDNIGHT_MARGIN_MS) !==
+  getDayStart(wallTime + MIDNIGHT_MARGIN_MS);
+
+export const getPhoneWallTime = instant =>
+  convertToWallTime(instant, getPhoneUtcOffsetMinutes(instant));

@@ -4,9 +4,9 @@ import {
   parseWallTime,
   setPhoneUtcOffset,
 } from '../../../../test/ring/createRingFixture';
+import { DAY_MS, HOUR_MS } from '../../../utils/timeUnits';
 import { encodePacket } from '../colmi/framing';
 import { COMMAND } from '../colmi/protocol';
-import { DAY_MS, HOUR_MS } from '../wallTime';
 
 const formatRingClock = ring =>
   new Date(ring.getWallTime()).toISOString().slice(0, 16);
@@ -115,6 +115,67 @@ describe('daylight saving', () => {
       ['2027-10-31T06:00Z', 60],
       ['2027-10-31T07:05Z', 61],
     ]);
+  });
+
+  test('going back, a slot that the ring overwrites is stored once, at its new time', async () => {
+    const { slots, syncAt, listUploaded } = await changeOffset(AUTUMN);
+    slots['2027-10-31T07:00'] = 135;
+    await syncAt('2027-10-31T07:01Z');
+    await syncAt('2027-10-31T07:06Z');
+    expect(listUploaded('hr')).toEqual([
+      ['2027-10-31T06:00Z', 60],
+      ['2027-10-31T07:00Z', 135],
+    ]);
+  });
+
+  test('going back, a slot that was empty is stored at its new time only', async () => {
+    const { slots, syncAt, listUploaded } = await changeOffset({
+      ...AUTUMN,
+      slotBefore: '2027-10-31T05:00',
+    });
+    slots['2027-10-31T06:30'] = 135;
+    await syncAt('2027-10-31T06:31Z');
+    expect(listUploaded('hr')).toEqual([
+      ['2027-10-31T04:00Z', 60],
+      ['2027-10-31T06:30Z', 135],
+    ]);
+  });
+
+  test('going back, a low SpO2 in a repeated hour is stored and measured again', async () => {
+    const { logs, syncAt, listUploaded } = await changeOffset(AUTUMN);
+    logs.getSpo2 = createLog({ '2027-10-31T06:00': 87 });
+    logs.measureSpo2 = () => 86;
+    await syncAt('2027-10-31T06:20Z');
+    expect(listUploaded('spo2').map(([, value]) => value)).toEqual([
+      87, 86, 86,
+    ]);
+  });
+
+  test('after a journey west into the previous day, new slots are stored and old ones are not repeated', async () => {
+    const { slots, syncAt, listUploaded } = await changeOffset({
+      fromHours: 0,
+      toHours: -8,
+      date: '2027-06-10',
+      slotBefore: '2027-06-10T03:00',
+    });
+    slots['2027-06-09T23:00'] = 135;
+    await syncAt('2027-06-10T07:01Z');
+    slots['2027-06-10T04:00'] = 136;
+    await syncAt('2027-06-10T12:01Z');
+    expect(listUploaded('hr')).toEqual([
+      ['2027-06-10T03:00Z', 60],
+      ['2027-06-10T07:00Z', 135],
+      ['2027-06-10T12:00Z', 136],
+    ]);
+  });
+
+  test('a second change of offset waits until the repeated slots have passed', async () => {
+    const { ring, syncAt } = await changeOffset(AUTUMN);
+    setPhoneUtcOffset(-1);
+    await syncAt('2027-10-31T06:30Z');
+    expect(formatRingClock(ring)).toBe('2027-10-31T06:30');
+    await syncAt('2027-10-31T08:30Z');
+    expect(formatRingClock(ring)).toBe('2027-10-31T07:30');
   });
 });
 

@@ -1,7 +1,7 @@
 // Decoders of the logs that arrive as one big-data frame. Both date their records
 // in days before `today`, the wall time of the ring's last midnight.
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../utils/timeUnits';
 import { createByteReader } from '../byteReader';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../wallTime';
 import { createFrameCollector } from './framing';
 import { BIG_DATA_TYPE, SLEEP_STAGE, findCodeName } from './protocol';
 

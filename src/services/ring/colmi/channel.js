@@ -10,7 +10,7 @@ import {
 
 /** @import {BluetoothConnection} from '../bluetoothTransport' */
 
-export const REPLY_TIMEOUT_MS = 5000;
+const REPLY_TIMEOUT_MS = 5000;
 
 const decodeValidReply = packet => {
   try {

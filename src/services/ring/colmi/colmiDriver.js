@@ -1,10 +1,7 @@
+import { HOUR_MS } from '../../../utils/timeUnits';
 import { createSpotReading, isPlausible } from '../../readings/createReading';
 import { ignoreReplyError } from '../RingError';
-import {
-  HOUR_MS,
-  convertToWallTime,
-  getPhoneUtcOffsetMinutes,
-} from '../wallTime';
+import { getPhoneWallTime } from '../wallTime';
 import { openColmiClient } from './client';
 import {
   COMMAND_NOTIFY_UUID,
@@ -12,8 +9,10 @@ import {
   COMMAND_WRITE_UUID,
 } from './protocol';
 import { INITIAL_CURSORS, createHistoryReader } from './readHistory';
+import { compareRepeatedSlots, readRepeatedSlots } from './repeatedSlots';
 import {
   createRingClock,
+  getRingWallTime,
   invalidateClock,
   isClockWriteDue,
   recordClockWrite,
@@ -39,15 +38,11 @@ const findNewestInstant = (readings, previousInstant) =>
 const isLowSpo2 = (reading, limit) =>
   reading.kind === 'spo2' && reading.value < limit && isPlausible(reading);
 
-const getLocalWallTime = () => {
-  const now = Date.now();
-  return convertToWallTime(now, getPhoneUtcOffsetMinutes(now));
-};
-
 const openSession = async (connection, host) => {
   let state = host.driverState ?? {
     clock: createRingClock(Date.now()),
     cursors: INITIAL_CURSORS,
+    repeatedSlots: null,
     lastHeartRateAt: 0,
     lastLowSpo2At: 0,
     remainingRecheckCount: 0,
@@ -77,15 +72,12 @@ const openSession = async (connection, host) => {
     state = nextState;
   };
 
-  const saveHistory = ({ readings, cursors, isClockWrong }, now) => {
-    if (isClockWrong) {
-      return saveState({ clock: invalidateClock(now) });
-    }
+  const saveLogReadings = (readings, logState) => {
     const lowReadings = readings.filter(reading =>
       isLowSpo2(reading, host.getSpo2Limit()),
     );
     const changes = {
-      cursors,
+      ...logState,
       lastHeartRateAt: findNewestInstant(
         readings.filter(reading => reading.kind === 'hr'),
         state.lastHeartRateAt,
@@ -95,6 +87,11 @@ const openSession = async (connection, host) => {
     };
     return saveState(changes, readings);
   };
+
+  const saveHistory = ({ readings, cursors, isClockWrong }, now) =>
+    isClockWrong
+      ? saveState({ clock: invalidateClock(now), repeatedSlots: null })
+      : saveLogReadings(readings, { cursors });
 
   const syncHistory = async onProgress => {
     const now = Date.now();
@@ -116,11 +113,37 @@ const openSession = async (connection, host) => {
     return result;
   };
 
+  const syncRepeatedSlots = async () => {
+    const { clock, repeatedSlots: previous } = state;
+    const now = Date.now();
+    const ringNow = getRingWallTime(clock, now);
+    const { readings, repeatedSlots } = compareRepeatedSlots(
+      previous,
+      await readRepeatedSlots(client, previous, ringNow),
+      { now, ringNow, utcOffsetMinutes: clock.offsets.at(-1).utcOffsetMinutes },
+    );
+    await saveLogReadings(readings, { repeatedSlots });
+  };
+
+  const writeClock = async () => {
+    const now = Date.now();
+    const start = getPhoneWallTime(now);
+    const end = getRingWallTime(state.clock, now);
+    const repeatedSlots =
+      start < end ? await readRepeatedSlots(client, { start, end }, end) : null;
+    await client.setTime(() => getPhoneWallTime(Date.now()));
+    await saveState({
+      clock: recordClockWrite(state.clock, now),
+      repeatedSlots,
+    });
+  };
+
   const configureRing = async hasRecordedNothing => {
     const needsSetup = !isLoggingConfirmed || hasRecordedNothing;
-    if (needsSetup || isClockWriteDue(state.clock, Date.now())) {
-      await client.setTime(getLocalWallTime);
-      await saveState({ clock: recordClockWrite(state.clock, Date.now()) });
+    const isWriteDue = needsSetup || isClockWriteDue(state.clock, Date.now());
+    // A second change of offset waits until the ring has left the slots that the first one repeats.
+    if (isWriteDue && !state.repeatedSlots) {
+      await writeClock();
     }
     if (needsSetup) {
       isLoggingConfirmed = Boolean(
@@ -149,12 +172,15 @@ const openSession = async (connection, host) => {
   };
 
   // The logs are read before the time is set, while their times still match the stored offset.
-  const sync = async onProgress => {
+  const syncRing = async onProgress => {
     const battery = await ignoreReplyError(client.readBattery());
     if (battery) {
       reportBattery(battery);
     }
     const { isSleepUnavailable } = await syncHistory(onProgress);
+    if (state.repeatedSlots) {
+      await syncRepeatedSlots();
+    }
     const hasRecordedNothing =
       Date.now() - state.lastHeartRateAt > NOTHING_RECORDED_AFTER_MS;
     await configureRing(hasRecordedNothing);
@@ -162,7 +188,7 @@ const openSession = async (connection, host) => {
     return { hasRecordedNothing, isSleepUnavailable };
   };
 
-  return { sync };
+  return { sync: syncRing };
 };
 
 /** @type {RingDriver} */

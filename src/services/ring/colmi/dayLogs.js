@@ -1,7 +1,8 @@
 // Decoders of the logs that are requested one day at a time, in 16-byte packets.
+import { DAY_MS, MINUTE_MS } from '../../../utils/timeUnits';
 import { createByteReader } from '../byteReader';
 import { RingError } from '../RingError';
-import { DAY_MS, MINUTE_MS, getDayStart } from '../wallTime';
+import { getDayStart } from '../wallTime';
 import { validatePacket } from './framing';
 import { ACTIVITY_HEADER, COMMAND, NO_DATA } from './protocol';
 

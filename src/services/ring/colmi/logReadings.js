@@ -1,10 +1,10 @@
 // Converts decoded logs to the readings that have not been queued yet.
+import { HOUR_MS, MINUTE_MS } from '../../../utils/timeUnits';
 import {
   createSleepReading,
   createSpotReading,
 } from '../../readings/createReading';
-import { HOUR_MS, MINUTE_MS } from '../wallTime';
-import { getRecordInstant } from './ringClock';
+import { getRecordInstant, isRepeatedWallTime } from './ringClock';
 
 const ACTIVE_STEPS_PER_HOUR = 600;
 // Allows for a ring clock that runs slightly fast.
@@ -42,7 +42,10 @@ export const convertHeartRateSamples = (samples, logs, context) => {
 
   return samples.flatMap(({ wallTime, bpm }) => {
     const instant = getRecordInstant(context.clock, wallTime);
-    if (!isCredibleInstant(instant, context)) {
+    if (
+      !isCredibleInstant(instant, context) ||
+      isRepeatedWallTime(context.clock, wallTime)
+    ) {
       return [];
     }
     const reading = createSpotReading('hr', bpm, instant);
@@ -58,11 +61,18 @@ export const convertHeartRateSamples = (samples, logs, context) => {
   });
 };
 
-// Uses each hour's minimum. `lastQueued` is the newest hour already queued. If its minimum has
-// since fallen, the lower value gets a later time, since the server ignores a repeated `startAt`.
+// A changed value of an hour gets a later time in it, since the server ignores a repeated `startAt`.
+export const getSpo2RevisionInstant = (hourStart, now) =>
+  Math.min(now, hourStart + HOUR_MS - 1000);
+
+// Uses each hour's minimum. `lastQueued` is the newest hour already queued, whose minimum can still fall.
 export const convertSpo2Log = (days, lastQueued, context) => {
   const hours = days
     .flatMap(day => day.hours)
+    .filter(
+      ({ wallTime }) =>
+        !isRepeatedWallTime(context.clock, wallTime, wallTime + HOUR_MS - 1),
+    )
     .map(hour => ({
       instant: getRecordInstant(context.clock, hour.wallTime),
       value: hour.minimum,
@@ -77,7 +87,7 @@ export const convertSpo2Log = (days, lastQueued, context) => {
       readings.push(createSpotReading('spo2', hour.value, hour.instant));
       cursor = hour;
     } else if (hour.instant === cursor.instant && hour.value < cursor.value) {
-      const revisedAt = Math.min(context.now, hour.instant + HOUR_MS - 1000);
+      const revisedAt = getSpo2RevisionInstant(hour.instant, context.now);
       readings.push(createSpotReading('spo2', hour.value, revisedAt));
       cursor = hour;
     }

@@ -1,5 +1,6 @@
+import { DAY_MS } from '../../../utils/timeUnits';
 import { ignoreReplyError } from '../RingError';
-import { DAY_MS, MINUTE_MS, getDayStart } from '../wallTime';
+import { getDayStart, isNearMidnight } from '../wallTime';
 import {
   CLOCK_TOLERANCE_MS,
   convertHeartRateSamples,
@@ -21,12 +22,6 @@ import { getRecordInstant, getRingWallTime } from './ringClock';
 export const INITIAL_CURSORS = { heartRate: {}, spo2: null, sleep: 0 };
 
 const HISTORY_DAY_COUNT = 7;
-// This close to midnight, the ring and the phone can disagree on which day is "today".
-const MIDNIGHT_MARGIN_MS = 3 * MINUTE_MS;
-
-const isNearMidnight = wallTime =>
-  getDayStart(wallTime - MIDNIGHT_MARGIN_MS) !==
-  getDayStart(wallTime + MIDNIGHT_MARGIN_MS);
 
 const hasOtherDate = (records, dayStart) =>
   records.some(record => getDayStart(record.wallTime) !== dayStart);

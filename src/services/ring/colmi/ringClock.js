@@ -1,16 +1,17 @@
+import { DAY_MS } from '../../../utils/timeUnits';
 import {
-  DAY_MS,
   convertToInstant,
   convertToWallTime,
   getPhoneUtcOffsetMinutes,
+  getPhoneWallTime,
 } from '../wallTime';
 
 /**
  * What the app knows about a ring's clock, which can be written but not read.
  *
  * @typedef {object} RingClock
- * @property {{fromWallTime: number, utcOffsetMinutes: number}[]} offsets
- *   The UTC offsets written to the ring, oldest first.
+ * @property {{fromWallTime: number, writtenWallTime: number, utcOffsetMinutes: number}[]} offsets
+ *   The UTC offsets written to the ring, oldest first. The clock went from `fromWallTime` to `writtenWallTime`.
  * @property {number} validFrom Instant before which the ring's records have unreliable times.
  * @property {number | null} setAt Instant at which the time was last written.
  */
@@ -21,7 +22,7 @@ const OFFSET_HISTORY_LENGTH = 10;
 export const createRingClock = now => {
   const utcOffsetMinutes = getPhoneUtcOffsetMinutes(now);
   return {
-    offsets: [{ fromWallTime: 0, utcOffsetMinutes }],
+    offsets: [{ fromWallTime: 0, writtenWallTime: 0, utcOffsetMinutes }],
     validFrom: 0,
     setAt: null,
   };
@@ -39,6 +40,15 @@ export const getRecordInstant = (clock, wallTime) => {
   return convertToInstant(wallTime, utcOffsetMinutes);
 };
 
+// Whether the ring passes twice through a wall time from `first` to `last`, because its clock went back.
+export const isRepeatedWallTime = (clock, first, last = first) =>
+  clock.offsets.some(
+    ({ fromWallTime, writtenWallTime }) =>
+      writtenWallTime < fromWallTime &&
+      writtenWallTime <= last &&
+      first < fromWallTime,
+  );
+
 const hasOffsetChanged = (clock, now) =>
   clock.offsets.at(-1).utcOffsetMinutes !== getPhoneUtcOffsetMinutes(now);
 
@@ -48,14 +58,14 @@ export const isClockWriteDue = (clock, now) =>
   hasOffsetChanged(clock, now);
 
 // Returns the clock after the phone's local time was written at `now`. When the clock goes
-// back, the repeated slots keep the old offset: whether a ring overwrites them is unknown,
-// and a gap is safer than old values presented as new.
+// back, the repeated slots keep the old offset; repeatedSlots.js reads their new values.
 export const recordClockWrite = (clock, now) => {
   if (!hasOffsetChanged(clock, now)) {
     return { ...clock, setAt: now };
   }
   const offset = {
     fromWallTime: getRingWallTime(clock, now),
+    writtenWallTime: getPhoneWallTime(now),
     utcOffsetMinutes: getPhoneUtcOffsetMinutes(now),
   };
   const offsets = [...clock.offsets, offset].slice(-OFFSET_HISTORY_LENGTH);

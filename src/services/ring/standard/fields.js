@@ -5,13 +5,13 @@ import { createByteReader, isBitSet, toSigned } from '../byteReader';
 const SPECIAL_SFLOATS = [0x07ff, 0x0800, 0x07fe, 0x0802, 0x0801];
 const MANTISSA_RANGE = 0x1000;
 
-// Reads an IEEE 11073 16-bit float, times 10 ** `scale`. A special value gives null.
-export const readSfloat = (reader, scale = 0) => {
+// Reads an IEEE 11073 16-bit float. A special value gives null.
+export const readSfloat = reader => {
   const word = reader.readUint16();
   if (SPECIAL_SFLOATS.includes(word)) {
     return null;
   }
-  const exponent = toSigned(Math.floor(word / MANTISSA_RANGE), 4) + scale;
+  const exponent = toSigned(Math.floor(word / MANTISSA_RANGE), 4);
   const mantissa = toSigned(word % MANTISSA_RANGE, 12);
   // Dividing by an exact power of ten avoids the rounding error of 10 ** -n.
   return exponent < 0 ? mantissa / 10 ** -exponent : mantissa * 10 ** exponent;

@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '../../../utils/timeUnits';
 import { createSpotReading, isPlausible } from '../../readings/createReading';
-import { MINUTE_MS } from '../wallTime';
 
 export const getMinuteStart = instant =>
   Math.floor(instant / MINUTE_MS) * MINUTE_MS;

@@ -102,7 +102,7 @@ const openSession = async (connection, host) => {
   }
 
   // Measurements arrive by themselves, so a sync only reads the battery.
-  const sync = async () => {
+  const syncBattery = async () => {
     if (connection.hasCharacteristic(BATTERY_LEVEL_UUID)) {
       const battery = await ignoreReplyError(
         connection.read(BATTERY_LEVEL_UUID).then(decodeBatteryLevel),
@@ -114,7 +114,7 @@ const openSession = async (connection, host) => {
     return { hasRecordedNothing: false, isSleepUnavailable: false };
   };
 
-  return { sync };
+  return { sync: syncBattery };
 };
 
 const readModel = async connection => {
