@@ -2,12 +2,12 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-const FOREGROUND_PROBE_INTERVAL_MS = 4000;
-const BACKGROUND_PROBE_INTERVAL_MS = 60_000;
+const PROBE_INTERVAL_MS = 4000;
 
 /**
  * Feeds react-query's `onlineManager` and `focusManager`. The app is online when the phone has a
- * network and the server answers; `checkHealth` rejects when it does not.
+ * network and the server answers; `checkHealth` rejects when it does not. While offline, the
+ * check repeats in the foreground only.
  */
 export const createConnectivity = ({ checkHealth }) => {
   let hasNetwork = true;
@@ -31,16 +31,13 @@ export const createConnectivity = ({ checkHealth }) => {
       return;
     }
     onlineManager.setOnline(hasNetwork && isReachable);
-    if (!isReachable) {
-      const isInBackground = AppState.currentState === 'background';
-      probeTimer = setTimeout(
-        probeServer,
-        isInBackground
-          ? BACKGROUND_PROBE_INTERVAL_MS
-          : FOREGROUND_PROBE_INTERVAL_MS,
-      );
+    if (!isReachable && AppState.currentState !== 'background') {
+      probeTimer = setTimeout(probeServer, PROBE_INTERVAL_MS);
     }
   };
+
+  const probeIfOnline = () => onlineManager.isOnline() && probeServer();
+  const probeIfOffline = () => !onlineManager.isOnline() && probeServer();
 
   // NetInfo's own reachability check would contact a third-party host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -48,19 +45,20 @@ export const createConnectivity = ({ checkHealth }) => {
     hasNetwork = isConnected !== false;
     if (!hasNetwork) {
       onlineManager.setOnline(false);
-    } else if (!onlineManager.isOnline()) {
-      probeServer();
+    } else {
+      probeIfOffline();
     }
   });
   const appStateSubscription = AppState.addEventListener('change', appState => {
     focusManager.setFocused(appState === 'active');
-    if (appState === 'active' && !onlineManager.isOnline()) {
-      probeServer();
+    if (appState === 'active') {
+      probeIfOffline();
     }
   });
 
   return {
-    probeServer,
+    probeIfOffline,
+    probeIfOnline,
     stop: () => {
       isStopped = true;
       clearTimeout(probeTimer);

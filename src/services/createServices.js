@@ -54,7 +54,7 @@ export const createServices = (adapters, config, transports = {}) => {
   const http = createHttpClient({
     apiUrl: config.apiUrl,
     session,
-    onUnreachable: connectivity.probeServer,
+    onUnreachable: connectivity.probeIfOnline,
     adapter: transports.httpAdapter,
   });
   const socket = createSocket({
@@ -97,6 +97,7 @@ export const createServices = (adapters, config, transports = {}) => {
   const doseLog = createDoseLog({ http, store, persistor, reportError });
 
   const catchUp = () => {
+    session.revokePendingTokens().catch(reportError);
     if (session.getUserId()) {
       outbox.flush();
       doseLog.flush();
@@ -108,16 +109,14 @@ export const createServices = (adapters, config, transports = {}) => {
   const subscriptions = [
     push.register(),
     socket.on('connect', () => {
+      connectivity.probeIfOffline();
       queryClient.invalidateQueries();
       catchUp();
     }),
     socket.on('message:new', ({ threadPath, message }) =>
       cacheMessage(queryClient, threadPath, message),
     ),
-    socket.on(
-      'connect_error',
-      () => onlineManager.isOnline() && connectivity.probeServer(),
-    ),
+    socket.on('connect_error', connectivity.probeIfOnline),
     focusManager.subscribe(isFocused => isFocused && catchUp()),
     onlineManager.subscribe(isOnline => isOnline && catchUp()),
     onlineManager.subscribe(isOnline => isOnline && ring.sync()),
@@ -140,9 +139,12 @@ export const createServices = (adapters, config, transports = {}) => {
   session.addAccountHandler({ stop: () => notifications.cancelAll() });
   session.addAccountHandler(createSignedOutNotifier(notifications));
 
+  session.revokePendingTokens().catch(reportError);
+
   return {
     ...adapters,
     config,
+    connectivity,
     doseLog,
     http,
     outbox,

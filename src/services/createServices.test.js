@@ -1,8 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { AppState } from 'react-native';
 import { createTestServices } from '../../test/createTestServices';
 import { abort } from '../../test/fakes/createFakeApi';
+import { HOUR_MS } from '../utils/timeUnits';
 
 const NOTIFICATION = {
   id: '00000000-0000-4000-8000-0000000000a1',
@@ -88,6 +90,11 @@ describe('socket', () => {
 });
 
 describe('connectivity', () => {
+  afterEach(() => {
+    AppState.currentState = 'active';
+    jest.useRealTimers();
+  });
+
   test('an unreachable server counts as offline', async () => {
     const { services, api } = await createTestServices();
     api.isReachable = false;
@@ -97,6 +104,31 @@ describe('connectivity', () => {
     });
 
     await waitFor(() => expect(onlineManager.isOnline()).toBe(false));
+  });
+
+  test('in the background, failed requests do not repeat the health check', async () => {
+    const { services, api } = await createTestServices();
+    const failRequest = () => Promise.reject(new AxiosError('Network Error'));
+    api.get('/me', failRequest);
+    api.get('/health', failRequest);
+    AppState.currentState = 'background';
+    jest.useFakeTimers();
+
+    for (let hourIndex = 0; hourIndex < 8; hourIndex += 1) {
+      await services.http.get('/me').catch(() => {});
+      await jest.advanceTimersByTimeAsync(HOUR_MS);
+    }
+
+    expect(api.findRequests('GET', '/health')).toHaveLength(1);
+  });
+
+  test('a socket connection ends the offline state', async () => {
+    const { socket } = await createTestServices();
+    onlineManager.setOnline(false);
+
+    socket.emit('connect');
+
+    await waitFor(() => expect(onlineManager.isOnline()).toBe(true));
   });
 
   test('one timeout on a healthy server does not count as offline', async () => {

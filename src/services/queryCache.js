@@ -5,8 +5,8 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
+import { DAY_MS } from '../utils/timeUnits';
 
-const DAY_MS = 24 * 60 * 60_000;
 const MAX_AGE_MS = 30 * DAY_MS;
 const MAX_RETRY_COUNT = 2;
 // Change this when a persisted response changes shape, so that old caches are discarded.
@@ -26,12 +26,24 @@ export const createQueryClient = () =>
     },
   });
 
+const isRecent = query => Date.now() - query.state.dataUpdatedAt < MAX_AGE_MS;
+
 const dehydrateOptions = {
   shouldDehydrateQuery: query =>
     Boolean(query.meta?.persist) &&
     query.state.data !== undefined &&
-    Date.now() - query.state.dataUpdatedAt < MAX_AGE_MS,
+    isRecent(query),
   shouldDehydrateMutation: () => false,
+};
+
+// A process can run for weeks with no screen mounted, and garbage collection would empty the saved cache.
+const hydrateOptions = { defaultOptions: { queries: { gcTime: Infinity } } };
+
+// The library's `maxAge` applies to the time of the last write, not to each query.
+const parseRecentQueries = text => {
+  const { clientState, ...cache } = JSON.parse(text);
+  const queries = clientState.queries.filter(isRecent);
+  return { ...cache, clientState: { ...clientState, queries } };
 };
 
 /** Returns the account handler that persists queries with `meta: {persist: true}` under the account's own key. */
@@ -44,13 +56,18 @@ export const createQueryCacheHandler = queryClient => {
       persister = createAsyncStoragePersister({
         storage: AsyncStorage,
         key: `queryCache:${userId}`,
+        deserialize: parseRecentQueries,
       });
       const options = { queryClient, persister, buster: CACHE_VERSION };
       unsubscribe = persistQueryClientSubscribe({
         ...options,
         dehydrateOptions,
       });
-      await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS });
+      await persistQueryClientRestore({
+        ...options,
+        hydrateOptions,
+        maxAge: MAX_AGE_MS,
+      });
       // Restored data is shown at once, and refetched by the first screen that uses it.
       await queryClient.invalidateQueries({ refetchType: 'none' });
     },

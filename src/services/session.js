@@ -5,6 +5,8 @@ import {
   tokenRenewed,
 } from '../store/sessionSlice';
 import { createObservable } from './createObservable';
+import { createMutex } from './taskScheduling';
+import { createTokenRevoker } from './tokenRevoker';
 
 const TOKEN_KEY = 'sessionToken';
 const RENEWAL_AGE_MS = 24 * 60 * 60_000;
@@ -31,17 +33,16 @@ export const createSession = ({
 }) => {
   const state = createObservable({ status: 'restoring' });
   const handlers = [];
+  const { addToken, revokePendingTokens } = createTokenRevoker({
+    secureStorage,
+    revokeToken: authApi.revokeToken,
+  });
   let token = null;
-  let lastTransition = rehydrated;
+  // Transitions run one at a time, so that a 401 cannot interleave with a sign-out.
+  const enqueueTransition = createMutex();
+  enqueueTransition(() => rehydrated);
 
   const getUserId = () => store.getState().session.userId;
-
-  // Transitions run one at a time, so that a 401 cannot interleave with a sign-out.
-  const enqueueTransition = transition => {
-    const result = lastTransition.then(transition);
-    lastTransition = result.catch(() => {});
-    return result;
-  };
 
   const callHandlers = async (methodName, userId) => {
     for (const handler of handlers) {
@@ -93,6 +94,7 @@ export const createSession = ({
     subscribe: state.subscribe,
     getUserId,
     getToken,
+    revokePendingTokens,
 
     /** @param {AccountHandler} handler */
     addAccountHandler: handler => handlers.push(handler),
@@ -128,13 +130,15 @@ export const createSession = ({
     /** Resolves once the transitions that are already queued have finished. */
     waitForTransitions: () => enqueueTransition(() => {}),
 
-    /** Erases the account's data from the phone, then revokes the token if the server is reachable. */
+    /** Erases the account's data from the phone. The token is revoked now, or by a later `revokePendingTokens`. */
     signOut: async () => {
-      const endedToken = await getToken().catch(() => null);
-      await enqueueTransition(() => getUserId() && endAccount(signedOut()));
-      if (endedToken) {
-        await authApi.revokeToken(endedToken).catch(() => {});
-      }
+      await enqueueTransition(async () => {
+        if (getUserId()) {
+          await getToken().then(addToken).catch(reportError);
+          await endAccount(signedOut());
+        }
+      });
+      await revokePendingTokens();
     },
 
     /** Runs `requestDeletion` and, if it succeeds, erases the account's data from the phone. */
@@ -148,8 +152,13 @@ export const createSession = ({
     renewTokenIfDue: async (now = Date.now()) => {
       const { userId, tokenIssuedAt } = store.getState().session;
       if (userId && now - tokenIssuedAt > RENEWAL_AGE_MS) {
-        await saveToken(await authApi.renewToken());
-        store.dispatch(tokenRenewed({ now }));
+        const newToken = await authApi.renewToken();
+        await enqueueTransition(async () => {
+          if (userId === getUserId()) {
+            await saveToken(newToken);
+            store.dispatch(tokenRenewed({ now }));
+          }
+        });
       }
     },
 

@@ -27,7 +27,10 @@ export const createStore = () => {
     reducer: persistReducer(persistConfig, rootReducer),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
+        // The checks warn about their own duration, which only reflects the machine's load.
+        immutableCheck: { warnAfter: Infinity },
         serializableCheck: {
+          warnAfter: Infinity,
           ignoredActions: [FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE],
         },
       }),

@@ -9,7 +9,11 @@ const syncRing = async services => {
   await showNotifications(services);
 };
 
-const sendMessages = ({ outbox }) => outbox.flush();
+// The outbox sends only while online, and nothing else checks that in the background.
+const sendMessages = async ({ connectivity, outbox }) => {
+  await connectivity.probeIfOffline();
+  await outbox.flush();
+};
 
 const renewToken = ({ session }) => session.renewTokenIfDue();
 

@@ -20,6 +20,7 @@ const runBackgroundSteps = async services => {
     await session.waitForTransitions();
     await persistor.flush();
   }
+  await session.revokePendingTokens().catch(reportError);
 };
 
 // Android 12 and later refuse to start a foreground service from the background,

@@ -144,8 +144,11 @@ describe('a patient with a ring', () => {
     });
 
     it('is notified by the first run after the unlock', async () => {
-      const unlock = () => adapters.secureStorage.setState({ isLocked: false });
-      expect(await runHeadlessTask(unlock)).toEqual([ALERT_NOTIFICATION.id]);
+      const unlockPhone = () =>
+        adapters.secureStorage.setState({ isLocked: false });
+      expect(await runHeadlessTask(unlockPhone)).toEqual([
+        ALERT_NOTIFICATION.id,
+      ]);
     });
   });
 });
