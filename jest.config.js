@@ -1,20 +1,15 @@
+// Packages that are published as ES modules, JSX or Flow. All others run as they are.
 const untranspiledPackages = [
-  'react-native',
   '@bugsnag',
   '@notifee',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
-  '@reduxjs/toolkit',
   'immer',
+  'react-native(?!-paper|-screens|-svg)',
   'react-redux',
-  'uuid',
-  'markdown-it',
-  'mdurl',
-  'uc.micro',
-  'linkify-it',
-  'entities',
   'standard-navigation',
+  'uuid',
 ];
 
 module.exports = {
@@ -22,11 +17,16 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
-  testTimeout: 30_000,
+  // With a cold cache, the first test of a worker also waits for libraries to be transformed.
+  testTimeout: 90_000,
   testMatch: ['**/*.test.js'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/reference/'],
   modulePathIgnorePatterns: ['<rootDir>/server/.venv/'],
   transform: {
+    '/node_modules/.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { configFile: require.resolve('./test/libraryBabel.config.js') },
+    ],
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [

@@ -3,19 +3,16 @@ import {
   StackRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, render, userEvent } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, userEvent } from '@testing-library/react-native';
 import AppProviders from '../src/AppProviders';
 import ToastHost from '../src/components/common/ToastHost';
 import NavigationRoot from '../src/navigation/NavigationRoot';
 import { navigationRef } from '../src/navigation/navigationRef';
-
 import { displayModeReceived } from '../src/store/preferencesSlice';
 import { createTestServices } from './createTestServices';
 import { createFakeApi } from './fakes/createFakeApi';
-
-// Query results arrive outside any user event, so their renders need their own act().
-notifyManager.setNotifyFunction(notify => act(notify));
+import { renderSettled } from './renderSettled';
 
 // The real stack's transitions run on timers, which would update state after a test has ended.
 const ImmediateStack = ({ children }) => {
@@ -79,7 +76,7 @@ export const renderScreen = async (
     };
   };
 
-  render(
+  await renderSettled(
     <AppProviders services={services}>
       <NavigationRoot
         initialState={{
@@ -95,7 +92,6 @@ export const renderScreen = async (
       <ToastHost autoHide={false} />
     </AppProviders>,
   );
-  await act(async () => {});
 
   return {
     ...context,

@@ -1,9 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { Portal } from 'react-native-paper';
+import ModalHost from '../components/common/ModalHost';
 import { navigationTheme } from '../theme/libraryThemes';
 import { navigationRef } from './navigationRef';
 
-/** The portal host is inside the container, so that dialogs and sheets can navigate. */
+/** The modal host is inside the container, so that dialogs and sheets can navigate. */
 const NavigationRoot = ({ children, ...containerProps }) => (
   <NavigationContainer
     ref={navigationRef}
@@ -11,7 +11,7 @@ const NavigationRoot = ({ children, ...containerProps }) => (
     documentTitle={{ enabled: false }}
     {...containerProps}
   >
-    <Portal.Host>{children}</Portal.Host>
+    <ModalHost>{children}</ModalHost>
   </NavigationContainer>
 );
 

@@ -1,5 +1,7 @@
 import { useSelector } from 'react-redux';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useConfigQuery } from '../hooks/useConfig';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { useProfileQuery } from '../hooks/useProfile';
 import { useProfileSync } from '../hooks/useProfileSync';
 import { useSessionStatus } from '../hooks/useSessionStatus';
@@ -64,6 +66,8 @@ const SignedInNavigator = () => {
 
 const RootNavigator = () => {
   const status = useSessionStatus();
+  // Every mounted screen has an offline banner, so the announcement is made here, once.
+  useAnnouncement(!useIsOnline() && 'You’re offline.');
   if (status === 'restoring') {
     return <LaunchScreen />;
   }

@@ -3,7 +3,7 @@
 /** Resolves once the elements' positions are the same in consecutive frames, or after 40 frames of animation. */
 export const waitForStableLayout = async () => {
   await document.fonts.ready;
-  const measure = () =>
+  const measureLayout = () =>
     [...document.querySelectorAll('#root [dir], #root [role="dialog"]')]
       .map(element => {
         const { x, y, height } = element.getBoundingClientRect();
@@ -22,7 +22,7 @@ export const waitForStableLayout = async () => {
     frameCount += 1
   ) {
     await new Promise(resolve => window.requestAnimationFrame(resolve));
-    const current = measure();
+    const current = measureLayout();
     stableCount = current === previous ? stableCount + 1 : 0;
     previous = current;
   }
@@ -101,4 +101,19 @@ export const findLayoutProblems = minTapTarget => {
     }
   }
   return problems;
+};
+
+/** Enlarges the rendered text as a phone's font setting does, which leaves icons and tab labels alone. */
+export const scaleText = fontScale => {
+  const textElements = [
+    ...document.querySelectorAll('#root [style*="font-size"]'),
+  ].filter(
+    element =>
+      !element.style.fontFamily.includes('MaterialDesignIcons') &&
+      !element.closest('[role="tablist"] [role="tab"]'),
+  );
+  for (const { style } of textElements) {
+    style.fontSize = `calc(${style.fontSize} * ${fontScale})`;
+    style.lineHeight &&= `calc(${style.lineHeight} * ${fontScale})`;
+  }
 };

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
+import { DAY_MS } from '../../../src/utils/timeUnits';
 import { devApi } from '../devApi';
 import { PanelButton, PanelSection } from '../PanelControls';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 const PAYMENT_MODES = {
   approve: 'Approve',

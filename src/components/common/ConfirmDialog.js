@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import { colors, radii, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
+import AppModal from './AppModal';
 import AppText from './AppText';
 import Button from './Button';
 import Notice from './Notice';
@@ -21,56 +21,49 @@ const ConfirmDialog = ({
   extraAction,
   children,
 }) => (
-  <Portal>
-    <Modal
-      visible={visible}
-      dismissable={!loading}
-      onDismiss={onCancel}
-      overlayAccessibilityLabel="Close dialog"
-      contentContainerStyle={styles.dialog}
+  <AppModal
+    visible={visible}
+    dismissable={!loading}
+    onDismiss={onCancel}
+    overlayAccessibilityLabel="Close dialog"
+    contentContainerStyle={styles.dialog}
+  >
+    <ScrollView
+      role="dialog"
+      aria-label={title}
+      contentContainerStyle={styles.content}
     >
-      <ScrollView
-        role="dialog"
-        aria-label={title}
-        contentContainerStyle={styles.content}
+      <AppText
+        variant="heading"
+        role="heading"
+        color={destructive ? colors.danger : colors.primary}
       >
-        <AppText
-          variant="heading"
-          role="heading"
-          color={destructive ? colors.danger : colors.primary}
-        >
-          {title}
-        </AppText>
-        {message ? (
-          <AppText color={colors.textSecondary}>{message}</AppText>
-        ) : null}
-        {children}
-        {error ? (
-          <Notice
-            tone="danger"
-            role="alert"
-            aria-live="polite"
-            message={getErrorMessage(error)}
-          />
-        ) : null}
-        <View style={styles.actions}>
-          <Button
-            label={confirmLabel}
-            variant={destructive ? 'danger' : 'primary'}
-            loading={loading}
-            onPress={onConfirm}
-          />
-          {extraAction}
-          <Button
-            label={cancelLabel}
-            variant="outline"
-            disabled={loading}
-            onPress={onCancel}
-          />
-        </View>
-      </ScrollView>
-    </Modal>
-  </Portal>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color={colors.textSecondary}>{message}</AppText>
+      ) : null}
+      {children}
+      {error ? (
+        <Notice tone="danger" role="alert" message={getErrorMessage(error)} />
+      ) : null}
+      <View style={styles.actions}>
+        <Button
+          label={confirmLabel}
+          variant={destructive ? 'danger' : 'primary'}
+          loading={loading}
+          onPress={onConfirm}
+        />
+        {extraAction}
+        <Button
+          label={cancelLabel}
+          variant="outline"
+          disabled={loading}
+          onPress={onCancel}
+        />
+      </View>
+    </ScrollView>
+  </AppModal>
 );
 
 const styles = StyleSheet.create({

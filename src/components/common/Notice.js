@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing, tones, useDisplay } from '../../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-/** A tinted note. `children` go under the message, for an action. */
+/** A tinted note. `children` go under the message, for an action. With `role="alert"` it is announced. */
 const Notice = ({
   tone = 'accent',
   icon = tone === 'danger' ? 'alert' : 'information-outline',
@@ -14,6 +15,9 @@ const Notice = ({
   ...viewProps
 }) => {
   const { isVeryNarrow } = useDisplay();
+  useAnnouncement(
+    viewProps.role === 'alert' && [title, message].filter(Boolean).join('. '),
+  );
   const { color, tint } = tones[tone];
   return (
     <View

@@ -14,12 +14,7 @@ const OfflineBanner = ({
     return null;
   }
   return (
-    <View
-      accessible
-      role="alert"
-      aria-live="polite"
-      style={[styles.banner, style]}
-    >
+    <View accessible role="alert" style={[styles.banner, style]}>
       {!isVeryNarrow && (
         <Icon name="cloud-off-outline" color={colors.primaryDark} />
       )}

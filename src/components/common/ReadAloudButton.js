@@ -1,24 +1,34 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import IconButton from './IconButton';
+import { showToast } from './toast';
 
-/** Speaks `text` on request, and stops when the screen loses focus. */
+const FAILURE_MESSAGE =
+  'This phone can’t read aloud right now. Check its speech settings.';
+
+/** Speaks `text` on request, and stops on a second press or when the screen loses focus. */
 const ReadAloudButton = ({ text, variant }) => {
   const { speech } = useServices();
+  const [isSpeaking, setIsSpeaking] = useState(false);
   useFocusEffect(useCallback(() => () => speech.stop(), [speech]));
 
-  const handlePress = async () => {
-    await speech.stop();
-    await speech.speak(text);
+  const speakText = async () => {
+    setIsSpeaking(true);
+    try {
+      await speech.speak(text);
+    } catch {
+      showToast(FAILURE_MESSAGE, { type: 'error' });
+    }
+    setIsSpeaking(false);
   };
 
   return (
     <IconButton
-      icon="volume-high"
-      label="Read aloud"
+      icon={isSpeaking ? 'stop' : 'volume-high'}
+      label={isSpeaking ? 'Stop reading' : 'Read aloud'}
       variant={variant}
-      onPress={handlePress}
+      onPress={isSpeaking ? speech.stop : speakText}
     />
   );
 };

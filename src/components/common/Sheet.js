@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../theme';
+import AppModal from './AppModal';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -13,46 +13,44 @@ const Sheet = ({ visible, title, onClose, scroll = true, children }) => {
     keyboard.isVisible ? keyboard.height : 0,
   );
   return (
-    <Portal>
-      <Modal
-        visible={visible}
-        onDismiss={onClose}
-        overlayAccessibilityLabel="Close sheet"
-        style={styles.overlay}
-        contentContainerStyle={[styles.sheet, !scroll && styles.fullHeight]}
+    <AppModal
+      visible={visible}
+      onDismiss={onClose}
+      overlayAccessibilityLabel="Close sheet"
+      style={styles.overlay}
+      contentContainerStyle={[styles.sheet, !scroll && styles.fullHeight]}
+    >
+      <View
+        role="dialog"
+        aria-label={title}
+        style={[
+          styles.body,
+          { paddingBottom: Math.max(insets.bottom, keyboardHeight) },
+        ]}
       >
-        <View
-          role="dialog"
-          aria-label={title}
-          style={[
-            styles.body,
-            { paddingBottom: Math.max(insets.bottom, keyboardHeight) },
-          ]}
-        >
-          <View style={styles.header}>
-            <AppText
-              variant="heading"
-              role="heading"
-              color={colors.primary}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </View>
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+        <View style={styles.header}>
+          <AppText
+            variant="heading"
+            role="heading"
+            color={colors.primary}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
-      </Modal>
-    </Portal>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+    </AppModal>
   );
 };
 

@@ -1,3 +1,4 @@
+export { default as AppModal } from './AppModal';
 export { default as AppText } from './AppText';
 export { default as Avatar } from './Avatar';
 export { default as Button } from './Button';

@@ -1,7 +1,7 @@
 import { getCountryCallingCode } from 'libphonenumber-js';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useConfig } from '../../hooks/useConfig';
 import { colors, spacing } from '../../theme';
 import { isPossiblePhone, parsePhone } from '../../utils/phone';
@@ -64,11 +64,6 @@ const PhoneField = ({
     field.onChange(nextValue);
   };
 
-  const handleOpenPicker = () => {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  };
-
   const handleSelectRegion = nextRegion => {
     setIsPickerOpen(false);
     updateEntry(
@@ -98,7 +93,7 @@ const PhoneField = ({
           <>
             <Touchable
               aria-label={`Country code ${callingCode}`}
-              onPress={handleOpenPicker}
+              onPress={() => setIsPickerOpen(true)}
               style={styles.country}
             >
               <AppText variant="label">{callingCode}</AppText>

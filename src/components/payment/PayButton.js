@@ -1,4 +1,3 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatMoney } from '../../hooks/useConfig';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../utils/errors';
@@ -37,19 +36,13 @@ const PayButton = ({
   const isOnline = useIsOnline();
   const formatMoney = useFormatMoney();
   const problemMessage = getProblemMessage(payment);
-  useAnnouncement(problemMessage);
   const isChecking =
     isOnline && (isCheckingPrice || payment.quoteQuery.isLoading);
 
   return (
     <>
       {problemMessage ? (
-        <Notice
-          tone="danger"
-          role="alert"
-          aria-live="polite"
-          message={problemMessage}
-        />
+        <Notice tone="danger" role="alert" message={problemMessage} />
       ) : null}
       {payment.pendingPayment ? (
         <PendingPayment payment={payment} isOnline={isOnline} />

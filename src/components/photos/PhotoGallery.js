@@ -1,10 +1,9 @@
 import { useRef, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 import { colors, spacing } from '../../theme';
-import { AppText, IconButton } from '../common';
+import { AppModal, AppText, IconButton } from '../common';
 import SignedImage from './SignedImage';
 
 const MAX_ZOOM = 6;
@@ -33,87 +32,85 @@ const PhotoGallery = ({ images, initialIndex = 0, onClose }) => {
   );
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel="Close photos"
-        style={styles.overlay}
-        contentContainerStyle={styles.fill}
+    <AppModal
+      visible
+      onDismiss={onClose}
+      overlayAccessibilityLabel="Close photos"
+      style={styles.overlay}
+      contentContainerStyle={styles.fill}
+    >
+      <StatusBar barStyle="light-content" />
+      <View
+        role="dialog"
+        aria-label="Photos"
+        style={[
+          styles.dialog,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
       >
-        <StatusBar barStyle="light-content" />
-        <View
-          role="dialog"
-          aria-label="Photos"
-          style={[
-            styles.dialog,
-            { paddingTop: insets.top, paddingBottom: insets.bottom },
-          ]}
-        >
-          <View style={styles.bar}>
-            <AppText
-              variant="label"
-              color={colors.onPrimary}
-              aria-live="polite"
-              style={styles.fill}
-            >
-              {hasSeveral ? `Photo ${index + 1} of ${images.length}` : 'Photo'}
-            </AppText>
-            <IconButton
-              icon="close"
-              label="Close"
-              variant="glass"
-              onPress={onClose}
-            />
-          </View>
-          <View
+        <View style={styles.bar}>
+          <AppText
+            variant="label"
+            color={colors.onPrimary}
+            aria-live="polite"
             style={styles.fill}
-            onLayout={event => setStageSize(event.nativeEvent.layout)}
           >
-            {stageSize && (
-              <Gallery
-                ref={galleryRef}
-                data={images}
-                keyExtractor={getImageId}
-                renderItem={renderImage}
-                initialIndex={initialIndex}
-                maxScale={MAX_ZOOM}
-                tapOnEdgeToItem={false}
-                onIndexChange={setIndex}
-              />
-            )}
-          </View>
-          <View style={styles.bar}>
-            {hasSeveral && (
-              <IconButton
-                icon="chevron-left"
-                label="Previous photo"
-                variant="glass"
-                disabled={index === 0}
-                onPress={() => showImage(index - 1)}
-              />
-            )}
-            <AppText
-              variant="caption"
-              color={colors.onPrimaryMuted}
-              align="center"
-              style={styles.fill}
-            >
-              Pinch or tap twice to zoom
-            </AppText>
-            {hasSeveral && (
-              <IconButton
-                icon="chevron-right"
-                label="Next photo"
-                variant="glass"
-                disabled={index === images.length - 1}
-                onPress={() => showImage(index + 1)}
-              />
-            )}
-          </View>
+            {hasSeveral ? `Photo ${index + 1} of ${images.length}` : 'Photo'}
+          </AppText>
+          <IconButton
+            icon="close"
+            label="Close"
+            variant="glass"
+            onPress={onClose}
+          />
         </View>
-      </Modal>
-    </Portal>
+        <View
+          style={styles.fill}
+          onLayout={event => setStageSize(event.nativeEvent.layout)}
+        >
+          {stageSize && (
+            <Gallery
+              ref={galleryRef}
+              data={images}
+              keyExtractor={getImageId}
+              renderItem={renderImage}
+              initialIndex={initialIndex}
+              maxScale={MAX_ZOOM}
+              tapOnEdgeToItem={false}
+              onIndexChange={setIndex}
+            />
+          )}
+        </View>
+        <View style={styles.bar}>
+          {hasSeveral && (
+            <IconButton
+              icon="chevron-left"
+              label="Previous photo"
+              variant="glass"
+              disabled={index === 0}
+              onPress={() => showImage(index - 1)}
+            />
+          )}
+          <AppText
+            variant="caption"
+            color={colors.onPrimaryMuted}
+            align="center"
+            style={styles.fill}
+          >
+            Pinch or tap twice to zoom
+          </AppText>
+          {hasSeveral && (
+            <IconButton
+              icon="chevron-right"
+              label="Next photo"
+              variant="glass"
+              disabled={index === images.length - 1}
+              onPress={() => showImage(index + 1)}
+            />
+          )}
+        </View>
+      </View>
+    </AppModal>
   );
 };
 

@@ -8,7 +8,6 @@ import {
   Screen,
   showToast,
 } from '../../components/common';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   useDeleteAccount,
@@ -57,7 +56,6 @@ const DeleteAccountScreen = ({ navigation }) => {
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const errorMessage = requestCode.error && getErrorMessage(requestCode.error);
-  useAnnouncement(errorMessage);
 
   if (isConfirming) {
     return <ConfirmationStep onBack={() => setIsConfirming(false)} />;
