@@ -98,6 +98,13 @@ def test_a_sorted_upload_alerts_exactly_the_episodes(app, readings, batch_size, 
     assert sorted(map(tuple, stored_intervals)) == sorted(expected)
 
 
+def test_a_first_reading_that_arrives_last_completes_its_episode(ring):
+    first_reading, *later_readings = build_series("spo2", [88, 88, 88])
+    ring.upload_readings(later_readings)
+
+    assert len(ring.upload_readings([first_reading])["alerts"]) == 1
+
+
 def test_concurrent_uploads_from_three_rings_raise_one_alert(patient):
     rings = [RingClient(create_client(patient), str(uuid.uuid4())) for _ in range(3)]
     readings = build_series("spo2", [88, 88, 88])
