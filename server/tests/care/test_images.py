@@ -146,7 +146,7 @@ def test_clean_up_deletes_only_old_unattached_images(client, settings):
 
 
 def test_job_deletes_files_after_a_failed_deletion(
-    client, patient, settings, gateways, monkeypatch
+    client, patient, settings, gateways, monkeypatch, suppressed_errors
 ):
     post_record(client)
 
@@ -158,6 +158,7 @@ def test_job_deletes_files_after_a_failed_deletion(
         delete_user_files(patient.id)
         db.session.commit()
     assert count_rows(PendingImageDeletion) == 1
+    assert suppressed_errors.pop().args == ("job_row_failed",)
 
     run_job("clean_up_images")
 
