@@ -190,9 +190,10 @@ def test_patients_beyond_the_first_batch_are_processed_by_tasks(app, monkeypatch
     assert all(list_reports(client, "day")[0]["aiText"] for client in clients)
 
 
-def test_a_missing_patient_does_not_stop_the_batch(client, patient, ring):
+def test_a_missing_patient_does_not_stop_the_batch(client, patient, ring, suppressed_errors):
     upload_heart_rate(ring, "2026-03-08")
 
     report_generation.generate_reports_for_users([ring.device_id, patient.id], NOW)
 
     assert len(list_reports(client)) == 2
+    assert suppressed_errors.pop().kwargs == {"row_id": ring.device_id}
