@@ -10,12 +10,6 @@ import { notificationTargets, stackScreens } from './navigation/areas';
 import { navigationRef } from './navigation/navigationRef';
 import { TAB_NAMES } from './utils/routes';
 
-// With reduced motion the stack has no transitions, whose timers would outlive a test.
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated'),
-  useReducedMotion: () => true,
-}));
-
 const SERVER_KINDS =
   openApi.components.schemas.Notification.properties.kind.enum;
 const LOCAL_KINDS = ['dose', 'follow_up', 'ring_battery_low'];
@@ -34,9 +28,15 @@ const launchApp = async prepare => {
   queryClient.setQueryData(['config'], context.api.state.config);
   queryClient.setQueryData(['me'], context.api.state.profile);
   await prepare?.(context);
+  // The navigators update their state on timers, which would fire outside act().
+  jest.useFakeTimers();
   await renderSettled(<App services={context.services} />);
   return context;
 };
+
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 describe('a notification tap', () => {
   test.each([...new Set([...SERVER_KINDS, ...LOCAL_KINDS])])(

@@ -1,0 +1,65 @@
+import { expect, test } from '../playwright/fixtures';
+import {
+  findLayoutProblems,
+  scaleText,
+  waitForStableLayout,
+} from '../playwright/pageScripts';
+import { fillCart, findDrug } from '../playwright/pharmacy';
+import { TAB_NAMES } from '../../src/utils/routes';
+
+const SYSTEM_FONT_SCALE = 2;
+const LARGE_TAP_TARGET = 64;
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+const openAtLargestScale = async (app, patient) => {
+  await app.open(patient);
+  await app.page.evaluate(fontScale => {
+    window.ringwell.setFontScale(fontScale);
+    window.ringwell.setDisplayMode('large');
+  }, SYSTEM_FONT_SCALE);
+};
+
+const findProblemsAtLargestScale = async page => {
+  await page.evaluate(waitForStableLayout);
+  await page.evaluate(scaleText, SYSTEM_FONT_SCALE);
+  await page.evaluate(waitForStableLayout);
+  return page.evaluate(findLayoutProblems, LARGE_TAP_TARGET);
+};
+
+test('at 320 pt, 200% system font and large mode, Home wraps its values and keeps five tab labels', async ({
+  page,
+  app,
+  server,
+}) => {
+  await openAtLargestScale(
+    app,
+    await server.createPatient({ seeds: ['vitals'] }),
+  );
+  await expect(page.getByRole('button', { name: /Heart rate/ })).toBeVisible();
+
+  expect(await findProblemsAtLargestScale(page)).toEqual([]);
+  for (const name of TAB_NAMES) {
+    await expect(page.getByRole('tab').getByText(name)).toBeInViewport({
+      ratio: 1,
+    });
+  }
+});
+
+test('at 320 pt, 200% system font and large mode, Checkout wraps its prices and Pay is reachable', async ({
+  page,
+  app,
+  server,
+}) => {
+  const patient = await server.createPatient({ seeds: ['address'] });
+  const drug = await findDrug(server, patient, 'aspirin 81');
+  await openAtLargestScale(app, patient);
+  await fillCart(app, [{ drug, qty: 1 }]);
+  await app.navigate('Checkout');
+  const payButton = page.getByRole('button', { name: /^Pay / });
+  await expect(payButton).toBeEnabled();
+
+  expect(await findProblemsAtLargestScale(page)).toEqual([]);
+  await payButton.scrollIntoViewIfNeeded();
+  await expect(payButton).toBeInViewport({ ratio: 1 });
+});
