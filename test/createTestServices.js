@@ -7,8 +7,10 @@ import { createFakeRingService } from './fakes/fakeRingService';
 
 const createdContexts = [];
 
-afterEach(() => {
+afterEach(async () => {
   const contexts = createdContexts.splice(0);
+  // A pending write would otherwise replace the saved state of a later test.
+  await Promise.all(contexts.map(({ services }) => services.persistor.flush()));
   contexts.forEach(({ services }) => services.dispose());
   const contractErrors = contexts.flatMap(({ api }) => api.contractErrors);
   if (contractErrors.length > 0) {
