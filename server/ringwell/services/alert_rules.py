@@ -32,7 +32,10 @@ def apply_alert_rules(
     notified_alerts = []
     for reading_kind, rules in build_episode_rules(get_alert_limits(user_id)).items():
         same_kind_readings = [reading for reading in readings if reading.kind is reading_kind]
+        values = {reading.value for reading in same_kind_readings}
         for rule in rules:
+            if not any(rule.is_beyond_limit(value, is_active=False) for value in values):
+                continue
             abnormal_times = [
                 reading.start_at
                 for reading in same_kind_readings
