@@ -81,3 +81,7 @@ class Drug(Base):
         if self.price is None:
             return Availability.UNAVAILABLE
         return Availability.IN_STOCK if self.stock else Availability.OUT_OF_STOCK
+
+
+# What `display_name` and `pack_label` read.
+LABEL_COLUMNS = (Drug.name, Drug.brand_name, Drug.strength, Drug.dosage_form, Drug.pack)

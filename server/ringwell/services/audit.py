@@ -3,8 +3,10 @@
 import uuid
 from collections.abc import Sequence
 from datetime import timedelta
+from http import HTTPStatus
 from typing import NamedTuple
 
+from flask import Response, after_this_request
 from sqlalchemy import select, text
 from sqlalchemy.orm import joinedload
 
@@ -74,9 +76,17 @@ def add_audit_entry(
 
 
 def record_reads(targets: Sequence[AuditTarget]) -> None:
-    """Commit the entries for a read, before the data leaves the server."""
-    add_audit_entries(AuditAction.READ, targets)
-    db.session.commit()
+    """Commit the entries for a read after the view succeeds, before the data leaves the server.
+
+    The read and its entries then share one transaction. If the commit fails, the response is a 500.
+    """
+
+    @after_this_request
+    def commit_entries(response: Response) -> Response:
+        if response.status_code < HTTPStatus.BAD_REQUEST:
+            add_audit_entries(AuditAction.READ, targets)
+            db.session.commit()
+        return response
 
 
 def record_read(

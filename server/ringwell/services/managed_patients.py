@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Iterable
 from typing import Any, TypeVar, cast
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ringwell.errors import NotFoundError
 from ringwell.extensions import db
@@ -16,9 +16,11 @@ from ringwell.services.audit import AuditTarget, add_audit_entry, record_read, r
 
 Resource = TypeVar("Resource", bound=OwnedMixin)
 
+SELECT_PATIENT = select(Profile).where(Profile.id == bindparam("patient_id"))
+
 
 def _get_patient(patient_id: uuid.UUID) -> Profile:
-    patient = db.session.get(Profile, patient_id)
+    patient = db.session.scalar(SELECT_PATIENT, {"patient_id": patient_id})
     if patient is None:
         raise NotFoundError
     return patient

@@ -10,8 +10,8 @@ from sqlalchemy.orm import joinedload
 from ringwell.errors import ApiError
 from ringwell.extensions import db
 from ringwell.jobs import process_rows
-from ringwell.models.drug import Drug
-from ringwell.models.order import Order, OrderAddress, OrderState
+from ringwell.models.drug import LABEL_COLUMNS, Drug
+from ringwell.models.order import Order, OrderAddress, OrderItem, OrderState
 from ringwell.pagination import Page, PageQuery, paginate
 from ringwell.services.catalog.drugs import load_drugs
 from ringwell.services.order_state import lock_order, release_reservation, set_order_state
@@ -23,9 +23,13 @@ UNPAID_ORDER_LIFETIME = timedelta(hours=24)
 REORDER_HISTORY_LENGTH = 10
 REORDER_DRUG_COUNT = 5
 
+SELECT_ORDER_SUMMARIES = select(Order).options(
+    joinedload(Order.items).joinedload(OrderItem.drug, innerjoin=False).load_only(*LABEL_COLUMNS)
+)
+
 
 def list_orders(user_id: uuid.UUID, query: PageQuery) -> Page[Order]:
-    statement = select(Order).options(joinedload(Order.items)).filter_by(user_id=user_id)
+    statement = SELECT_ORDER_SUMMARIES.filter_by(user_id=user_id)
     return paginate(statement, query, (Order.created_at, Order.id))
 
 

@@ -6,11 +6,12 @@ from datetime import datetime, timedelta
 from typing import TypedDict
 
 from sqlalchemy import select
+from sqlalchemy.orm import defaultload
 
 from ringwell.errors import ApiError, InvalidInputError
 from ringwell.extensions import db
 from ringwell.models.consultation import Consultation, ConsultationState
-from ringwell.models.drug import Drug
+from ringwell.models.drug import LABEL_COLUMNS, Drug
 from ringwell.models.prescription import (
     JOIN_DOCTOR_AND_ITEMS,
     Prescription,
@@ -29,6 +30,13 @@ from ringwell.services.prescription_usage import get_used_quantities, lock_presc
 
 PRESCRIPTION_VALIDITY = timedelta(days=3)
 
+SELECT_LISTED_PRESCRIPTIONS = select(Prescription).options(
+    *JOIN_DOCTOR_AND_ITEMS,
+    defaultload(Prescription.items)
+    .joinedload(PrescriptionItem.drug, innerjoin=False)
+    .load_only(*LABEL_COLUMNS),
+)
+
 
 class ItemRequest(TypedDict):
     drug_id: uuid.UUID
@@ -37,7 +45,7 @@ class ItemRequest(TypedDict):
 
 
 def list_prescriptions(user_id: uuid.UUID, query: PageQuery) -> Page[Prescription]:
-    statement = select(Prescription).options(*JOIN_DOCTOR_AND_ITEMS).filter_by(user_id=user_id)
+    statement = SELECT_LISTED_PRESCRIPTIONS.filter_by(user_id=user_id)
     return paginate(statement, query, (Prescription.issued_at, Prescription.id))
 
 

@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Collection
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, exists, select, update
 from sqlalchemy.orm import joinedload
 
 from ringwell.clock import get_now
@@ -21,6 +21,12 @@ from ringwell.services.profiles import find_profile, lock_profile
 from ringwell.services.sms import send_sms
 
 INVITE_LIFETIME = timedelta(days=30)
+
+HAS_PENDING_INVITE = select(
+    exists().where(
+        ShareGrant.viewer_phone == bindparam("phone"), ShareGrant.state == GrantState.PENDING
+    )
+)
 
 
 def sort_scopes(scopes: Collection[Scope]) -> list[str]:
@@ -91,6 +97,8 @@ def invite_viewer(owner: Profile, viewer_phone: str, scopes: Collection[Scope]) 
 
 def accept_invites(viewer: Profile) -> None:
     """Accept the unexpired invites to `viewer`'s phone, in the caller's transaction."""
+    if not db.session.scalar(HAS_PENDING_INVITE, {"phone": viewer.phone}):
+        return
     now = get_now()
     accepted_grants = db.session.scalars(
         update(ShareGrant)

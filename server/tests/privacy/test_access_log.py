@@ -1,9 +1,11 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import text
 
 from ringwell.clock import get_now
 from ringwell.models.audit import AuditEntry
+from ringwell.services import audit
 from tests.factories.accounts import ShareGrantFactory, StaffMemberFactory
 from tests.support.clients import create_client
 from tests.support.database import count_rows
@@ -45,3 +47,12 @@ def test_read_after_an_hour_is_listed_again(client, view_dashboard, time_machine
     view_dashboard()
 
     assert len(list_entries(client)) == 2
+
+
+def test_data_is_withheld_when_the_entry_cannot_be_stored(app, view_dashboard, monkeypatch):
+    monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
+    monkeypatch.setattr(audit, "INSERT_ENTRIES", text("SELECT 1 / 0"))
+
+    response = view_dashboard()
+
+    assert (response.status_code, "vitals" in response.json) == (500, False)

@@ -33,7 +33,7 @@ SELECT_CURRENT_MEDICATIONS = (
     .order_by(Medication.created_at, Medication.id)
 )
 SELECT_DOSE_RECORDS = (
-    select(DoseRecord.__table__)
+    select(*(column for column in DoseRecord.__table__.c if column.name != "user_id"))
     .where(DoseRecord.user_id == bindparam("user_id"), DoseRecord.date >= bindparam("first_date"))
     .order_by(DoseRecord.date, DoseRecord.time)
 )
