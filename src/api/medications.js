@@ -1,12 +1,13 @@
 /** @import {DoseRecord, Medication, MedicationDraft, MedicationList, Renewal} from './schema' */
+import { withIdempotencyKey } from './payments';
 
 /** @returns {Promise<MedicationList>} */
 export const fetchMedications = async http =>
   (await http.get('/medications')).data;
 
 /** @returns {Promise<Medication>} */
-export const createMedication = async (http, body) =>
-  (await http.post('/medications', body)).data;
+export const createMedication = async (http, body, key) =>
+  (await http.post('/medications', body, withIdempotencyKey(key))).data;
 
 /** @returns {Promise<Medication>} */
 export const updateMedication = async (http, medicationId, body) =>

@@ -1,4 +1,5 @@
 /** @import {CheckoutPreview, Order, OrderSummaryPage, UsablePrescription} from './schema' */
+import { withIdempotencyKey } from './payments';
 
 /** @returns {Promise<CheckoutPreview>} */
 export const previewCheckout = async (http, items) =>
@@ -6,11 +7,8 @@ export const previewCheckout = async (http, items) =>
 
 /** @returns {Promise<Order>} */
 export const createOrder = async (http, request, idempotencyKey) =>
-  (
-    await http.post('/orders', request, {
-      headers: { 'Idempotency-Key': idempotencyKey },
-    })
-  ).data;
+  (await http.post('/orders', request, withIdempotencyKey(idempotencyKey)))
+    .data;
 
 /** @returns {Promise<OrderSummaryPage>} */
 export const fetchOrders = async (http, cursor) =>

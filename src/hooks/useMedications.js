@@ -4,8 +4,9 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { v4 as createUuid } from 'uuid';
 import {
   createMedication,
   fetchMedicationDrafts,
@@ -88,12 +89,15 @@ const useMedicationMutation = sendRequest => {
 };
 
 /** Creates a medicine, or updates the one with `medicationId`. */
-export const useSaveMedication = medicationId =>
-  useMedicationMutation((http, body) =>
+export const useSaveMedication = medicationId => {
+  // One key per form, so that saving again after a lost response adds no second medicine.
+  const [idempotencyKey] = useState(() => createUuid());
+  return useMedicationMutation((http, body) =>
     medicationId
       ? updateMedication(http, medicationId, body)
-      : createMedication(http, body),
+      : createMedication(http, body, idempotencyKey),
   );
+};
 
 export const useSetMedicationState = medicationId =>
   useMedicationMutation((http, state) =>

@@ -1,4 +1,4 @@
-"""The record that an `Idempotency-Key` has created a consultation, an order or a payment."""
+"""The record that an `Idempotency-Key` has created a row."""
 
 import uuid
 

@@ -7,6 +7,7 @@ from ringwell.models.medication import DoseRecord, Medication
 from ringwell.openapi import Blueprint
 from ringwell.pagination import Page
 from ringwell.schemas.base import create_page_schema
+from ringwell.schemas.idempotency import IdempotencyHeaderSchema
 from ringwell.schemas.medications import (
     DoseRecordInputSchema,
     DoseRecordSchema,
@@ -40,10 +41,13 @@ def list_medications() -> MedicationList:
 @blueprint.post("/medications")
 @require_patient
 @blueprint.arguments(MedicationInputSchema)
+@blueprint.arguments(IdempotencyHeaderSchema, location="headers")
 @blueprint.response(201, MedicationSchema)
-def create_medication(body: dict[str, Any]) -> MedicationView:
+def create_medication(body: dict[str, Any], headers: dict[str, Any]) -> MedicationView:
     """Add a medicine. 409 `same_ingredient` asks whether it replaces `details.medicationNames`."""
-    return editing.create_medication(get_current_profile(), body, get_now())
+    return editing.create_medication(
+        get_current_profile(), body, headers["idempotency_key"], get_now()
+    )
 
 
 @blueprint.put("/medications/<uuid:medication_id>")

@@ -11,6 +11,7 @@ from ringwell.extensions import db
 from ringwell.models.address import Address
 from ringwell.services.profiles import lock_profile
 
+IDENTIFYING_FIELDS = ("recipient", "phone", "line", "city")
 MAX_ADDRESS_COUNT = 20
 
 
@@ -25,7 +26,11 @@ def list_addresses(user_id: uuid.UUID) -> Sequence[Address]:
 
 
 def create_address(user_id: uuid.UUID, values: dict[str, Any]) -> Address:
+    """Add the address. One that is already in the book, as after a resend, is updated instead."""
     addresses = _lock_address_book(user_id)
+    for address in addresses:
+        if all(getattr(address, name) == values[name] for name in IDENTIFYING_FIELDS):
+            return _save_address(_pop_address(addresses, address.id), values, addresses)
     if len(addresses) >= MAX_ADDRESS_COUNT:
         message = f"You can keep up to {MAX_ADDRESS_COUNT} addresses. Please delete one first."
         raise ApiError(409, "address_limit", message)

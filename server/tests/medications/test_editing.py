@@ -26,6 +26,15 @@ def test_doctors_dose_text_cannot_be_changed(medicines, patient):
     assert updated["doctorName"] == "Dr. Ada Okafor"
 
 
+def test_resent_medicine_is_added_once(medicines, client):
+    client.environ_base["HTTP_IDEMPOTENCY_KEY"] = "one-form"
+    drug = DrugFactory()
+
+    first, second = medicines.post_medication(drug), medicines.post_medication(drug)
+
+    assert first.json["id"] == second.json["id"]
+
+
 def test_another_patients_prescription_is_not_found(medicines):
     prescription = PrescriptionFactory(user_id=ProfileFactory().id)
 

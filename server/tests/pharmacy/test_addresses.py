@@ -20,6 +20,13 @@ def test_first_address_is_the_default(client):
     assert list_default_cities(client) == ["First"]
 
 
+def test_resent_address_is_stored_once(client):
+    post_address(client)
+    post_address(client)
+
+    assert len(client.get("/addresses").json["items"]) == 1
+
+
 def test_new_default_replaces_the_old_one(client):
     post_address(client, city="First")
     post_address(client, city="Second", isDefault=True)
@@ -57,7 +64,7 @@ def test_invalid_field_is_named(client, fields):
 def test_address_past_the_limit_is_refused(client, patient):
     AddressFactory.create_batch(MAX_ADDRESS_COUNT, user_id=patient.id)
 
-    assert post_address(client).json["code"] == "address_limit"
+    assert post_address(client, city="Elsewhere").json["code"] == "address_limit"
 
 
 def test_another_persons_address_cannot_be_deleted(client):

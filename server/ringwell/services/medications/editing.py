@@ -21,6 +21,7 @@ from ringwell.models.medication import (
 from ringwell.models.profile import Profile
 from ringwell.services.catalog.drugs import get_drug
 from ringwell.services.events import emit_to_user
+from ringwell.services.idempotency import create_once
 from ringwell.services.medications.doses import count_predecessor_doses
 from ringwell.services.medications.drafts import get_prescription
 from ringwell.services.medications.matching import find_ingredients, is_same_product
@@ -39,8 +40,21 @@ from ringwell.services.medications.supply import compute_supply, set_supply
 from ringwell.services.profiles import lock_profile
 
 
-def create_medication(profile: Profile, body: dict[str, Any], now: datetime) -> MedicationView:
-    lock_profile(profile.id)
+def create_medication(
+    profile: Profile, body: dict[str, Any], idempotency_key: str | None, now: datetime
+) -> MedicationView:
+    medication = create_once(
+        Medication,
+        profile.id,
+        idempotency_key,
+        # A resend after the same-ingredient question may come without its answer.
+        body | {"same_ingredient_action": None},
+        create=lambda: _build_medication(profile, body, now),
+    )
+    return _commit_change(profile, medication, now)
+
+
+def _build_medication(profile: Profile, body: dict[str, Any], now: datetime) -> Medication:
     medication = Medication(
         id=uuid.uuid4(),
         user_id=profile.id,
@@ -62,8 +76,7 @@ def create_medication(profile: Profile, body: dict[str, Any], now: datetime) -> 
     if supply_units is None:
         supply_units = _find_inherited_supply(medication, replaced)
     set_supply(medication, supply_units, profile.time_zone, now)
-    db.session.add(medication)
-    return _commit_change(profile, medication, now)
+    return medication
 
 
 def update_medication(
