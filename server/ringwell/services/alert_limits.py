@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ringwell.clock import get_now
@@ -11,6 +11,16 @@ from ringwell.models.alert_limits import DEFAULT_LIMITS, AlertLimits
 from ringwell.models.staff import StaffMember
 
 SELECT_LIMITS = select(AlertLimits).where(AlertLimits.user_id == bindparam("user_id"))
+# The limits of `owner_id`, defaults applied, as columns, for a statement that runs anyway.
+LIMIT_COLUMNS = [
+    func.coalesce(
+        select(getattr(AlertLimits, name))
+        .where(AlertLimits.user_id == bindparam("owner_id"))
+        .scalar_subquery(),
+        default,
+    ).label(name)
+    for name, default in DEFAULT_LIMITS.items()
+]
 
 
 def get_alert_limits(user_id: uuid.UUID) -> AlertLimits:

@@ -8,10 +8,10 @@ from sqlalchemy import select
 
 from ringwell.extensions import db
 from ringwell.models.alert import Alert
+from ringwell.models.alert_limits import AlertLimits
 from ringwell.models.reading import Reading, ReadingKind
 from ringwell.schemas.readings import UploadedReading
 from ringwell.services.alert_episodes import record_episode
-from ringwell.services.alert_limits import get_alert_limits
 from ringwell.services.alerts import lock_alerts
 from ringwell.services.episode_detection import (
     Episode,
@@ -23,14 +23,14 @@ from ringwell.services.episode_detection import (
 
 
 def apply_alert_rules(
-    user_id: uuid.UUID, readings: Sequence[UploadedReading], now: datetime
+    user_id: uuid.UUID, limits: AlertLimits, readings: Sequence[UploadedReading], now: datetime
 ) -> list[Alert]:
     """Record the episodes that contain any of the stored `readings`; return the alerts notified.
 
-    An in-range reading cannot create an episode, so a normal batch reads only the limits.
+    An in-range reading cannot create an episode, so a normal batch runs no statement.
     """
     notified_alerts = []
-    for reading_kind, rules in build_episode_rules(get_alert_limits(user_id)).items():
+    for reading_kind, rules in build_episode_rules(limits).items():
         same_kind_readings = [reading for reading in readings if reading.kind is reading_kind]
         values = {reading.value for reading in same_kind_readings}
         for rule in rules:

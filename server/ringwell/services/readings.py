@@ -1,4 +1,4 @@
-"""Stores an uploaded batch. A normal one takes three statements: sync, INSERT and limits."""
+"""Stores an uploaded batch. A normal one takes two statements: the sync and the INSERT."""
 
 import uuid
 from collections.abc import Sequence
@@ -10,9 +10,11 @@ from sqlalchemy import DateTime, Integer, bindparam, func, update
 from ringwell.errors import NotFoundError
 from ringwell.extensions import db
 from ringwell.models.alert import Alert
+from ringwell.models.alert_limits import AlertLimits
 from ringwell.models.device import Device
 from ringwell.models.reading import MAX_SAMPLE_DURATION, MAX_SLEEP_DURATION, ReadingKind
 from ringwell.schemas.readings import ReadingBatch, UploadedReading
+from ringwell.services.alert_limits import LIMIT_COLUMNS
 from ringwell.services.alert_rules import apply_alert_rules
 from ringwell.services.no_data_alerts import NO_DATA_THRESHOLD, resolve_no_data_alert
 
@@ -48,7 +50,7 @@ RECORD_SYNC = (
             Device.reports_stale_from, bindparam("oldest_at", type_=DateTime(timezone=True))
         ),
     )
-    .returning(Device.has_no_data_alert, Device.last_reading_at)
+    .returning(Device.has_no_data_alert, Device.last_reading_at, *LIMIT_COLUMNS)
 )
 
 
@@ -64,9 +66,9 @@ def store_batch(user_id: uuid.UUID, batch: ReadingBatch, now: datetime) -> Uploa
     """Store the plausible readings, apply the alert rules and commit, all in one transaction."""
     latest_time = now + MAX_CLOCK_SKEW
     readings = [reading for reading in batch.readings if is_plausible(reading, latest_time)]
-    _record_sync(user_id, batch, readings, now)
+    limits = _record_sync(user_id, batch, readings, now)
     stored_count = insert_readings(user_id, batch.device_id, readings) if readings else 0
-    alerts = apply_alert_rules(user_id, readings, now) if stored_count else []
+    alerts = apply_alert_rules(user_id, limits, readings, now) if stored_count else []
     db.session.commit()
     return UploadResult(
         stored_count=stored_count,
@@ -116,8 +118,11 @@ def insert_readings(
 
 def _record_sync(
     user_id: uuid.UUID, batch: ReadingBatch, readings: Sequence[UploadedReading], now: datetime
-) -> None:
-    """Check ownership and update the device. Its row lock serialises the ring's uploads."""
+) -> AlertLimits:
+    """Check ownership, update the device, and return the patient's limits as an unsaved row.
+
+    The device's row lock serialises the ring's uploads.
+    """
     parameters = {
         "device_id": batch.device_id,
         "owner_id": user_id,
@@ -132,3 +137,4 @@ def _record_sync(
     is_fresh = device.last_reading_at and now - device.last_reading_at < NO_DATA_THRESHOLD
     if device.has_no_data_alert and is_fresh:
         resolve_no_data_alert(user_id, batch.device_id)
+    return AlertLimits(**{column.name: getattr(device, column.name) for column in LIMIT_COLUMNS})

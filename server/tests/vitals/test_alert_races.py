@@ -7,6 +7,7 @@ from ringwell.extensions import db
 from ringwell.models.alert import Alert
 from ringwell.models.reading import ReadingKind
 from ringwell.schemas.readings import UploadedReading
+from ringwell.services.alert_limits import get_alert_limits
 from ringwell.services.alert_rules import apply_alert_rules
 from ringwell.services.alerts import mark_alert_handled
 from ringwell.services.readings import insert_readings
@@ -19,7 +20,7 @@ def test_an_episode_split_across_two_open_uploads_raises_an_alert(client, patien
     other_ring = RingClient(client, "ring-2")
     readings = [UploadedReading(ReadingKind.SPO2, 88, NOW - MINUTE, NOW - MINUTE)]
     insert_readings(patient.id, uuid.UUID(ring.device_id), readings)
-    apply_alert_rules(patient.id, readings, NOW)
+    apply_alert_rules(patient.id, get_alert_limits(patient.id), readings, NOW)
 
     run_before_commit(partial(other_ring.upload_series, "spo2", [88, 88]))
 

@@ -102,10 +102,10 @@ def test_another_patients_device_is_not_found(ring):
     assert ring.post_batch([VALID_READING]).status_code == 404
 
 
-def test_a_normal_batch_takes_three_statements_after_authentication(ring):
+def test_a_normal_batch_takes_two_statements_after_authentication(ring):
     readings = build_series("hr", [72] * 500, NOW - 500 * MINUTE, MINUTE)
 
     with record_statements() as statements:
         ring.upload_readings(readings)
 
-    assert len(statements) == 1 + 3
+    assert len(statements) == 1 + 2
