@@ -22,6 +22,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # Upload routes raise this limit for themselves.
 MAX_BODY_BYTES = 256 * 1024
 REDIS_TIMEOUT_SECONDS = 1
+CLOCK_SKEW_SECONDS = 60
 
 
 def build_flask_config(config: Settings) -> dict[str, Any]:
@@ -30,6 +31,8 @@ def build_flask_config(config: Settings) -> dict[str, Any]:
         **OPENAPI_CONFIG,
         **mail_config,
         "SECRET_KEY": config.secret_key,
+        # A token from a host whose clock runs ahead must not sign the app out.
+        "JWT_DECODE_LEEWAY": CLOCK_SKEW_SECONDS,
         "MAX_CONTENT_LENGTH": MAX_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": config.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {

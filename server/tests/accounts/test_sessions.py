@@ -35,6 +35,12 @@ def test_session_of_a_disabled_staff_member_is_a_401(app):
     assert staff_client.get("/staff/me").status_code == 401
 
 
+def test_token_from_a_host_whose_clock_runs_ahead_is_accepted(client, time_machine):
+    time_machine.move_to(get_now() - timedelta(seconds=10))
+
+    assert client.get("/me").status_code == 200
+
+
 def test_renewed_token_outlasts_the_first(client, time_machine):
     time_machine.move_to(get_now() + timedelta(days=29))
     token = client.post("/auth/renew").json["token"]
