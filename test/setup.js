@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { Dimensions } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -22,6 +23,18 @@ console.warn = (message, ...details) => {
     logWarning(message, ...details);
   }
 };
+
+// A query that unmounts after its test schedules its removal days ahead, which would keep Jest alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => {
+    const timer = setTimeout(callback, delay);
+    timer.unref?.();
+    return timer;
+  },
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: timer => clearInterval(timer),
+});
 
 beforeEach(async () => {
   // The preset's default font scale is 2.

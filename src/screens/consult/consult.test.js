@@ -146,6 +146,8 @@ describe('a consultation', () => {
     fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', {
       nativeEvent: { layout: { width: 390, height: 700 } },
     });
+    // The list that the layout mounts sets its gesture in an immediate.
+    await act(() => new Promise(setImmediate));
     return context;
   };
   const renderPrescription = prescription =>
