@@ -16,6 +16,10 @@ const PAID_AT = '2026-03-02T09:00:00Z';
 
 const findButton = name => screen.findByRole('button', { name });
 
+// The message list renders again from timers, which would fire outside act().
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('the Consult tab', () => {
   const profile = { conditions: ['High blood pressure'] };
 
@@ -146,8 +150,6 @@ describe('a consultation', () => {
     fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', {
       nativeEvent: { layout: { width: 390, height: 700 } },
     });
-    // The list that the layout mounts sets its gesture in an immediate.
-    await act(() => new Promise(setImmediate));
     return context;
   };
   const renderPrescription = prescription =>
