@@ -1,9 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import ConfirmDialog from '../common/ConfirmDialog';
 
-/** Asks before a screen with edited fields is left. Navigating from the submit handler passes. */
+/**
+ * Asks before a screen with edited fields is left. A navigation during a save waits for its
+ * result: it proceeds after a success, and asks after a failure.
+ */
 const UnsavedChangesGuard = ({ control, hasOtherChanges = false }) => {
   const navigation = useNavigation();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
@@ -13,14 +16,14 @@ const UnsavedChangesGuard = ({ control, hasOtherChanges = false }) => {
 
   usePreventRemove(
     (isDirty || hasOtherChanges) && !isSubmitSuccessful,
-    ({ data }) => {
-      if (isSubmitting) {
-        navigation.dispatch(data.action);
-      } else {
-        setBlockedAction(data.action);
-      }
-    },
+    ({ data }) => setBlockedAction(data.action),
   );
+
+  useEffect(() => {
+    if (blockedAction && isSubmitSuccessful) {
+      navigation.dispatch(blockedAction);
+    }
+  }, [blockedAction, isSubmitSuccessful, navigation]);
 
   const handleDiscard = () => {
     setBlockedAction(null);
@@ -29,7 +32,7 @@ const UnsavedChangesGuard = ({ control, hasOtherChanges = false }) => {
 
   return (
     <ConfirmDialog
-      visible={Boolean(blockedAction)}
+      visible={Boolean(blockedAction) && !isSubmitting && !isSubmitSuccessful}
       destructive
       title="Leave without saving?"
       message="What you entered here will be lost."

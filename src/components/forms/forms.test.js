@@ -81,3 +81,21 @@ test('a successful save goes back without asking', async () => {
 
   expect(hasGoneBack()).toBe(true);
 });
+
+test('going back during a save that then fails asks first', async () => {
+  const { api, user, hasGoneBack } = await renderEditedForm();
+  let finishRequest;
+  api.patch('/me', async () => {
+    await new Promise(resolve => {
+      finishRequest = resolve;
+    });
+    abort(500, 'server_error', 'Please try again.');
+  });
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  finishRequest();
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  expect(hasGoneBack()).toBe(false);
+});
