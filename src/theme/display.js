@@ -12,6 +12,8 @@ const NARROW_WIDTH = 300;
 const VERY_NARROW_WIDTH = 235;
 const SHORT_HEIGHT = 450;
 
+const BOLD_CHARACTER_WIDTH_IN_EM = 0.57;
+
 /**
  * @typedef {object} Display
  * @property {boolean} isLarge Large mode is on.
@@ -24,6 +26,7 @@ const SHORT_HEIGHT = 450;
  * @property {boolean} isVeryNarrow A text needs the full width, so decoration is dropped.
  * @property {boolean} isShort Fixed bars would leave too little space for content.
  * @property {typeof textVariants} typography Text styles multiplied by `typeScale`.
+ * @property {(text: string, variant: string) => number} estimateMinWidth The width that bold `text` needs to wrap only between words.
  */
 
 const scaleTypography = typeScale =>
@@ -37,6 +40,9 @@ const scaleTypography = typeScale =>
       },
     ]),
   );
+
+const getLongestWordLength = text =>
+  Math.max(...text.split(/[ -]/).map(word => word.length));
 
 /** @returns {Display} */
 const getDisplay = ({ displayMode, width, height, fontScale }) => {
@@ -54,6 +60,11 @@ const getDisplay = ({ displayMode, width, height, fontScale }) => {
     isVeryNarrow: width / combinedScale < VERY_NARROW_WIDTH,
     isShort: height / combinedScale < SHORT_HEIGHT,
     typography: scaleTypography(typeScale),
+    estimateMinWidth: (text, variant) =>
+      getLongestWordLength(text) *
+      BOLD_CHARACTER_WIDTH_IN_EM *
+      textVariants[variant].fontSize *
+      combinedScale,
   };
 };
 

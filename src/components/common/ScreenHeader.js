@@ -7,30 +7,47 @@ import FocusedStatusBar from './FocusedStatusBar';
 import IconButton from './IconButton';
 import ReadAloudButton from './ReadAloudButton';
 
-// A title of this length fits between two buttons on the smallest phone, in large mode.
-const SHORT_TITLE_LENGTH = 8;
+/** Chooses the title's row and text variant, so that no word of it breaks across lines. */
+const useTitleLayout = ({ title = '', isTab, buttonCount }) => {
+  const { width, minTapTarget, isVeryNarrow, estimateMinWidth } = useDisplay();
+  const fullWidth = width - 2 * spacing.lg;
+  const widthBesideButtons =
+    fullWidth - buttonCount * (minTapTarget + spacing.sm);
+  const findVariant = (variants, availableWidth) =>
+    variants.find(
+      variant => estimateMinWidth(title, variant) <= availableWidth,
+    );
+
+  const isCrowded = isVeryNarrow && buttonCount > 1 && title.includes(' ');
+  const variantBesideButtons = findVariant(
+    isTab && !isVeryNarrow ? ['title', 'heading'] : ['heading', 'body'],
+    widthBesideButtons,
+  );
+  return variantBesideButtons && !isCrowded
+    ? { isTitleBelow: false, titleVariant: variantBesideButtons }
+    : {
+        isTitleBelow: true,
+        titleVariant: findVariant(['heading', 'body'], fullWidth) ?? 'caption',
+      };
+};
 
 const ScreenHeader = ({ title, isTab, actions, readAloudText, onBack }) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { minTapTarget, isVeryNarrow, fontScale } = useDisplay();
+  const { minTapTarget } = useDisplay();
   const hasBack = Boolean(onBack) || (!isTab && navigation.canGoBack());
-  const isShortTitle =
-    title?.length <= SHORT_TITLE_LENGTH &&
-    fontScale <= 1 &&
-    !(actions && readAloudText);
-  const isTitleBelow =
-    isVeryNarrow &&
-    hasBack &&
-    Boolean(actions || readAloudText) &&
-    !isShortTitle;
+  const { isTitleBelow, titleVariant } = useTitleLayout({
+    title,
+    isTab,
+    buttonCount: [hasBack, actions, readAloudText].filter(Boolean).length,
+  });
 
   const heading = title ? (
     <AppText
-      variant={isTab && !isVeryNarrow ? 'title' : 'heading'}
+      variant={titleVariant}
+      weight="bold"
       color={colors.primary}
       role="heading"
-      numberOfLines={3}
     >
       {title}
     </AppText>

@@ -12,6 +12,7 @@ import {
   AppText,
   GradientHeader,
   IconButton,
+  Logo,
   ReadAloudButton,
   StatusPill,
   Touchable,
@@ -43,6 +44,34 @@ const HeaderPill = ({ icon, label, onPress }) => (
   </Touchable>
 );
 
+/** Greets by name where the name fits beside the buttons. Large mode has the name alone, or else the logo. */
+const Greeting = ({ greeting, firstName, buttonCount }) => {
+  const { isLarge, width, minTapTarget, estimateMinWidth } = useDisplay();
+  const availableWidth =
+    width - 2 * spacing.lg - buttonCount * (minTapTarget + spacing.xs);
+  const fullGreeting = `${greeting}, ${firstName}`;
+  const fittingTitle = (isLarge ? [firstName] : [fullGreeting, greeting])
+    .flatMap(text => ['heading', 'body'].map(variant => ({ text, variant })))
+    .find(
+      ({ text, variant }) => estimateMinWidth(text, variant) <= availableWidth,
+    );
+
+  return fittingTitle ? (
+    <AppText
+      role="heading"
+      variant={fittingTitle.variant}
+      weight="bold"
+      color={colors.onPrimary}
+    >
+      {fittingTitle.text}
+    </AppText>
+  ) : (
+    <View accessible role="heading" aria-label={fullGreeting}>
+      <Logo size={minTapTarget - spacing.sm} />
+    </View>
+  );
+};
+
 /** The greeting, ring sync and credits, with the read-aloud, Alerts and Me buttons. */
 const HomeHeader = ({
   name,
@@ -53,9 +82,8 @@ const HomeHeader = ({
   readAloudText,
   context,
 }) => {
-  const { isLarge, isVeryNarrow } = useDisplay();
+  const { isLarge } = useDisplay();
   const openRoute = useOpenRoute();
-  const firstName = getFirstName(name);
   const isCompact = useIsCompact();
   const returningGreeting = isCompact ? 'Hello' : getGreeting(context);
   const greeting = isNewcomer ? 'Welcome' : returningGreeting;
@@ -72,15 +100,11 @@ const HomeHeader = ({
               )}
             </AppText>
           )}
-          <AppText
-            role="heading"
-            variant={isLarge && isVeryNarrow ? 'body' : 'heading'}
-            weight="bold"
-            color={colors.onPrimary}
-            numberOfLines={isLarge ? 1 : 2}
-          >
-            {isLarge ? firstName : `${greeting}, ${firstName}`}
-          </AppText>
+          <Greeting
+            greeting={greeting}
+            firstName={getFirstName(name)}
+            buttonCount={readAloudText ? 3 : 2}
+          />
         </View>
         {readAloudText ? (
           <ReadAloudButton text={readAloudText} variant="glass" />
