@@ -1,6 +1,6 @@
 import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { createRoot } from 'react-dom/client';
-import { AppRegistry, Dimensions } from 'react-native';
+import { AppRegistry } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import App from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -10,6 +10,7 @@ import { openRoute } from '../../src/utils/routes';
 import { createRingSimulator } from '../fakes/ringSimulator';
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import DevPanel from './DevPanel';
+import { createFontScaleSetter } from './fontScale';
 import { createSwitchableNetwork } from './switchableNetwork';
 
 document.fonts.add(new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`));
@@ -29,9 +30,7 @@ window.ringwell = {
   services,
   navigationRef,
   setDisplayMode: mode => services.store.dispatch(displayModeChosen(mode)),
-  // A browser has no system font scale. The app reads this one at the next change of display mode.
-  setFontScale: fontScale =>
-    Object.assign(Dimensions.get('window'), { fontScale }),
+  setFontScale: createFontScaleSetter(),
   openRoute: (name, params) => openRoute(navigationRef, name, params),
 };
 

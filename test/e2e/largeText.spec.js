@@ -1,30 +1,15 @@
-import { expect, test } from '../playwright/fixtures';
 import {
-  findLayoutProblems,
-  scaleText,
-  waitForStableLayout,
-} from '../playwright/pageScripts';
+  applyVariant,
+  findProblems,
+  LARGEST_VARIANT,
+} from '../playwright/captureScene';
+import { expect, test } from '../playwright/fixtures';
 import { fillCart, findDrug } from '../playwright/pharmacy';
 import { TAB_NAMES } from '../../src/utils/routes';
 
-const SYSTEM_FONT_SCALE = 2;
-const LARGE_TAP_TARGET = 64;
-
-test.use({ viewport: { width: 320, height: 568 } });
-
 const openAtLargestScale = async (app, patient) => {
   await app.open(patient);
-  await app.page.evaluate(fontScale => {
-    window.ringwell.setFontScale(fontScale);
-    window.ringwell.setDisplayMode('large');
-  }, SYSTEM_FONT_SCALE);
-};
-
-const findProblemsAtLargestScale = async page => {
-  await page.evaluate(waitForStableLayout);
-  await page.evaluate(scaleText, SYSTEM_FONT_SCALE);
-  await page.evaluate(waitForStableLayout);
-  return page.evaluate(findLayoutProblems, LARGE_TAP_TARGET);
+  await applyVariant(app.page, LARGEST_VARIANT);
 };
 
 test('at 320 pt, 200% system font and large mode, Home wraps its values and keeps five tab labels', async ({
@@ -38,7 +23,7 @@ test('at 320 pt, 200% system font and large mode, Home wraps its values and keep
   );
   await expect(page.getByRole('button', { name: /Heart rate/ })).toBeVisible();
 
-  expect(await findProblemsAtLargestScale(page)).toEqual([]);
+  expect(await findProblems(page, LARGEST_VARIANT)).toEqual([]);
   for (const name of TAB_NAMES) {
     await expect(page.getByRole('tab').getByText(name)).toBeInViewport({
       ratio: 1,
@@ -59,7 +44,7 @@ test('at 320 pt, 200% system font and large mode, Checkout wraps its prices and 
   const payButton = page.getByRole('button', { name: /^Pay / });
   await expect(payButton).toBeEnabled();
 
-  expect(await findProblemsAtLargestScale(page)).toEqual([]);
+  expect(await findProblems(page, LARGEST_VARIANT)).toEqual([]);
   await payButton.scrollIntoViewIfNeeded();
   await expect(payButton).toBeInViewport({ ratio: 1 });
 });

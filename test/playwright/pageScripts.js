@@ -103,17 +103,37 @@ export const findLayoutProblems = minTapTarget => {
   return problems;
 };
 
-/** Enlarges the rendered text as a phone's font setting does, which leaves icons and tab labels alone. */
-export const scaleText = fontScale => {
-  const textElements = [
-    ...document.querySelectorAll('#root [style*="font-size"]'),
-  ].filter(
-    element =>
-      !element.style.fontFamily.includes('MaterialDesignIcons') &&
-      !element.closest('[role="tablist"] [role="tab"]'),
+/** Lists texts in which a word of up to `maxWordLength` letters breaks across lines, or a heading is cut short. */
+export const findTextProblems = maxWordLength => {
+  const walker = document.createTreeWalker(
+    document.getElementById('root'),
+    window.NodeFilter.SHOW_TEXT,
   );
-  for (const { style } of textElements) {
-    style.fontSize = `calc(${style.fontSize} * ${fontScale})`;
-    style.lineHeight &&= `calc(${style.lineHeight} * ${fontScale})`;
+  const countLines = (node, { 0: word, index }) => {
+    const range = document.createRange();
+    range.setStart(node, index);
+    range.setEnd(node, index + word.length);
+    return new Set([...range.getClientRects()].map(({ top }) => top)).size;
+  };
+  const problems = [];
+
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    const element = node.parentElement;
+    if (element.closest('[aria-hidden="true"]')) {
+      continue;
+    }
+    for (const match of node.data.matchAll(/[\p{L}\p{N}’]+/gu)) {
+      if (match[0].length <= maxWordLength && countLines(node, match) > 1) {
+        problems.push(`Broken word: "${match[0]}" in "${node.data}"`);
+      }
+    }
+    if (
+      element.role === 'heading' &&
+      element.scrollHeight > element.clientHeight * 1.2
+    ) {
+      problems.push(`Truncated heading: ${node.data}`);
+    }
   }
+  return problems;
 };

@@ -4,6 +4,7 @@ import AppText from '../common/AppText';
 /** One absolutely positioned line of text, at the capped size that `layout` provides. */
 const AxisLabel = ({ layout, style, ...textProps }) => (
   <AppText
+    testID="axis-label"
     variant="axis"
     allowFontScaling={false}
     numberOfLines={1}
