@@ -1,7 +1,9 @@
 import { Dimensions } from 'react-native';
 
 const TEXT_SELECTOR = '#root :is([dir="auto"], input, textarea)';
+// Icons, and the texts that set `allowFontScaling={false}`.
 const UNSCALED_SELECTOR = [
+  '[aria-hidden="true"] > *',
   '[style*="MaterialDesignIcons"]',
   '[data-testid="tab-bar"] *',
   '[data-testid="axis-label"]',

@@ -10,6 +10,7 @@ const COMPACT_WIDTH = 375;
 // Breakpoints, in points divided by the combined type scale.
 const NARROW_WIDTH = 300;
 const VERY_NARROW_WIDTH = 235;
+const TEXT_ONLY_WIDTH = 140;
 const SHORT_HEIGHT = 450;
 
 const BOLD_CHARACTER_WIDTH_IN_EM = 0.57;
@@ -24,14 +25,24 @@ const BOLD_CHARACTER_WIDTH_IN_EM = 0.57;
  * @property {boolean} isCompact An icon, a text and a control do not fit side by side.
  * @property {boolean} isNarrow Two texts do not fit side by side.
  * @property {boolean} isVeryNarrow A text needs the full width, so decoration is dropped.
+ * @property {boolean} isTextOnly One word needs the full width, so nothing stands beside a text.
  * @property {boolean} isShort Fixed bars would leave too little space for content.
  * @property {typeof textVariants} typography Text styles multiplied by `typeScale`.
  * @property {(text: string, variant: string) => number} estimateMinWidth The width that bold `text` needs to wrap only between words.
  */
 
-const scaleTypography = typeScale =>
+// Where a line holds one word, headings differ from labels by weight alone.
+const TEXT_ONLY_HEADING = { ...textVariants.label, fontWeight: '700' };
+const TEXT_ONLY_VARIANTS = {
+  ...textVariants,
+  title: TEXT_ONLY_HEADING,
+  headline: TEXT_ONLY_HEADING,
+  heading: TEXT_ONLY_HEADING,
+};
+
+const scaleTypography = (variants, typeScale) =>
   Object.fromEntries(
-    Object.entries(textVariants).map(([name, variant]) => [
+    Object.entries(variants).map(([name, variant]) => [
       name,
       {
         ...variant,
@@ -49,6 +60,8 @@ const getDisplay = ({ displayMode, width, height, fontScale }) => {
   const isLarge = displayMode === 'large';
   const typeScale = isLarge ? LARGE_TYPE_SCALE : 1;
   const combinedScale = typeScale * fontScale;
+  const isTextOnly = width / combinedScale < TEXT_ONLY_WIDTH;
+  const variants = isTextOnly ? TEXT_ONLY_VARIANTS : textVariants;
   return {
     isLarge,
     typeScale,
@@ -58,12 +71,13 @@ const getDisplay = ({ displayMode, width, height, fontScale }) => {
     isCompact: width < COMPACT_WIDTH || width / combinedScale < NARROW_WIDTH,
     isNarrow: width / combinedScale < NARROW_WIDTH,
     isVeryNarrow: width / combinedScale < VERY_NARROW_WIDTH,
+    isTextOnly,
     isShort: height / combinedScale < SHORT_HEIGHT,
-    typography: scaleTypography(typeScale),
+    typography: scaleTypography(variants, typeScale),
     estimateMinWidth: (text, variant) =>
       getLongestWordLength(text) *
       BOLD_CHARACTER_WIDTH_IN_EM *
-      textVariants[variant].fontSize *
+      variants[variant].fontSize *
       combinedScale,
   };
 };

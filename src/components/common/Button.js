@@ -49,7 +49,7 @@ const Button = ({
   style,
   ...touchableProps
 }) => {
-  const { minTapTarget, isNarrow, isVeryNarrow } = useDisplay();
+  const { minTapTarget, isNarrow, isVeryNarrow, isTextOnly } = useDisplay();
   const hasIconSpace =
     !isVeryNarrow && !(isNarrow && label.length > MAX_NARROW_LABEL_LENGTH);
   const isRunning = useRef(false);
@@ -89,6 +89,7 @@ const Button = ({
         compact
           ? styles.compact
           : { minHeight: Math.max(BUTTON_HEIGHT, minTapTarget) },
+        isTextOnly && styles.textOnly,
         { backgroundColor: fill, borderColor: border },
         style,
       ]}
@@ -123,7 +124,8 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   compact: { borderRadius: radii.full },
-  label: { flexShrink: 1 },
+  textOnly: { flexDirection: 'column', paddingHorizontal: spacing.xs },
+  label: { flexShrink: 1, maxWidth: '100%' },
 });
 
 export default Button;

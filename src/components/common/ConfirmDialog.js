@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, useDisplay } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import AppModal from './AppModal';
 import AppText from './AppText';
@@ -20,51 +20,57 @@ const ConfirmDialog = ({
   onCancel,
   extraAction,
   children,
-}) => (
-  <AppModal
-    visible={visible}
-    dismissable={!loading}
-    onDismiss={onCancel}
-    overlayAccessibilityLabel="Close dialog"
-    contentContainerStyle={styles.dialog}
-  >
-    <ScrollView
-      role="dialog"
-      aria-label={title}
-      contentContainerStyle={styles.content}
+}) => {
+  const { isVeryNarrow } = useDisplay();
+  return (
+    <AppModal
+      visible={visible}
+      dismissable={!loading}
+      onDismiss={onCancel}
+      overlayAccessibilityLabel="Close dialog"
+      contentContainerStyle={styles.dialog}
     >
-      <AppText
-        variant="heading"
-        role="heading"
-        color={destructive ? colors.danger : colors.primary}
+      <ScrollView
+        role="dialog"
+        aria-label={title}
+        contentContainerStyle={[
+          styles.content,
+          isVeryNarrow && styles.narrowContent,
+        ]}
       >
-        {title}
-      </AppText>
-      {message ? (
-        <AppText color={colors.textSecondary}>{message}</AppText>
-      ) : null}
-      {children}
-      {error ? (
-        <Notice tone="danger" role="alert" message={getErrorMessage(error)} />
-      ) : null}
-      <View style={styles.actions}>
-        <Button
-          label={confirmLabel}
-          variant={destructive ? 'danger' : 'primary'}
-          loading={loading}
-          onPress={onConfirm}
-        />
-        {extraAction}
-        <Button
-          label={cancelLabel}
-          variant="outline"
-          disabled={loading}
-          onPress={onCancel}
-        />
-      </View>
-    </ScrollView>
-  </AppModal>
-);
+        <AppText
+          variant="heading"
+          role="heading"
+          color={destructive ? colors.danger : colors.primary}
+        >
+          {title}
+        </AppText>
+        {message ? (
+          <AppText color={colors.textSecondary}>{message}</AppText>
+        ) : null}
+        {children}
+        {error ? (
+          <Notice tone="danger" role="alert" message={getErrorMessage(error)} />
+        ) : null}
+        <View style={styles.actions}>
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            loading={loading}
+            onPress={onConfirm}
+          />
+          {extraAction}
+          <Button
+            label={cancelLabel}
+            variant="outline"
+            disabled={loading}
+            onPress={onCancel}
+          />
+        </View>
+      </ScrollView>
+    </AppModal>
+  );
+};
 
 const styles = StyleSheet.create({
   dialog: {
@@ -74,6 +80,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.md, padding: spacing.xl },
+  narrowContent: { paddingHorizontal: spacing.lg },
   actions: { gap: spacing.sm, paddingTop: spacing.sm },
 });
 

@@ -29,7 +29,7 @@ const ListRow = ({
   style,
   ...props
 }) => {
-  const { isNarrow, isVeryNarrow } = useDisplay();
+  const { isNarrow, isVeryNarrow, isTextOnly } = useDisplay();
   const Container = onPress ? Touchable : View;
   const valueElement =
     typeof value === 'string' ? (
@@ -41,7 +41,7 @@ const ListRow = ({
   const row = (
     <Container
       onPress={onPress}
-      style={[styles.row, action && styles.besideAction, style]}
+      style={[styles.row, action && !isTextOnly && styles.besideAction, style]}
       {...props}
     >
       {!isVeryNarrow &&
@@ -55,17 +55,20 @@ const ListRow = ({
         {isNarrow && valueElement ? (
           <View style={styles.stackedValue}>{valueElement}</View>
         ) : null}
+        {isTextOnly && trailing}
       </View>
       {!isNarrow && valueElement ? (
         <View style={styles.value}>{valueElement}</View>
       ) : null}
-      {trailing}
-      {showChevron && <Icon name="chevron-right" color={colors.outline} />}
+      {!isTextOnly && trailing}
+      {showChevron && !isTextOnly && (
+        <Icon name="chevron-right" color={colors.outline} />
+      )}
     </Container>
   );
 
   return action ? (
-    <View style={styles.actionRow}>
+    <View style={isTextOnly ? styles.actionColumn : styles.actionRow}>
       {row}
       {action}
     </View>
@@ -85,6 +88,7 @@ const styles = StyleSheet.create({
   value: { maxWidth: '50%', alignItems: 'flex-end' },
   stackedValue: { alignItems: 'flex-start', paddingTop: spacing.xs },
   actionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actionColumn: { paddingBottom: spacing.md },
   besideAction: { flex: 1 },
 });
 

@@ -9,7 +9,7 @@ const OfflineBanner = ({
   style,
 }) => {
   const isOnline = useIsOnline();
-  const { isVeryNarrow } = useDisplay();
+  const { isVeryNarrow, isTextOnly } = useDisplay();
   if (isOnline) {
     return null;
   }
@@ -21,8 +21,8 @@ const OfflineBanner = ({
       <AppText variant="caption" color={colors.primaryDark} style={styles.text}>
         <AppText variant="caption" weight="bold" color={colors.primaryDark}>
           You’re offline.
-        </AppText>{' '}
-        {message}
+        </AppText>
+        {!isTextOnly && ` ${message}`}
       </AppText>
     </View>
   );
