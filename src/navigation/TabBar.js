@@ -3,7 +3,7 @@ import { CountBadge, Icon, Touchable } from '../components/common';
 import { colors, radii, spacing, textVariants, useDisplay } from '../theme';
 
 // The bar must be this many times as wide as the font size for the longest label to fit its tab.
-const BAR_WIDTH_IN_EM = 25.5;
+const BAR_WIDTH_IN_EM = 24;
 const MAX_LABEL_SIZE = 15;
 
 const useNoBadge = () => 0;
