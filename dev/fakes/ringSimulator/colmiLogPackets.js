@@ -24,6 +24,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/utils/timeUnits';
  * @property {(wallTime: number, ringNow: number) => number} getSteps By hour.
  * @property {(ringNow: number) => {start: number, stages: [string, number][]}[]} listNights Stages with their minutes.
  * @property {() => number} getSlotMinutes The heart-rate slot length.
+ * @property {() => number | null} measureHeartRate A real-time value; null when not worn.
  * @property {() => number | null} measureSpo2 A real-time value; null when not worn.
  */
 

@@ -66,6 +66,7 @@ export const LIFELIKE_LOGS = {
   getSpo2: (wallTime, ringNow) =>
     isLogged(wallTime, ringNow) ? 96 + Math.floor(3 * getNoise(wallTime)) : 0,
   getSlotMinutes: () => SLOT_MINUTES,
+  measureHeartRate: () => STEADY_BPM,
   measureSpo2: () => 97,
 };
 
@@ -76,5 +77,6 @@ export const EMPTY_LOGS = {
   getSteps: () => 0,
   listNights: () => [],
   getSlotMinutes: () => SLOT_MINUTES,
+  measureHeartRate: () => null,
   measureSpo2: () => null,
 };

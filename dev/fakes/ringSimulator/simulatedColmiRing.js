@@ -9,6 +9,7 @@ import {
   COMMAND_NOTIFY_UUID,
   COMMAND_WRITE_UUID,
   NOTIFICATION,
+  REAL_TIME_KIND,
   REAL_TIME_NOT_WORN,
   SETTINGS_ACTION,
 } from '../../../src/services/ring/colmi/protocol';
@@ -74,7 +75,10 @@ export const createSimulatedColmiRing = ({ bleId, name, rssi, logs }) => {
 
   const startMeasurement = ([command, kind]) => {
     measurementInterval = setInterval(() => {
-      const value = logs.measureSpo2();
+      const value =
+        kind === REAL_TIME_KIND.hr
+          ? logs.measureHeartRate()
+          : logs.measureSpo2();
       sendPacket(
         command,
         value === null ? [kind, REAL_TIME_NOT_WORN] : [kind, 0, value],

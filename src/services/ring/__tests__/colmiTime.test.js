@@ -151,6 +151,46 @@ describe('daylight saving', () => {
     ]);
   });
 
+  test('going back, a ring that keeps its old slots is measured every five minutes', async () => {
+    const { logs, syncAt, listUploaded } = await changeOffset(AUTUMN);
+    logs.measureHeartRate = () => 135;
+    for (const time of ['06:07', '06:08', '06:12']) {
+      await syncAt(`2027-10-31T${time}Z`);
+    }
+    expect(listUploaded('hr')).toEqual([
+      ['2027-10-31T06:00Z', 60],
+      ['2027-10-31T06:07Z', 135],
+      ['2027-10-31T06:12Z', 135],
+    ]);
+  });
+
+  test('going back, SpO2 is measured once an hour while its log has no new value', async () => {
+    const { logs, syncAt, listUploaded } = await changeOffset(AUTUMN);
+    logs.measureSpo2 = () => 96;
+    for (const time of ['06:07', '06:40', '07:07']) {
+      await syncAt(`2027-10-31T${time}Z`);
+    }
+    expect(listUploaded('spo2')).toEqual([
+      ['2027-10-31T06:07Z', 96],
+      ['2027-10-31T07:07Z', 96],
+    ]);
+  });
+
+  test('going back, a slot that the ring overwrites is not measured', async () => {
+    const { logs, slots, syncAt, listUploaded } = await changeOffset(AUTUMN);
+    logs.measureHeartRate = () => 135;
+    slots['2027-10-31T06:05'] = 61;
+    await syncAt('2027-10-31T06:07Z');
+    expect(listUploaded('hr').map(([, bpm]) => bpm)).toEqual([60, 61]);
+  });
+
+  test('heart rate is not measured once the repeated slots have passed', async () => {
+    const { logs, syncAt, listUploaded } = await changeOffset(AUTUMN);
+    logs.measureHeartRate = () => 135;
+    await syncAt('2027-10-31T07:10Z');
+    expect(listUploaded('hr').map(([, bpm]) => bpm)).toEqual([60]);
+  });
+
   test('after a journey west into the previous day, new slots are stored and old ones are not repeated', async () => {
     const { slots, syncAt, listUploaded } = await changeOffset({
       fromHours: 0,
@@ -203,18 +243,37 @@ describe('a wrong ring clock', () => {
     expect(listUploaded('spo2')).toEqual([['2027-01-10T16:00Z', 85]]);
   });
 
-  test('a log with a slot in the future is discarded', async () => {
-    const { ring, pair, listUploaded } = createRingFixture({
-      logs: {
-        getHeartRate: createLog({
-          '2027-01-10T11:00': 130,
-          '2027-01-10T17:00': 130,
-        }),
-      },
+  const pairFastRing = async () => {
+    const slots = {
+      '2027-01-10T11:00': 130,
+      '2027-01-10T14:00': 130,
+      '2027-01-10T17:00': 130,
+    };
+    const fixture = createRingFixture({
+      logs: { getHeartRate: createLog(slots) },
     });
-    ring.firmware.clockOffsetMs = 5 * HOUR_MS;
-    await pair();
+    fixture.ring.firmware.clockOffsetMs = 5 * HOUR_MS;
+    await fixture.pair();
+    return { ...fixture, slots };
+  };
+
+  test('a log with a slot in the future is discarded, also when that time comes', async () => {
+    const { syncAt, listUploaded } = await pairFastRing();
+    await syncAt('2027-01-10T16:55Z');
+    await syncAt('2027-01-10T17:30Z');
     expect(listUploaded('hr')).toEqual([]);
+  });
+
+  test('after a fast clock is set back, new slots are stored at once', async () => {
+    const { slots, syncAt, listUploaded } = await pairFastRing();
+    slots['2027-01-10T12:05'] = 70;
+    await syncAt('2027-01-10T12:07Z');
+    slots['2027-01-10T17:05'] = 71;
+    await syncAt('2027-01-10T17:07Z');
+    expect(listUploaded('hr')).toEqual([
+      ['2027-01-10T12:05Z', 70],
+      ['2027-01-10T17:05Z', 71],
+    ]);
   });
 
   test('a log for another date than the requested one is discarded', async () => {

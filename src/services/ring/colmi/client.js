@@ -59,16 +59,16 @@ export const openColmiClient = async (connection, onNotification) => {
     );
   };
 
-  // Returns null when the ring is not worn or produces no value in time.
-  const measureSpo2 = async () => {
+  // Measures "hr" or "spo2" now. Returns null when the ring is not worn or produces no value in time.
+  const measureValue = async measuredKind => {
     let values = [];
     const addPacket = packet => {
       const { kind, errorCode, value } = decodeReply(packet);
-      if (kind === 'spo2' && errorCode === REAL_TIME_NOT_WORN) {
+      if (kind === measuredKind && errorCode === REAL_TIME_NOT_WORN) {
         values = [];
         return values;
       }
-      if (kind === 'spo2' && value !== null) {
+      if (kind === measuredKind && value !== null) {
         values.push(value);
       }
       return values.length >= MEASUREMENT_VALUE_COUNT ? values : null;
@@ -76,18 +76,18 @@ export const openColmiClient = async (connection, onNotification) => {
 
     await ignoreReplyError(
       channel.sendCommand(
-        requests.encodeStartRealTime('spo2'),
+        requests.encodeStartRealTime(measuredKind),
         { addPacket },
         { timeoutMs: MEASUREMENT_TIMEOUT_MS, isDeadline: true },
       ),
     );
-    await channel.writeCommand(requests.encodeStopRealTime('spo2'));
+    await channel.writeCommand(requests.encodeStopRealTime(measuredKind));
     return values.at(-1) ?? null;
   };
 
   return {
     enableLogging,
-    measureSpo2,
+    measureValue,
     readSleepLog,
     // Some firmware never acknowledges the name, and nothing depends on the reply.
     writeClientName: name =>

@@ -9,7 +9,12 @@ import {
   COMMAND_WRITE_UUID,
 } from './protocol';
 import { INITIAL_CURSORS, createHistoryReader } from './readHistory';
-import { compareRepeatedSlots, readRepeatedSlots } from './repeatedSlots';
+import {
+  compareRepeatedSlots,
+  listUnsampledKinds,
+  markSampled,
+  readRepeatedSlots,
+} from './repeatedSlots';
 import {
   createRingClock,
   getRingWallTime,
@@ -88,9 +93,15 @@ const openSession = async (connection, host) => {
     return saveState(changes, readings);
   };
 
-  const saveHistory = ({ readings, cursors, isClockWrong }, now) =>
+  const saveHistory = (
+    { readings, cursors, isClockWrong, futureWallTime },
+    now,
+  ) =>
     isClockWrong
-      ? saveState({ clock: invalidateClock(now), repeatedSlots: null })
+      ? saveState({
+          clock: invalidateClock(now, futureWallTime),
+          repeatedSlots: null,
+        })
       : saveLogReadings(readings, { cursors });
 
   const syncHistory = async onProgress => {
@@ -123,14 +134,44 @@ const openSession = async (connection, host) => {
       { now, ringNow, utcOffsetMinutes: clock.offsets.at(-1).utcOffsetMinutes },
     );
     await saveLogReadings(readings, { repeatedSlots });
+    if (repeatedSlots) {
+      await measureRepeatedSlots();
+    }
+  };
+
+  // A value measured on the charger is not the wearer's.
+  const measureReadings = async kind => {
+    const value = isCharging ? null : await client.measureValue(kind);
+    return value === null || isCharging
+      ? []
+      : [createSpotReading(kind, value, Date.now())];
+  };
+
+  const measureRepeatedSlots = async () => {
+    const now = Date.now();
+    const ringNow = getRingWallTime(state.clock, now);
+    for (const kind of listUnsampledKinds(state.repeatedSlots, now, ringNow)) {
+      await saveLogReadings(await measureReadings(kind), {
+        repeatedSlots: markSampled(state.repeatedSlots, kind, now),
+      });
+    }
+  };
+
+  // Returns null unless writing the clock at `now` sets it back.
+  const readSlotsToRepeat = async now => {
+    const start = getPhoneWallTime(now);
+    const end = getRingWallTime(state.clock, now);
+    if (start >= end) {
+      return null;
+    }
+    const slots = await readRepeatedSlots(client, { start, end }, end);
+    // The SpO2 log is dated in days ago, which an unverified clock can shift.
+    return state.clock.setAt === null ? { ...slots, spo2: null } : slots;
   };
 
   const writeClock = async () => {
     const now = Date.now();
-    const start = getPhoneWallTime(now);
-    const end = getRingWallTime(state.clock, now);
-    const repeatedSlots =
-      start < end ? await readRepeatedSlots(client, { start, end }, end) : null;
+    const repeatedSlots = await readSlotsToRepeat(now);
     await client.setTime(() => getPhoneWallTime(Date.now()));
     await saveState({
       clock: recordClockWrite(state.clock, now),
@@ -159,11 +200,7 @@ const openSession = async (connection, host) => {
       Date.now() - state.lastLowSpo2At <= RECHECK_WINDOW_MS &&
       !isCharging
     ) {
-      const value = await client.measureSpo2();
-      const readings =
-        value === null || isCharging
-          ? []
-          : [createSpotReading('spo2', value, Date.now())];
+      const readings = await measureReadings('spo2');
       await saveState(
         { remainingRecheckCount: state.remainingRecheckCount - 1 },
         readings,

@@ -48,7 +48,11 @@ export const createHistoryReader = (client, options) => {
   );
   const cursors = { ...options.cursors, heartRate: heartRateCursors };
   const days = [];
-  const result = { isClockWrong: false, isSleepUnavailable: false };
+  const result = {
+    isClockWrong: false,
+    futureWallTime: null,
+    isSleepUnavailable: false,
+  };
   let spo2Days = [];
   let sleepRecords = [];
 
@@ -64,15 +68,14 @@ export const createHistoryReader = (client, options) => {
     return { dayStart, activityRows, samples: log?.samples ?? null };
   };
 
-  const isClockWrong = ({ activityRows, samples }) => {
-    const hasFutureSample = samples.some(
+  const findFutureWallTime = ({ samples }) =>
+    samples.findLast(
       ({ wallTime }) =>
         getRecordInstant(clock, wallTime) > now + CLOCK_TOLERANCE_MS,
-    );
-    const hasWrongActivityDate =
-      !isNearMidnight(ringNow) && hasOtherDate(activityRows ?? [], today);
-    return hasFutureSample || hasWrongActivityDate;
-  };
+    )?.wallTime ?? null;
+
+  const hasWrongActivityDate = ({ activityRows }) =>
+    !isNearMidnight(ringNow) && hasOtherDate(activityRows ?? [], today);
 
   const readBigDataLogs = async () => {
     spo2Days = (await ignoreReplyError(client.readSpo2Log(today))) ?? [];
@@ -88,7 +91,8 @@ export const createHistoryReader = (client, options) => {
     const stepCount = earlierDays.length + 2;
 
     const currentDay = await readDay(today);
-    if (isClockWrong(currentDay)) {
+    result.futureWallTime = findFutureWallTime(currentDay);
+    if (result.futureWallTime !== null || hasWrongActivityDate(currentDay)) {
       result.isClockWrong = true;
       return;
     }

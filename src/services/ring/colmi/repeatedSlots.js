@@ -1,6 +1,7 @@
 // After its clock goes back, a ring passes through log slots that already hold values, and a slot
 // does not say when it was written. A value is new only if it differs from the one read before.
-import { DAY_MS, HOUR_MS } from '../../../utils/timeUnits';
+// Some firmware may keep the old values, so a slot without a new one is measured in real time.
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../utils/timeUnits';
 import { createSpotReading } from '../../readings/createReading';
 import { ignoreReplyError } from '../RingError';
 import { convertToInstant, getDayStart, isNearMidnight } from '../wallTime';
@@ -12,7 +13,12 @@ import { getSpo2RevisionInstant } from './logReadings';
  * @property {number} end Wall time from which it went back.
  * @property {Record<number, number> | null} hr The last value read, by wall time; null if unknown.
  * @property {Record<number, number> | null} spo2 The same for each hour's minimum.
+ * @property {{hr?: number, spo2?: number}} [sampledAt] Instant of the last new value or measurement.
  */
+
+// The length of a slot, less a margin for the duration of a sync.
+const SAMPLE_INTERVAL_MS = { hr: 4 * MINUTE_MS, spo2: 59 * MINUTE_MS };
+const KINDS = Object.keys(SAMPLE_INTERVAL_MS);
 
 const readHeartRates = async (client, { start, end }) => {
   const samples = [];
@@ -47,6 +53,19 @@ export const readRepeatedSlots = async (client, { start, end }, ringNow) => ({
     : await ignoreReplyError(readSpo2Minimums(client, { start, end }, ringNow)),
 });
 
+export const markSampled = (repeatedSlots, kind, now) => ({
+  ...repeatedSlots,
+  sampledAt: { ...repeatedSlots.sampledAt, [kind]: now },
+});
+
+/** Returns the kinds whose current slot is a repeated one that has given no new value. */
+export const listUnsampledKinds = ({ end, sampledAt }, now, ringNow) =>
+  KINDS.filter(
+    kind =>
+      ringNow < end + SAMPLE_INTERVAL_MS[kind] &&
+      now - (sampledAt?.[kind] ?? 0) >= SAMPLE_INTERVAL_MS[kind],
+  );
+
 /**
  * Compares two results of `readRepeatedSlots`.
  * @returns {{readings: object[], repeatedSlots: RepeatedSlots | null}} The overwritten values, and
@@ -55,10 +74,8 @@ export const readRepeatedSlots = async (client, { start, end }, ringNow) => ({
 export const compareRepeatedSlots = (previous, current, context) => {
   const { now, ringNow, utcOffsetMinutes } = context;
   const readings = [];
-  const next = { ...previous };
-  const knownKinds = ['hr', 'spo2'].filter(
-    kind => previous[kind] && current[kind],
-  );
+  let next = { ...previous };
+  const knownKinds = KINDS.filter(kind => previous[kind] && current[kind]);
 
   for (const kind of knownKinds) {
     const changes = Object.entries(current[kind]).filter(
@@ -70,6 +87,7 @@ export const compareRepeatedSlots = (previous, current, context) => {
       const instant =
         kind === 'hr' ? slotStart : getSpo2RevisionInstant(slotStart, now);
       readings.push(createSpotReading(kind, value, instant));
+      next = markSampled(next, kind, now);
     }
     next[kind] = { ...previous[kind], ...Object.fromEntries(changes) };
   }

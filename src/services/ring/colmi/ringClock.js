@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../../utils/timeUnits';
+import { DAY_MS, MINUTE_MS } from '../../../utils/timeUnits';
 import {
   convertToInstant,
   convertToWallTime,
@@ -72,8 +72,13 @@ export const recordClockWrite = (clock, now) => {
   return { ...clock, offsets, setAt: now };
 };
 
-// Returns the clock after the ring reported an impossible date at `now`.
-export const invalidateClock = now => ({
-  ...createRingClock(now),
-  validFrom: now,
-});
+// Returns the clock after the ring reported an impossible time at `now`. A ring that has logged
+// `futureWallTime` is taken to be just past it, so that the next write counts as going back.
+export const invalidateClock = (now, futureWallTime) => {
+  const clock = { ...createRingClock(now), validFrom: now };
+  if (futureWallTime === null) {
+    return clock;
+  }
+  const utcOffsetMinutes = Math.floor((futureWallTime - now) / MINUTE_MS) + 1;
+  return { ...clock, offsets: [{ ...clock.offsets[0], utcOffsetMinutes }] };
+};
