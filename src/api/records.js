@@ -17,5 +17,10 @@ export const fetchRecord = async (http, recordId) =>
 export const createRecord = async (http, body) =>
   (await http.post('/records', body)).data;
 
+/** A 404 counts as success, because a repeat after a lost response finds the record deleted. */
 export const deleteRecord = (http, recordId) =>
-  http.delete(`/records/${recordId}`);
+  http.delete(`/records/${recordId}`).catch(error => {
+    if (error.status !== 404) {
+      throw error;
+    }
+  });

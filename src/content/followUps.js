@@ -2,13 +2,9 @@
 import { formatDay, formatTime } from '../utils/dates';
 
 export const FOLLOW_UP_KINDS = {
-  call: { label: 'Call', icon: 'phone-outline', tone: 'primary' },
-  review: {
-    label: 'Review',
-    icon: 'clipboard-check-outline',
-    tone: 'bloodOxygen',
-  },
-  education: { label: 'Article', icon: 'book-open-variant', tone: 'sleep' },
+  call: { icon: 'phone-outline', tone: 'primary' },
+  review: { icon: 'clipboard-check-outline', tone: 'bloodOxygen' },
+  education: { icon: 'book-open-variant', tone: 'sleep' },
 };
 
 const STATUSES = {

@@ -34,7 +34,8 @@ const useRecordMutation = request => {
   const { http, queryClient } = useServices();
   return useMutation({
     mutationFn: argument => request(http, argument),
-    onSuccess: () => {
+    // A request whose response was lost may have changed the list too.
+    onSettled: () => {
       queryClient.invalidateQueries({ queryKey: LIST_KEY });
     },
   });

@@ -7,7 +7,7 @@ import { AppText, Card, IconBadge, StatusPill } from '../common';
 const DUTY_STATUSES = {
   onDuty: { label: 'On duty now', icon: 'check-circle', tone: 'primary' },
   offDuty: {
-    label: 'Nobody is on duty now',
+    label: 'Off duty now',
     icon: 'clock-outline',
     tone: 'accent',
   },

@@ -1,16 +1,9 @@
-import { getRecordTitle, RECORD_TYPES } from '../../content/records';
-import { formatDate } from '../../utils/dates';
-import { formatCount } from '../../utils/text';
+import {
+  getRecordTitle,
+  listRecordFacts,
+  RECORD_TYPES,
+} from '../../content/records';
 import { ChoiceRow, ListRow } from '../common';
-
-const describeRecord = record =>
-  [
-    record.title && RECORD_TYPES[record.type].label,
-    formatDate(record.date),
-    record.images.length > 1 && formatCount(record.images.length, 'photo'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
 
 /** A record in a list. It is a checkbox when `checked` is a boolean. */
 const RecordRow = ({ record, ...rowProps }) => {
@@ -21,7 +14,7 @@ const RecordRow = ({ record, ...rowProps }) => {
       icon={icon}
       tone={tone}
       title={getRecordTitle(record)}
-      subtitle={describeRecord(record)}
+      subtitle={listRecordFacts(record).join(' · ')}
       {...rowProps}
     />
   );

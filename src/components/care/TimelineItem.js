@@ -6,8 +6,29 @@ import {
 } from '../../content/followUps';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useProfile } from '../../hooks/useProfile';
-import { colors, spacing, useDisplay } from '../../theme';
-import { Card, IconBadge, ListRow, StatusPill } from '../common';
+import { colors, radii, spacing, useDisplay } from '../../theme';
+import {
+  Card,
+  IconBadge,
+  ListRow,
+  Skeleton,
+  SkeletonCard,
+  StatusPill,
+} from '../common';
+
+const BADGE_SIZE = 40;
+
+export const TimelineSkeleton = () => {
+  const { isVeryNarrow } = useDisplay();
+  return [0, 1, 2].map(index => (
+    <View key={index} style={styles.item}>
+      {!isVeryNarrow && (
+        <Skeleton width={BADGE_SIZE} height={BADGE_SIZE} radius={radii.full} />
+      )}
+      <SkeletonCard lineCount={2} style={styles.skeletonCard} />
+    </View>
+  ));
+};
 
 /** A follow-up beside the timeline's rail. The rail continues to the next item unless `isLast`. */
 const TimelineItem = ({ followUp, isNext = false, isLast }) => {
@@ -24,7 +45,7 @@ const TimelineItem = ({ followUp, isNext = false, isLast }) => {
           <IconBadge
             icon={icon}
             tone={isPlanned ? tone : 'neutral'}
-            size={40}
+            size={BADGE_SIZE}
             round
             solid={isPlanned}
           />
@@ -56,6 +77,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryBorder,
   },
   card: { flex: 1, paddingVertical: 2, paddingRight: spacing.md },
+  skeletonCard: { flex: 1 },
   status: { marginTop: spacing.xs },
 });
 

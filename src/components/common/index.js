@@ -37,6 +37,7 @@ export { default as SectionTitle } from './SectionTitle';
 export { default as SegmentedControl } from './SegmentedControl';
 export { default as Sheet } from './Sheet';
 export { default as Skeleton } from './Skeleton';
+export { default as SkeletonCard } from './SkeletonCard';
 export { default as SkeletonRows } from './SkeletonRows';
 export { default as StatusPill } from './StatusPill';
 export { default as SwitchRow } from './SwitchRow';

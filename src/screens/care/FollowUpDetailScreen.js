@@ -7,10 +7,10 @@ import {
   Disclaimer,
   EmptyState,
   IconBadge,
-  Notice,
   QueryState,
   Screen,
   showErrorToast,
+  SkeletonCard,
   StatusPill,
 } from '../../components/common';
 import {
@@ -24,8 +24,27 @@ import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useProfile } from '../../hooks/useProfile';
 import { colors, spacing, useDisplay } from '../../theme';
 
-const FollowUpHeader = ({ followUp }) => {
-  const { timeZone } = useProfile();
+const OUTCOME_TITLE = 'Note from your health manager';
+
+const describeFollowUp = (followUp, timeZone) =>
+  [
+    `${followUp.title}.`,
+    `${getFollowUpStatus(followUp).label}.`,
+    `${formatFollowUpTime(followUp, timeZone)}.`,
+    followUp.outcome && `${OUTCOME_TITLE}: ${followUp.outcome}`,
+    convertToPlainText(followUp.body),
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+const FollowUpSkeleton = () => (
+  <>
+    <SkeletonCard lineCount={1} />
+    <SkeletonCard lineCount={7} />
+  </>
+);
+
+const FollowUpHeader = ({ followUp, timeZone }) => {
   const { isNarrow } = useDisplay();
   const { icon, tone } = FOLLOW_UP_KINDS[followUp.kind];
   return (
@@ -79,6 +98,7 @@ const FollowUpAction = ({ followUp: { id, kind, state, title } }) => {
 
 const FollowUpDetailScreen = ({ navigation, route }) => {
   const query = useFollowUp(route.params.followUpId);
+  const { timeZone } = useProfile();
   const followUp = query.data;
   const isArticle = followUp?.kind === 'education';
 
@@ -99,9 +119,7 @@ const FollowUpDetailScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={isArticle ? 'Article' : 'Follow-up'}
-      readAloudText={
-        followUp && `${followUp.title}. ${convertToPlainText(followUp.body)}`
-      }
+      readAloudText={followUp && describeFollowUp(followUp, timeZone)}
       offlineMessage={
         isArticle
           ? 'You can mark this as read when you’re back online.'
@@ -109,17 +127,21 @@ const FollowUpDetailScreen = ({ navigation, route }) => {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query} errorTitle="We couldn’t load this follow-up">
+      <QueryState
+        query={query}
+        skeleton={<FollowUpSkeleton />}
+        errorTitle="We couldn’t load this follow-up"
+      >
         {() => (
           <>
-            <FollowUpHeader followUp={followUp} />
+            <FollowUpHeader followUp={followUp} timeZone={timeZone} />
             {followUp.outcome && (
-              <Notice
-                tone="primary"
-                icon="account-check"
-                title="Note from your health manager"
-                message={followUp.outcome}
-              />
+              <Card status="normal">
+                <AppText variant="label" role="heading" color={colors.primary}>
+                  {OUTCOME_TITLE}
+                </AppText>
+                <AppText selectable>{followUp.outcome}</AppText>
+              </Card>
             )}
             {followUp.body ? (
               <Card style={styles.article}>
@@ -138,6 +160,7 @@ const FollowUpDetailScreen = ({ navigation, route }) => {
 const styles = StyleSheet.create({
   marks: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },

@@ -1,5 +1,7 @@
 import NotificationPrompt from '../../components/account/NotificationPrompt';
-import TimelineItem from '../../components/care/TimelineItem';
+import TimelineItem, {
+  TimelineSkeleton,
+} from '../../components/care/TimelineItem';
 import { EmptyState, PagedList, SectionTitle } from '../../components/common';
 import {
   usePastFollowUps,
@@ -58,6 +60,7 @@ const FollowUpsSection = () => {
     <PagedList
       query={query}
       grouped={false}
+      skeleton={<TimelineSkeleton />}
       errorTitle="We couldn’t load your follow-ups"
       header={
         plannedQuery.data && (

@@ -14,29 +14,41 @@ import {
   Screen,
   SectionTitle,
   showToast,
-  StatusPill,
+  Skeleton,
+  SkeletonCard,
+  SkeletonRows,
 } from '../../components/common';
+import { describeRecord, SUMMARY_PROMISE } from '../../content/records';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDeleteRecord, useRecord } from '../../hooks/useRecords';
+import { colors, radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
 
 const RecordSummary = ({ record }) =>
   record.staffSummary ? (
     <Card>
-      <StatusPill
-        label="Summary from your health manager"
-        icon="account-check"
-      />
+      <AppText variant="label" role="heading" color={colors.primary}>
+        Summary from your health manager
+      </AppText>
       <AppText selectable>{record.staffSummary}</AppText>
       <AppText variant="caption">{`Written on ${formatDate(record.summarizedAt)}`}</AppText>
     </Card>
   ) : (
     <Notice
       icon="clock-outline"
-      title="Waiting for your health manager"
-      message="We will let you know when the summary is ready."
+      title="Summary to come"
+      message={SUMMARY_PROMISE}
     />
   );
+
+const RecordSkeleton = () => (
+  <>
+    <SkeletonRows count={1} />
+    <SkeletonCard lineCount={4} />
+    <Skeleton width="30%" height={22} />
+    <Skeleton height={240} radius={radii.control} />
+  </>
+);
 
 const RecordDetailScreen = ({ navigation, route }) => {
   const { recordId } = route.params;
@@ -54,12 +66,18 @@ const RecordDetailScreen = ({ navigation, route }) => {
       },
     });
 
+  const handleKeep = () => {
+    setIsConfirming(false);
+    deleteRecord.reset();
+  };
+
   if (query.error?.status === 404) {
     return (
       <Screen title="Record">
         <EmptyState
           icon="file-remove-outline"
           title="This record was deleted"
+          message="Its photos and summary are gone too."
           actionLabel="Go back"
           onAction={navigation.goBack}
         />
@@ -70,11 +88,15 @@ const RecordDetailScreen = ({ navigation, route }) => {
   return (
     <Screen
       title="Record"
-      readAloudText={query.data?.staffSummary}
+      readAloudText={query.data && describeRecord(query.data)}
       offlineMessage="Photos and deleting need a connection."
       onRefresh={query.refetch}
     >
-      <QueryState query={query} errorTitle="We couldn’t load this record">
+      <QueryState
+        query={query}
+        skeleton={<RecordSkeleton />}
+        errorTitle="We couldn’t load this record"
+      >
         {record => (
           <>
             <RowGroup>
@@ -104,7 +126,7 @@ const RecordDetailScreen = ({ navigation, route }) => {
         loading={deleteRecord.isPending}
         error={deleteRecord.error}
         onConfirm={handleDelete}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={handleKeep}
       />
     </Screen>
   );

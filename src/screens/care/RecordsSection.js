@@ -47,8 +47,8 @@ const RecordsSection = () => {
     <EmptyState
       icon="file-document-multiple-outline"
       title="No records yet"
-      message="Photograph a lab result or a hospital letter, and your health manager will sum it up in plain words."
-      actionLabel="Add your first record"
+      message="Photograph a lab result or a letter, and we will sum it up in plain words."
+      actionLabel="Add a record"
       actionIcon="camera-outline"
       onAction={() => openRoute('AddRecord')}
     />

@@ -103,6 +103,20 @@ describe('a record', () => {
     expect(api.state.records).toEqual([]);
   });
 
+  test('a repeated deletion succeeds when the record is already gone', async () => {
+    const { api, user, hasGoneBack } = await renderRecord(buildRecord());
+    api.delete('/records/<recordId>', () =>
+      abort(404, 'not_found', 'We could not find that.'),
+    );
+
+    await user.press(
+      await screen.findByRole('button', { name: 'Delete record' }),
+    );
+    await user.press(await screen.findByRole('button', { name: 'Delete' }));
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+  });
+
   test('renews the URL of a photo that fails to load', async () => {
     const image = buildImage();
     const { api } = await renderRecord(buildRecord({ images: [image] }));

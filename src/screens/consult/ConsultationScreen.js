@@ -1,9 +1,23 @@
-import { QueryState, Screen } from '../../components/common';
+import {
+  QueryState,
+  Screen,
+  Skeleton,
+  SkeletonCard,
+} from '../../components/common';
 import ComplaintCard from '../../components/consult/ComplaintCard';
 import ConsultationStatus from '../../components/consult/ConsultationStatus';
 import { useConsultation } from '../../hooks/useConsultations';
+import { radii } from '../../theme';
 import ConsultationChat from './ConsultationChat';
 import UnpaidConsultation from './UnpaidConsultation';
+
+const ConsultationSkeleton = () => (
+  <>
+    <SkeletonCard />
+    <Skeleton width="30%" height={24} radius={radii.full} />
+    <Skeleton width="85%" height={110} radius={radii.card} />
+  </>
+);
 
 const ConsultationScreen = ({ route }) => {
   const { consultationId, paymentState } = route.params;
@@ -26,7 +40,11 @@ const ConsultationScreen = ({ route }) => {
   }
   return (
     <Screen title={consultation?.doctor.name ?? 'Consultation'}>
-      <QueryState query={query} errorTitle="We couldn’t load this consultation">
+      <QueryState
+        query={query}
+        skeleton={<ConsultationSkeleton />}
+        errorTitle="We couldn’t load this consultation"
+      >
         {cancelled => (
           <>
             <ComplaintCard consultation={cancelled} />

@@ -6,6 +6,8 @@ import {
   QueryState,
   Screen,
   showErrorToast,
+  Skeleton,
+  SkeletonRows,
 } from '../../components/common';
 import HealthSummarySection from '../../components/consult/HealthSummarySection';
 import {
@@ -13,8 +15,18 @@ import {
   useShareHealthSummary,
 } from '../../hooks/useHealthSummary';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { colors } from '../../theme';
+import { colors, radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
+
+const SummarySkeleton = () => (
+  <>
+    <Skeleton height={140} radius={radii.card} />
+    <Skeleton width="40%" height={22} />
+    <SkeletonRows count={2} />
+    <Skeleton width="40%" height={22} />
+    <SkeletonRows count={2} />
+  </>
+);
 
 const HealthSummaryScreen = () => {
   const isOnline = useIsOnline();
@@ -40,7 +52,11 @@ const HealthSummaryScreen = () => {
         )
       }
     >
-      <QueryState query={query} errorTitle="We couldn’t load your summary">
+      <QueryState
+        query={query}
+        skeleton={<SummarySkeleton />}
+        errorTitle="We couldn’t load your summary"
+      >
         {({ patientName, patientDetails, from, to, sections }) => (
           <>
             <GradientCard>

@@ -1,9 +1,25 @@
-import { EmptyState, QueryState, Screen } from '../../components/common';
+import {
+  EmptyState,
+  QueryState,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+} from '../../components/common';
 import { useDoctor } from '../../hooks/useDoctors';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
+import { radii } from '../../theme';
 import NewConsultationForm from './NewConsultationForm';
 
 const TITLE = 'New consultation';
+
+const FormSkeleton = () => (
+  <>
+    <SkeletonRows count={1} />
+    <Skeleton width="60%" height={22} />
+    <Skeleton height={120} radius={radii.control} />
+    <SkeletonRows count={3} />
+  </>
+);
 
 const NewConsultationScreen = ({ route }) => {
   const { doctorId, complaint = '' } = route.params;
@@ -22,7 +38,11 @@ const NewConsultationScreen = ({ route }) => {
   }
   return (
     <Screen title={TITLE}>
-      <QueryState query={doctorQuery} errorTitle="We couldn’t load this doctor">
+      <QueryState
+        query={doctorQuery}
+        skeleton={<FormSkeleton />}
+        errorTitle="We couldn’t load this doctor"
+      >
         {doctor => (
           <EmptyState
             icon="doctor"
