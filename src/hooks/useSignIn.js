@@ -15,17 +15,17 @@ export const useRequestCode = () => {
   return useMutation({ mutationFn: phone => requestCode(http, phone) });
 };
 
-export const useSignIn = () => {
+export const useSignIn = options => {
   const { http, queryClient, session } = useServices();
   return useMutation({
-    mutationFn: async ({ phone, code }) => {
+    mutationFn: async credentials => {
       const { token, profile } = await verifyCode(http, {
-        phone,
-        code,
+        ...credentials,
         deviceName: getDeviceName(),
       });
       await session.signIn({ token, userId: profile.id });
       queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
     },
+    ...options,
   });
 };

@@ -30,6 +30,24 @@ test('sign-in', async ({ app, page, server }) => {
   await app.captureScene('sign-in-code');
 });
 
+test('identity check', async ({ app, page, server }) => {
+  const { phone } = (await server.createPatient()).profile;
+  await server.post('/dev/dormancy', { phone });
+  await app.openSignedOut();
+  await enterCode(page, await requestCode({ page, server, phone }));
+  await page.getByLabel('Your first name').fill('Rose');
+  await page.getByLabel('Year of birth').fill('1950');
+  await pressButton(page, 'Sign in');
+  await page.getByText('That does not match').waitFor();
+  await app.captureScene('identity-check-error');
+
+  await pressButton(page, 'I’ve never used Ringwell');
+  await page.getByRole('dialog').waitFor();
+  await app.captureScene('identity-check-new-account');
+  await pressButton(page, 'Start a new account');
+  await page.getByRole('heading', { name: 'Your health data' }).waitFor();
+});
+
 test('onboarding', async ({ app, page, server }) => {
   await app.openSignedOut();
   await enterCode(

@@ -6,11 +6,14 @@ from flask import Blueprint, request
 
 from dev.gateways.sms import FakeSmsGateway
 from dev.seeding import create_sample_patient, create_sample_phone, patient_seeds
+from ringwell.clock import get_now
 from ringwell.errors import InvalidInputError, NotFoundError
+from ringwell.extensions import db
 from ringwell.gateways import get_gateways
 from ringwell.models.profile import Profile
 from ringwell.schemas.auth import CodeRequestSchema, SignInSchema
 from ringwell.schemas.profile import ProfileUpdateSchema
+from ringwell.services.identity_check import DORMANCY_PERIOD
 from ringwell.services.profiles import find_profile
 from ringwell.services.sessions import start_session
 from ringwell.services.sign_in import SignIn
@@ -26,6 +29,13 @@ def parse_phone(text: str) -> str:
     # An unescaped "+" in a query string arrives as a space.
     phone = "+" + text[1:] if text.startswith(" ") else text
     return str(CodeRequestSchema().load({"phone": phone})["phone"])
+
+
+def get_requested_profile() -> Profile:
+    profile = find_profile(parse_phone(request.get_json()["phone"]))
+    if profile is None:
+        raise NotFoundError
+    return profile
 
 
 @blueprint.get("/sms")
@@ -45,10 +55,15 @@ def list_sms() -> dict[str, Any]:
 @blueprint.post("/sign-in")
 def sign_in_without_code() -> Any:
     """Start a session for the existing account `{phone}`."""
-    profile = find_profile(parse_phone(request.get_json()["phone"]))
-    if profile is None:
-        raise NotFoundError
-    return sign_in_profile(profile)
+    return sign_in_profile(get_requested_profile())
+
+
+@blueprint.post("/dormancy")
+def simulate_dormancy() -> dict[str, Any]:
+    """Backdate the last activity of the account `{phone}`, so that sign-in checks its identity."""
+    get_requested_profile().last_active_at = get_now() - DORMANCY_PERIOD
+    db.session.commit()
+    return {}
 
 
 @blueprint.post("/patients")

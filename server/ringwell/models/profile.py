@@ -1,9 +1,10 @@
 """An app account: a patient, a family viewer, or both."""
 
 import enum
+from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import CheckConstraint, Index, Text
+from sqlalchemy import CheckConstraint, Index, Text, false, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -29,10 +30,13 @@ class Profile(Base):
     __table_args__ = (
         CheckConstraint("credit_balance >= 0", name="credit_balance_not_negative"),
         Index(None, "created_at", "id"),
+        Index(None, "phone", unique=True, postgresql_where=text("NOT is_phone_released")),
     )
 
     id: Mapped[UuidKey]
-    phone: Mapped[str] = mapped_column(unique=True)
+    phone: Mapped[str]
+    # True once a new holder of `phone` has started another account.
+    is_phone_released: Mapped[bool] = mapped_column(default=False, server_default=false())
     name: Mapped[str | None]
     birth_year: Mapped[int | None]
     sex: Mapped[Sex | None]
@@ -44,6 +48,10 @@ class Profile(Base):
     accepted_notice_version: Mapped[int | None]
     credit_balance: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreatedAt]
+    # The last sign-in or token renewal. Unlike a session row, it outlives the session.
+    last_active_at: Mapped[CreatedAt] = mapped_column(server_default=func.now())
+    identity_failure_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    last_identity_failure_at: Mapped[datetime | None]
 
     @property
     def zone(self) -> ZoneInfo:

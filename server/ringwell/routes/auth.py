@@ -32,7 +32,11 @@ def request_code(body: dict[str, str]) -> dict[str, str]:
 @blueprint.arguments(SignInRequestSchema)
 @blueprint.response(200, SignInSchema)
 def verify_code(body: dict[str, Any]) -> sign_in.SignIn:
-    """Exchange a code for a token. A wrong code is a 400."""
+    """Exchange a code for a token. A wrong code is a 400.
+
+    A dormant account answers 403 `identity_check_required`. Repeat the request with `firstName`
+    and, if `details.needsBirthYear`, `birthYear`; or with `isNewHolder` to start a new account.
+    """
     return sign_in.sign_in_patient(**body)
 
 

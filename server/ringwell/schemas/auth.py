@@ -21,6 +21,9 @@ class CodeVerificationSchema(CodeRequestSchema):
 
 class SignInRequestSchema(CodeVerificationSchema):
     time_zone = TimeZoneName(load_default=None)
+    first_name = CleanText(max_length=80, load_default=None)
+    birth_year = fields.Integer(strict=True, load_default=None)
+    is_new_holder = fields.Boolean(load_default=False)
 
 
 class TokenSchema(ResponseSchema):

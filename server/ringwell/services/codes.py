@@ -64,8 +64,8 @@ def issue_code(phone: str, purpose: CodePurpose, *, should_send: bool = True) ->
     db.session.commit()
 
 
-def consume_code(phone: str, code: str, *purposes: CodePurpose) -> None:
-    """Use up `code` of one of `purposes` in the caller's transaction, or commit a failure."""
+def verify_code(phone: str, code: str, *purposes: CodePurpose) -> OneTimeCode:
+    """Lock `phone` and return its usable `code` of one of `purposes`, or commit a failure."""
     phone_hash = lock_phone(phone)
     if count_recent_rows(CodeFailure, phone_hash, FAILURE_WINDOW) >= MAX_FAILURE_COUNT:
         message = "That was too many wrong codes. Please try again in 15 minutes."
@@ -85,7 +85,12 @@ def consume_code(phone: str, code: str, *purposes: CodePurpose) -> None:
         db.session.commit()
         message = "That code is wrong or too old. Check our newest text, or ask for a new code."
         raise ApiError(400, "wrong_code", message)
-    stored_code.is_usable = False
+    return stored_code
+
+
+def consume_code(phone: str, code: str, *purposes: CodePurpose) -> None:
+    """Verify `code`, and mark it as used in the caller's transaction."""
+    verify_code(phone, code, *purposes).is_usable = False
 
 
 def delete_old_codes(now: datetime) -> None:

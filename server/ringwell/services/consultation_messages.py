@@ -93,7 +93,7 @@ def announce_unread_updates(now: datetime) -> None:
             .values(is_unread_announced=True)
             .returning(Consultation)
         )
-        if consultation is not None:
+        if consultation is not None and not consultation.patient.is_phone_released:
             patient = consultation.patient
             text = (
                 f"Ringwell: {consultation.doctor.name} has written to {patient.display_name}. "

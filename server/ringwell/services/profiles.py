@@ -12,7 +12,7 @@ from ringwell.services.credits import grant_signup_credits
 
 
 def find_profile(phone: str) -> Profile | None:
-    return db.session.scalar(select(Profile).filter_by(phone=phone))
+    return db.session.scalar(select(Profile).filter_by(phone=phone, is_phone_released=False))
 
 
 def lock_profile(user_id: uuid.UUID) -> Profile:

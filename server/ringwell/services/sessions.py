@@ -49,6 +49,8 @@ def start_session(account: Profile | StaffMember, device_name: str | None = None
 def renew_session(auth_session: AuthSession) -> str:
     auth_session.last_active_at = get_now()
     auth_session.expires_at = get_now() + SESSION_LIFETIME
+    if auth_session.profile is not None:
+        auth_session.profile.last_active_at = get_now()
     db.session.commit()
     return create_token(auth_session)
 

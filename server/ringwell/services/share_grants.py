@@ -164,9 +164,12 @@ def expire_invites(now: datetime) -> None:
     db.session.commit()
 
 
-def delete_grants(profile: Profile) -> None:
+def delete_grants(profile: Profile, *, keeps_received_invites: bool = False) -> None:
     """Delete the grants from and to `profile`, invites included, in the caller's transaction."""
-    is_involved = (ShareGrant.owner_id == profile.id) | (ShareGrant.viewer_phone == profile.phone)
+    is_received = ShareGrant.viewer_phone == profile.phone
+    if keeps_received_invites:
+        is_received &= ShareGrant.state != GrantState.PENDING
+    is_involved = (ShareGrant.owner_id == profile.id) | is_received
     for grant in db.session.scalars(delete(ShareGrant).where(is_involved).returning(ShareGrant)):
         if grant.state != GrantState.REVOKED:
             announce_grant_change(grant)

@@ -38,7 +38,6 @@ export const BirthYearField = props => (
     hint="Four digits, such as 1954."
     rules={BIRTH_YEAR_RULES}
     inputMode="numeric"
-
     {...props}
   />
 );

@@ -1,11 +1,42 @@
+import { useState } from 'react';
 import CodeForm from '../../components/account/CodeForm';
-import { Button, Screen } from '../../components/common';
+import { Button, Screen, showToast } from '../../components/common';
 import { useRequestCode, useSignIn } from '../../hooks/useSignIn';
+import IdentityCheckStep from './IdentityCheckStep';
 
 const VerifyCodeScreen = ({ navigation, route }) => {
   const { phone } = route.params;
   const signIn = useSignIn();
   const requestCode = useRequestCode();
+  const [identityCheck, setIdentityCheck] = useState(null);
+
+  const handleSubmit = async code => {
+    try {
+      await signIn.mutateAsync({ phone, code });
+    } catch (error) {
+      if (error.code !== 'identity_check_required') {
+        throw error;
+      }
+      setIdentityCheck({ code, needsBirthYear: error.details.needsBirthYear });
+    }
+  };
+
+  const handleCodeExpired = () => {
+    showToast('Your code is too old. Please ask for a new one.', {
+      type: 'error',
+    });
+    navigation.goBack();
+  };
+
+  if (identityCheck) {
+    return (
+      <IdentityCheckStep
+        phone={phone}
+        {...identityCheck}
+        onCodeExpired={handleCodeExpired}
+      />
+    );
+  }
   return (
     <Screen
       title="Enter your code"
@@ -15,7 +46,7 @@ const VerifyCodeScreen = ({ navigation, route }) => {
         phone={phone}
         submitLabel="Sign in"
         submitsWhenComplete
-        submit={code => signIn.mutateAsync({ phone, code })}
+        submit={handleSubmit}
         resend={() => requestCode.mutateAsync(phone)}
       />
       <Button

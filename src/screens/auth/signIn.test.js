@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import ConsentScreen from './ConsentScreen';
@@ -115,6 +115,71 @@ describe('code', () => {
       .finally(() => clock.mockRestore());
 
     expect(button).toBeEnabled();
+  });
+});
+
+describe('identity check of a dormant account', () => {
+  const CODE = '123456';
+
+  const openIdentityCheck = async respondToAnswers => {
+    const context = await renderCodeScreen();
+    const { api } = context;
+    api.post('/auth/verify', () =>
+      abort(403, 'identity_check_required', 'Please confirm.', {
+        needsBirthYear: true,
+      }),
+    );
+    // `user.paste` would blur the field after the next step has replaced it.
+    fireEvent.changeText(screen.getByLabelText('Six-digit code'), CODE);
+    await screen.findByText('Is this you?');
+    api.post(
+      '/auth/verify',
+      respondToAnswers ??
+        (() => ({ token: 'token', profile: api.state.profile })),
+    );
+    return context;
+  };
+
+  const submitAnswers = async user => {
+    await user.paste(screen.getByLabelText('Your first name'), 'Ruth');
+    await user.paste(screen.getByLabelText('Year of birth'), '1951');
+    await user.press(getButton('Sign in'));
+  };
+
+  const getLastSignIn = api =>
+    api.findRequests('POST', '/auth/verify').at(-1).body;
+
+  test('the answers are sent with the same code', async () => {
+    const { api, services, user } = await openIdentityCheck();
+
+    await submitAnswers(user);
+
+    await waitFor(() => expect(services.session.getUserId()).not.toBeNull());
+    expect(getLastSignIn(api)).toMatchObject({
+      code: CODE,
+      firstName: 'Ruth',
+      birthYear: 1951,
+    });
+  });
+
+  test('a new holder of the number confirms before starting an account', async () => {
+    const { api, services, user } = await openIdentityCheck();
+
+    await user.press(getButton('I’ve never used Ringwell'));
+    await user.press(await screen.findByText('Start a new account'));
+
+    await waitFor(() => expect(services.session.getUserId()).not.toBeNull());
+    expect(getLastSignIn(api)).toMatchObject({ code: CODE, isNewHolder: true });
+  });
+
+  test('an expired code returns to the phone number', async () => {
+    const { user, hasGoneBack } = await openIdentityCheck(() =>
+      abort(400, 'wrong_code', 'That code is wrong or too old.'),
+    );
+
+    await submitAnswers(user);
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
   });
 });
 
