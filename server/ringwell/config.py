@@ -12,6 +12,8 @@ from pydantic import AfterValidator, Field, FilePath, ValidationInfo, field_vali
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 
+LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
+
 
 def select_psycopg_driver(database_url: str) -> str:
     """Return `database_url` with the psycopg 3 driver, so that a plain URL works."""
@@ -77,7 +79,9 @@ class Settings(BaseSettings):
 
     mail_server: str = "localhost"
     mail_port: int = 25
-    mail_use_tls: bool = False
+    mail_use_tls: bool | None = None
+    # The authorities that may sign the mail server's certificate, in place of the system's.
+    mail_ca_file: FilePath | None = None
     mail_username: str | None = None
     mail_password: str | None = Field(default=None, repr=False)
     mail_default_sender: str
@@ -95,6 +99,12 @@ class Settings(BaseSettings):
     encouragement_rate_limit: RateLimit = "20 per hour"
     upload_rate_limit: RateLimit = "120 per hour"
     export_rate_limit: RateLimit = "10 per hour"
+
+    @property
+    def is_mail_tls_required(self) -> bool:
+        if self.mail_use_tls is None:
+            return self.mail_server not in LOOPBACK_HOSTS
+        return self.mail_use_tls
 
     @field_validator("care_team_end_hour")
     @classmethod

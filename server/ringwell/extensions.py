@@ -7,7 +7,6 @@ from flask import g
 from flask_jwt_extended import JWTManager
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
-from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
@@ -15,6 +14,7 @@ from sqlalchemy import DateTime, Enum, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase
 
 from ringwell.config import get_settings
+from ringwell.smtp import VerifiedMail
 
 NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
@@ -53,7 +53,7 @@ def get_rate_limit_key() -> str:
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 migrate = Migrate()
 jwt = JWTManager()
-mail = Mail()
+mail = VerifiedMail()
 socketio = SocketIO()
 limiter = Limiter(get_rate_limit_key, default_limits=[lambda: get_settings().default_rate_limit])
 limit_codes_per_address = limiter.shared_limit(

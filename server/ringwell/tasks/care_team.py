@@ -7,7 +7,7 @@ from ringwell.extensions import db
 from ringwell.jobs import QueueName, enqueue_task, periodic_job
 from ringwell.services import care_team_notices
 
-# Flask-Mail opens its SMTP connection without a timeout.
+# The socket timeout bounds each SMTP command, and this bounds the whole exchange.
 MAIL_TIME_LIMIT_SECONDS = 30
 
 
