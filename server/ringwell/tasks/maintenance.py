@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 
 from ringwell.jobs import periodic_job
-from ringwell.services import codes, heartbeat, notifications, sessions
+from ringwell.services import codes, heartbeat, idempotency, notifications, sessions
 
 
 @periodic_job(timedelta(seconds=10))
@@ -14,3 +14,4 @@ def delete_expired_rows(now: datetime) -> None:
     sessions.end_expired_sessions(now)
     codes.delete_old_codes(now)
     notifications.delete_old_notifications(now)
+    idempotency.delete_expired_keys(now)
