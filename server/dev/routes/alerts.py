@@ -5,7 +5,7 @@ from datetime import timedelta
 from typing import Any
 
 from flask import Blueprint, request
-from sqlalchemy import update
+from sqlalchemy import func, update
 
 from ringwell.clock import get_now
 from ringwell.extensions import db
@@ -23,10 +23,15 @@ OUTAGE_DURATION = timedelta(hours=26)
 def simulate_ring_outage() -> dict[str, Any]:
     """Backdate the last data from the ring of `{userId}`, and raise its `no_data` alert."""
     now = get_now()
+    outage_start = now - OUTAGE_DURATION
     db.session.execute(
         update(Device)
         .filter_by(user_id=uuid.UUID(request.get_json()["userId"]))
-        .values(last_sync_at=now - OUTAGE_DURATION, last_reading_at=now - OUTAGE_DURATION)
+        .values(
+            paired_at=func.least(Device.paired_at, outage_start),
+            last_sync_at=outage_start,
+            last_reading_at=outage_start,
+        )
     )
     db.session.commit()
     raise_no_data_alerts(now)

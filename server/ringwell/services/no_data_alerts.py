@@ -14,9 +14,10 @@ from ringwell.services.alerts import lock_alerts, mark_alert_handled
 
 NO_DATA_THRESHOLD = timedelta(hours=24)
 
+# A ring uploads readings from before it was paired, and the 24 hours start at pairing regardless.
 LAST_DATA_AT = func.least(
     func.greatest(Device.last_sync_at, Device.paired_at),
-    func.coalesce(Device.last_reading_at, Device.paired_at),
+    func.greatest(Device.last_reading_at, Device.paired_at),
 )
 
 

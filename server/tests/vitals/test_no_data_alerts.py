@@ -84,3 +84,11 @@ def test_pairing_again_restarts_the_24_hours(client, ring, time_machine):
     run_job("raise_no_data_alerts")
 
     assert list_states(ring) == []
+
+
+def test_readings_from_before_pairing_do_not_shorten_the_24_hours(ring):
+    ring.upload_series("hr", [72], NOW - 3 * DAY)
+
+    run_job("raise_no_data_alerts", NOW + DAY - MINUTE)
+
+    assert list_states(ring) == []
