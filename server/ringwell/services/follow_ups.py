@@ -10,6 +10,7 @@ from sqlalchemy.orm import load_only
 from ringwell.clock import get_now
 from ringwell.errors import ApiError, InvalidInputError
 from ringwell.extensions import db
+from ringwell.jobs import process_rows
 from ringwell.models.follow_up import FollowUp, FollowUpKind, FollowUpState
 from ringwell.pagination import Page, PageQuery, paginate
 from ringwell.services.events import emit_to_user
@@ -114,13 +115,17 @@ def cancel_follow_up(follow_up: FollowUp) -> None:
     db.session.commit()
 
 
-def mark_overdue_as_missed(now: datetime) -> None:
-    user_ids = db.session.scalars(
-        update(FollowUp)
-        .where(FollowUp.state == FollowUpState.PLANNED, FollowUp.due_at <= now - GRACE_PERIOD)
-        .values(state=FollowUpState.MISSED)
-        .returning(FollowUp.user_id)
-    )
-    for user_id in set(user_ids):
-        _emit_change(user_id)
-    db.session.commit()
+def mark_missed_follow_ups(now: datetime) -> None:
+    is_missed = (FollowUp.state == FollowUpState.PLANNED) & (FollowUp.due_at <= now - GRACE_PERIOD)
+
+    def mark_follow_up(follow_up_id: uuid.UUID) -> None:
+        user_id = db.session.scalar(
+            update(FollowUp)
+            .where(FollowUp.id == follow_up_id, is_missed)
+            .values(state=FollowUpState.MISSED)
+            .returning(FollowUp.user_id)
+        )
+        if user_id is not None:
+            _emit_change(user_id)
+
+    process_rows(db.session.scalars(select(FollowUp.id).where(is_missed)), mark_follow_up)

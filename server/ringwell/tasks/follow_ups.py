@@ -6,4 +6,4 @@ from ringwell.services import follow_ups
 
 @periodic_job(timedelta(minutes=5))
 def mark_missed_follow_ups(now: datetime) -> None:
-    follow_ups.mark_overdue_as_missed(now)
+    follow_ups.mark_missed_follow_ups(now)

@@ -3,18 +3,18 @@
 import uuid
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import exists, select, update
 
 from ringwell.extensions import db
 from ringwell.jobs import process_rows
 from ringwell.models.medication import Medication
 from ringwell.models.notification import NotificationChannel
+from ringwell.models.order import Order
 from ringwell.models.prescription import Prescription
 from ringwell.models.profile import Profile
 from ringwell.services.medications.renewals import find_open_order
 from ringwell.services.medications.supply import LOW_SUPPLY_PERIOD
 from ringwell.services.notifications import notify_user
-from ringwell.services.prescription_usage import get_used_quantities
 
 FIRST_LOCAL_HOUR = 9
 LAST_LOCAL_HOUR = 19
@@ -60,25 +60,28 @@ def _notify_low_supply(user_id: uuid.UUID, now: datetime) -> None:
 
 def notify_expiring_prescriptions(now: datetime) -> None:
     """Notify once about each prescription that is unused on its last day."""
-    prescriptions = db.session.scalars(
-        select(Prescription)
-        .where(
-            Prescription.expires_at.between(now, now + EXPIRY_LEAD_TIME),
-            Prescription.revoked_at.is_(None),
-            Prescription.expiry_notified_at.is_(None),
+    is_due = (
+        Prescription.expires_at.between(now, now + EXPIRY_LEAD_TIME)
+        & Prescription.revoked_at.is_(None)
+        & Prescription.expiry_notified_at.is_(None)
+        & ~exists().where(Order.prescription_id == Prescription.id, Order.is_reserved)
+    )
+
+    def notify_expiry(prescription_id: uuid.UUID) -> None:
+        user_id = db.session.scalar(
+            update(Prescription)
+            .where(Prescription.id == prescription_id, is_due)
+            .values(expiry_notified_at=now)
+            .returning(Prescription.user_id)
         )
-        .with_for_update(of=Prescription, key_share=True, skip_locked=True)
-    ).all()
-    used_ids = {key[0] for key in get_used_quantities([row.id for row in prescriptions])}
-    for prescription in prescriptions:
-        if prescription.id not in used_ids:
-            prescription.expiry_notified_at = now
+        if user_id is not None:
             notify_user(
-                prescription.user_id,
+                user_id,
                 kind="prescription_expiry",
                 title="Your prescription expires within a day",
                 body="You have not ordered from it yet. Tap to order.",
-                data={"prescriptionId": str(prescription.id)},
+                data={"prescriptionId": str(prescription_id)},
                 channel=NotificationChannel.REMINDERS,
             )
-    db.session.commit()
+
+    process_rows(db.session.scalars(select(Prescription.id).where(is_due)), notify_expiry)
