@@ -77,8 +77,6 @@ class DoctorQueueQuerySchema(PageQuerySchema):
 
 
 class DoctorQueueItemSchema(ResponseSchema):
-    """Holds no name and no health data, so listing the queue is not an audited read."""
-
     id = fields.UUID()
     patient_id = fields.UUID(attribute="user_id")
     state = fields.Enum(ConsultationState, by_value=True)

@@ -52,8 +52,6 @@ class OrderQueueQuerySchema(PageQuerySchema):
 
 
 class QueuedOrderSchema(ResponseSchema):
-    """Holds nothing about the patient, so reading the queue needs no audit entry."""
-
     id = fields.UUID()
     state = fields.Enum(OrderState, by_value=True)
     paid_at = fields.DateTime()

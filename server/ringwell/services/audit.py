@@ -1,7 +1,7 @@
 """Records what the signed-in viewer or staff member reads or changes."""
 
 import uuid
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import timedelta
 from http import HTTPStatus
 from typing import NamedTuple
@@ -93,6 +93,12 @@ def record_read(
     user_id: uuid.UUID, resource: AuditResource, resource_id: uuid.UUID | None = None
 ) -> None:
     record_reads([AuditTarget(user_id, resource, resource_id)])
+
+
+def record_list_read(user_ids: Iterable[uuid.UUID | None], resource: AuditResource) -> None:
+    """Record one read per patient on a list page. The row of a deleted account has no patient."""
+    unique_ids = sorted({user_id for user_id in user_ids if user_id is not None})
+    record_reads([AuditTarget(user_id, resource) for user_id in unique_ids])
 
 
 def list_status_targets(owner_id: uuid.UUID, scopes: Sequence[str]) -> list[AuditTarget]:

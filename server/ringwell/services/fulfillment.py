@@ -14,7 +14,7 @@ from ringwell.models.order import OPEN_STATES, Order, OrderState
 from ringwell.models.prescription import Prescription
 from ringwell.models.profile import Profile
 from ringwell.pagination import Page, PageQuery, paginate
-from ringwell.services.audit import add_audit_entry, record_read
+from ringwell.services.audit import add_audit_entry, record_list_read, record_read
 from ringwell.services.medications.deliveries import top_up_supplies
 from ringwell.services.notifications import notify_user
 from ringwell.services.order_state import set_order_state
@@ -40,7 +40,9 @@ def list_queue(state: OrderState | None, query: PageQuery) -> Page[Order]:
     """Return the open orders, or those in `state`, the first paid first."""
     states = [state] if state else OPEN_STATES
     statement = select(Order).options(lazyload(Order.items)).where(Order.state.in_(states))
-    return paginate(statement, query, (Order.paid_at, Order.id), is_descending=False)
+    page = paginate(statement, query, (Order.paid_at, Order.id), is_descending=False)
+    record_list_read([order.user_id for order in page.items], AuditResource.ORDER)
+    return page
 
 
 def read_dispensing_record(order_id: uuid.UUID) -> DispensingRecord:

@@ -1,7 +1,6 @@
 """A health manager's access to patients. Every function here writes an audit entry."""
 
 import uuid
-from collections.abc import Iterable
 from typing import Any, TypeVar, cast
 
 from sqlalchemy import bindparam, select
@@ -12,7 +11,7 @@ from ringwell.models.audit import AuditAction, AuditResource
 from ringwell.models.base import OwnedMixin
 from ringwell.models.profile import Profile
 from ringwell.pagination import Page, PageQuery, paginate
-from ringwell.services.audit import AuditTarget, add_audit_entry, record_read, record_reads
+from ringwell.services.audit import add_audit_entry, record_list_read, record_read
 
 Resource = TypeVar("Resource", bound=OwnedMixin)
 
@@ -64,17 +63,11 @@ def get_resource_for_change(
     return row
 
 
-def record_profile_reads(patient_ids: Iterable[uuid.UUID]) -> None:
-    """Audit a list that names each of `patient_ids`."""
-    unique_ids = sorted(set(patient_ids))
-    record_reads([AuditTarget(patient_id, AuditResource.PROFILE) for patient_id in unique_ids])
-
-
 def list_patients(query: dict[str, Any]) -> Page[Profile]:
     """Return onboarded patients, newest first, without accounts that only follow a relative."""
     statement = select(Profile).where(Profile.name.is_not(None), ~Profile.is_viewer_only)
     if query["phone"] is not None:
         statement = statement.filter_by(phone=query["phone"])
     page = paginate(statement, cast(PageQuery, query), (Profile.created_at, Profile.id))
-    record_profile_reads(patient.id for patient in page.items)
+    record_list_read([patient.id for patient in page.items], AuditResource.PROFILE)
     return page

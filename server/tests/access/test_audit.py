@@ -6,11 +6,12 @@ from dev.settings import ACCOUNTS
 from ringwell.extensions import db
 from ringwell.models.audit import AuditEntry
 from ringwell.models.consultation import Consultation, ConsultationState
-from ringwell.models.order import Order
+from ringwell.models.order import Order, OrderState
 from ringwell.models.staff import StaffRole
 from ringwell.services.profiles import find_profile
 from tests.access.operations import list_operations
 from tests.factories.accounts import StaffMemberFactory
+from tests.factories.consult import ConsultationFactory, DoctorFactory
 from tests.support.clients import create_client
 from tests.support.database import count_rows
 from tests.support.sample_patient import create_complete_patient, find_resource_ids
@@ -21,6 +22,9 @@ MANAGER_PREFIXES = ("/staff/alerts", "/staff/patients", "/staff/records", "/staf
 def test_every_read_by_a_viewer_or_staff_is_audited(app):
     patient = create_complete_patient()
     db.session.execute(update(Consultation).values(state=ConsultationState.ACTIVE))
+    db.session.execute(
+        update(Order).filter_by(state=OrderState.DELIVERED).values(state=OrderState.SHIPPED)
+    )
     db.session.commit()
     resource_ids = find_resource_ids(patient) | {
         "patient_id": patient.id,
@@ -30,8 +34,8 @@ def test_every_read_by_a_viewer_or_staff_is_audited(app):
     readers_by_prefixes = {
         "/shared-patients": find_profile(ACCOUNTS["viewer"]["phone"]),
         MANAGER_PREFIXES: StaffMemberFactory(),
-        "/staff/consultations/": consultation.doctor.staff_member,
-        "/staff/orders/": StaffMemberFactory(role=StaffRole.PHARMACIST),
+        "/staff/consultations": consultation.doctor.staff_member,
+        "/staff/orders": StaffMemberFactory(role=StaffRole.PHARMACIST),
     }
 
     unaudited_ids = []
@@ -45,3 +49,14 @@ def test_every_read_by_a_viewer_or_staff_is_audited(app):
                     unaudited_ids.append(operation.id)
 
     assert unaudited_ids == []
+
+
+def test_doctor_queue_audits_a_patient_with_two_consultations_once(patient):
+    doctor = DoctorFactory()
+    ConsultationFactory.create_batch(
+        2, user_id=patient.id, doctor=doctor, state=ConsultationState.WAITING
+    )
+
+    create_client(doctor.staff_member).get("/staff/consultations")
+
+    assert count_rows(AuditEntry, user_id=patient.id, staff_id=doctor.id) == 1

@@ -28,7 +28,7 @@ from ringwell.services import (
     doctors,
     prescriptions,
 )
-from ringwell.services.audit import add_audit_entry, record_read
+from ringwell.services.audit import add_audit_entry, record_list_read, record_read
 
 blueprint = Blueprint("staff_consultations", __name__, url_prefix="/staff")
 require_doctor = require_staff(StaffRole.DOCTOR)
@@ -74,7 +74,9 @@ def update_doctor(body: dict[str, bool]) -> Doctor:
 def list_doctor_queue(query: dict[str, Any]) -> Page[Consultation]:
     """List open consultations, urgent and oldest first; or closed ones, newest first."""
     list_page = doctor_queue.list_closed if query["is_closed"] else doctor_queue.list_queue
-    return list_page(get_current_staff().id, cast(PageQuery, query))
+    page = list_page(get_current_staff().id, cast(PageQuery, query))
+    record_list_read([item.user_id for item in page.items], AuditResource.CONSULTATION)
+    return page
 
 
 @blueprint.get("/consultations/<uuid:consultation_id>")

@@ -22,6 +22,7 @@ from ringwell.schemas.work_queue import (
 )
 from ringwell.services import alert_details, alerts, managed_patients, work_queue
 from ringwell.services.alert_limits import get_alert_limits
+from ringwell.services.audit import record_list_read
 from ringwell.services.trends import Trend, build_trend
 from ringwell.services.vitals import Vitals, get_vitals
 
@@ -35,7 +36,7 @@ blueprint = Blueprint("staff_patients", __name__, url_prefix="/staff")
 def list_work_items(query: dict[str, Any]) -> Page[dict[str, Any]]:
     """List the managers' work, by priority and then oldest first."""
     page = work_queue.list_work_items(query, get_now())
-    managed_patients.record_profile_reads(item["patient_id"] for item in page.items)
+    record_list_read([item["patient_id"] for item in page.items], AuditResource.PROFILE)
     return page
 
 
