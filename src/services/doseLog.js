@@ -1,49 +1,31 @@
-import { onlineManager } from '@tanstack/react-query';
 import { putDoseRecord } from '../api/medications';
 import {
   doseRecorded,
   doseRecordSettled,
   selectUnsentDoseRecords,
 } from '../store/doseRecordsSlice';
-import { isTransientError } from '../utils/errors';
-import { createSingleFlight } from './taskScheduling';
-
-const RETRY_DELAY_MS = 30_000;
+import { createSendQueue } from './sendQueue';
 
 /** Stores taken, skipped and undone doses on the phone, and sends them when it can. */
 export const createDoseLog = ({ http, store, persistor, reportError }) => {
-  let userId = null;
-  let retryTimer;
-
   const listUnsent = () => selectUnsentDoseRecords(store.getState());
 
-  const findNextRecord = () =>
-    onlineManager.isOnline() &&
-    userId &&
-    userId === store.getState().session.userId
-      ? listUnsent()[0]
-      : undefined;
-
-  const sending = createSingleFlight(async () => {
-    clearTimeout(retryTimer);
-    let sent;
-    while ((sent = findNextRecord())) {
-      try {
-        const stored = await putDoseRecord(http, sent);
-        store.dispatch(doseRecordSettled({ sent, stored }));
-      } catch (error) {
-        if (isTransientError(error)) {
-          retryTimer = userId && setTimeout(sending.run, RETRY_DELAY_MS);
-          return;
-        }
-        reportError(error);
-        store.dispatch(doseRecordSettled({ sent }));
-      }
-    }
+  const { enqueue, flush, start, stop } = createSendQueue({
+    store,
+    persistor,
+    reportError,
+    listPending: listUnsent,
+    sendItem: async sent => {
+      const stored = await putDoseRecord(http, sent);
+      store.dispatch(doseRecordSettled({ sent, stored }));
+    },
+    onRefused: sent => store.dispatch(doseRecordSettled({ sent })),
   });
 
   return {
-    flush: sending.run,
+    flush,
+    start,
+    stop,
 
     /**
      * @param {import('../utils/doses').Dose} dose
@@ -53,7 +35,7 @@ export const createDoseLog = ({ http, store, persistor, reportError }) => {
       { medication, doseTimeId, date, time, units },
       status,
     ) => {
-      store.dispatch(
+      await enqueue(
         doseRecorded({
           medicationId: medication.id,
           doseTimeId,
@@ -64,18 +46,7 @@ export const createDoseLog = ({ http, store, persistor, reportError }) => {
           recordedAt: new Date().toISOString(),
         }),
       );
-      await persistor.flush().catch(reportError);
-      await sending.runAgain();
-    },
-
-    start: signedInUserId => {
-      userId = signedInUserId;
-      sending.runAgain();
-    },
-
-    stop: () => {
-      userId = null;
-      clearTimeout(retryTimer);
+      await flush();
     },
 
     countUnsent: () => listUnsent().length,

@@ -1,4 +1,3 @@
-import { onlineManager } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
 import { uploadImage } from '../api/images';
 import { postMessage } from '../api/messages';
@@ -8,12 +7,10 @@ import {
   messageUpdated,
   selectOutboxMessages,
 } from '../store/outboxSlice';
-import { getErrorMessage, isTransientError } from '../utils/errors';
+import { getErrorMessage } from '../utils/errors';
+import { createSendQueue } from './sendQueue';
 
 /** @import {OutboxMessage} from '../store/outboxSlice' */
-
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 /**
  * Delivers the signed-in account's chat messages: one at a time per thread, in the order queued.
@@ -30,34 +27,15 @@ export const createOutbox = ({
   onDelivered,
   reportError,
 }) => {
-  const runsByThreadPath = new Map();
-  let userId = null;
-  let retryTimer;
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
-
   const listMessages = () => selectOutboxMessages(store.getState());
-  const isCurrentAccount = ownerId =>
-    ownerId !== null && ownerId === store.getState().session.userId;
-
-  const findNextMessage = threadPath =>
-    onlineManager.isOnline() && isCurrentAccount(userId)
-      ? listMessages().find(
-          message => message.threadPath === threadPath && !message.refusal,
-        )
-      : undefined;
-
-  const scheduleRetry = () => {
-    clearTimeout(retryTimer);
-    retryTimer = setTimeout(flush, retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-  };
+  const getUserId = () => store.getState().session.userId;
 
   /** Performs the next request of `message`: the upload of its photo, or the message itself. */
   const advanceMessage = async ({ id, threadPath, body, photoUri }) => {
-    const ownerId = userId;
+    const ownerId = getUserId();
     if (photoUri && !body.imageId) {
       const uploadPart = await imagePicker.createUploadPart(photoUri);
-      if (isCurrentAccount(ownerId)) {
+      if (ownerId === getUserId()) {
         const { id: imageId } = await uploadImage(http, uploadPart);
         store.dispatch(messageUpdated({ id, body: { ...body, imageId } }));
       }
@@ -68,58 +46,33 @@ export const createOutbox = ({
       await postMessage(http, threadPath, { id, ...body }),
     );
     store.dispatch(messageRemoved(id));
-    retryDelayMs = FIRST_RETRY_DELAY_MS;
   };
 
-  const drainThread = async threadPath => {
-    let message;
-    while ((message = findNextMessage(threadPath))) {
-      const { id } = message;
-      try {
-        await advanceMessage(message);
-      } catch (error) {
-        if (isTransientError(error)) {
-          store.dispatch(messageUpdated({ id, isDelayed: true }));
-          if (userId) {
-            scheduleRetry();
-          }
-          return;
-        }
-        reportError(error);
-        store.dispatch(messageUpdated({ id, refusal: getErrorMessage(error) }));
-      }
-    }
-  };
-
-  const flushThread = threadPath => {
-    if (!runsByThreadPath.has(threadPath)) {
-      runsByThreadPath.set(
-        threadPath,
-        drainThread(threadPath).finally(() =>
-          runsByThreadPath.delete(threadPath),
-        ),
-      );
-    }
-    return runsByThreadPath.get(threadPath);
-  };
-
-  /** Resolves when every thread is empty, offline or waiting for a retry. */
-  const flush = () =>
-    Promise.all(
-      listMessages().map(({ threadPath }) => flushThread(threadPath)),
-    );
+  const { enqueue, flush, start, stop } = createSendQueue({
+    store,
+    persistor,
+    reportError,
+    listPending: () => listMessages().filter(({ refusal }) => !refusal),
+    getPartitionKey: ({ threadPath }) => threadPath,
+    sendItem: advanceMessage,
+    onDelayed: ({ id }) =>
+      store.dispatch(messageUpdated({ id, isDelayed: true })),
+    onRefused: ({ id }, error) =>
+      store.dispatch(messageUpdated({ id, refusal: getErrorMessage(error) })),
+  });
 
   /** @param {Omit<OutboxMessage, 'queuedAt'>} message */
   const queueMessage = async message => {
-    store.dispatch(
+    await enqueue(
       messageQueued({ ...message, queuedAt: new Date().toISOString() }),
     );
-    await persistor.flush().catch(reportError);
     await flush();
   };
 
   return {
     flush,
+    start,
+    stop,
 
     /** Queues a message. `fields` are further keys of the request body. */
     sendMessage: (threadPath, { photoUri, ...fields }) =>
@@ -141,16 +94,6 @@ export const createOutbox = ({
     deleteMessage: id => {
       store.dispatch(messageRemoved(id));
       return flush();
-    },
-
-    start: signedInUserId => {
-      userId = signedInUserId;
-      flush();
-    },
-
-    stop: () => {
-      userId = null;
-      clearTimeout(retryTimer);
     },
 
     countUnsent: () => listMessages().length,
