@@ -68,17 +68,27 @@ const STATES = {
 };
 
 /** Returns the `{label, icon, tone}` of the alert's state. */
-export const getAlertStatus = ({ kind, state }) =>
-  kind === 'no_data' && state === 'handled'
+export const getAlertStatus = ({ kind, state, withdrawnAt }) => {
+  if (withdrawnAt) {
+    return { label: 'Withdrawn', icon: 'undo-variant', tone: 'neutral' };
+  }
+  return kind === 'no_data' && state === 'handled'
     ? { ...STATES.handled, label: 'Resolved' }
     : STATES[state];
+};
 
 const formatSince = (instant, context) =>
   `since ${formatMeasurementTime(instant, context).replace(/^(at|on) /, '')}`;
 
 /** Formats as "Low blood oxygen overnight". */
-export const formatAlertTitle = ({ kind, at }, { timeZone, now }) => {
-  const { title, metric } = ALERT_KINDS[kind];
+export const formatAlertTitle = (
+  { kind, at, withdrawnAt },
+  { timeZone, now },
+) => {
+  const { title, subject, metric } = ALERT_KINDS[kind];
+  if (withdrawnAt) {
+    return `Alert about ${subject}`;
+  }
   const isLastNight =
     getDayOffset(at, timeZone, now) === 0 &&
     toWallClock(at, timeZone).hour() < NIGHT_END_HOUR &&
@@ -91,6 +101,9 @@ export const formatAlertSummary = (alert, context) => {
   if (alert.kind === 'no_data') {
     return `Nothing received ${formatSince(alert.at, context)}`;
   }
+  if (alert.withdrawnAt) {
+    return `Reading changed or deleted ${formatMeasurementTime(alert.withdrawnAt, context)}`;
+  }
   const { metric, level, formatValue } = ALERT_KINDS[alert.kind];
   const measurement = `${formatValue(alert)} ${formatMeasurementTime(alert.at, context)}`;
   if (!metric) {
@@ -100,8 +113,11 @@ export const formatAlertSummary = (alert, context) => {
 };
 
 /** Formats as "Your blood oxygen was low": always in the past tense, since a reading is not live. */
-export const formatAlertHeadline = ({ kind }, { patientName }) => {
+export const formatAlertHeadline = ({ kind, withdrawnAt }, { patientName }) => {
   const { subject, level } = ALERT_KINDS[kind];
+  if (withdrawnAt) {
+    return `This ${subject} alert no longer applies`;
+  }
   const possessive = patientName ? `${patientName}’s` : 'Your';
   return kind === 'no_data'
     ? `${possessive} ring stopped sending readings`
@@ -142,9 +158,28 @@ const describeLatestReading = ({ kind, latest, endAt }, context) => {
     : `The latest reading was ${range}: ${formatValue(latest)} ${time}.`;
 };
 
+const describeWithdrawal = ({ corrections }, { patientName = 'You' }) => {
+  const verb = corrections?.at(-1).isDeletion ? 'deleted' : 'changed';
+  return `${patientName} ${verb} the reading that raised it.`;
+};
+
 /** Describes what was measured and when, and the latest reading since. */
 export const describeAlert = (alert, context) =>
-  `${describeEpisode(alert, context)} ${describeLatestReading(alert, context)}`.trim();
+  alert.withdrawnAt
+    ? describeWithdrawal(alert, context)
+    : `${describeEpisode(alert, context)} ${describeLatestReading(alert, context)}`.trim();
+
+/** Formats as "231/85 mmHg was corrected to 131/85 mmHg at 9:05 am". */
+export const formatCorrection = (kind, correction, context) => {
+  const { formatValue } = ALERT_KINDS[kind];
+  const previous = formatValue({
+    value: correction.previousValue,
+    secondaryValue: correction.previousSecondaryValue,
+  });
+  const verb = correction.isDeletion ? 'deleted' : 'corrected';
+  const result = correction.value ? ` to ${formatValue(correction)}` : '';
+  return `${previous} was ${verb}${result} ${formatMeasurementTime(correction.correctedAt, context)}`;
+};
 
 /** Describes the open ones of `alerts` for read-aloud; the result is empty when there are none. */
 export const describeOpenAlerts = (alerts, context) =>

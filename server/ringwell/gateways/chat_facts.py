@@ -40,6 +40,8 @@ class AlertFacts:
     began: str
     # The newest reading of the same quantity, if it is later than the episode.
     later_reading: ReadingFacts | None
+    # The patient corrected or deleted the reading, so `value` is void.
+    is_withdrawn: bool
 
 
 @dataclass(frozen=True)

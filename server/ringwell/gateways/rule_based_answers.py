@@ -13,6 +13,7 @@ SYNC_ADVICE = "Check that the ring is charged, on your finger and near your phon
 UNHANDLED_ALERT_NOTICE = (
     "You also have an alert that your care team has not closed yet. You can find it under Alerts."
 )
+WITHDRAWN_ALERT_TEXT = "You changed or deleted the reading that raised it, so it was withdrawn."
 READING_TOPICS = frozenset({Topic.HEART_RATE, Topic.BLOOD_OXYGEN, Topic.OVERVIEW})
 
 STATUS_SENTENCES = {
@@ -56,7 +57,8 @@ def _describe_alert(facts: ChatFacts) -> str:
     alert = facts.alert
     if alert is None:
         return "You have not had any alerts."
-    cause = ALERT_TEMPLATES[alert.kind].format(
+    template = WITHDRAWN_ALERT_TEXT if alert.is_withdrawn else ALERT_TEMPLATES[alert.kind]
+    cause = template.format(
         limit=alert.limit,
         began=alert.began,
         value=format_number(alert.value),

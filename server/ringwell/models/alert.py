@@ -1,4 +1,4 @@
-"""Alerts, the episodes that they cover, and who has seen them."""
+"""Alerts, the episodes that they cover, their corrections, and who has seen them."""
 
 import enum
 import uuid
@@ -74,6 +74,8 @@ class Alert(OwnedMixin, Base):
     handled_by_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("staff_member.id", ondelete="SET NULL")
     )
+    # Set when the patient has corrected or deleted every measurement of the alert.
+    withdrawn_at: Mapped[datetime | None]
 
     patient: Mapped[Profile] = relationship()
     handled_by: Mapped[StaffMember | None] = relationship()
@@ -93,8 +95,29 @@ class AlertEpisode(Base):
     secondary_value: Mapped[float | None]
     # `value` when the alert left the open state: the baseline for reopening.
     acknowledged_value: Mapped[float | None]
+    # The one reading of a blood pressure or glucose episode.
+    measurement_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("measurement.id", ondelete="SET NULL"), index=True
+    )
 
     alert: Mapped[Alert] = relationship()
+
+
+class AlertCorrection(Base):
+    """An edit or deletion of a measurement that was part of the alert."""
+
+    __tablename__ = "alert_correction"
+
+    id: Mapped[UuidKey]
+    alert_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("alert.id", ondelete="CASCADE"), index=True
+    )
+    corrected_at: Mapped[CreatedAt]
+    previous_value: Mapped[float]
+    previous_secondary_value: Mapped[float | None]
+    # None for a deletion.
+    value: Mapped[float | None]
+    secondary_value: Mapped[float | None]
 
 
 class AlertRecipient(Base):

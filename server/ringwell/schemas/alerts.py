@@ -27,6 +27,10 @@ class AlertFieldsSchema(ResponseSchema):
     notified_at = fields.DateTime()
     acknowledged_at = fields.DateTime(allow_none=True)
     handled_at = fields.DateTime(allow_none=True)
+    withdrawn_at = fields.DateTime(
+        allow_none=True,
+        metadata={"description": "Set when `value` is void: its reading was corrected or deleted"},
+    )
 
 
 class AlertSchema(AlertFieldsSchema):
@@ -51,6 +55,18 @@ class AlertEpisodeSchema(ResponseSchema):
     secondary_value = fields.Float(allow_none=True)
 
 
+class AlertCorrectionSchema(ResponseSchema):
+    corrected_at = fields.DateTime()
+    is_deletion = fields.Boolean()
+    previous_value = fields.Float()
+    previous_secondary_value = fields.Float(allow_none=True)
+    value = fields.Float(
+        allow_none=True,
+        metadata={"description": "Null for a deletion, and for a viewer without the vitals scope"},
+    )
+    secondary_value = fields.Float(allow_none=True)
+
+
 class AlertLatestReadingSchema(ResponseSchema):
     at = fields.DateTime()
     is_in_range = fields.Boolean()
@@ -70,6 +86,7 @@ class AlertContextSchema(ResponseSchema):
     points = fields.Nested(AlertChartPointSchema, many=True)
     latest = fields.Nested(AlertLatestReadingSchema, allow_none=True)
     earlier_episodes = fields.Nested(AlertEpisodeSchema, many=True)
+    corrections = fields.Nested(AlertCorrectionSchema, many=True)
     viewers = fields.Nested(AlertViewerSchema, many=True)
     patient_seen_at = fields.DateTime(allow_none=True)
     handled_by_name = fields.String(allow_none=True)

@@ -1,4 +1,4 @@
-"""What surrounds one alert: its chart, the latest reading since, and who has seen it."""
+"""What surrounds one alert: its chart, corrections, the latest reading, and who has seen it."""
 
 import uuid
 from collections.abc import Sequence
@@ -10,7 +10,7 @@ from sqlalchemy import Row, func, select
 
 from ringwell.access import list_viewer_ids
 from ringwell.extensions import db
-from ringwell.models.alert import Alert, AlertEpisode, AlertKind, AlertRecipient
+from ringwell.models.alert import Alert, AlertCorrection, AlertEpisode, AlertKind, AlertRecipient
 from ringwell.models.measurement import GlucoseUnit, MeasurementKind
 from ringwell.models.profile import Profile
 from ringwell.models.reading import Reading, ReadingKind
@@ -66,6 +66,7 @@ def build_alert_detail(alert: Alert, *, includes_vitals: bool = True) -> dict[st
         "points": _list_chart_points(alert) if includes_vitals else [],
         "latest": latest,
         "earlier_episodes": _list_earlier_episodes(alert),
+        "corrections": _list_corrections(alert, includes_vitals=includes_vitals),
         "viewers": [viewer for viewer in list_alert_viewers(alert) if viewer.is_told],
         "patient_seen_at": patient_recipient and patient_recipient.seen_at,
         "handled_by_name": alert.handled_by and alert.handled_by.name,
@@ -135,6 +136,25 @@ def _list_chart_points(alert: Alert) -> Sequence[Row[datetime, Any, float, float
         .group_by(func.date_bin(bucket_width, Reading.start_at, start_at))
         .order_by("at")
     ).all()
+
+
+def _list_corrections(alert: Alert, *, includes_vitals: bool) -> list[dict[str, Any]]:
+    if alert.kind not in MEASUREMENT_KINDS:
+        return []
+    corrections = db.session.scalars(
+        select(AlertCorrection).filter_by(alert_id=alert.id).order_by(AlertCorrection.corrected_at)
+    )
+    return [
+        {
+            "corrected_at": correction.corrected_at,
+            "is_deletion": correction.value is None,
+            "previous_value": correction.previous_value,
+            "previous_secondary_value": correction.previous_secondary_value,
+            "value": correction.value if includes_vitals else None,
+            "secondary_value": correction.secondary_value if includes_vitals else None,
+        }
+        for correction in corrections
+    ]
 
 
 def _list_earlier_episodes(alert: Alert) -> Sequence[AlertEpisode]:

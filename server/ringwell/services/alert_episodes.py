@@ -7,29 +7,15 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
 
-from ringwell.clock import get_now
 from ringwell.extensions import db
 from ringwell.models.alert import Alert, AlertEpisode, AlertKind, AlertState
 from ringwell.services.alert_notifications import REPEAT_INTERVAL, emit_alert_event, notify_alert
-from ringwell.services.alerts import lock_alerts
 from ringwell.services.episode_detection import Episode
 
 # An acknowledged or handled episode reopens when its value gets worse by this much.
 REOPENING_MARGINS = {AlertKind.SPO2_LOW: 5, AlertKind.HR_HIGH: 20, AlertKind.HR_LOW: 5}
 # The margin of a reading entered by hand, which changes only when the patient corrects it.
 MEASUREMENT_REOPENING_MARGIN = 1
-
-
-def raise_measurement_alert(
-    user_id: uuid.UUID,
-    kind: AlertKind,
-    value: float,
-    at: datetime,
-    secondary_value: float | None = None,
-) -> Alert | None:
-    """Record one blood pressure or glucose reading as an episode; see `record_episode`."""
-    lock_alerts(user_id)
-    return record_episode(user_id, kind, Episode(at, at, value, secondary_value), get_now())
 
 
 def record_episode(
@@ -39,7 +25,7 @@ def record_episode(
     known_episodes = _list_overlapping_episodes(user_id, kind, episode)
     if known_episodes:
         stored = _merge_episodes(kind, known_episodes, episode)
-        if stored.alert.state == AlertState.OPEN or not _has_worsened(kind, stored):
+        if not should_reopen(stored):
             _show_episode(stored.alert, stored, limit)
             emit_alert_event(stored.alert)
             return None
@@ -50,15 +36,28 @@ def record_episode(
             value=episode.value,
             secondary_value=episode.secondary_value,
         )
+    return raise_alert(user_id, kind, stored, now, limit)
 
+
+def raise_alert(
+    user_id: uuid.UUID,
+    kind: AlertKind,
+    stored: AlertEpisode,
+    now: datetime,
+    limit: int | None = None,
+) -> Alert | None:
+    """Add `stored` to the open alert of `kind`, or else reopen its own alert or create one.
+
+    Return the alert if that sent a notification.
+    """
     open_alert = _find_open_alert(user_id, kind)
     if open_alert is not None:
         return _add_to_open_alert(open_alert, stored, limit, now)
 
-    alert = stored.alert if known_episodes else Alert(user_id=user_id, kind=kind)
+    alert = stored.alert or Alert(user_id=user_id, kind=kind)
     alert.state = AlertState.OPEN
     alert.acknowledged_at = alert.handled_at = alert.handled_by_id = None
-    _copy_episode(alert, stored, limit)
+    copy_episode(alert, stored, limit)
     _attach_episode(alert, stored)
     notify_alert(alert, now)
     return alert
@@ -125,9 +124,11 @@ def _merge_episodes(
     return stored
 
 
-def _has_worsened(kind: AlertKind, stored: AlertEpisode) -> bool:
-    if stored.acknowledged_value is None:
+def should_reopen(stored: AlertEpisode) -> bool:
+    """Return whether `stored` has worsened by its margin since its alert left the open state."""
+    if stored.alert.state == AlertState.OPEN or stored.acknowledged_value is None:
         return False
+    kind = stored.alert.kind
     margin = REOPENING_MARGINS.get(kind, MEASUREMENT_REOPENING_MARGIN)
     return kind.get_excess(stored.value, stored.acknowledged_value) >= margin
 
@@ -141,10 +142,10 @@ def _attach_episode(alert: Alert, stored: AlertEpisode) -> None:
 def _show_episode(alert: Alert, stored: AlertEpisode, limit: int | None) -> None:
     """Copy `stored` to `alert`, unless the alert already shows a more recent episode."""
     if stored.end_at >= alert.at:
-        _copy_episode(alert, stored, limit)
+        copy_episode(alert, stored, limit)
 
 
-def _copy_episode(alert: Alert, stored: AlertEpisode, limit: int | None) -> None:
+def copy_episode(alert: Alert, stored: AlertEpisode, limit: int | None = None) -> None:
     alert.at, alert.end_at = stored.start_at, stored.end_at
     alert.value, alert.secondary_value = stored.value, stored.secondary_value
     alert.limit = limit

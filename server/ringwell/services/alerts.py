@@ -77,6 +77,14 @@ def mark_alert_handled(alert: Alert, staff_member: StaffMember | None) -> None:
         _change_state(alert, AlertState.HANDLED)
 
 
+def withdraw_alert(alert: Alert) -> None:
+    """Mark `alert` void under `lock_alerts`. It stays in the staff queue until it is handled."""
+    alert.withdrawn_at = get_now()
+    alert.sms_due_at = None
+    is_open = alert.state == AlertState.OPEN
+    _change_state(alert, AlertState.ACKNOWLEDGED if is_open else alert.state)
+
+
 def mark_alert_seen(alert: Alert, user_id: uuid.UUID) -> None:
     """Record the first view by `user_id` since the last notification, and commit."""
     lock_alert(alert)

@@ -26,7 +26,7 @@ def build_chat_facts(profile: Profile, attached_alert: Alert | None, now: dateti
         select(Alert).filter_by(user_id=profile.id).order_by(Alert.notified_at.desc()).limit(1)
     )
     unhandled_alerts = select(Alert).where(
-        Alert.user_id == profile.id, Alert.state != AlertState.HANDLED
+        Alert.user_id == profile.id, Alert.state != AlertState.HANDLED, Alert.withdrawn_at.is_(None)
     )
     follow_up = find_next_follow_up(profile.id, now)
     return ChatFacts(
@@ -99,4 +99,5 @@ def _build_alert_facts(alert: Alert, vitals: Vitals, profile: Profile, now: date
         limit=alert.limit,
         began=format_day_and_time(alert.at, profile.zone, now),
         later_reading=_build_reading_facts(later_value, profile, now),
+        is_withdrawn=alert.withdrawn_at is not None,
     )

@@ -1,4 +1,7 @@
-"""Plausibility checks and safety thresholds for manual readings."""
+"""Plausibility checks and safety thresholds for manual readings.
+
+The app repeats them so that they work offline. Both are tested against test/measurementCases.json.
+"""
 
 from typing import Any
 
@@ -11,7 +14,6 @@ SYSTOLIC_RANGE = (50, 300)
 DIASTOLIC_RANGE = (25, 200)
 GLUCOSE_RANGES = {GlucoseUnit.MG_DL: (10, 900), GlucoseUnit.MMOL_L: (0.6, 33.3)}
 
-# The app repeats these in src/content/measurementSafety.js, to give its advice offline too.
 SYSTOLIC_ALERT_LIMIT = 180
 DIASTOLIC_ALERT_LIMIT = 120
 GLUCOSE_LOW_LIMIT_MG_DL = 54

@@ -12,8 +12,11 @@ from ringwell.extensions import db
 from ringwell.models.measurement import GlucoseUnit, MealTiming, Measurement, MeasurementKind
 from ringwell.models.report import ReportProgress
 from ringwell.pagination import Page, PageQuery, paginate
-from ringwell.services.alert_episodes import raise_measurement_alert
-from ringwell.services.measurement_checks import check_blood_pressure, check_glucose, get_alert_kind
+from ringwell.services.measurement_alerts import (
+    record_deleted_measurement,
+    record_saved_measurement,
+)
+from ringwell.services.measurement_checks import check_blood_pressure, check_glucose
 from ringwell.services.profiles import lock_profile
 
 
@@ -38,7 +41,7 @@ def list_measurements(
 def save_measurement(
     user_id: uuid.UUID, measurement_id: uuid.UUID | None, values: MeasurementInput
 ) -> Measurement:
-    """Create the reading or replace the one with `measurement_id`, and raise its alert."""
+    """Create the reading or replace the one with `measurement_id`, and update its alert."""
     _check_plausibility(values)
     lock_profile(user_id)
     measurement_id = measurement_id or uuid.uuid4()
@@ -65,21 +68,19 @@ def save_measurement(
     db.session.add(measurement)
     _mark_reports_stale(user_id, min(previous_measured_at, measurement.measured_at))
 
-    # A resend, or an edit that keeps the numbers, must not alert a second time.
-    value, secondary_value = measurement.get_values(GlucoseUnit.MG_DL)
-    alert_kind = get_alert_kind(measurement)
-    if alert_kind and (value, secondary_value) != previous_values:
-        raise_measurement_alert(
-            user_id, alert_kind, value, measurement.measured_at, secondary_value
-        )
+    # A resend, or an edit of the meal timing, leaves the alert as it is.
+    is_moved = measurement.measured_at != previous_measured_at
+    if is_moved or measurement.get_values(GlucoseUnit.MG_DL) != previous_values:
+        record_saved_measurement(measurement)
     db.session.commit()
     return measurement
 
 
 def delete_measurement(measurement: Measurement) -> None:
-    """Delete the reading. An alert that it raised stays until staff handle it."""
+    """Delete the reading and take it out of its alert."""
     lock_profile(measurement.user_id)
     _mark_reports_stale(measurement.user_id, measurement.measured_at)
+    record_deleted_measurement(measurement)
     db.session.delete(measurement)
     db.session.commit()
 

@@ -101,7 +101,12 @@ def _list_period_alerts(report: Report) -> list[ReportAlert]:
             AlertEpisode.secondary_value,
         )
         .outerjoin(AlertEpisode)
-        .where(Alert.user_id == report.user_id, at >= start_at, at < end_at)
+        .where(
+            Alert.user_id == report.user_id,
+            Alert.withdrawn_at.is_(None),
+            at >= start_at,
+            at < end_at,
+        )
         .order_by(at)
         .limit(MAX_LISTED_ALERTS)
     )

@@ -28,7 +28,9 @@ class SharedPatient:
 
 
 def select_alert_count(state: AlertState) -> ScalarSelect[int]:
-    condition = (Alert.user_id == Profile.id) & (Alert.state == state)
+    condition = (
+        (Alert.user_id == Profile.id) & (Alert.state == state) & Alert.withdrawn_at.is_(None)
+    )
     return select(func.count()).where(condition).scalar_subquery()
 
 

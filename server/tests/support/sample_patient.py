@@ -47,6 +47,9 @@ def create_complete_patient():
     patient = find_profile(ACCOUNTS["patient"]["phone"])
     client = create_client(patient)
 
+    reading = {"kind": "blood_pressure", "systolic": 231, "diastolic": 85}
+    client.delete(f"/measurements/{client.post('/measurements', json=reading).json['id']}")
+
     # An order on its way would block deletion.
     db.session.execute(
         update(Order).filter_by(state=OrderState.SHIPPED).values(state=OrderState.DELIVERED)

@@ -1,10 +1,10 @@
 import pytest
 
 from ringwell.extensions import db
-from ringwell.models.alert import Alert, AlertKind
-from ringwell.services.alert_episodes import raise_measurement_alert
+from ringwell.models.alert import Alert
 from ringwell.services.alerts import mark_alert_handled
 from tests.factories.accounts import StaffMemberFactory
+from tests.reports.support import post_blood_pressure
 from tests.support.clients import connect_socket, list_events
 from tests.support.jobs import run_job
 from tests.support.readings import HOUR, MINUTE, NOW, build_series
@@ -165,9 +165,8 @@ def test_the_detail_of_a_past_episode_reports_the_recovery(client, ring):
     assert (detail["latest"]["value"], detail["latest"]["isInRange"]) == (97, True)
 
 
-def test_a_blood_pressure_reading_raises_an_alert_of_its_own_kind(patient, ring):
-    raise_measurement_alert(patient.id, AlertKind.BP_HIGH, 185, NOW, secondary_value=110)
-    db.session.commit()
+def test_a_blood_pressure_reading_raises_an_alert_of_its_own_kind(client, ring):
+    post_blood_pressure(client, 185, 110)
 
     (alert,) = ring.list_alerts()
     assert (alert["kind"], alert["value"], alert["secondaryValue"]) == ("bp_high", 185, 110)

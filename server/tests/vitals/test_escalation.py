@@ -3,12 +3,11 @@ from functools import partial
 import pytest
 
 from ringwell.extensions import db
-from ringwell.models.alert import Alert, AlertKind
-from ringwell.models.measurement import Measurement, MeasurementKind
+from ringwell.models.alert import Alert
 from ringwell.models.share_grant import GrantState
-from ringwell.services.alert_episodes import raise_measurement_alert
 from ringwell.services.alerts import mark_alert_handled
 from tests.factories.accounts import ShareGrantFactory, StaffMemberFactory
+from tests.reports.support import post_blood_pressure
 from tests.support.jobs import run_concurrently, run_job
 from tests.support.readings import HOUR, MINUTE, NOW
 
@@ -117,19 +116,10 @@ def test_a_no_data_alert_is_texted_but_not_to_the_on_call_number(
 
 @pytest.mark.parametrize(("latest_systolic", "expects_sms"), [(150, False), (182, True)])
 def test_an_acknowledged_blood_pressure_alert_is_texted_unless_a_later_reading_is_lower(
-    patient, ring, escalate_alerts, latest_systolic, expects_sms
+    client, patient, ring, escalate_alerts, latest_systolic, expects_sms
 ):
-    raise_measurement_alert(patient.id, AlertKind.BP_HIGH, 190, NOW - MINUTE, secondary_value=100)
-    db.session.add(
-        Measurement(
-            user_id=patient.id,
-            kind=MeasurementKind.BLOOD_PRESSURE,
-            measured_at=NOW,
-            systolic=latest_systolic,
-            diastolic=90,
-        )
-    )
-    db.session.commit()
+    post_blood_pressure(client, 190, 100, measuredAt=(NOW - MINUTE).isoformat())
+    post_blood_pressure(client, latest_systolic, 90)
     ring.acknowledge_open_alert()
 
     assert (patient.phone in escalate_alerts()) == expects_sms

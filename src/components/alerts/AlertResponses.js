@@ -1,5 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { ALERT_KINDS, formatAlertSummary } from '../../content/alerts';
+import {
+  ALERT_KINDS,
+  formatAlertSummary,
+  formatCorrection,
+} from '../../content/alerts';
 import { formatMeasurementTime } from '../../content/latestVitals';
 import { SAFETY_STEPS } from '../../content/measurementSafety';
 import { useProfile } from '../../hooks/useProfile';
@@ -67,22 +71,36 @@ const EarlierEpisodesRow = ({ alert, context }) => (
   </ListRow>
 );
 
+const CorrectionsRow = ({ alert, context }) => (
+  <ListRow icon="pencil-outline" tone="neutral" title="What changed">
+    {alert.corrections.map(correction => (
+      <AppText key={correction.correctedAt} variant="caption">
+        {formatCorrection(alert.kind, correction, context)}
+      </AppText>
+    ))}
+  </ListRow>
+);
+
 /** The patient's next step, and who has seen, acknowledged or handled the alert. */
 const AlertResponses = ({ alert, context }) => {
   const { id: accountId } = useProfile();
   const isViewer = Boolean(context.patientName);
   const isHandled = alert.state === 'handled';
+  const needsResponse = !isHandled && !alert.withdrawnAt;
   const otherViewers = (alert.viewers ?? []).filter(
     viewer => viewer.id !== accountId,
   );
 
   return (
     <RowGroup>
-      {!isViewer && !isHandled && <AdviceRow kind={alert.kind} />}
+      {!isViewer && needsResponse && <AdviceRow kind={alert.kind} />}
+      {alert.corrections?.length > 0 && (
+        <CorrectionsRow alert={alert} context={context} />
+      )}
       {alert.earlierEpisodes?.length > 0 && (
         <EarlierEpisodesRow alert={alert} context={context} />
       )}
-      {(alert.acknowledgedAt || (isViewer && !isHandled)) && (
+      {(alert.acknowledgedAt || (isViewer && needsResponse)) && (
         <PatientRow alert={alert} context={context} />
       )}
       {otherViewers.map(viewer => (

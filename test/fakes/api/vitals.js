@@ -6,6 +6,7 @@ const EMPTY_ALERT_CONTEXT = {
   points: [],
   latest: null,
   earlierEpisodes: [],
+  corrections: [],
   viewers: [],
   patientSeenAt: null,
   handledByName: null,
@@ -36,6 +37,7 @@ export const buildAlert = ({
   notifiedAt: at,
   acknowledgedAt: null,
   handledAt: null,
+  withdrawnAt: null,
   ...fields,
 });
 

@@ -74,7 +74,11 @@ def build_alerts_section(profile: Profile, first_date: date, now: datetime) -> S
             end_at,
         )
         .outerjoin(AlertEpisode)
-        .where(Alert.user_id == profile.id, end_at >= get_day_start(first_date, profile.time_zone))
+        .where(
+            Alert.user_id == profile.id,
+            Alert.withdrawn_at.is_(None),
+            end_at >= get_day_start(first_date, profile.time_zone),
+        )
     )
     episodes_by_kind = defaultdict(list)
     for kind, *episode in rows:

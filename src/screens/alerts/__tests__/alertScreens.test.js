@@ -83,6 +83,53 @@ describe('the patient', () => {
   });
 });
 
+describe('a withdrawn alert', () => {
+  const WITHDRAWN_ALERT = {
+    ...ALERT,
+    kind: 'bp_high',
+    state: 'acknowledged',
+    value: 231,
+    secondaryValue: 85,
+    withdrawnAt: ALERT.at,
+  };
+
+  test('is listed without its value', async () => {
+    await renderScreen(AlertsScreen, {
+      setUp: ({ api }) => api.state.alerts.push(WITHDRAWN_ALERT),
+    });
+
+    expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+    expect(screen.queryByText(/231|Very high/)).toBeNull();
+  });
+
+  test.each([
+    [{ value: 131, secondaryValue: 85 }, /^231\/85 mmHg was corrected to 131/],
+    [{}, /^231\/85 mmHg was corrected on/],
+    [{ isDeletion: true }, /^231\/85 mmHg was deleted on/],
+  ])('shows the correction %j to a viewer', async (fields, expectedText) => {
+    const correction = {
+      correctedAt: ALERT.at,
+      isDeletion: false,
+      previousValue: 231,
+      previousSecondaryValue: 85,
+      value: null,
+      secondaryValue: null,
+      ...fields,
+    };
+    await renderDetail({
+      ownerId: OWNER_ID,
+      setUp: ({ api }) => {
+        api.state.alerts = [WITHDRAWN_ALERT];
+        api.state.alertContext = { corrections: [correction] };
+      },
+    });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByText(/no longer applies/)).toBeOnTheScreen();
+    expect(screen.queryByText(/has not acknowledged/)).toBeNull();
+  });
+});
+
 describe('a family viewer', () => {
   test('can only call the patient', async () => {
     const { user } = await renderDetail({ ownerId: OWNER_ID });
