@@ -1,5 +1,5 @@
 // Fixed advice for dangerous readings. The limits repeat those of the server's
-// measurement_checks.py, because the advice must also appear when a reading cannot be saved.
+// measurement_checks.py, because the advice must also appear offline.
 
 const SYSTOLIC_LIMIT = 180;
 const DIASTOLIC_LIMIT = 120;

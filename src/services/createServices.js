@@ -8,6 +8,7 @@ import { createStore } from '../store/createStore';
 import { ApiError } from '../utils/errors';
 import { createConnectivity } from './connectivity';
 import { createDoseLog } from './doseLog';
+import { createMeasurementLog } from './measurementLog';
 import { createOutbox } from './outbox';
 import { createPushService } from './PushService';
 import { createQueryCacheHandler, createQueryClient } from './queryCache';
@@ -96,11 +97,20 @@ export const createServices = (adapters, config, transports = {}) => {
 
   const doseLog = createDoseLog({ http, store, persistor, reportError });
 
+  const measurementLog = createMeasurementLog({
+    http,
+    store,
+    persistor,
+    queryClient,
+    reportError,
+  });
+
   const catchUp = () => {
     session.revokePendingTokens().catch(reportError);
     if (session.getUserId()) {
       outbox.flush();
       doseLog.flush();
+      measurementLog.flush();
       push.catchUp().catch(reportError);
       session.renewTokenIfDue().catch(reportError);
     }
@@ -136,6 +146,7 @@ export const createServices = (adapters, config, transports = {}) => {
   });
   session.addAccountHandler(outbox);
   session.addAccountHandler(doseLog);
+  session.addAccountHandler(measurementLog);
   session.addAccountHandler({ stop: () => notifications.cancelAll() });
   session.addAccountHandler(createSignedOutNotifier(notifications));
 
@@ -147,6 +158,7 @@ export const createServices = (adapters, config, transports = {}) => {
     connectivity,
     doseLog,
     http,
+    measurementLog,
     outbox,
     persistor,
     push,
@@ -163,6 +175,7 @@ export const createServices = (adapters, config, transports = {}) => {
       connectivity.stop();
       outbox.stop();
       doseLog.stop();
+      measurementLog.stop();
       ring.setAccount(null);
       socket.disconnect();
       queryClient.clear();

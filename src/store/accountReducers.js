@@ -1,5 +1,6 @@
 import { cartReducer } from './cartSlice';
 import { doseRecordsReducer } from './doseRecordsSlice';
+import { measurementChangesReducer } from './measurementChangesSlice';
 import { notificationsReducer } from './notificationsSlice';
 import { outboxReducer } from './outboxSlice';
 import { paymentAttemptsReducer } from './paymentAttemptsSlice';
@@ -11,6 +12,7 @@ import { paymentAttemptsReducer } from './paymentAttemptsSlice';
 export const accountReducers = {
   cart: cartReducer,
   doseRecords: doseRecordsReducer,
+  measurementChanges: measurementChangesReducer,
   notifications: notificationsReducer,
   outbox: outboxReducer,
   paymentAttempts: paymentAttemptsReducer,

@@ -1,19 +1,17 @@
 import { useState } from 'react';
 import { getAlertKind } from '../../content/measurementSafety';
 import { formatMeasurement } from '../../content/measures';
-import { useDeleteMeasurement } from '../../hooks/useMeasurements';
 import { Button, ConfirmDialog } from '../common';
 
-const DeleteMeasurementButton = ({ measurement, onDeleted }) => {
-  const deletion = useDeleteMeasurement();
+const DeleteMeasurementButton = ({ measurement, onDelete }) => {
   const [isConfirming, setIsConfirming] = useState(false);
   const alertNote = getAlertKind(measurement)
-    ? ' Its alert stays until your health manager has looked at it.'
+    ? ' Its alert will be withdrawn, and your health manager will see that you deleted it.'
     : '';
 
-  const handleCancel = () => {
+  const handleConfirm = () => {
     setIsConfirming(false);
-    deletion.reset();
+    onDelete();
   };
 
   return (
@@ -26,16 +24,12 @@ const DeleteMeasurementButton = ({ measurement, onDeleted }) => {
       />
       <ConfirmDialog
         destructive
-        visible={isConfirming && !deletion.isSuccess}
+        visible={isConfirming}
         title={`Delete ${formatMeasurement(measurement)}?`}
         message={`It will be removed from your charts and reports.${alertNote}`}
         confirmLabel="Delete"
-        loading={deletion.isPending}
-        error={deletion.error}
-        onConfirm={() =>
-          deletion.mutate(measurement.id, { onSuccess: onDeleted })
-        }
-        onCancel={handleCancel}
+        onConfirm={handleConfirm}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

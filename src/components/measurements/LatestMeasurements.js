@@ -8,6 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { formatAge } from '../../utils/dates';
 import { ListRow, RowGroup, SectionTitle } from '../common';
+import UnsentPill from './UnsentPill';
 
 const getEmptySubtitle = query => {
   if (query.data) {
@@ -33,7 +34,9 @@ const LatestMeasurementRow = ({ kind, timeZone, ownerId }) => {
           : getEmptySubtitle(query)
       }
       onPress={() => openRoute('MeasurementTrend', { kind, ownerId })}
-    />
+    >
+      <UnsentPill measurementId={latest?.id} />
+    </ListRow>
   );
 };
 

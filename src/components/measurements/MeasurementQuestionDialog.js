@@ -1,36 +1,31 @@
 import { formatMeasurement } from '../../content/measures';
 import { Button, ConfirmDialog } from '../common';
 
-/**
- * Asks about a probable mistake. `question` is the server's error and `request` the body that it
- * refused; `onAnswer` receives the fields to resend.
- */
+/** Asks about the `problem` of `measurement`. `onAnswer` receives the fields to change. */
 const MeasurementQuestionDialog = ({
-  question,
-  request,
+  measurement,
+  problem: { message, suggestion, canConfirm },
   onAnswer,
   onCancel,
-}) => {
-  const { suggestion, canConfirm } = question.details;
-  return (
-    <ConfirmDialog
-      visible
-      title="Please check this reading"
-      message={question.message}
-      confirmLabel={`Yes, save ${formatMeasurement({ ...request, ...suggestion })}`}
-      cancelLabel="Let me change it"
-      onConfirm={() => onAnswer(suggestion)}
-      onCancel={onCancel}
-    >
-      {canConfirm && (
+}) => (
+  <ConfirmDialog
+    visible
+    title="Please check this reading"
+    message={message}
+    confirmLabel={`Yes, save ${formatMeasurement({ ...measurement, ...suggestion })}`}
+    cancelLabel="Let me change it"
+    onConfirm={() => onAnswer(suggestion)}
+    onCancel={onCancel}
+    extraAction={
+      canConfirm && (
         <Button
           variant="dangerOutline"
-          label={`No, it is ${formatMeasurement(request)}`}
+          label={`No, it is ${formatMeasurement(measurement)}`}
           onPress={() => onAnswer({ isConfirmed: true })}
         />
-      )}
-    </ConfirmDialog>
-  );
-};
+      )
+    }
+  />
+);
 
 export default MeasurementQuestionDialog;

@@ -2,6 +2,7 @@ import { formatMeasurement, MEAL_TIMINGS } from '../../content/measures';
 import { getAlertKind } from '../../content/measurementSafety';
 import { formatDateTime } from '../../utils/dates';
 import { ListRow, StatusPill } from '../common';
+import UnsentPill from './UnsentPill';
 
 const MeasurementRow = ({ measurement, timeZone, onPress }) => {
   const alertKind = getAlertKind(measurement);
@@ -24,7 +25,9 @@ const MeasurementRow = ({ measurement, timeZone, onPress }) => {
         )
       }
       onPress={onPress}
-    />
+    >
+      <UnsentPill measurementId={measurement.id} />
+    </ListRow>
   );
 };
 

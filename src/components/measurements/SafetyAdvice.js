@@ -8,15 +8,15 @@ import {
   Card,
   Disclaimer,
   EmergencyCallButton,
-  Notice,
   Screen,
   StatusPill,
 } from '../common';
 import MetricValue from '../home/MetricValue';
+import DeliveryNotice from './DeliveryNotice';
 import SafetySteps from './SafetySteps';
 
-/** The whole screen after a dangerous reading. `isSaved` is false when it did not reach the server. */
-const SafetyAdvice = ({ measurement, alertKind, isSaved, onClose }) => {
+/** The whole screen after a dangerous reading. */
+const SafetyAdvice = ({ measurement, alertKind, onClose }) => {
   const { title, emergencyPrompt } = ALERT_KINDS[alertKind];
   const steps = SAFETY_STEPS[alertKind];
   const spokenText = `${title}: ${expandUnits(formatMeasurement(measurement))}. ${steps.join(' ')}`;
@@ -28,13 +28,7 @@ const SafetyAdvice = ({ measurement, alertKind, isSaved, onClose }) => {
       readAloudText={spokenText}
       offlineMessage="You can still call for help."
       onBack={onClose}
-      footer={
-        <Button
-          variant="outline"
-          label={isSaved ? 'Done' : 'Back to the reading'}
-          onPress={onClose}
-        />
-      }
+      footer={<Button variant="outline" label="Done" onPress={onClose} />}
     >
       <Card status="danger">
         <StatusPill
@@ -46,22 +40,10 @@ const SafetyAdvice = ({ measurement, alertKind, isSaved, onClose }) => {
         <MetricValue variant="title" text={formatMeasurement(measurement)} />
       </Card>
       <EmergencyCallButton prompt={emergencyPrompt} />
-      {!isSaved && (
-        <Notice
-          title="Not saved, so nobody has been told"
-          message="Check that this matches your meter, unit included. If it does, follow these steps now and save it afterwards."
-        />
-      )}
       <Card>
         <SafetySteps alertKind={alertKind} />
       </Card>
-      {isSaved && (
-        <Notice
-          tone="primary"
-          icon="check-circle"
-          message="Saved as an alert for your health manager, and for family who follow your alerts. Don’t wait for them if you feel unwell."
-        />
-      )}
+      <DeliveryNotice measurementId={measurement.id} />
       <Disclaimer compact />
     </Screen>
   );

@@ -54,8 +54,21 @@ export const getDefaultValues = (measurement, defaultGlucoseUnit) => {
   };
 };
 
-/** Returns the request body. Without `measuredAt` the server keeps the saved time, or uses now. */
-export const buildRequest = (kind, values, defaultValues) => {
+const parseDateTime = ({ date, time }) => dayjs(`${date}T${time}`);
+
+/** The react-hook-form rules of the time field. */
+export const TIME_RULES = {
+  validate: (time, { date }) =>
+    !parseDateTime({ date, time }).isAfter(dayjs()) ||
+    'That time is in the future. Please check it.',
+};
+
+/** Returns the body of `POST /measurements`. An untouched time is `measuredAt`, or else now. */
+export const buildMeasurement = (
+  { id, kind, measuredAt },
+  values,
+  defaultValues,
+) => {
   const { date, time, glucoseUnit, mealTiming } = values;
   const isTimeChanged =
     date !== defaultValues.date || time !== defaultValues.time;
@@ -67,11 +80,12 @@ export const buildRequest = (kind, values, defaultValues) => {
           diastolic: parseNumber(values.diastolic),
         };
   return {
+    id,
     kind,
     ...numbers,
     measuredAt: isTimeChanged
-      ? dayjs(`${date}T${time}`).toISOString()
-      : undefined,
+      ? parseDateTime(values).toISOString()
+      : (measuredAt ?? new Date().toISOString()),
   };
 };
 

@@ -3,31 +3,31 @@ import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 import {
   Button,
+  Notice,
   Screen,
   SegmentedControl,
   showToast,
 } from '../../components/common';
-import {
-  createSubmitHandler,
-  FormError,
-  UnsavedChangesGuard,
-} from '../../components/forms';
+import { UnsavedChangesGuard } from '../../components/forms';
 import BloodPressureFields from '../../components/measurements/BloodPressureFields';
 import DeleteMeasurementButton from '../../components/measurements/DeleteMeasurementButton';
 import GlucoseFields from '../../components/measurements/GlucoseFields';
 import MeasuredAtFields from '../../components/measurements/MeasuredAtFields';
 import {
-  buildRequest,
+  buildMeasurement,
   getDefaultValues,
 } from '../../components/measurements/measurementForm';
 import MeasurementQuestionDialog from '../../components/measurements/MeasurementQuestionDialog';
 import SafetyAdvice from '../../components/measurements/SafetyAdvice';
+import { findMeasurementProblem } from '../../content/measurementChecks';
 import { getAlertKind } from '../../content/measurementSafety';
 import { MEASURES } from '../../content/measures';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import {
+  useMeasurementChange,
   useMeasurements,
-  useSaveMeasurement,
 } from '../../hooks/useMeasurements';
+import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../theme';
 
 const KIND_OPTIONS = [
@@ -44,21 +44,21 @@ const listKindOptions = isNarrow =>
 /** Adds a reading of `params.kind`, or edits `params.measurement`. */
 const MeasurementFormScreen = ({ navigation, route }) => {
   const { measurement, kind: requestedKind } = route.params ?? {};
+  const { measurementLog } = useServices();
   const { isNarrow } = useDisplay();
+  const isOnline = useIsOnline();
   const [kind, setKind] = useState(
     measurement?.kind ?? requestedKind ?? 'blood_pressure',
   );
-  // One id for each kind, kept across attempts, so that a resend cannot store a reading twice.
-  const [newIds] = useState(() => ({
-    blood_pressure: createUuid(),
-    glucose: createUuid(),
-  }));
+  // Kept across taps, so that a double tap cannot store a reading twice.
+  const [id] = useState(() => measurement?.id ?? createUuid());
+  const refusal = useMeasurementChange(id)?.refusal;
   const lastGlucoseUnit = useMeasurements('glucose').data?.[0]?.glucoseUnit;
   const [defaultValues] = useState(() =>
     getDefaultValues(measurement, lastGlucoseUnit ?? 'mg/dL'),
   );
   const form = useForm({ defaultValues });
-  const save = useSaveMeasurement({ isNew: !measurement });
+  const [question, setQuestion] = useState(null);
   const [advice, setAdvice] = useState(null);
   const [isDeleted, setIsDeleted] = useState(false);
 
@@ -79,66 +79,64 @@ const MeasurementFormScreen = ({ navigation, route }) => {
     }
   }, [isDeleted, navigation]);
 
-  const saveReading = async (values, answer) => {
-    const request = {
-      id: measurement?.id ?? newIds[kind],
-      ...buildRequest(kind, values, defaultValues),
+  const saveMeasurement = async (values, answer) => {
+    const identity = { id, kind, measuredAt: measurement?.measuredAt };
+    const entered = {
+      ...buildMeasurement(identity, values, defaultValues),
       ...answer,
     };
-    const alertKind = getAlertKind(request);
-    try {
-      await save.mutateAsync(request);
-    } catch (error) {
-      if (alertKind && error.status !== 422) {
-        setAdvice({ measurement: request, alertKind, isSaved: false });
-      }
-      throw error;
+    const problem = findMeasurementProblem(entered);
+    setQuestion(problem?.suggestion && { measurement: entered, problem });
+    if (problem) {
+      // An error marks the submit as failed, which keeps the unsaved-changes guard active.
+      form.setError(problem.field ?? 'root.question', {
+        message: problem.message,
+      });
+      return;
     }
+
+    await measurementLog.saveMeasurement(entered);
+    const alertKind = getAlertKind(entered);
     if (alertKind) {
-      setAdvice({ measurement: request, alertKind, isSaved: true });
+      setAdvice({ measurement: entered, alertKind });
     } else {
-      showToast('Reading saved');
+      showToast(isOnline ? 'Reading saved' : 'Reading saved on this phone');
       navigation.goBack();
     }
   };
 
   const handleSave = answer =>
-    createSubmitHandler(form, values => saveReading(values, answer))();
+    form.handleSubmit(values => saveMeasurement(values, answer))();
 
-  const handleCancelQuestion = () => {
-    save.reset();
-    form.clearErrors('root');
+  const handleDelete = async () => {
+    await measurementLog.deleteMeasurement(measurement);
+    setIsDeleted(true);
   };
 
   if (advice) {
-    return (
-      <>
-        <SafetyAdvice
-          {...advice}
-          onClose={advice.isSaved ? navigation.goBack : () => setAdvice(null)}
-        />
-        {!advice.isSaved && <UnsavedChangesGuard control={form.control} />}
-      </>
-    );
+    return <SafetyAdvice {...advice} onClose={navigation.goBack} />;
   }
 
-  const question = save.error?.code === 'measurement_question' && save.error;
   const Fields = kind === 'glucose' ? GlucoseFields : BloodPressureFields;
   return (
     <Screen
       title={measurement ? 'Edit reading' : 'Add a reading'}
-      offlineMessage="Saving needs a connection."
+      offlineMessage="You can still save."
       footer={
-        <>
-          {!question && <FormError control={form.control} />}
-          <Button
-            label="Save reading"
-            loading={form.formState.isSubmitting}
-            onPress={() => handleSave()}
-          />
-        </>
+        <Button
+          label="Save reading"
+          loading={form.formState.isSubmitting}
+          onPress={() => handleSave()}
+        />
       }
     >
+      {refusal && (
+        <Notice
+          tone="danger"
+          title="This reading couldn’t be sent"
+          message={refusal}
+        />
+      )}
       {!measurement && (
         <SegmentedControl
           label="Kind of reading"
@@ -155,15 +153,14 @@ const MeasurementFormScreen = ({ navigation, route }) => {
       {measurement && (
         <DeleteMeasurementButton
           measurement={measurement}
-          onDeleted={() => setIsDeleted(true)}
+          onDelete={handleDelete}
         />
       )}
       {question && (
         <MeasurementQuestionDialog
-          question={question}
-          request={save.variables}
+          {...question}
           onAnswer={handleSave}
-          onCancel={handleCancelQuestion}
+          onCancel={() => setQuestion(null)}
         />
       )}
       {!isDeleted && <UnsavedChangesGuard control={form.control} />}

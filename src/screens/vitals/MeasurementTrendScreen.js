@@ -8,6 +8,7 @@ import {
   SectionTitle,
 } from '../../components/common';
 import MeasurementRow from '../../components/measurements/MeasurementRow';
+import UnsentReadings from '../../components/measurements/UnsentReadings';
 import TrendPanel from '../../components/vitals/TrendPanel';
 import { MEASURES } from '../../content/measures';
 import { getSpokenTrend } from '../../content/trends';
@@ -46,6 +47,7 @@ const MeasurementTrendScreen = ({ navigation, route, context }) => {
               {!ownerId && (
                 <Button icon="plus" label="Add a reading" onPress={handleAdd} />
               )}
+              {!ownerId && <UnsentReadings kind={kind} timeZone={timeZone} />}
               <TimeZoneNote context={context} />
               <TrendPanel selection={selection} isViewer={Boolean(ownerId)} />
               <SectionTitle>All readings</SectionTitle>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button, IconButton, SectionTitle } from '../../components/common';
 import FollowedPatients from '../../components/family/FollowedPatients';
+import UnsentReadings from '../../components/measurements/UnsentReadings';
 import VitalsOverview from '../../components/vitals/VitalsOverview';
 import { useProfile } from '../../hooks/useProfile';
 import { useDisplay } from '../../theme';
@@ -48,6 +49,7 @@ const VitalsScreen = ({ navigation, route }) => {
         </>
       )}
       {!isButtonInHeader && addButton}
+      <UnsentReadings timeZone={timeZone} />
     </VitalsOverview>
   );
 };

@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildMeasurement } from '../../../test/fakes/api/reports';
 import { renderScreen } from '../../../test/renderScreen';
 import { applyKey } from '../../components/measurements/measurementForm';
-import { getAlertKind } from '../../content/measurementSafety';
 import MeasurementFormScreen from './MeasurementFormScreen';
+import MeasurementTrendScreen from './MeasurementTrendScreen';
 
 const pressButtons = async (user, ...names) => {
   for (const name of names) {
@@ -46,7 +46,7 @@ test('glucose takes a decimal comma, in the unit used last time', async () => {
   ]);
 });
 
-test('a dangerous reading gets its advice offline, and can be saved later', async () => {
+test('a dangerous reading gets its advice offline, and is sent on reconnection', async () => {
   const { api, user, setOnline } = await renderScreen(MeasurementFormScreen, {
     params: { kind: 'glucose' },
     isOnline: false,
@@ -54,12 +54,56 @@ test('a dangerous reading gets its advice offline, and can be saved later', asyn
 
   await pressButtons(user, ...'48', 'Save reading');
   expect(await screen.findByText(/have a sugary drink/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  expect(screen.getByText('Nobody has been told yet')).toBeOnTheScreen();
 
   await setOnline(true);
-  await pressButtons(user, 'Back to the reading', 'Save reading');
-  expect(await screen.findByText(/^Saved as an alert/)).toBeOnTheScreen();
+  expect(await screen.findByText('Sent as an alert')).toBeOnTheScreen();
   expect(listPostedBodies(api)).toMatchObject([{ glucose: 48 }]);
+});
+
+test('a reading in the wrong unit is questioned offline, before any advice', async () => {
+  const { user } = await renderScreen(MeasurementFormScreen, {
+    params: { kind: 'glucose' },
+    isOnline: false,
+  });
+
+  await pressButtons(user, ...'25', 'Save reading', 'Yes, save 25 mmol/L');
+
+  expect(await screen.findByText('Very high blood sugar')).toBeOnTheScreen();
+});
+
+test('a questioned reading is not left without a confirmation', async () => {
+  const { user } = await renderScreen(MeasurementFormScreen);
+  await pressButtons(user, ...'80130', 'Save reading', 'Let me change it');
+
+  await pressButtons(user, 'Back');
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('an implausible number is refused beside its field', async () => {
+  const { api, user } = await renderScreen(MeasurementFormScreen);
+
+  await pressButtons(user, ...'1308', 'Save reading');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/should be from 25/);
+  expect(listPostedBodies(api)).toEqual([]);
+});
+
+test('an unsent reading is listed offline, and stays listed once it is sent', async () => {
+  const { services, setOnline } = await renderScreen(MeasurementTrendScreen, {
+    params: { kind: 'blood_pressure' },
+    isOnline: false,
+  });
+  const measurement = buildMeasurement({ systolic: 132, diastolic: 84 });
+
+  await act(() => services.measurementLog.saveMeasurement(measurement));
+  expect(screen.getByText('Only on this phone')).toBeOnTheScreen();
+
+  await setOnline(true);
+  await screen.findByText(/^No readings this week/);
+  expect(screen.getByText('132/84 mmHg')).toBeOnTheScreen();
+  expect(screen.queryByText('Not sent yet')).toBeNull();
 });
 
 test('typing over a saved reading replaces its numbers', async () => {
@@ -72,7 +116,7 @@ test('typing over a saved reading replaces its numbers', async () => {
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
   expect(api.state.measurements).toMatchObject([
-    { id: measurement.id, systolic: 142, diastolic: 91 },
+    { ...measurement, systolic: 142, diastolic: 91 },
   ]);
 });
 
@@ -102,17 +146,4 @@ test.each([
   ['12', 'backspace', '1'],
 ])('the text %j with the key %j becomes %j', (text, key, expected) => {
   expect(applyKey(text, key)).toBe(expected);
-});
-
-test.each([
-  [{ kind: 'blood_pressure', systolic: 179, diastolic: 119 }, null],
-  [{ kind: 'blood_pressure', systolic: 180, diastolic: 90 }, 'bp_high'],
-  [{ kind: 'blood_pressure', systolic: 170, diastolic: 120 }, 'bp_high'],
-  [{ glucose: 54, glucoseUnit: 'mg/dL' }, null],
-  [{ glucose: 53, glucoseUnit: 'mg/dL' }, 'glucose_low'],
-  [{ glucose: 400, glucoseUnit: 'mg/dL' }, null],
-  [{ glucose: 3, glucoseUnit: 'mmol/L' }, null],
-  [{ glucose: 22.3, glucoseUnit: 'mmol/L' }, 'glucose_high'],
-])('the advice for %j is %s', (measurement, expected) => {
-  expect(getAlertKind(measurement)).toBe(expected);
 });

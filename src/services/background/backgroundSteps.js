@@ -9,10 +9,10 @@ const syncRing = async services => {
   await showNotifications(services);
 };
 
-// The outbox sends only while online, and nothing else checks that in the background.
-const sendMessages = async ({ connectivity, outbox }) => {
+// A send queue runs only while online, and nothing else checks that in the background.
+const flushSendQueues = async ({ connectivity, measurementLog, outbox }) => {
   await connectivity.probeIfOffline();
-  await outbox.flush();
+  await Promise.all([measurementLog.flush(), outbox.flush()]);
 };
 
 const renewToken = ({ session }) => session.renewTokenIfDue();
@@ -26,7 +26,7 @@ const renewToken = ({ session }) => session.renewTokenIfDue();
 export const backgroundSteps = [
   showNotifications,
   syncRing,
-  sendMessages,
+  flushSendQueues,
   refreshDoseReminders,
   refreshFollowUpReminders,
   renewToken,
