@@ -18,6 +18,15 @@ _REPLACEMENTS = {
     "nite": "night", "num": "numb", "o2": "oxygen", "pane": "pain",
     "payn": "pain", "pian": "pain", "pils": "pills", "spo2": "oxygen", "tite": "tight",
     "u": "you", "wanna": "want to", "gonna": "going to", "wat": "what", "y": "why",
+    "aint": "isnt", "cannae": "cant", "canna": "cant", "carnt": "cant", "cudnt": "couldnt",
+    "dinnae": "dont", "dnt": "dont", "doesnae": "doesnt", "isnae": "isnt", "willnae": "wont",
+    "wnt": "wont", "nae": "no", "oot": "out", "doon": "down", "heid": "head", "hed": "head",
+    "brth": "breath", "breve": "breathe", "breeve": "breathe", "cest": "chest", "ches": "chest",
+    "dizy": "dizzy", "fase": "face", "flor": "floor", "hert": "hurt", "lft": "left",
+    "rite": "right", "slep": "sleep", "tabs": "tablets", "tonite": "tonight", "tuk": "took",
+    "pls": "please", "plz": "please", "hlp": "help", "hepl": "help", "wiv": "with",
+    "summat": "something", "meself": "myself", "maself": "myself", "mesen": "myself", "dye": "die",
+    "nowt": "nothing",
 }  # fmt: skip
 
 # English words within the edit distance of a pattern word. They are never corrected.
@@ -42,6 +51,7 @@ def _split_words(text: str) -> list[str]:
     folded = re.sub(r"['’‘`]", "", folded)
     folded = re.sub(r"([a-z])\1{2,}", r"\1\1", folded)
     folded = re.sub(r"\bcan not\b", "cant", folded)
+    folded = re.sub(r"\b(cant|my|chest)(?=breat|chest|heart|pain|hurt|tight)", r"\1 ", folded)
     tokens = re.findall(r"\d+\.\d+|[^\W_]+|[.,;:!?\n]+", folded)
     return [_REPLACEMENTS.get(token, token) if token[0].isalnum() else "." for token in tokens]
 
@@ -60,6 +70,8 @@ class SpellingCorrector:
     def _correct_word(self, word: str) -> str:
         if len(word) < 5 or word in self._known_words:
             return word
+        if word.endswith("in") and f"{word}g" in self._known_words:
+            return f"{word}g"
         # Typing errors rarely change the first letter; real words at distance 1 often do.
         candidates = [candidate for candidate in self._vocabulary if candidate[0] == word[0]]
         # The suffix does not count: "checking" is at distance 2 from "choking".

@@ -17,7 +17,7 @@ HANDOFF_MARKER = "HANDOFF"
 COMMON_INSTRUCTIONS = (
     "You write for an older adult who wears a health ring. Use short sentences, plain words and "
     "no Markdown. State only what the JSON facts support. Never name a disease, a diagnosis, a "
-    "medicine or a dose. Add no disclaimer."
+    "part of the body, a medicine or a dose, and do not guess at causes. Add no disclaimer."
 )
 REPORT_INSTRUCTIONS = (
     f"{COMMON_INSTRUCTIONS} Explain the period in at most 120 words, and compare it with the "

@@ -28,7 +28,7 @@ def _parse_words(text: str) -> frozenset[str]:
 
 _KEYWORDS = {
     Topic.ALERT: _parse_words("alert alerts alarm warning"),
-    Topic.SLEEP: _parse_words("sleep slept asleep slep"),
+    Topic.SLEEP: _parse_words("sleep slept asleep"),
     Topic.HEART_RATE: _parse_words("heart pulse heartrate heartbeat bpm hr"),
     Topic.BLOOD_OXYGEN: _parse_words("oxygen saturation sats"),
     Topic.FOLLOW_UP: _parse_words("follow followup appointment"),
