@@ -7,6 +7,9 @@ export const SUGGESTED_QUESTIONS = [
 
 export const ALERT_QUESTION = 'Why did I get this alert?';
 
+export const offersEmergencyCall = replyKind =>
+  replyKind === 'emergency' || replyKind === 'caution';
+
 const ROLE_NAMES = {
   manager: 'Health manager',
   doctor: 'Doctor',

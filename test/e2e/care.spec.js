@@ -68,9 +68,7 @@ test('queued messages arrive once and in order after a restart and a lost respon
   await choosePhotos(page, PHOTO_FILE);
   await expect(page.getByText('Photo ready to send')).toBeVisible();
   await sendMessage(page, 'second');
-  await expect(
-    page.getByText('Not sent yet. In an emergency, call 911.'),
-  ).toHaveCount(2);
+  await expect(page.getByText('Not sent yet')).toHaveCount(2);
 
   // The server stores every message, but its responses are lost until the third is queued.
   await page.route('**/api/manager-messages', async route => {

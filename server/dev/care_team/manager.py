@@ -12,7 +12,7 @@ from ringwell.models.staff import StaffRole
 # The automatic manager leaves work this long, so that the waiting states can be seen.
 AUTOMATIC_DELAY = timedelta(seconds=10)
 
-CHAT_KINDS = ["urgent_chat", "urgent_complaint", "overdue_reply", "pending_reply"]
+CHAT_KINDS = ["urgent_chat", "urgent_complaint", "health_concern", "overdue_reply", "pending_reply"]
 
 URGENT_REPLY = "I have seen your message and I am calling you now. Please keep your phone close."
 ALERT_REPLY = (

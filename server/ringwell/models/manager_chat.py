@@ -4,7 +4,7 @@ import enum
 import uuid
 from datetime import datetime
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ringwell.extensions import Base
@@ -24,6 +24,7 @@ class ManagerSender(enum.StrEnum):
 class ReplyKind(enum.StrEnum):
     ANSWER = "answer"
     EMERGENCY = "emergency"
+    CAUTION = "caution"
     REFERRAL = "referral"
     HANDOFF = "handoff"
 
@@ -41,10 +42,11 @@ class ManagerThread(Base):
     # The `at` of the newest message that the patient has seen.
     read_at: Mapped[datetime | None]
     last_staff_message_at: Mapped[datetime | None]
-    # The next five are set while the patient waits for staff, and cleared together.
+    # The next six are set while the patient waits for staff, and cleared together.
     waiting_since: Mapped[datetime | None]
     reply_due_at: Mapped[datetime | None]
     overdue_notified_at: Mapped[datetime | None]
+    has_health_concern: Mapped[bool] = mapped_column(server_default=false())
     urgent_reason: Mapped[NoticeReason | None]
     urgent_notified_at: Mapped[datetime | None]
 

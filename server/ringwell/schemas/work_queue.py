@@ -13,6 +13,7 @@ class WorkKind(enum.StrEnum):
     URGENT_CHAT = "urgent_chat"
     URGENT_COMPLAINT = "urgent_complaint"
     OPEN_ALERT = "open_alert"
+    HEALTH_CONCERN = "health_concern"
     OVERDUE_REPLY = "overdue_reply"
     PENDING_REPLY = "pending_reply"
     UNSUMMARIZED_RECORD = "unsummarized_record"

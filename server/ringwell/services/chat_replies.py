@@ -18,12 +18,9 @@ from ringwell.models.profile import Profile
 from ringwell.services import manager_threads
 from ringwell.services.ai_text import DISCLAIMER, is_safe_ai_text
 from ringwell.services.chat_facts import build_chat_facts
-from ringwell.services.clinical_questions import (
-    ClinicalQuestion,
-    detect_clinical_question,
-    mentions_symptom,
-)
-from ringwell.services.red_flags import build_emergency_advice, detect_red_flag
+from ringwell.services.clinical_questions import ClinicalQuestion, detect_clinical_question
+from ringwell.services.red_flags import build_emergency_advice, build_warning_signs, detect_red_flag
+from ringwell.services.routine_messages import is_answerable_message, is_routine_message
 from ringwell.services.time_wording import format_day_and_time
 from ringwell.services.working_hours import get_working_hours
 
@@ -49,45 +46,52 @@ def _append_reply(thread: ManagerThread, kind: ReplyKind, text: str, now: dateti
 
 
 def _build_emergency_reminder() -> str:
-    """Return the advice that accompanies a hand-off, since red-flag detection can miss."""
+    """Return the advice that accompanies a routine hand-off, since detection can miss."""
     return (
         "If you or someone with you is very unwell, hurt or in danger, do not wait for a reply: "
         f"call {get_settings().emergency_number} now."
     )
 
 
-def append_fixed_reply(thread: ManagerThread, text: str, now: datetime) -> bool:
-    """Reply to a red flag or a clinical question without a model. Return whether `text` had one."""
-    if red_flag := detect_red_flag(text):
-        manager_threads.mark_urgent(thread, NoticeReason.URGENT_CHAT, now)
-        advice = build_emergency_advice(red_flag, get_settings().emergency_number)
-        _append_reply(thread, ReplyKind.EMERGENCY, f"{advice} I have told your care team.", now)
-        return True
-    if clinical_question := detect_clinical_question(text):
-        # The message may also report a symptom or a side effect, so staff read it too.
-        manager_threads.request_staff_reply(thread, now)
-        referral = f"{REFERRALS[clinical_question]} Your health manager will see your message too."
-        _append_reply(thread, ReplyKind.REFERRAL, f"{referral} {_build_emergency_reminder()}", now)
-        return True
-    return False
-
-
-def _describe_handoff(profile: Profile, reply_due_at: datetime, now: datetime) -> str:
+def _hand_off_to_staff(thread: ManagerThread, now: datetime) -> str:
+    """Put `thread` in the work queue, and return the text that tells the patient so."""
+    reply_due_at = manager_threads.request_staff_reply(thread, now)
     sentences = ["I have passed this to your health manager."]
     if not get_working_hours().is_on_duty(now):
         sentences.append("Nobody is on duty right now.")
     if reply_due_at > now:
-        deadline = format_day_and_time(reply_due_at, profile.zone, now).removeprefix("on ")
+        zone = db.session.get_one(Profile, thread.user_id).zone
+        deadline = format_day_and_time(reply_due_at, zone, now).removeprefix("on ")
         sentences.append(f"You can expect a reply by {deadline}.")
     else:
         sentences.append("I’m sorry, their reply is later than we promised.")
-    return f"{' '.join(sentences)}\n\n{_build_emergency_reminder()}"
+    return " ".join(sentences)
+
+
+def append_fixed_reply(thread: ManagerThread, text: str, now: datetime) -> bool:
+    """Reply without a model unless `text` is routine. Return whether a reply was appended."""
+    emergency_number = get_settings().emergency_number
+    if red_flag := detect_red_flag(text):
+        manager_threads.mark_urgent(thread, NoticeReason.URGENT_CHAT, now)
+        advice = build_emergency_advice(red_flag, emergency_number)
+        _append_reply(thread, ReplyKind.EMERGENCY, f"{advice} I have told your care team.", now)
+        return True
+
+    clinical_question = detect_clinical_question(text)
+    if clinical_question is None and is_routine_message(text):
+        return False
+    thread.has_health_concern = True
+    paragraphs = [_hand_off_to_staff(thread, now), build_warning_signs(emergency_number)]
+    if clinical_question:
+        paragraphs.insert(0, REFERRALS[clinical_question])
+    kind = ReplyKind.REFERRAL if clinical_question else ReplyKind.CAUTION
+    _append_reply(thread, kind, "\n\n".join(paragraphs), now)
+    return True
 
 
 def _request_answer(profile: Profile, message: ManagerMessage) -> str | None:
     """Return the gateway's answer, or None if it has none, fails, or the filter discards it."""
-    # No gateway sees photos, or symptoms: an in-range reading would read as reassurance.
-    if message.image_id is not None or mentions_symptom(message.text):
+    if message.image_id is not None or not is_answerable_message(message.text):
         return None
     facts = build_chat_facts(profile, message.alert, get_now())
     # Ends the transaction, so that no connection is held while a model runs.
@@ -101,17 +105,16 @@ def _request_answer(profile: Profile, message: ManagerMessage) -> str | None:
 
 
 def _store_reply(
-    profile: Profile, message_id: uuid.UUID, answer: str | None, now: datetime
+    user_id: uuid.UUID, message_id: uuid.UUID, answer: str | None, now: datetime
 ) -> None:
-    thread = manager_threads.lock_thread(profile.id)
+    thread = manager_threads.lock_thread(user_id)
     message = db.session.get_one(ManagerMessage, message_id, populate_existing=True)
     if message.needs_ai_reply:
         message.needs_ai_reply = False
         paragraphs = [answer] if answer else []
         # "Ask manager" on an alert reaches a person even when the AI can explain the alert.
         if answer is None or message.alert_id is not None:
-            reply_due_at = manager_threads.request_staff_reply(thread, now)
-            paragraphs.append(_describe_handoff(profile, reply_due_at, now))
+            paragraphs += [_hand_off_to_staff(thread, now), _build_emergency_reminder()]
         kind = ReplyKind.ANSWER if answer else ReplyKind.HANDOFF
         _append_reply(thread, kind, "\n\n".join(paragraphs), now)
     db.session.commit()
@@ -122,13 +125,13 @@ def reply_to_message(message_id: uuid.UUID) -> None:
     message = db.session.get(ManagerMessage, message_id)
     if message is not None and message.needs_ai_reply:
         profile = db.session.get_one(Profile, message.user_id)
-        _store_reply(profile, message_id, _request_answer(profile, message), get_now())
+        _store_reply(profile.id, message_id, _request_answer(profile, message), get_now())
 
 
 def hand_off_unanswered_messages(now: datetime) -> None:
     def hand_off_message(message_id: uuid.UUID) -> None:
         user_id = db.session.get_one(ManagerMessage, message_id).user_id
-        _store_reply(db.session.get_one(Profile, user_id), message_id, None, now)
+        _store_reply(user_id, message_id, None, now)
 
     message_ids = db.session.scalars(
         select(ManagerMessage.id)

@@ -72,6 +72,7 @@ def report_urgent_complaint(user_id: uuid.UUID) -> None:
 def clear_staff_request(thread: ManagerThread) -> None:
     thread.waiting_since = thread.reply_due_at = thread.overdue_notified_at = None
     thread.urgent_reason = thread.urgent_notified_at = None
+    thread.has_health_concern = False
 
 
 def notify_of_waiting_threads(now: datetime) -> None:

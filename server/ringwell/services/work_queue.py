@@ -19,6 +19,7 @@ PRIORITIES = {kind: priority for priority, kind in enumerate(WorkKind)}
 _chat_priority = case(
     (ManagerThread.urgent_reason == NoticeReason.URGENT_CHAT, PRIORITIES[WorkKind.URGENT_CHAT]),
     (ManagerThread.urgent_reason.is_not(None), PRIORITIES[WorkKind.URGENT_COMPLAINT]),
+    (ManagerThread.has_health_concern, PRIORITIES[WorkKind.HEALTH_CONCERN]),
     (ManagerThread.reply_due_at < bindparam("now"), PRIORITIES[WorkKind.OVERDUE_REPLY]),
     else_=PRIORITIES[WorkKind.PENDING_REPLY],
 )

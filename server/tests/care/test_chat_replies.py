@@ -91,7 +91,7 @@ def test_question_about_another_kind_of_alert_goes_to_staff(client, patient):
 
 
 def test_unknown_question_goes_to_staff_with_the_reply_time(client, manager_client):
-    reply_text = ask_question(client, "My ankles are swollen")["text"]
+    reply_text = ask_question(client, "Where is my order?")["text"]
 
     assert "reply by tomorrow at 2:00 pm" in reply_text
     assert "Nobody is on duty" not in reply_text
@@ -101,7 +101,7 @@ def test_unknown_question_goes_to_staff_with_the_reply_time(client, manager_clie
 def test_handoff_at_the_weekend_says_that_nobody_is_on_duty(client, time_machine):
     time_machine.move_to(NOW + timedelta(days=4))
 
-    reply_text = ask_question(client, "My ankles are swollen")["text"]
+    reply_text = ask_question(client, "Where is my order?")["text"]
 
     assert "Nobody is on duty right now. You can expect a reply by Monday 9 March" in reply_text
 
@@ -116,15 +116,48 @@ def test_red_flag_gets_emergency_advice_while_the_gateway_fails(client, manager_
     assert list_work_kinds(manager_client) == ["urgent_chat"]
 
 
-@pytest.mark.parametrize("text", ["Where is my order?", "can i double my metformin"])
-def test_handoff_and_referral_name_the_emergency_number(client, text):
+@pytest.mark.parametrize("text", ["Where is my order?", "can i double my metformin", "knee hurts"])
+def test_every_reply_that_waits_for_staff_names_the_emergency_number(client, text):
     assert "do not wait for a reply: call 911 now" in ask_question(client, text)["text"]
 
 
-def test_symptom_goes_to_staff_although_the_gateway_would_answer(client, gateways, monkeypatch):
+@pytest.mark.parametrize("text", ["My ankles are swollen", "the walls are melting", "¿Ayuda?"])
+def test_complaint_or_unrecognized_text_gets_the_warning_signs(client, manager_client, text):
+    reply = ask_question(client, text)
+
+    assert reply["replyKind"] == "caution"
+    assert "Chest pain or trouble breathing" in reply["text"]
+    assert list_work_kinds(manager_client) == ["health_concern"]
+
+
+def test_health_concern_keeps_its_rank_after_a_routine_message(client, manager_client):
+    send_message(client, "My ankles are swollen")
+    send_message(client, "Where is my order?")
+
+    assert list_work_kinds(manager_client) == ["health_concern"]
+
+
+def test_staff_reply_clears_the_health_concern(client, manager_client, patient):
+    send_message(client, "My ankles are swollen")
+    send_staff_reply(manager_client, patient)
+    send_message(client, "Where is my order?")
+
+    assert list_work_kinds(manager_client) == ["pending_reply"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("I feel dizzy, is my pulse ok?", "caution"),
+        ("is my pulse ok? the walls are moving", "handoff"),
+    ],
+)
+def test_question_with_a_remark_never_reaches_the_gateway(
+    client, gateways, monkeypatch, text, expected
+):
     monkeypatch.setattr(gateways.ai, "answer_question", lambda *_: "Your readings look fine.")
 
-    assert ask_question(client, "I feel dizzy, is my pulse ok?")["replyKind"] == "handoff"
+    assert ask_question(client, text)["replyKind"] == expected
 
 
 def test_unrelated_text_with_an_attached_alert_gets_no_reading(client, patient, ring):
@@ -133,7 +166,7 @@ def test_unrelated_text_with_an_attached_alert_gets_no_reading(client, patient, 
 
     reply = ask_question(client, "My legs are like jelly", alertId=str(alert.id))
 
-    assert reply["replyKind"] == "handoff"
+    assert reply["replyKind"] == "caution"
 
 
 @pytest.mark.parametrize(

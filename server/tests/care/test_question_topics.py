@@ -1,11 +1,14 @@
 """The messages are model-labelled and written the way patients type."""
 
 import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
 
-from ringwell.gateways.chat_facts import ChatFacts
+from ringwell.gateways.chat_facts import AlertFacts, ChatFacts, NightFacts, ReadingFacts, RingFacts
 from ringwell.gateways.question_topics import Topic, detect_topics
-from ringwell.gateways.rule_based_answers import answer_question
+from ringwell.gateways.rule_based_answers import ALERT_TEMPLATES, STATUS_SENTENCES, answer_question
 from ringwell.services.ai_text import is_safe_ai_text
+from ringwell.services.routine_messages import is_answerable_message, is_routine_message
 
 TOPICS_BY_QUESTION = {
     "How did I sleep?": [Topic.SLEEP],
@@ -25,6 +28,22 @@ TOPICS_BY_QUESTION = {
     "Good morning": [Topic.GREETING],
 }
 
+NUMBERS = st.integers(0, 600)
+TIMES = st.sampled_from(["today at 3:05 am", "yesterday at 12:00 pm", "on Monday 4 May at 9:00 am"])
+READINGS = st.none() | st.builds(
+    ReadingFacts, NUMBERS, TIMES, st.sampled_from(list(STATUS_SENTENCES)), st.booleans()
+)
+NIGHTS = st.builds(
+    NightFacts, NUMBERS, NUMBERS, NUMBERS, st.just("11:00 pm"), st.just("6:02 am"), NUMBERS
+)
+RINGS = st.builds(RingFacts, st.none() | TIMES, st.booleans(), st.booleans(), st.integers(0, 100))
+ALERTS = st.builds(
+    AlertFacts, st.sampled_from(list(ALERT_TEMPLATES)), NUMBERS, NUMBERS, NUMBERS, TIMES, READINGS
+)
+FACTS = st.builds(
+    ChatFacts, READINGS, READINGS, NIGHTS, RINGS, ALERTS, st.booleans(), st.booleans(), TIMES
+)
+
 
 @pytest.mark.parametrize(("question", "expected"), TOPICS_BY_QUESTION.items())
 def test_detects_topics(question, expected):
@@ -34,6 +53,22 @@ def test_detects_topics(question, expected):
 @pytest.mark.parametrize("question", TOPICS_BY_QUESTION)
 def test_answer_without_any_data_passes_the_filter(question):
     assert is_safe_ai_text(answer_question(question, ChatFacts()))
+
+
+@pytest.mark.parametrize(
+    "question",
+    ["How are my readings?", "Why the alert?", "Is my ring syncing?", "When is my follow-up?"],
+)
+@settings(max_examples=60, derandomize=True, deadline=None)
+@given(facts=FACTS)
+def test_every_answer_passes_the_filter(question, facts):
+    assert is_safe_ai_text(answer_question(question, facts))
+
+
+@pytest.mark.parametrize("question", TOPICS_BY_QUESTION)
+def test_question_with_a_built_in_answer_reaches_the_gateway(question):
+    assert is_routine_message(question)
+    assert is_answerable_message(question)
 
 
 @pytest.mark.parametrize(

@@ -18,8 +18,9 @@ from tests.support.database import count_rows
 
 def test_queue_pages_through_all_work_by_priority(client, manager_client, patient, time_machine):
     MedicalRecordFactory(user_id=patient.id)
-    send_message(client, "My ankles are swollen")
+    send_message(client, "Where is my order?")
     time_machine.move_to(get_now() + timedelta(days=5))
+    send_message(create_client(ProfileFactory()), "Can you call me?")
     send_message(create_client(ProfileFactory()), "My knee is stiff")
     AlertFactory(user_id=patient.id)
     report_urgent_complaint(ProfileFactory().id)
@@ -33,6 +34,7 @@ def test_queue_pages_through_all_work_by_priority(client, manager_client, patien
         "urgent_chat",
         "urgent_complaint",
         "open_alert",
+        "health_concern",
         "overdue_reply",
         "pending_reply",
         "unsummarized_record",

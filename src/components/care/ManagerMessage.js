@@ -1,4 +1,8 @@
-import { getSenderLabel, splitDisclaimer } from '../../content/managerChat';
+import {
+  getSenderLabel,
+  offersEmergencyCall,
+  splitDisclaimer,
+} from '../../content/managerChat';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { colors } from '../../theme';
 import MessageBubble from '../chat/MessageBubble';
@@ -15,6 +19,7 @@ const AiContent = ({ message: { text, replyKind } }) => {
   const openRoute = useOpenRoute();
   const { body, disclaimer } = splitDisclaimer(text);
   const isEmergency = replyKind === 'emergency';
+  const hasCallButton = offersEmergencyCall(replyKind);
   return (
     <>
       <AppText selectable weight={isEmergency ? 'medium' : undefined}>
@@ -29,11 +34,11 @@ const AiContent = ({ message: { text, replyKind } }) => {
           onPress={() => openRoute('Consult')}
         />
       )}
-      {isEmergency && <EmergencyCallButton prompt="" />}
+      {hasCallButton && <EmergencyCallButton prompt="" />}
       {disclaimer && <Divider />}
       {/* The short form keeps the call button in view on the smallest screen. */}
       {disclaimer &&
-        (isEmergency ? (
+        (hasCallButton ? (
           <Disclaimer compact />
         ) : (
           <AppText variant="caption">{disclaimer}</AppText>

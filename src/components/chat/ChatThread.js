@@ -7,6 +7,7 @@ import { AppText } from '../common';
 import Composer from './Composer';
 import MessageBubble from './MessageBubble';
 import ThreadHeader from './ThreadHeader';
+import UnsentAdvice from './UnsentAdvice';
 
 disableMaintenanceNotice();
 
@@ -66,6 +67,7 @@ const ChatThread = ({
     () => messages.map(toGiftedMessage),
     [messages],
   );
+  const hasWaitingMessage = messages.some(({ status }) => status === 'waiting');
 
   return (
     <GiftedChat
@@ -87,9 +89,13 @@ const ChatThread = ({
         ListFooterComponent: (
           <ThreadHeader query={query}>{header}</ThreadHeader>
         ),
-        ListHeaderComponent: footer ? (
-          <View style={styles.footer}>{footer}</View>
-        ) : null,
+        ListHeaderComponent:
+          footer || hasWaitingMessage ? (
+            <View style={styles.footer}>
+              {footer}
+              {hasWaitingMessage && <UnsentAdvice />}
+            </View>
+          ) : null,
         ListEmptyComponent: null,
       }}
       renderDay={renderDay}

@@ -5,13 +5,14 @@ import { formatTime } from '../../utils/dates';
 import { AppText, Icon, Notice } from '../common';
 import UnsentActions from './UnsentActions';
 
-const UNSENT_LABELS = { sending: 'Sending…', waiting: 'Not sent yet.' };
-
 /** The delivery state under one of the patient's messages, with its actions after a failure. */
 const MessageStatus = ({ message }) => {
   const { emergencyNumber } = useConfig();
   const advice = `In an emergency, call ${emergencyNumber}.`;
-  const unsentLabel = UNSENT_LABELS[message.status];
+  const unsentLabel = {
+    sending: `Sending… ${advice}`,
+    waiting: 'Not sent yet',
+  }[message.status];
 
   return (
     <>
@@ -30,9 +31,7 @@ const MessageStatus = ({ message }) => {
             size={14}
             color={colors.textSecondary}
           />{' '}
-          {unsentLabel
-            ? `${unsentLabel} ${advice}`
-            : `Sent ${formatTime(message.at)}`}
+          {unsentLabel ?? `Sent ${formatTime(message.at)}`}
         </AppText>
       )}
       {message.hasActions && <UnsentActions message={message} />}

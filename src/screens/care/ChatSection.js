@@ -3,7 +3,7 @@ import ChatWelcome from '../../components/care/ChatWelcome';
 import ManagerMessage from '../../components/care/ManagerMessage';
 import SuggestedQuestions from '../../components/care/SuggestedQuestions';
 import ChatThread from '../../components/chat/ChatThread';
-import { ALERT_QUESTION } from '../../content/managerChat';
+import { ALERT_QUESTION, offersEmergencyCall } from '../../content/managerChat';
 import { useMarkChatRead } from '../../hooks/useManagerChat';
 import { useDisplay } from '../../theme';
 
@@ -13,7 +13,7 @@ const renderMessage = message => <ManagerMessage message={message} />;
 const allowsSuggestions = newestMessage =>
   !newestMessage ||
   (newestMessage.sender !== 'patient' &&
-    newestMessage.replyKind !== 'emergency');
+    !offersEmergencyCall(newestMessage.replyKind));
 
 const ChatSection = ({ thread, alertId, prefillText, onClearParams }) => {
   const { query, messages, sendMessage } = thread;

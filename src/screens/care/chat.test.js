@@ -41,15 +41,15 @@ test('a suggested question is sent with one tap', async () => {
   ]);
 });
 
-test('an offline message says that it is unsent and names the emergency number', async () => {
+test('an offline message is marked unsent, with the warning signs and a call button', async () => {
   const { user } = await renderChat({ isOnline: false });
 
   typeMessage('chest pain');
   await user.press(getButton('Send'));
 
-  expect(
-    screen.getByText(/Not sent yet\. In an emergency, call 911\./),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/Not sent yet/)).toBeOnTheScreen();
+  expect(screen.getByText(/trouble breathing/)).toBeOnTheScreen();
+  expect(getButton('Call 911')).toBeOnTheScreen();
 });
 
 test('a refused message shows the reason and can be sent again', async () => {
@@ -143,20 +143,23 @@ test('an attached alert goes with one message only', async () => {
   expect(screen.queryByRole('button', { name: 'Remove alert' })).toBeNull();
 });
 
-test('an emergency reply arrives live with the AI label and a call button', async () => {
-  const { api, emitSocketEvent } = await renderChat();
-  const message = buildManagerMessage({
-    sender: 'ai',
-    replyKind: 'emergency',
-    text: 'This could be an emergency.\n\nFor reference only.',
-  });
-  api.state.managerMessages = [message];
+test.each(['emergency', 'caution'])(
+  'a reply of kind %s arrives live with the AI label and a call button',
+  async replyKind => {
+    const { api, emitSocketEvent } = await renderChat();
+    const message = buildManagerMessage({
+      sender: 'ai',
+      replyKind,
+      text: 'This could be an emergency.\n\nFor reference only.',
+    });
+    api.state.managerMessages = [message];
 
-  await emitSocketEvent('message:new', { threadPath: PATH, message });
+    await emitSocketEvent('message:new', { threadPath: PATH, message });
 
-  expect(await screen.findByText('AI')).toBeOnTheScreen();
-  expect(getButton('Call 911')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('AI')).toBeOnTheScreen();
+    expect(getButton('Call 911')).toBeOnTheScreen();
+  },
+);
 
 test('opening the chat marks its newest message as read', async () => {
   const message = buildManagerMessage({ sender: 'ai', replyKind: 'answer' });
