@@ -104,7 +104,8 @@ def record_list_read(user_ids: Iterable[uuid.UUID | None], resource: AuditResour
 def list_status_targets(owner_id: uuid.UUID, scopes: Sequence[str]) -> list[AuditTarget]:
     """Return what a viewer with `scopes` reads on `owner_id`'s dashboard or status row."""
     shown_scopes = [scope for scope in (Scope.VITALS, Scope.ALERTS) if scope in scopes]
-    return [AuditTarget(owner_id, AuditResource(scope)) for scope in shown_scopes]
+    resources = [AuditResource(scope) for scope in shown_scopes] or [AuditResource.PROFILE]
+    return [AuditTarget(owner_id, resource) for resource in resources]
 
 
 def authorize_viewer_read(owner_id: uuid.UUID, scope: Scope) -> ShareGrant:

@@ -10,7 +10,7 @@ from ringwell.models.order import Order, OrderState
 from ringwell.models.staff import StaffRole
 from ringwell.services.profiles import find_profile
 from tests.access.operations import list_operations
-from tests.factories.accounts import StaffMemberFactory
+from tests.factories.accounts import ShareGrantFactory, StaffMemberFactory
 from tests.factories.consult import ConsultationFactory, DoctorFactory
 from tests.support.clients import create_client
 from tests.support.database import count_rows
@@ -60,3 +60,11 @@ def test_doctor_queue_audits_a_patient_with_two_consultations_once(patient):
     create_client(doctor.staff_member).get("/staff/consultations")
 
     assert count_rows(AuditEntry, user_id=patient.id, staff_id=doctor.id) == 1
+
+
+def test_dashboard_read_with_only_the_reports_scope_is_audited(patient):
+    viewer = ShareGrantFactory(owner=patient, scopes=["reports"]).viewer
+
+    create_client(viewer).get(f"/shared-patients/{patient.id}/home")
+
+    assert count_rows(AuditEntry, user_id=patient.id, resource="profile") == 1
