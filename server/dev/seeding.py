@@ -65,7 +65,7 @@ def create_sample_patient(phone: str, seed_names: Collection[str], **fields: Any
 
 
 def seed_database() -> None:
-    """Seed a new database. A database that has the staff accounts is left alone."""
+    """Seed a new database. A database that has the staff accounts is not changed."""
     if find_staff_member(ACCOUNTS["staff"][0]["phone"]) is not None:
         return
     for _, seed in sorted(shared_seeds, key=lambda entry: entry[0]):

@@ -1,4 +1,4 @@
-"""Lifelike ring readings for demo accounts. The same arguments give the same readings."""
+"""Realistic ring readings for demo accounts. The same arguments give the same readings."""
 
 import json
 import math

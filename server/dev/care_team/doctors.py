@@ -66,10 +66,8 @@ def advance_consultations(user_id: uuid.UUID | None) -> None:
     """Online doctors ask one question, and prescribe once the patient has answered."""
     for entry in list_queue_entries(user_id):
         if entry.doctor.online and entry.item["needsReply"]:
-            take_step = (
-                send_first_reply if entry.item["state"] == "waiting" else finish_consultation
-            )
-            take_step(entry)
+            run_step = send_first_reply if entry.item["state"] == "waiting" else finish_consultation
+            run_step(entry)
 
 
 @care_team_action(is_automatic=False)

@@ -1,33 +1,15 @@
-"""Child processes with log files, and waiting for a condition."""
+"""Child processes with log files, and their ports."""
 
 import os
 import shutil
 import signal
 import socket
 import subprocess
-import time
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from contextlib import suppress
 from pathlib import Path
-from typing import TypeVar
 
 import psutil
-
-Result = TypeVar("Result")
-
-POLL_INTERVAL_SECONDS = 0.05
-
-
-def wait_until(
-    get_result: Callable[[], Result | None], description: str, timeout_seconds: float = 120
-) -> Result:
-    """Return the first truthy result of `get_result`, or raise TimeoutError."""
-    deadline = time.monotonic() + timeout_seconds
-    while not (result := get_result()):
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"Waited {timeout_seconds} s for {description}")
-        time.sleep(POLL_INTERVAL_SECONDS)
-    return result
 
 
 def find_free_port() -> int:
@@ -71,7 +53,7 @@ class ManagedProcess:
     def list_workers(self) -> list[psutil.Process]:
         return psutil.Process(self._process.pid).children()
 
-    def kill(self) -> None:
+    def kill_group(self) -> None:
         with suppress(ProcessLookupError):
             os.killpg(self._process.pid, signal.SIGKILL)
         self._process.wait()

@@ -16,7 +16,8 @@ import yaml
 from cryptography.fernet import Fernet
 
 from dev.production_stack.nginx import write_certificate, write_nginx_config
-from dev.production_stack.processes import ManagedProcess, find_free_port, is_listening, wait_until
+from dev.production_stack.polling import wait_until
+from dev.production_stack.processes import ManagedProcess, find_free_port, is_listening
 from dev.settings import RAISED_RATE_LIMIT, REPOSITORY_ROOT
 
 SERVER_DIRECTORY = REPOSITORY_ROOT / "server"
@@ -121,4 +122,4 @@ def run_production_stack(
             yield stack
         finally:
             for process in stack.processes.values():
-                process.kill()
+                process.kill_group()

@@ -1,4 +1,4 @@
-"""Fills a manager chat, to try paging and to measure the list."""
+"""Populates a manager chat, to try paging and to measure the list."""
 
 import uuid
 from datetime import timedelta

@@ -5,7 +5,7 @@ from datetime import datetime, time, timedelta
 
 from dev.demo_catalog import get_demo_drug
 from dev.seeding import patient_seed
-from dev.seeds.consultations import get_doctor
+from dev.seeds.doctors import get_doctor
 from dev.seeds.pharmacy import DEFAULT_SAMPLE_DOSE, SAMPLE_DOSES
 from ringwell.clock import get_now
 from ringwell.extensions import db

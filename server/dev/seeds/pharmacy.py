@@ -1,20 +1,18 @@
 """A patient's address, a delivered order and one on its way."""
 
-import uuid
 from collections.abc import Mapping
 from datetime import datetime, timedelta
 
 from dev.demo_catalog import get_demo_drug
 from dev.seeding import patient_seed
 from dev.seeds.consultations import add_past_consultation
+from dev.seeds.payments import add_sample_payment
 from ringwell.clock import get_now
-from ringwell.config import get_settings
 from ringwell.extensions import db
 from ringwell.models.address import Address
 from ringwell.models.consultation import ConsultationState
 from ringwell.models.drug import Drug
 from ringwell.models.order import Order, OrderState
-from ringwell.models.payment import Payment, PaymentState
 from ringwell.models.prescription import Prescription, PrescriptionItem
 from ringwell.models.profile import Profile
 from ringwell.services import addresses, checkout
@@ -59,27 +57,11 @@ def add_shipped_order(address: Address, quantities: Mapping[Drug, int], paid_at:
     items = [{"drug_id": drug.id, "qty": qty} for drug, qty in quantities.items()]
     request = {"items": items, "address_id": address.id}
     order = checkout.create_order(address.user_id, request, None, paid_at)
-    order.payment_id = uuid.uuid4()
     order.state = OrderState.SHIPPED
     order.is_reserved = True
-    order.paid_at = paid_at
     order.packed_at = paid_at + timedelta(minutes=96)
     order.shipped_at = paid_at + timedelta(minutes=261)
-    db.session.add(
-        Payment(
-            id=order.payment_id,
-            user_id=order.user_id,
-            order_id=order.id,
-            state=PaymentState.SUCCEEDED,
-            amount=order.total,
-            credits_used=0,
-            currency=get_settings().currency,
-            created_at=paid_at,
-            expires_at=paid_at,
-            paid_at=paid_at,
-            is_reconciled=True,
-        )
-    )
+    add_sample_payment(order, order.total, paid_at)
     return order
 
 

@@ -8,7 +8,7 @@ import psycopg
 import socketio
 from sqlalchemy import make_url
 
-from dev.production_stack.processes import wait_until
+from dev.production_stack.polling import wait_until
 
 DOCTOR_PHONE = "+12025550120"
 PHARMACIST_PHONE = "+12025550111"
@@ -26,7 +26,7 @@ class Caller:
         self.phone = phone
         self._client = stack.create_client(token)
 
-    def send(self, method, path, **options):
+    def send_request(self, method, path, **options):
         def try_request():
             try:
                 response = self._client.request(method, path, **options)
@@ -39,10 +39,12 @@ class Caller:
         return response.json() if response.content else None
 
     def get(self, path):
-        return self.send("GET", path)
+        return self.send_request("GET", path)
 
     def post(self, path, body=None):
-        return self.send("POST", path, json=body, headers={"Idempotency-Key": str(uuid.uuid4())})
+        return self.send_request(
+            "POST", path, json=body, headers={"Idempotency-Key": str(uuid.uuid4())}
+        )
 
 
 class Deployment:
@@ -64,7 +66,7 @@ class Deployment:
 
     def create_patient(self):
         patient = self.sign_in(next(self._phones))
-        patient.send("PATCH", "/me", json={"name": "Ruth Adler"})
+        patient.send_request("PATCH", "/me", json={"name": "Ruth Adler"})
         return patient
 
     def connect_socket(self, caller):
@@ -82,14 +84,14 @@ class Deployment:
         )
         return socket
 
-    def pay(self, patient, payable):
+    def complete_payment(self, patient, payable):
         """Pay on the checkout page, deliver the webhook, and return the payment."""
         payment = patient.post("/payments", payable | {"applyCredits": True})
         # The request that was to open the checkout page may have been cut short.
         if payment.get("checkoutUrl") is None:
             return patient.post(f"/payments/{payment['id']}/cancel")
         body, headers = self.hyperswitch.complete_checkout(payment["checkoutUrl"])
-        self.anonymous.send("POST", "/payment-webhook", content=body, headers=headers)
+        self.anonymous.send_request("POST", "/payment-webhook", content=body, headers=headers)
         return patient.get(f"/payments/{payment['id']}")
 
     def create_consultation(self, patient):

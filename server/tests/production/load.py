@@ -39,6 +39,8 @@ class PatientLoad:
     def pay_for_consultation(self):
         """Pay, and cancel for a refund in four rounds of five, so that credits keep moving."""
         consultation_id = self.deployment.create_consultation(self.patient)
-        payment = self.deployment.pay(self.patient, {"consultationId": consultation_id})
+        payment = self.deployment.complete_payment(
+            self.patient, {"consultationId": consultation_id}
+        )
         if payment["state"] != "succeeded" or self.round_count % 5 != 4:
             self.patient.post(f"/consultations/{consultation_id}/cancel")

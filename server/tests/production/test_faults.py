@@ -5,7 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from dev.production_stack.processes import wait_until
+from dev.production_stack.polling import wait_until
 from ringwell.clock import get_now
 from tests.production.load import PatientLoad
 
@@ -28,7 +28,7 @@ def kill_realtime_workers(deployment):
 
 
 def stop_redis(deployment):
-    deployment.stack.processes["redis"].kill()
+    deployment.stack.processes["redis"].kill_group()
 
 
 def start_redis(deployment):

@@ -16,7 +16,9 @@ RESTORED_VARIABLE_PREFIXES = ("SECRET_KEY", "ENCRYPTION_KEYS", "KANNEL_", "HYPER
 def upload_photo(patient):
     stream = io.BytesIO()
     Image.effect_noise((640, 480), 64).save(stream, "JPEG")
-    return patient.send("POST", "/images", files={"file": ("lab.jpg", stream.getvalue())})["id"]
+    return patient.send_request("POST", "/images", files={"file": ("lab.jpg", stream.getvalue())})[
+        "id"
+    ]
 
 
 def read_account(stack, token, image_id):

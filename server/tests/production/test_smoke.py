@@ -1,6 +1,6 @@
 import uuid
 
-from dev.production_stack.processes import wait_until
+from dev.production_stack.polling import wait_until
 from tests.production.deployment import DOCTOR_PHONE, PHARMACIST_PHONE
 
 CODES_PER_ADDRESS = 100
@@ -12,7 +12,7 @@ def test_new_deployment_goes_from_consultation_to_delivery(deployment):
     pharmacist = deployment.sign_in(PHARMACIST_PHONE, "/staff")
 
     consultation_id = deployment.create_consultation(patient)
-    deployment.pay(patient, {"consultationId": consultation_id})
+    deployment.complete_payment(patient, {"consultationId": consultation_id})
     path = f"/staff/consultations/{consultation_id}"
     doctor.post(f"{path}/messages", {"id": str(uuid.uuid4()), "text": "Carry on as before."})
     item = {"drugId": doctor.get("/staff/drugs?q=amlodipine")["items"][0]["id"], "qty": 1}
@@ -31,7 +31,7 @@ def test_new_deployment_goes_from_consultation_to_delivery(deployment):
         "prescriptionId": prescription["id"],
     }
     order_id = patient.post("/orders", order_request)["id"]
-    deployment.pay(patient, {"orderId": order_id})
+    deployment.complete_payment(patient, {"orderId": order_id})
     for step in ("pack", "ship", "deliver"):
         pharmacist.post(f"/staff/orders/{order_id}/{step}")
 
