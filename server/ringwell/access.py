@@ -15,7 +15,7 @@ from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.interfaces import ORMOption
 
 from ringwell.clock import get_now
-from ringwell.errors import ApiError, NotFoundError, StatusError
+from ringwell.errors import ApiError, StatusError, require_found
 from ringwell.extensions import db
 from ringwell.models.auth import AuthSession
 from ringwell.models.base import OwnedMixin
@@ -134,18 +134,13 @@ def get_owned(
     statement = statement.options(*options)
     if for_update:
         statement = statement.with_for_update(of=model).execution_options(populate_existing=True)
-    resource = db.session.scalars(statement).unique().one_or_none()
-    if resource is None:
-        raise NotFoundError
-    return resource
+    return require_found(db.session.scalars(statement).unique().one_or_none())
 
 
 def get_viewer_grant(owner_id: uuid.UUID, scope: Scope | None = None) -> ShareGrant:
     """Return the accepted grant from `owner_id` to the current account, which has `scope`."""
     parameters = {"owner_id": owner_id, "viewer_id": get_current_profile().id}
-    grant = db.session.scalar(SELECT_VIEWER_GRANT, parameters)
-    if grant is None:
-        raise NotFoundError
+    grant = require_found(db.session.scalar(SELECT_VIEWER_GRANT, parameters))
     if grant.state != GrantState.ACCEPTED:
         raise ApiError(403, "grant_revoked", "This person no longer shares with you.")
     if scope is not None and scope not in grant.scopes:

@@ -1,13 +1,15 @@
 """The one error shape of the API: `{code, message, details?}`, with `message` for the patient."""
 
 from collections.abc import Iterator
-from typing import Any
+from typing import Any, TypeVar
 
 import structlog
 from flask import Flask, Response, jsonify
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
+
+Resource = TypeVar("Resource")
 
 logger = structlog.get_logger()
 
@@ -57,6 +59,13 @@ class InvalidInputError(ApiError):
     def __init__(self, field_messages: dict[str, str]) -> None:
         first_message = next(iter(field_messages.values()))
         super().__init__(422, "invalid_input", first_message, {"fields": field_messages})
+
+
+def require_found(resource: Resource | None) -> Resource:
+    """Return the result of a lookup, or raise `NotFoundError` if it is None."""
+    if resource is None:
+        raise NotFoundError
+    return resource
 
 
 def flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[str, str]]:

@@ -1,4 +1,4 @@
-"""Outside services. Each is a Protocol, and the entry point hands in the implementations."""
+"""External services. Each is a Protocol, and the entry point injects the implementations."""
 
 from dataclasses import dataclass
 from typing import cast

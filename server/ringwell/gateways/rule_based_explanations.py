@@ -32,12 +32,12 @@ def _describe_heart_rate(facts: ReportFacts) -> list[str]:
     ]
     if heart_rate.max > facts.heart_rate_high_limit:
         sentences.append(
-            f"It rose to {format_number(heart_rate.max)}{_name_day(facts, heart_rate.max_date)}. "
+            f"It rose to {format_number(heart_rate.max)}{_format_day(facts, heart_rate.max_date)}. "
             f"Activity can do that; if you were resting, {FOLLOW_UP_ADVICE}"
         )
     if heart_rate.min < facts.heart_rate_low_limit:
         sentences.append(
-            f"It fell to {format_number(heart_rate.min)}{_name_day(facts, heart_rate.min_date)}, "
+            f"It fell to {format_number(heart_rate.min)}{_format_day(facts, heart_rate.min_date)}, "
             f"and {FOLLOW_UP_ADVICE}"
         )
     if len(sentences) == 1 and heart_rate.min < heart_rate.max:
@@ -56,7 +56,7 @@ def _describe_blood_oxygen(facts: ReportFacts) -> list[str]:
     lowest = f"{format_number(oxygen.min)}%"
     return [
         f"Your blood oxygen averaged {format_number(oxygen.avg)}%{comparison}.",
-        f"It dipped to {lowest}{_name_day(facts, oxygen.min_date)}, and {FOLLOW_UP_ADVICE}"
+        f"It dipped to {lowest}{_format_day(facts, oxygen.min_date)}, and {FOLLOW_UP_ADVICE}"
         if oxygen.min < facts.blood_oxygen_low_limit
         else f"No reading was under {lowest}.",
     ]
@@ -69,7 +69,9 @@ def _describe_sleep(facts: ReportFacts) -> list[str]:
     comparison = ""
     if sleep.previous_avg is not None:
         difference = round_half_up(sleep.avg) - round_half_up(sleep.previous_avg)
-        previous_period = "the night before" if facts.period == "day" else _name_previous(facts)
+        previous_period = (
+            "the night before" if facts.period == "day" else _format_previous_period(facts)
+        )
         if sleep.change == Change.STEADY:
             comparison = f", about the same as {previous_period}"
         else:
@@ -83,7 +85,7 @@ def _describe_sleep(facts: ReportFacts) -> list[str]:
     if sleep.min < SHORT_SLEEP_MINUTES:
         sentences.append(
             f"Your shortest night, {format_duration(sleep.min)}, "
-            f"ended{_name_day(facts, sleep.min_date)}."
+            f"ended{_format_day(facts, sleep.min_date)}."
         )
     return sentences
 
@@ -96,11 +98,11 @@ def _describe_blood_pressure(facts: ReportFacts) -> list[str]:
     sentences = [_describe_manual_average("blood pressure", systolic.count, average)]
     if systolic.previous_avg is not None and diastolic.previous_avg is not None:
         previous = f"{format_number(systolic.previous_avg)}/{format_number(diastolic.previous_avg)}"
-        sentences.append(f"The average was {previous} {_name_previous(facts)}.")
+        sentences.append(f"The average was {previous} {_format_previous_period(facts)}.")
     if systolic.count > 1:
         sentences.append(
             f"The highest top number was {format_number(systolic.max)}"
-            f"{_name_day(facts, systolic.max_date)}."
+            f"{_format_day(facts, systolic.max_date)}."
         )
     return sentences
 
@@ -114,7 +116,7 @@ def _describe_glucose(facts: ReportFacts) -> list[str]:
     sentences = [_describe_manual_average("blood glucose", glucose.count, average)]
     if glucose.previous_avg is not None:
         previous = format_number(glucose.previous_avg, decimal_places)
-        sentences.append(f"The average was {previous} {_name_previous(facts)}.")
+        sentences.append(f"The average was {previous} {_format_previous_period(facts)}.")
     if glucose.min < glucose.max:
         sentences.append(
             f"Your readings ranged from {format_number(glucose.min, decimal_places)} "
@@ -134,16 +136,18 @@ def _compare_averages(facts: ReportFacts, measure: MeasureStatistics, unit: str)
     if measure.previous_avg is None:
         return ""
     if measure.change == Change.STEADY:
-        return f", about the same as {_name_previous(facts)}"
+        return f", about the same as {_format_previous_period(facts)}"
     difference = abs(round_half_up(measure.avg) - round_half_up(measure.previous_avg))
-    return f", {format_count(difference, unit)} {measure.change} than {_name_previous(facts)}"
+    return (
+        f", {format_count(difference, unit)} {measure.change} than {_format_previous_period(facts)}"
+    )
 
 
-def _name_previous(facts: ReportFacts) -> str:
+def _format_previous_period(facts: ReportFacts) -> str:
     return f"the {facts.period} before"
 
 
-def _name_day(facts: ReportFacts, day: date) -> str:
+def _format_day(facts: ReportFacts, day: date) -> str:
     """Return " on Friday" or " on 8 January", or "" in a daily report."""
     if facts.period == "day":
         return ""

@@ -1,4 +1,4 @@
-"""Work that the care team's mailbox has not been told of yet."""
+"""A notice of urgent or overdue work that has not been mailed to the care team yet."""
 
 import enum
 

@@ -89,7 +89,7 @@ class Payment(Base):
 
 
 class Refund(Base):
-    """Money that we owe for one payment, until the gateway confirms that it was returned."""
+    """The amount owed for one payment, until the gateway confirms that it was returned."""
 
     __tablename__ = "refund"
     __table_args__ = (

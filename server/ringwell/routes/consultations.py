@@ -81,7 +81,7 @@ def close_consultation(consultation_id: uuid.UUID) -> ConsultationDetail:
 @blueprint.response(204)
 def mark_consultation_read(consultation_id: uuid.UUID) -> None:
     """Record that the patient has seen the replies and prescriptions so far."""
-    consultation_messages.mark_read(get_owned(Consultation, consultation_id))
+    consultation_messages.mark_updates_read(get_owned(Consultation, consultation_id))
 
 
 @blueprint.get("/consultations/<uuid:consultation_id>/messages")

@@ -15,6 +15,7 @@ FIELD_MESSAGES = {
     "null": "Please enter the {label}.",
     "invalid": "The {label} is not valid. Please check it.",
     "invalid_uuid": "The {label} is not valid. Please check it.",
+    "unknown": "The {label} must be one of: {{choices}}.",
 }
 
 

@@ -3,6 +3,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, post_load, validate, validates_schema
 
 from ringwell.models.drug import MAX_PRICE, MAX_STOCK, Availability
+from ringwell.pagination import INVALID_CURSOR
 from ringwell.schemas.base import PageQuerySchema, RequestSchema, ResponseSchema
 from ringwell.schemas.fields import CleanText
 
@@ -46,9 +47,7 @@ class DrugSearchQuerySchema(PageQuerySchema):
     category = CleanText(max_length=300, allow_empty=True, load_default="")
     cursor = fields.String(
         load_default=None,
-        validate=validate.Regexp(
-            r"[0-9]{0,7}\Z", error="This list has changed. Please refresh it."
-        ),
+        validate=validate.Regexp(r"[0-9]{0,7}\Z", error=INVALID_CURSOR["cursor"]),
     )
 
     @post_load

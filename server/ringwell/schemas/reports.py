@@ -8,12 +8,7 @@ from ringwell.schemas.trends import StatisticsSchema
 
 
 class ReportQuerySchema(PageQuerySchema):
-    period = fields.Enum(
-        PeriodKind,
-        by_value=True,
-        load_default=None,
-        error_messages={"unknown": "The period must be one of: {choices}."},
-    )
+    period = fields.Enum(PeriodKind, by_value=True, load_default=None)
 
 
 class ReportStatisticsSchema(ResponseSchema):

@@ -20,18 +20,8 @@ class TrendKind(enum.StrEnum):
 
 
 class TrendQuerySchema(RequestSchema):
-    kind = fields.Enum(
-        TrendKind,
-        by_value=True,
-        required=True,
-        error_messages={"unknown": "The kind must be one of: {choices}."},
-    )
-    range = fields.Enum(
-        PeriodKind,
-        by_value=True,
-        required=True,
-        error_messages={"unknown": "The range must be one of: {choices}."},
-    )
+    kind = fields.Enum(TrendKind, by_value=True, required=True)
+    range = fields.Enum(PeriodKind, by_value=True, required=True)
     local_date = fields.Date(
         data_key="date",
         load_default=None,

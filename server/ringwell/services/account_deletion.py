@@ -17,7 +17,7 @@ from ringwell.services.sessions import revoke_sessions
 from ringwell.services.share_grants import delete_grants
 
 
-def check_deletable(profile: Profile) -> None:
+def check_account_deletable(profile: Profile) -> None:
     if has_order_in_transit(profile.id):
         message = "An order is on its way to you. You can delete your account once it has arrived."
         raise ApiError(409, "order_in_transit", message)
@@ -27,7 +27,7 @@ def check_deletable(profile: Profile) -> None:
 
 
 def issue_deletion_code(profile: Profile) -> None:
-    check_deletable(profile)
+    check_account_deletable(profile)
     issue_code(profile.phone, CodePurpose.DELETE_ACCOUNT)
 
 
@@ -36,7 +36,7 @@ def delete_account(profile: Profile, code: str) -> None:
     now = get_now()
     consume_code(profile.phone, code, CodePurpose.DELETE_ACCOUNT, CodePurpose.SIGN_IN)
     lock_profile(profile.id)
-    check_deletable(profile)
+    check_account_deletable(profile)
 
     revoke_sessions(AuthSession.user_id == profile.id)
     refund_waiting_consultations(profile.id, now)

@@ -1,4 +1,4 @@
-"""Tells the patient, her viewers and the care team about an alert. Nothing here commits."""
+"""Notifies the patient, her viewers and the care team of an alert. Nothing here commits."""
 
 import uuid
 from datetime import datetime, timedelta

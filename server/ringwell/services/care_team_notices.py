@@ -1,4 +1,4 @@
-"""Tells the care team of urgent and overdue work. The texts carry no health values."""
+"""Notifies the care team of urgent and overdue work. The texts carry no health values."""
 
 import uuid
 from collections.abc import Sequence

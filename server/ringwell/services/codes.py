@@ -10,6 +10,7 @@ from ringwell.config import get_settings
 from ringwell.encryption import compute_keyed_hash
 from ringwell.errors import ApiError
 from ringwell.extensions import db
+from ringwell.locks import acquire_advisory_lock
 from ringwell.models.auth import CodeFailure, CodePurpose, OneTimeCode
 from ringwell.services.sms import send_sms
 
@@ -29,7 +30,7 @@ SMS_SUFFIX = " It works for 10 minutes. Do not tell it to anyone."
 def lock_phone(phone: str) -> str:
     """Serialise code operations for `phone` until the transaction ends, and return its hash."""
     phone_hash = compute_keyed_hash(phone)
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(phone_hash, 0))))
+    acquire_advisory_lock(phone_hash)
     return phone_hash
 
 

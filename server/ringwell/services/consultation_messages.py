@@ -19,10 +19,10 @@ from ringwell.pagination import Page, PageQuery, paginate
 from ringwell.schemas.consultations import ConsultMessageSchema
 from ringwell.services.consultation_state import (
     announce_doctor_update,
-    check_red_flags,
     check_state,
     emit_change,
     lock_consultation,
+    record_red_flag,
     set_state,
 )
 from ringwell.services.events import emit_to_user
@@ -75,7 +75,7 @@ def send_message(
     return message
 
 
-def mark_read(consultation: Consultation) -> None:
+def mark_updates_read(consultation: Consultation) -> None:
     lock_consultation(consultation.id).unread_since = None
     db.session.commit()
 
@@ -115,6 +115,6 @@ def _record_doctor_reply(consultation: Consultation, now: datetime) -> None:
 
 def _record_patient_message(consultation: Consultation, text: str) -> None:
     consultation.needs_reply = True
-    check_red_flags(consultation, text)
+    record_red_flag(consultation, text)
     if consultation.is_urgent:
         emit_change(consultation)

@@ -1,12 +1,10 @@
-"""Locks a consultation, changes its state, and tells the patient's phones."""
+"""Locks a consultation, changes its state, and notifies the patient's phones."""
 
 import uuid
 from datetime import datetime
 
-from sqlalchemy import select
-
-from ringwell.errors import ApiError, NotFoundError
-from ringwell.extensions import db
+from ringwell.errors import ApiError
+from ringwell.locks import lock_row
 from ringwell.models.consultation import Consultation, ConsultationState
 from ringwell.services.events import emit_to_user
 from ringwell.services.manager_threads import report_urgent_complaint
@@ -26,15 +24,7 @@ STATE_CONFLICT_MESSAGES = {
 
 
 def lock_consultation(consultation_id: uuid.UUID) -> Consultation:
-    consultation = db.session.scalar(
-        select(Consultation)
-        .filter_by(id=consultation_id)
-        .with_for_update(of=Consultation, key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    if consultation is None:
-        raise NotFoundError
-    return consultation
+    return lock_row(Consultation, consultation_id)
 
 
 def check_state(consultation: Consultation, *allowed_states: ConsultationState) -> None:
@@ -50,7 +40,7 @@ def set_state(consultation: Consultation, state: ConsultationState, now: datetim
     emit_change(consultation)
 
 
-def check_red_flags(consultation: Consultation, text: str) -> None:
+def record_red_flag(consultation: Consultation, text: str) -> None:
     """Mark the consultation urgent if the patient's `text` has red-flag wording."""
     red_flag = detect_red_flag(text)
     if red_flag is not None:

@@ -16,10 +16,10 @@ from ringwell.models.medical_record import MedicalRecord
 from ringwell.models.payment import Payment, Refund
 from ringwell.pagination import Page, PageQuery, paginate
 from ringwell.services.consultation_state import (
-    check_red_flags,
     check_state,
     lock_consultation,
     notify_patient,
+    record_red_flag,
     set_state,
 )
 from ringwell.services.doctors import check_doctor_available, get_doctor
@@ -41,7 +41,7 @@ class ConsultationRequest:
 
 @dataclass(frozen=True)
 class ConsultationDetail:
-    """A consultation with what only the services can work out. Other attributes are its own."""
+    """A consultation with its derived fields. Other attributes are read from `consultation`."""
 
     consultation: Consultation
     pending_payment: Payment | None
@@ -175,5 +175,5 @@ def _build_consultation(
         fee=doctor.fee,
         opened_at=now,
     )
-    check_red_flags(consultation, request.complaint)
+    record_red_flag(consultation, request.complaint)
     return consultation

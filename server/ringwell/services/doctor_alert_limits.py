@@ -11,7 +11,7 @@ from ringwell.services.notifications import notify_user
 
 
 def set_limits_in_consultation(consultation: Consultation, **limits: int) -> AlertLimits:
-    """Replace the limits during an active consultation, audit that, and tell the patient."""
+    """Replace the limits during an active consultation, audit that, and notify the patient."""
     check_state(lock_consultation(consultation.id), ConsultationState.ACTIVE)
     user_id, doctor = consultation.user_id, consultation.doctor
     alert_limits = set_alert_limits(user_id, doctor.staff_member, **limits)

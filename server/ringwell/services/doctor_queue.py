@@ -4,7 +4,7 @@ import uuid
 
 from sqlalchemy import Select, select
 
-from ringwell.errors import NotFoundError
+from ringwell.errors import NotFoundError, require_found
 from ringwell.extensions import db
 from ringwell.models.consultation import OPEN_STATES, Consultation, ConsultationState
 from ringwell.models.prescription import Prescription
@@ -13,29 +13,28 @@ from ringwell.pagination import Page, PageQuery, paginate
 READABLE_STATES = (*OPEN_STATES, ConsultationState.CLOSED)
 
 
-def select_readable(doctor_id: uuid.UUID) -> Select[Consultation]:
+def select_readable_consultations(doctor_id: uuid.UUID) -> Select[Consultation]:
     return select(Consultation).where(
         Consultation.doctor_id == doctor_id, Consultation.state.in_(READABLE_STATES)
     )
 
 
-def list_queue(doctor_id: uuid.UUID, query: PageQuery) -> Page[Consultation]:
+def list_open_consultations(doctor_id: uuid.UUID, query: PageQuery) -> Page[Consultation]:
     """Return the open consultations: urgent ones first, then oldest first."""
-    statement = select_readable(doctor_id).where(Consultation.state.in_(OPEN_STATES))
+    statement = select_readable_consultations(doctor_id).where(Consultation.state.in_(OPEN_STATES))
     sort_columns = (Consultation.is_routine, Consultation.opened_at, Consultation.id)
     return paginate(statement, query, sort_columns, is_descending=False)
 
 
-def list_closed(doctor_id: uuid.UUID, query: PageQuery) -> Page[Consultation]:
-    statement = select_readable(doctor_id).filter_by(state=ConsultationState.CLOSED)
+def list_closed_consultations(doctor_id: uuid.UUID, query: PageQuery) -> Page[Consultation]:
+    statement = select_readable_consultations(doctor_id).filter_by(state=ConsultationState.CLOSED)
     return paginate(statement, query, (Consultation.opened_at, Consultation.id))
 
 
 def get_consultation(doctor_id: uuid.UUID, consultation_id: uuid.UUID) -> Consultation:
-    consultation = db.session.scalar(select_readable(doctor_id).filter_by(id=consultation_id))
-    if consultation is None:
-        raise NotFoundError
-    return consultation
+    return require_found(
+        db.session.scalar(select_readable_consultations(doctor_id).filter_by(id=consultation_id))
+    )
 
 
 def get_prescription(doctor_id: uuid.UUID, prescription_id: uuid.UUID) -> Prescription:

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
 
-from ringwell.errors import ApiError, NotFoundError
+from ringwell.errors import ApiError, require_found
 from ringwell.extensions import db
 from ringwell.models.doctor import ConditionArea, Doctor
 from ringwell.models.staff import StaffMember
@@ -35,10 +35,7 @@ def find_doctor(doctor_id: uuid.UUID) -> Doctor | None:
 
 
 def get_doctor(doctor_id: uuid.UUID) -> Doctor:
-    doctor = find_doctor(doctor_id)
-    if doctor is None:
-        raise NotFoundError
-    return doctor
+    return require_found(find_doctor(doctor_id))
 
 
 def check_doctor_available(doctor: Doctor) -> None:

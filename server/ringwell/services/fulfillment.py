@@ -36,7 +36,7 @@ class DispensingRecord:
     shared_ingredients: list[SharedIngredient]
 
 
-def list_queue(state: OrderState | None, query: PageQuery) -> Page[Order]:
+def list_open_orders(state: OrderState | None, query: PageQuery) -> Page[Order]:
     """Return the open orders, or those in `state`, the first paid first."""
     states = [state] if state else OPEN_STATES
     statement = select(Order).options(lazyload(Order.items)).where(Order.state.in_(states))
@@ -61,7 +61,7 @@ def read_dispensing_record(order_id: uuid.UUID) -> DispensingRecord:
 
 
 def pack_order(order_id: uuid.UUID, now: datetime) -> Order:
-    order = _lock_for_change(order_id, (OrderState.PAID,))
+    order = _lock_order_for_change(order_id, (OrderState.PAID,))
     _refuse_revoked_prescription(order)
     set_order_state(order, OrderState.PACKED, now)
     db.session.commit()
@@ -69,7 +69,7 @@ def pack_order(order_id: uuid.UUID, now: datetime) -> Order:
 
 
 def ship_order(order_id: uuid.UUID, now: datetime) -> Order:
-    order = _lock_for_change(order_id, (OrderState.PACKED,))
+    order = _lock_order_for_change(order_id, (OrderState.PACKED,))
     _refuse_revoked_prescription(order)
     set_order_state(order, OrderState.SHIPPED, now)
     _notify_patient(order, "Your order is on its way", "It has left the pharmacy.")
@@ -78,7 +78,7 @@ def ship_order(order_id: uuid.UUID, now: datetime) -> Order:
 
 
 def deliver_order(order_id: uuid.UUID, now: datetime) -> Order:
-    order = _lock_for_change(order_id, (OrderState.SHIPPED,))
+    order = _lock_order_for_change(order_id, (OrderState.SHIPPED,))
     set_order_state(order, OrderState.DELIVERED, now)
     top_up_supplies(order, now)
     _notify_patient(order, "Your order has arrived", "Open Ringwell to set your dose reminders.")
@@ -88,7 +88,7 @@ def deliver_order(order_id: uuid.UUID, now: datetime) -> Order:
 
 def refund_order(order_id: uuid.UUID, reason: str, now: datetime) -> Order:
     """Cancel an undelivered order. The patient reads `reason`."""
-    order = _lock_for_change(order_id, OPEN_STATES)
+    order = _lock_order_for_change(order_id, OPEN_STATES)
     close_order(order, now)
     order.cancellation_reason = reason
     _notify_patient(order, "Your order was cancelled", "You get a full refund. Tap to see why.")
@@ -103,7 +103,7 @@ def _get_paid_order(order_id: uuid.UUID) -> Order:
     return order
 
 
-def _lock_for_change(order_id: uuid.UUID, expected_states: tuple[OrderState, ...]) -> Order:
+def _lock_order_for_change(order_id: uuid.UUID, expected_states: tuple[OrderState, ...]) -> Order:
     order = lock_order_with_owner(_get_paid_order(order_id))
     if order.state not in expected_states:
         message = f"This order is {order.state}. It must be {' or '.join(expected_states)}."

@@ -1,4 +1,4 @@
-"""The Home payloads. Each area adds one key here and one field to the schema."""
+"""The Home payloads of a patient and of her viewers."""
 
 from datetime import datetime
 from typing import Any

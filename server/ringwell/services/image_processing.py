@@ -76,7 +76,7 @@ def _decode_image(content: bytes) -> Image.Image:
             raise Image.DecompressionBombError(f"pixel_count {pixel_count} > {MAX_PIXEL_COUNT}")
         source.thumbnail(FULL_SIZE)
         upright = ImageOps.exif_transpose(source).convert("RGBA")
-    # A new image inherits no EXIF, XMP or comment, and gives transparent pixels a white ground.
+    # A new image inherits no EXIF, XMP or comment, and gives transparent pixels a white background.
     flattened = Image.new("RGB", upright.size, "white")
     flattened.paste(upright, mask=upright)
     return flattened

@@ -5,7 +5,7 @@ from typing import Any, TypeVar, cast
 
 from sqlalchemy import bindparam, select
 
-from ringwell.errors import NotFoundError
+from ringwell.errors import require_found
 from ringwell.extensions import db
 from ringwell.models.audit import AuditAction, AuditResource
 from ringwell.models.base import OwnedMixin
@@ -19,10 +19,7 @@ SELECT_PATIENT = select(Profile).where(Profile.id == bindparam("patient_id"))
 
 
 def _get_patient(patient_id: uuid.UUID) -> Profile:
-    patient = db.session.scalar(SELECT_PATIENT, {"patient_id": patient_id})
-    if patient is None:
-        raise NotFoundError
-    return patient
+    return require_found(db.session.scalar(SELECT_PATIENT, {"patient_id": patient_id}))
 
 
 def get_patient_for_read(patient_id: uuid.UUID, resource: AuditResource) -> Profile:
@@ -41,9 +38,7 @@ def get_patient_for_change(patient_id: uuid.UUID, resource: AuditResource) -> Pr
 def get_resource_for_read(
     model: type[Resource], resource_id: uuid.UUID, resource: AuditResource
 ) -> Resource:
-    row = db.session.get(model, resource_id)
-    if row is None:
-        raise NotFoundError
+    row = require_found(db.session.get(model, resource_id))
     record_read(row.user_id, resource, resource_id)
     return row
 
@@ -56,9 +51,7 @@ def get_resource_for_change(
     for_update: bool = True,
 ) -> Resource:
     """Return the row. The audit entry is committed with the caller's change."""
-    row = db.session.get(model, resource_id, with_for_update=for_update or None)
-    if row is None:
-        raise NotFoundError
+    row = require_found(db.session.get(model, resource_id, with_for_update=for_update or None))
     add_audit_entry(row.user_id, AuditAction.CHANGE, resource, resource_id)
     return row
 

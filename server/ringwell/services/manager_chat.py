@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, exists, func, select
 
 from ringwell.clock import get_now
 from ringwell.config import get_settings
-from ringwell.errors import ApiError, NotFoundError
+from ringwell.errors import ApiError, require_found
 from ringwell.extensions import db
 from ringwell.jobs import enqueue_task
 from ringwell.models.manager_chat import ManagerMessage, ManagerSender, ManagerThread
@@ -57,10 +57,9 @@ def get_chat_status(user_id: uuid.UUID) -> dict[str, Any]:
 
 
 def _get_message_time(user_id: uuid.UUID, message_id: uuid.UUID) -> datetime:
-    at = db.session.scalar(select(ManagerMessage.at).filter_by(id=message_id, user_id=user_id))
-    if at is None:
-        raise NotFoundError
-    return at
+    return require_found(
+        db.session.scalar(select(ManagerMessage.at).filter_by(id=message_id, user_id=user_id))
+    )
 
 
 def mark_messages_read(user_id: uuid.UUID, message_id: uuid.UUID) -> None:

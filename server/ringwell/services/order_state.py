@@ -1,11 +1,9 @@
-"""Locks an order, changes its state, and returns what it holds."""
+"""Locks an order, changes its state, and releases its reservation."""
 
 import uuid
 from datetime import datetime
 
-from sqlalchemy import select
-
-from ringwell.extensions import db
+from ringwell.locks import lock_row
 from ringwell.models.order import Order, OrderState
 from ringwell.services.catalog.drugs import load_drugs
 from ringwell.services.events import emit_to_user
@@ -21,13 +19,8 @@ _TIMESTAMP_ATTRIBUTES = {
 
 
 def lock_order(order_id: uuid.UUID) -> Order:
-    """Return the freshly read, locked order. Lock its owner's profile first."""
-    return db.session.scalars(
-        select(Order)
-        .filter_by(id=order_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    ).one()
+    """Return the reloaded, locked order. Lock its owner's profile first."""
+    return lock_row(Order, order_id)
 
 
 def set_order_state(order: Order, state: OrderState, now: datetime) -> None:
@@ -39,7 +32,7 @@ def set_order_state(order: Order, state: OrderState, now: datetime) -> None:
 
 
 def release_reservation(order: Order) -> None:
-    """Give back the prescription quantities, and the stock unless it has left the pharmacy."""
+    """Release the prescription quantities, and the stock unless it has left the pharmacy."""
     if not order.is_reserved:
         return
     order.is_reserved = False

@@ -64,7 +64,7 @@ def cancel_order(order: Order, now: datetime) -> Order:
 
 
 def close_order(order: Order, now: datetime) -> None:
-    """End the locked order and give back its money and reservation. Does not commit."""
+    """End the locked order and refund its payment and release its reservation. Does not commit."""
     if order.state is OrderState.UNPAID:
         abandon_pending_payment(order.id)
         set_order_state(order, OrderState.CANCELLED, now)

@@ -34,7 +34,7 @@ def lock_payment(payment_id: UUID) -> Payment:
 
 
 def settle_payment(payment_id: UUID, charge: Charge, now: datetime) -> None:
-    """Bring the payment in line with `charge`, and commit."""
+    """Apply the status of `charge` to the payment, and commit."""
     payment = lock_payment(payment_id)
     is_pending = payment.state is PaymentState.PENDING
 

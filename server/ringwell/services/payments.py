@@ -8,7 +8,7 @@ import structlog
 from sqlalchemy import exists, func, select, update
 
 from ringwell.config import get_settings
-from ringwell.errors import NotFoundError
+from ringwell.errors import require_found
 from ringwell.extensions import db
 from ringwell.gateways import get_gateways
 from ringwell.gateways.payment import ChargeRequest, PaymentGatewayError
@@ -71,10 +71,9 @@ def create_payment(
 
 
 def get_payment(user_id: UUID, payment_id: UUID) -> Payment:
-    payment = db.session.scalar(select(Payment).filter_by(id=payment_id, user_id=user_id))
-    if payment is None:
-        raise NotFoundError
-    return payment
+    return require_found(
+        db.session.scalar(select(Payment).filter_by(id=payment_id, user_id=user_id))
+    )
 
 
 def find_pending_payment(payable_id: UUID) -> Payment | None:

@@ -8,6 +8,7 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, func, select
 
 from ringwell.extensions import db
+from ringwell.locks import lock_row
 from ringwell.models.drug import Drug
 from ringwell.models.order import Order, OrderItem
 from ringwell.models.prescription import JOIN_DOCTOR_AND_ITEMS, Prescription, PrescriptionItem
@@ -63,13 +64,8 @@ def compute_balances(prescriptions: Sequence[Prescription]) -> list[Prescription
 
 
 def lock_prescription(prescription_id: uuid.UUID) -> Prescription:
-    """Return the freshly read prescription, locked against a revocation and other orders."""
-    return db.session.scalars(
-        select(Prescription)
-        .filter_by(id=prescription_id)
-        .with_for_update(of=Prescription, key_share=True)
-        .execution_options(populate_existing=True)
-    ).one()
+    """Return the reloaded prescription, locked against a revocation and other orders."""
+    return lock_row(Prescription, prescription_id)
 
 
 def list_usable_prescriptions(user_id: uuid.UUID, now: datetime) -> list[PrescriptionBalance]:

@@ -5,8 +5,8 @@ from typing import Any
 
 from sqlalchemy import select
 
-from ringwell.errors import NotFoundError
 from ringwell.extensions import db
+from ringwell.locks import lock_row
 from ringwell.models.profile import Consent, Profile
 from ringwell.services.credits import grant_signup_credits
 
@@ -16,13 +16,7 @@ def find_profile(phone: str) -> Profile | None:
 
 
 def lock_profile(user_id: uuid.UUID) -> Profile:
-    """Return the freshly read profile, locked FOR NO KEY UPDATE until the transaction ends."""
-    profile = db.session.get(
-        Profile, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    if profile is None:
-        raise NotFoundError
-    return profile
+    return lock_row(Profile, user_id)
 
 
 def create_profile(phone: str) -> Profile:

@@ -7,7 +7,7 @@ from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import DateTime, Integer, bindparam, func, update
 
-from ringwell.errors import NotFoundError
+from ringwell.errors import require_found
 from ringwell.extensions import db
 from ringwell.models.alert import Alert
 from ringwell.models.alert_limits import AlertLimits
@@ -131,9 +131,7 @@ def _record_sync(
         "oldest_at": min((reading.start_at for reading in readings), default=None),
         "newest_at": max((reading.end_at for reading in readings), default=None),
     }
-    device = db.session.connection().execute(RECORD_SYNC, parameters).one_or_none()
-    if device is None:
-        raise NotFoundError
+    device = require_found(db.session.connection().execute(RECORD_SYNC, parameters).one_or_none())
     is_fresh = device.last_reading_at and now - device.last_reading_at < NO_DATA_THRESHOLD
     if device.has_no_data_alert and is_fresh:
         resolve_no_data_alert(user_id, batch.device_id)

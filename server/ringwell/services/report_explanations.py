@@ -52,7 +52,7 @@ def _explain_report(report: Report, now: datetime) -> None:
     should_retry = ai_text is None and attempt_count < len(RETRY_DELAYS)
     db.session.execute(
         update(Report)
-        # A report that was rebuilt or explained in the meantime is left alone.
+        # A report that was rebuilt or explained in the meantime is not changed.
         .where(
             Report.id == report.id,
             Report.stats == report.stats,

@@ -1,6 +1,6 @@
 """Creates the reports that are due, and rebuilds those whose data has changed.
 
-An upload only records its earliest timestamp on the device row, so it never waits for a report.
+An upload only records its earliest timestamp on the device row, so it computes no report.
 """
 
 import uuid

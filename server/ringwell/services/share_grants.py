@@ -1,4 +1,4 @@
-"""The life of a share grant: invite, acceptance, change of scopes, expiry and revocation."""
+"""The life cycle of a share grant: invite, acceptance, change of scopes, expiry and revocation."""
 
 import uuid
 from collections.abc import Collection
@@ -34,7 +34,7 @@ def sort_scopes(scopes: Collection[Scope]) -> list[str]:
 
 
 def announce_grant_change(grant: ShareGrant) -> None:
-    """Tell both sides' phones to drop and refetch what depends on `grant`."""
+    """Make both accounts' phones discard and refetch what depends on `grant`."""
     for user_id in (grant.owner_id, grant.viewer_id):
         if user_id is not None:
             emit_to_user(user_id, "grant:changed", {"ownerId": str(grant.owner_id)})
@@ -143,7 +143,7 @@ def revoke_grant(owner_id: uuid.UUID, grant_id: uuid.UUID) -> None:
 
 
 def leave_grant(grant: ShareGrant, viewer: Profile) -> None:
-    """Revoke `grant` for its viewer, and tell the owner, who may rely on being followed."""
+    """Revoke `grant` for its viewer, and notify the owner, who may rely on being followed."""
     notify_user(
         grant.owner_id,
         kind="grant_left",

@@ -1,15 +1,18 @@
 """Instants as patients read them."""
 
-from datetime import datetime
+from datetime import datetime, time
 from zoneinfo import ZoneInfo
 
 DAY_NAMES_BY_OFFSET = {-1: "yesterday", 0: "today", 1: "tomorrow"}
 
 
-def format_clock_time(instant: datetime, zone: ZoneInfo) -> str:
+def format_time(local: time) -> str:
     """Return, for example, "3:05 am"."""
-    local = instant.astimezone(zone)
     return f"{local.hour % 12 or 12}:{local:%M} {'am' if local.hour < 12 else 'pm'}"
+
+
+def format_clock_time(instant: datetime, zone: ZoneInfo) -> str:
+    return format_time(instant.astimezone(zone).time())
 
 
 def format_day_and_time(instant: datetime, zone: ZoneInfo, now: datetime) -> str:

@@ -14,6 +14,7 @@ from ringwell.models.profile import Profile
 from ringwell.models.reading import Reading, ReadingKind
 from ringwell.schemas.vitals import ValueStatus
 from ringwell.services.devices import find_paired_device
+from ringwell.services.episode_detection import build_episode_rules
 from ringwell.services.sleep import SleepPeriod, list_sleep_periods
 from ringwell.usual_sleep import USUAL_SLEEP_WINDOW, UsualSleep, compute_usual_sleep
 
@@ -77,7 +78,7 @@ class Vitals:
 
 def get_vitals(profile: Profile, limits: AlertLimits, now: datetime) -> Vitals:
     latest_values = get_latest_values(profile.id, limits)
-    _fill_sparklines(profile.id, latest_values, now)
+    _populate_sparklines(profile.id, latest_values, now)
 
     today = get_local_date(now, profile.time_zone)
     first_date = today - USUAL_SLEEP_WINDOW
@@ -107,14 +108,15 @@ def get_latest_values(user_id: uuid.UUID, limits: AlertLimits) -> dict[ReadingKi
 def get_value_status(
     kind: ReadingKind, value: float, is_active: bool | None, limits: AlertLimits
 ) -> ValueStatus:
-    if value < (limits.hr_low if kind == ReadingKind.HR else limits.spo2_low):
-        return ValueStatus.LOW
-    if kind == ReadingKind.HR and value > limits.hr_high:
-        return ValueStatus.ACTIVE if is_active else ValueStatus.HIGH
+    for rule in build_episode_rules(limits)[kind]:
+        if rule.is_beyond_limit(value, is_active):
+            return ValueStatus.LOW if rule.is_lower_limit else ValueStatus.HIGH
+        if rule.is_beyond_limit(value, is_active=False):
+            return ValueStatus.ACTIVE
     return ValueStatus.IN_RANGE
 
 
-def _fill_sparklines(
+def _populate_sparklines(
     user_id: uuid.UUID, latest_values: dict[ReadingKind, LatestValue], now: datetime
 ) -> None:
     since = now - timedelta(hours=SPARKLINE_HOUR_COUNT)

@@ -24,9 +24,9 @@ class WorkingHours:
     def get_next_duty_start(self, now: datetime) -> datetime:
         """Return `now` during a shift, otherwise the start of the next shift."""
         day = now.astimezone(self.time_zone).date()
-        while day.isoweekday() not in self.weekdays or now >= self._to_utc(day, self.end_hour):
+        while day.isoweekday() not in self.weekdays or now >= self._get_instant(day, self.end_hour):
             day += timedelta(days=1)
-        return max(now, self._to_utc(day, self.start_hour))
+        return max(now, self._get_instant(day, self.start_hour))
 
     def compute_reply_deadline(self, sent_at: datetime) -> datetime:
         """Return the time by which staff answer a message sent at `sent_at`.
@@ -38,7 +38,7 @@ class WorkingHours:
         cursor = sent_at
         while True:
             day = cursor.astimezone(self.time_zone).date()
-            day_end = self._to_utc(day, 24)
+            day_end = self._get_instant(day, 24)
             if day.isoweekday() in self.weekdays:
                 if cursor + remaining <= day_end:
                     break
@@ -49,7 +49,7 @@ class WorkingHours:
             return deadline
         return self.get_next_duty_start(deadline) + timedelta(hours=1)
 
-    def _to_utc(self, day: date, hour: int) -> datetime:
+    def _get_instant(self, day: date, hour: int) -> datetime:
         midnight = datetime.combine(day, time(), self.time_zone)
         return (midnight + timedelta(hours=hour)).astimezone(UTC)
 

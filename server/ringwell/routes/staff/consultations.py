@@ -34,7 +34,7 @@ blueprint = Blueprint("staff_consultations", __name__, url_prefix="/staff")
 require_doctor = require_staff(StaffRole.DOCTOR)
 
 
-def read_consultation(consultation_id: uuid.UUID) -> Consultation:
+def get_consultation_for_read(consultation_id: uuid.UUID) -> Consultation:
     consultation = doctor_queue.get_consultation(get_current_staff().id, consultation_id)
     record_read(consultation.user_id, AuditResource.CONSULTATION, consultation.id)
     return consultation
@@ -44,13 +44,13 @@ def audit_change(user_id: uuid.UUID, consultation_id: uuid.UUID) -> None:
     add_audit_entry(user_id, AuditAction.CHANGE, AuditResource.CONSULTATION, consultation_id)
 
 
-def get_consultation_to_change(consultation_id: uuid.UUID) -> Consultation:
+def get_consultation_for_change(consultation_id: uuid.UUID) -> Consultation:
     consultation = doctor_queue.get_consultation(get_current_staff().id, consultation_id)
     audit_change(consultation.user_id, consultation.id)
     return consultation
 
 
-def get_prescription_to_change(prescription_id: uuid.UUID) -> Prescription:
+def get_prescription_for_change(prescription_id: uuid.UUID) -> Prescription:
     prescription = doctor_queue.get_prescription(get_current_staff().id, prescription_id)
     audit_change(prescription.user_id, prescription.consultation_id)
     return prescription
@@ -73,7 +73,11 @@ def update_doctor(body: dict[str, bool]) -> Doctor:
 @blueprint.response(200, create_page_schema(DoctorQueueItemSchema))
 def list_doctor_queue(query: dict[str, Any]) -> Page[Consultation]:
     """List open consultations, urgent and oldest first; or closed ones, newest first."""
-    list_page = doctor_queue.list_closed if query["is_closed"] else doctor_queue.list_queue
+    list_page = (
+        doctor_queue.list_closed_consultations
+        if query["is_closed"]
+        else doctor_queue.list_open_consultations
+    )
     page = list_page(get_current_staff().id, cast(PageQuery, query))
     record_list_read([item.user_id for item in page.items], AuditResource.CONSULTATION)
     return page
@@ -84,7 +88,7 @@ def list_doctor_queue(query: dict[str, Any]) -> Page[Consultation]:
 @blueprint.response(200, DoctorConsultationSchema)
 def get_doctor_consultation(consultation_id: uuid.UUID) -> Consultation:
     """Return the complaint, the attached records and the prescriptions."""
-    return read_consultation(consultation_id)
+    return get_consultation_for_read(consultation_id)
 
 
 @blueprint.get("/consultations/<uuid:consultation_id>/messages")
@@ -93,7 +97,7 @@ def get_doctor_consultation(consultation_id: uuid.UUID) -> Consultation:
 @blueprint.response(200, create_page_schema(ConsultMessageSchema))
 def list_doctor_messages(query: PageQuery, consultation_id: uuid.UUID) -> Page[ConsultMessage]:
     """List the messages, newest first."""
-    return consultation_messages.list_messages(read_consultation(consultation_id), query)
+    return consultation_messages.list_messages(get_consultation_for_read(consultation_id), query)
 
 
 @blueprint.post("/consultations/<uuid:consultation_id>/messages")
@@ -102,7 +106,7 @@ def list_doctor_messages(query: PageQuery, consultation_id: uuid.UUID) -> Page[C
 @blueprint.response(201, ConsultMessageSchema)
 def send_doctor_reply(body: dict[str, Any], consultation_id: uuid.UUID) -> ConsultMessage:
     """Reply to the patient. The first reply makes the consultation active."""
-    consultation = get_consultation_to_change(consultation_id)
+    consultation = get_consultation_for_change(consultation_id)
     message_id = body.get("id") or uuid.uuid4()
     return consultation_messages.send_message(
         consultation, ConsultSender.DOCTOR, message_id, body["text"]
@@ -114,7 +118,7 @@ def send_doctor_reply(body: dict[str, Any], consultation_id: uuid.UUID) -> Consu
 @blueprint.response(200, DoctorQueueItemSchema)
 def close_doctor_consultation(consultation_id: uuid.UUID) -> Consultation:
     """Close an active consultation."""
-    consultation = get_consultation_to_change(consultation_id)
+    consultation = get_consultation_for_change(consultation_id)
     consultations.close_consultation(consultation, get_now(), by_doctor=True)
     return consultation
 
@@ -128,7 +132,7 @@ def issue_prescription(
     body: dict[str, Any], headers: dict[str, Any], consultation_id: uuid.UUID
 ) -> Prescription:
     """Issue a prescription during an active consultation. It expires after three days."""
-    consultation = get_consultation_to_change(consultation_id)
+    consultation = get_consultation_for_change(consultation_id)
     return prescriptions.issue_prescription(
         consultation, body["items"], headers["idempotency_key"], get_now()
     )
@@ -138,8 +142,8 @@ def issue_prescription(
 @require_doctor
 @blueprint.response(200, PrescriptionSchema)
 def revoke_prescription(prescription_id: uuid.UUID) -> Prescription:
-    """Revoke a prescription, which blocks ordering and packing, and tell the patient."""
-    prescription = get_prescription_to_change(prescription_id)
+    """Revoke a prescription, which blocks ordering and packing, and notify the patient."""
+    prescription = get_prescription_for_change(prescription_id)
     prescriptions.revoke_prescription(prescription, get_now())
     return prescription
 
@@ -149,5 +153,5 @@ def revoke_prescription(prescription_id: uuid.UUID) -> Prescription:
 @blueprint.response(201, PrescriptionSchema)
 def reissue_prescription(prescription_id: uuid.UUID) -> Prescription:
     """Issue a copy of an unused, expired prescription, without a fee."""
-    prescription = get_prescription_to_change(prescription_id)
+    prescription = get_prescription_for_change(prescription_id)
     return prescriptions.reissue_prescription(prescription, get_now())

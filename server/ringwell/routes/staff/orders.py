@@ -27,7 +27,7 @@ require_pharmacist = require_staff(StaffRole.PHARMACIST)
 def list_order_queue(query: dict[str, Any]) -> Page[Order]:
     """List the paid, packed and shipped orders, the first paid first."""
     page_query = PageQuery(cursor=query["cursor"], limit=query["limit"])
-    return fulfillment.list_queue(query["state"], page_query)
+    return fulfillment.list_open_orders(query["state"], page_query)
 
 
 @blueprint.get("/orders/<uuid:order_id>")

@@ -7,7 +7,7 @@ from typing import Any
 
 from sqlalchemy import select
 
-from ringwell.errors import InvalidInputError, NotFoundError
+from ringwell.errors import InvalidInputError, require_found
 from ringwell.extensions import db
 from ringwell.models.drug import MAX_STOCK, Drug
 from ringwell.models.drug_index import DrugCategory
@@ -15,10 +15,7 @@ from ringwell.services.catalog.tokens import parse_amounts
 
 
 def get_drug(drug_id: uuid.UUID) -> Drug:
-    drug = db.session.get(Drug, drug_id)
-    if drug is None:
-        raise NotFoundError
-    return drug
+    return require_found(db.session.get(Drug, drug_id))
 
 
 def load_drugs(
@@ -56,9 +53,7 @@ def list_categories() -> Sequence[DrugCategory]:
 
 def update_drug(drug_id: uuid.UUID, changes: dict[str, Any]) -> Drug:
     """Apply `price`, and `stock` or `stock_delta`, from `changes`."""
-    drug = load_drugs([drug_id], for_update=True).get(drug_id)
-    if drug is None:
-        raise NotFoundError
+    drug = require_found(load_drugs([drug_id], for_update=True).get(drug_id))
     stock = changes.get("stock", drug.stock) + changes.get("stock_delta", 0)
     if not 0 <= stock <= MAX_STOCK:
         message = f"The stock is {drug.stock}, and must stay from 0 to {MAX_STOCK}."

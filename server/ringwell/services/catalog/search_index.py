@@ -63,7 +63,7 @@ def analyze_catalog() -> None:
 
 def _load_products() -> Sequence[Any]:
     """Return one pack of each product: one that is for sale, if there is any."""
-    is_withheld = (Drug.is_controlled | Drug.price.is_(None)).label("is_withheld")
+    is_not_for_sale = (Drug.is_controlled | Drug.price.is_(None)).label("is_not_for_sale")
     statement = (
         select(
             Drug.product_key,
@@ -75,10 +75,10 @@ def _load_products() -> Sequence[Any]:
             Drug.route,
             Drug.category,
             Drug.active_ingredients,
-            is_withheld,
+            is_not_for_sale,
         )
         .ext(distinct_on(Drug.product_key))
-        .order_by(Drug.product_key, is_withheld, Drug.sku)
+        .order_by(Drug.product_key, is_not_for_sale, Drug.sku)
     )
     return db.session.execute(statement).all()
 
@@ -87,7 +87,7 @@ def _get_sort_key(product: Any) -> tuple[Any, ...]:
     """Order equally good matches: the plain generic tablet first, by rising strength."""
     return (
         len(product.active_ingredients),
-        product.is_withheld,
+        product.is_not_for_sale,
         product.brand_name is not None,
         product.name.casefold().split()[0],
         not product.dosage_form.startswith(("tablet", "capsule")),

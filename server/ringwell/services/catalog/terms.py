@@ -62,8 +62,8 @@ def resolve_terms(words: list[str]) -> list[Term]:
     if not unknown_words:
         return terms
     similar_words = _load_similar_words(unknown_words)
-    repairs = {word: _repair_word(word, vocabulary, similar_words) for word in unknown_words}
-    return [repaired for term in terms for repaired in repairs.get(term.typed_word) or [term]]
+    corrections = {word: _correct_word(word, vocabulary, similar_words) for word in unknown_words}
+    return [corrected for term in terms for corrected in corrections.get(term.typed_word) or [term]]
 
 
 def _load_known_words(words: list[str]) -> dict[str, int]:
@@ -117,7 +117,7 @@ def _match_word(word: str, vocabulary: dict[str, int]) -> Term:
     return Term(word, candidates, sum(vocabulary[known] for known in candidates))
 
 
-def _repair_word(
+def _correct_word(
     word: str, vocabulary: dict[str, int], similar_words: dict[str, int]
 ) -> list[Term]:
     """Return the nearest spelling of `word`, or its two parts, as in "insulinglargine"."""

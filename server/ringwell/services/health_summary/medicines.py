@@ -1,13 +1,15 @@
 """Current medicines, and how many of their doses the patient marked as taken."""
 
 import calendar
-from datetime import date, datetime, time
+from datetime import date, datetime
 
+from ringwell.gateways.wording import format_count
 from ringwell.models.medication import DoseStatus, DoseUnit, Medication, MedicationState
 from ringwell.models.profile import Profile
 from ringwell.services.health_summary.document import Entry, Section
 from ringwell.services.medications.queries import list_current_medications, list_dose_records
 from ringwell.services.medications.schedules import get_wall_clock, iterate_due_doses
+from ringwell.services.time_wording import format_time
 
 IRREGULAR_UNIT_NAMES = {DoseUnit.MILLILITRE: ("mL", "mL"), DoseUnit.PATCH: ("patch", "patches")}
 
@@ -39,8 +41,8 @@ def build_medicines_section(profile: Profile, first_date: date, now: datetime) -
 def _describe_doses(statuses: list[DoseStatus], dose_count: int) -> str | None:
     if dose_count == 0:
         return None
-    noun = "dose" if dose_count == 1 else "doses"
-    text = f"{statuses.count(DoseStatus.TAKEN)} of {dose_count} {noun} marked as taken"
+    taken_count = statuses.count(DoseStatus.TAKEN)
+    text = f"{taken_count} of {format_count(dose_count, 'dose')} marked as taken"
     skipped_count = statuses.count(DoseStatus.SKIPPED)
     return f"{text}, {skipped_count} skipped" if skipped_count else text
 
@@ -52,13 +54,9 @@ def _describe_schedule(medication: Medication) -> str:
     unit = medication.unit
     singular, plural = IRREGULAR_UNIT_NAMES.get(unit, (unit.value, f"{unit.value}s"))
     text = ", ".join(
-        f"{dose.units:g} {singular if dose.units == 1 else plural} at {_format_time(dose.time)}"
+        f"{dose.units:g} {singular if dose.units == 1 else plural} at {format_time(dose.time)}"
         for dose in schedule.dose_times
     )
     if len(schedule.weekdays) == len(calendar.day_name):
         return text
     return f"{text}, on {', '.join(calendar.day_name[day - 1] for day in schedule.weekdays)}"
-
-
-def _format_time(dose_time: time) -> str:
-    return f"{dose_time:%I:%M %p}".lstrip("0").lower()
