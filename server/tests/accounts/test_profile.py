@@ -6,13 +6,13 @@ from tests.support.clients import create_client
 from tests.support.database import count_rows
 
 
-def test_update_is_stored(client):
+def test_display_mode_change_is_stored(client):
     client.patch("/me", json={"displayMode": "large"})
 
     assert client.get("/me").json["displayMode"] == "large"
 
 
-def test_name_loses_stray_whitespace(client):
+def test_whitespace_in_a_name_is_collapsed(client):
     assert client.patch("/me", json={"name": "  Ruth \n Adler "}).json["name"] == "Ruth Adler"
 
 

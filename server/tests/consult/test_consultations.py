@@ -9,7 +9,7 @@ from tests.factories.accounts import ProfileFactory
 from tests.factories.care import MedicalRecordFactory
 from tests.factories.consult import ConsultationFactory, DoctorFactory
 from tests.support.clients import create_client
-from tests.support.database import count_rows, record_statements
+from tests.support.database import count_rows, count_statements
 
 
 @pytest.fixture
@@ -28,10 +28,15 @@ def test_doctors_of_an_area_are_listed_online_first(client):
     assert [item["id"] for item in items] == [str(online_doctor.id), str(offline_doctor.id)]
 
 
-def test_disabled_doctor_is_neither_listed_nor_bookable(client, doctor, open_consultation):
+def test_disabled_doctor_is_not_listed(client, doctor):
     set_staff_enabled(doctor.staff_member, False)
 
     assert client.get("/doctors").json["items"] == []
+
+
+def test_disabled_doctor_cannot_be_consulted(doctor, open_consultation):
+    set_staff_enabled(doctor.staff_member, False)
+
     assert open_consultation().json["code"] == "doctor_unavailable"
 
 
@@ -52,7 +57,7 @@ def test_another_persons_record_cannot_be_attached(open_consultation):
 
 
 @pytest.mark.parametrize("fields", [{"fee": 1}, {"complaint": "  "}, {"complaint": "a" * 2001}])
-def test_invalid_request_is_refused(open_consultation, fields):
+def test_client_fee_or_unusable_complaint_is_refused(open_consultation, fields):
     assert open_consultation(**fields).status_code == 422
 
 
@@ -80,16 +85,12 @@ def test_list_separates_ongoing_and_past(client, create_consultation, is_ongoing
 
 
 def test_list_statement_count_does_not_grow(client, patient):
-    def count_statements():
-        with record_statements() as statements:
-            client.get("/consultations")
-        return len(statements)
-
     ConsultationFactory(user_id=patient.id)
-    initial_count = count_statements()
+    initial_count = count_statements(client, "/consultations")
+
     ConsultationFactory.create_batch(5, user_id=patient.id)
 
-    assert count_statements() == initial_count
+    assert count_statements(client, "/consultations") == initial_count
 
 
 @pytest.mark.parametrize(
@@ -103,7 +104,9 @@ def test_list_statement_count_does_not_grow(client, patient):
         ("active", "close", 200, "closed"),
     ],
 )
-def test_patient_transitions(client, create_consultation, state, action, status, final_state):
+def test_patient_cancels_or_closes_only_in_the_allowed_states(
+    client, create_consultation, state, action, status, final_state
+):
     consultation = create_consultation(state)
 
     assert client.post(f"/consultations/{consultation.id}/{action}").status_code == status

@@ -82,7 +82,7 @@ def test_drug_cannot_be_listed_twice(create_consultation, prescribe):
     assert response.json["message"] == "List each medicine once."
 
 
-def test_revoking_tells_the_patient_once(client, doctor_client, create_prescription):
+def test_revoking_notifies_the_patient_once(client, doctor_client, create_prescription):
     prescription = create_prescription()
 
     for _ in range(2):

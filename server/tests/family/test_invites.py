@@ -57,7 +57,7 @@ def test_signed_in_viewer_accepts_by_opening_the_app(client):
     assert list_states(client) == ["accepted"]
 
 
-def test_owner_is_told_who_accepted(client, sign_in_viewer):
+def test_owner_is_notified_of_who_accepted(client, sign_in_viewer):
     send_invite(client)
 
     sign_in_viewer()

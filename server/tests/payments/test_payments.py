@@ -23,7 +23,7 @@ def test_credits_cover_at_most_half_of_the_price(client, patient, fee, credits_u
     assert patient.credit_balance == 100 - credits_used
 
 
-def test_successful_payment_makes_the_consultation_wait(client, consultation, gateways):
+def test_successful_payment_sets_the_consultation_to_waiting(client, consultation, gateways):
     payment = send_payment(client, consultation).json
 
     assert consultation.state is ConsultationState.WAITING
@@ -31,7 +31,7 @@ def test_successful_payment_makes_the_consultation_wait(client, consultation, ga
     assert gateways.payment.compute_net_amount() == 1700
 
 
-def test_payment_without_credits_leaves_the_ledger_alone(client, patient, consultation):
+def test_payment_without_credits_adds_no_ledger_entry(client, patient, consultation):
     assert send_payment(client, consultation, apply_credits=False).json["amount"] == 1800
     assert list_ledger_deltas(patient) == [100]
 

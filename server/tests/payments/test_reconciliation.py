@@ -96,7 +96,7 @@ def test_charge_that_never_arrived_is_released_and_not_resumed(client, consultat
     assert gateways.payment.charges == {}
 
 
-def test_reading_a_payment_picks_up_its_completed_checkout(client, pending_payment, gateways):
+def test_reading_a_payment_applies_its_completed_checkout(client, pending_payment, gateways):
     gateways.payment.complete_charge(pending_payment.id, GatewayStatus.SUCCEEDED)
 
     assert client.get(f"/payments/{pending_payment.id}").json["state"] == "succeeded"

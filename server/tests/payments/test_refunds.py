@@ -38,7 +38,7 @@ def test_24_hours_count_from_the_payment(client, patient):
     assert consultation.state is ConsultationState.WAITING
 
 
-def test_patient_is_told_of_the_automatic_refund(client, waiting):
+def test_patient_is_notified_of_the_automatic_refund(client, waiting):
     run_job("refund_unanswered_consultations", get_now() + timedelta(days=1))
 
     (notification,) = client.get("/notifications").json["items"]

@@ -84,7 +84,7 @@ def test_deletion_closes_the_sockets_of_other_phones(client, patient, delete_acc
     assert not socket.is_connected()
 
 
-def test_deletion_tells_an_open_viewer(client, patient, delete_account):
+def test_deletion_emits_grant_changed_to_a_connected_viewer(client, patient, delete_account):
     expected_event = {"ownerId": str(patient.id)}
     socket = connect_socket(create_client(ShareGrantFactory(owner=patient).viewer).token)
 
@@ -127,7 +127,7 @@ def test_waiting_consultation_is_refunded(client, patient, gateways, delete_acco
 
 
 @pytest.mark.parametrize("state", [OrderState.PACKED, OrderState.SHIPPED])
-def test_order_on_its_way_blocks_deletion(client, patient, gateways, state):
+def test_order_in_transit_blocks_deletion(client, patient, gateways, state):
     client.post("/me/deletion-code")
     OrderFactory(user_id=patient.id, state=state)
 

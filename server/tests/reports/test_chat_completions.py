@@ -85,7 +85,7 @@ def test_reasoning_is_not_part_of_the_text(respond_with, completion):
         (401, "Unauthorized"),
     ],
 )
-def test_error_status_raises(respond_with, status, error):
+def test_error_status_raises_a_gateway_error(respond_with, status, error):
     with pytest.raises(AiGatewayError, match=f"status {status}"):
         respond_with({"error": error}, status).explain_report(FACTS)
 

@@ -7,7 +7,7 @@ from ringwell.services.alert_limits import set_alert_limits
 from tests.factories.accounts import ProfileFactory, StaffMemberFactory
 from tests.reports.support import DAY, NOW, get_extremes, get_trend, parse_instant
 from tests.support.clients import create_client
-from tests.support.database import record_statements
+from tests.support.database import count_statements
 from tests.support.readings import HOUR, MINUTE, RingClient, build_reading, build_series
 
 
@@ -121,14 +121,11 @@ def test_a_reading_two_hours_in_the_future_is_not_charted(client, ring):
 
 def test_statement_count_does_not_grow_with_the_history(client, ring):
     ring.upload_series("hr", [70], NOW - HOUR)
-    with record_statements() as short_history_statements:
-        get_trend(client, "hr", "month")
+    initial_count = count_statements(client, "/trends?kind=hr&range=month")
+
     ring.upload_series("hr", [70] * 400, NOW - 40 * DAY, timedelta(hours=2))
 
-    with record_statements() as long_history_statements:
-        get_trend(client, "hr", "month")
-
-    assert len(long_history_statements) == len(short_history_statements)
+    assert count_statements(client, "/trends?kind=hr&range=month") == initial_count
 
 
 @pytest.mark.parametrize(

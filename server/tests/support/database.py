@@ -41,3 +41,10 @@ def record_statements():
         yield statements
     finally:
         event.remove(db.engine, "before_cursor_execute", record_statement)
+
+
+def count_statements(client, path):
+    """Return how many SQL statements a successful GET of `path` executes."""
+    with record_statements() as statements:
+        assert client.get(path).status_code == 200
+    return len(statements)

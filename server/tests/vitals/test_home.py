@@ -3,7 +3,7 @@ import pytest
 from dev.seeds.vitals import seed_low_oxygen_alert, seed_readings
 from ringwell.extensions import db
 from tests.support.clients import create_client
-from tests.support.database import record_statements
+from tests.support.database import count_statements
 from tests.support.readings import HOUR, MINUTE, NOW, RingClient, build_reading, build_sleep
 
 MIDNIGHT = NOW - 14 * HOUR
@@ -93,7 +93,7 @@ def test_last_night_follows_the_patients_time_zone(patient, ring, time_zone, is_
     assert (ring.get_vitals()["lastNight"] is not None) == is_today
 
 
-def test_the_seeds_fill_home_and_raise_only_the_oxygen_alert(client, patient):
+def test_the_seeds_populate_home_and_raise_only_the_oxygen_alert(client, patient):
     seed_readings(patient)
     seed_low_oxygen_alert(patient)
 
@@ -113,11 +113,8 @@ def test_home_and_the_sleep_trend_agree_on_usual_sleep(client, patient):
 
 
 def test_the_statement_count_does_not_grow_with_history(client, ring):
-    with record_statements() as statements_without_history:
-        client.get("/home")
+    initial_count = count_statements(client, "/home")
+
     ring.upload_series("hr", [72] * 500, NOW - 500 * HOUR, HOUR)
 
-    with record_statements() as statements_with_history:
-        client.get("/home")
-
-    assert len(statements_with_history) == len(statements_without_history)
+    assert count_statements(client, "/home") == initial_count

@@ -32,7 +32,7 @@ def test_the_shared_home_has_only_the_fields_of_its_scopes(patient, scopes, expe
 
 
 @pytest.mark.parametrize(("scopes", "expected_count"), [(["alerts"], 1), (["vitals"], 0)])
-def test_only_a_viewer_with_the_alerts_scope_is_told(patient, ring, scopes, expected_count):
+def test_only_a_viewer_with_the_alerts_scope_is_notified(patient, ring, scopes, expected_count):
     viewer_client = create_viewer_client(patient, scopes)
     socket = connect_socket(viewer_client.token)
 
@@ -100,7 +100,7 @@ def test_an_acknowledgement_reaches_the_viewer_live(ring, viewer_client):
     assert [alert["state"] for alert in list_events(socket, "alert:updated")] == ["acknowledged"]
 
 
-def test_a_viewer_who_joined_after_the_notification_is_not_listed_as_told(
+def test_a_viewer_who_joined_after_the_notification_is_not_listed_as_notified(
     client, patient, low_oxygen_alert
 ):
     ShareGrantFactory(owner=patient)
