@@ -49,6 +49,7 @@ export const usePricedCart = lines => {
       0,
     ),
     prescription: preview?.prescription,
+    allergyMatches: preview?.allergyMatches ?? [],
     sharedIngredients: preview?.sharedIngredients ?? [],
     isChecked: Boolean(preview) && !previewQuery.isPlaceholderData,
   };

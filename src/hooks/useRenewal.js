@@ -1,13 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useDispatch } from 'react-redux';
 import { fetchRenewal } from '../api/medications';
-import { cartFilled } from '../store/cartSlice';
+import { cartFilled, selectCartLines } from '../store/cartSlice';
 import { useOpenRoute } from './useOpenRoute';
 import { useServices } from './useServices';
 
 const ROUTES_BY_KIND = {
   ordered: ({ orderId }) => ['OrderStatus', { orderId }],
-  cart: () => ['Checkout'],
   consulting: ({ consultationId }) => ['Consultation', { consultationId }],
   consultation: ({ doctorId, complaint }) => [
     'NewConsultation',
@@ -19,11 +17,20 @@ const ROUTES_BY_KIND = {
 
 /** Returns the `renewal` for labelling, and a mutation that asks again and opens the next step. */
 export const useRenewal = medication => {
-  const { http, queryClient } = useServices();
-  const dispatch = useDispatch();
+  const { http, queryClient, store } = useServices();
   const openRoute = useOpenRoute();
   const queryKey = ['medications', 'renewal', medication.id];
   const requestRenewal = () => fetchRenewal(http, medication.id);
+
+  const openCheckout = ({ drug, qty }) => {
+    const excludedDrugIds = selectCartLines(store.getState())
+      .map(line => line.drug.id)
+      .filter(drugId => drugId !== drug.id);
+    store.dispatch(cartFilled([{ drug, qty }]));
+    // Checkout opens on top, so Pay is the next tap and Back leads to the cart.
+    openRoute('Cart');
+    openRoute('Checkout', { excludedDrugIds });
+  };
 
   const { data: renewal } = useQuery({ queryKey, queryFn: requestRenewal });
   const renewMutation = useMutation({
@@ -31,11 +38,10 @@ export const useRenewal = medication => {
     onSuccess: current => {
       queryClient.setQueryData(queryKey, current);
       if (current.kind === 'cart') {
-        dispatch(cartFilled([{ drug: current.drug, qty: current.qty }]));
-        // Checkout opens on top, so Pay is the next tap and Back leads to the cart.
-        openRoute('Cart');
+        openCheckout(current);
+      } else {
+        openRoute(...ROUTES_BY_KIND[current.kind](current, medication));
       }
-      openRoute(...ROUTES_BY_KIND[current.kind](current, medication));
     },
   });
   return { renewal, renewMutation };

@@ -28,7 +28,7 @@ blueprint = Blueprint("orders", __name__)
 @blueprint.response(200, CheckoutPreviewSchema)
 def preview_checkout(cart: dict[str, Any]) -> checkout.CheckoutPreview:
     """Price a cart, choose its prescription, and name what blocks it. Nothing is stored."""
-    return checkout.preview_checkout(get_current_profile().id, cart, get_now())
+    return checkout.preview_checkout(get_current_profile(), cart, get_now())
 
 
 @blueprint.post("/orders")

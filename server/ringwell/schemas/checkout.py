@@ -73,6 +73,12 @@ class SharedIngredientSchema(ResponseSchema):
     current_medicine_names = fields.List(fields.String())
 
 
+class AllergyMatchSchema(ResponseSchema):
+    allergy = fields.String(metadata={"description": "As the patient recorded it"})
+    ingredient = fields.String()
+    item_name = fields.String()
+
+
 class PreviewLineSchema(ResponseSchema):
     drug = fields.Nested(DrugSchema)
     qty = fields.Integer()
@@ -91,6 +97,9 @@ class PrescriptionReferenceSchema(ResponseSchema):
 class CheckoutPreviewSchema(ResponseSchema):
     items = fields.Nested(PreviewLineSchema, many=True)
     blocks = fields.Nested(BlockSchema, many=True)
+    allergy_matches = fields.Nested(
+        AllergyMatchSchema, many=True, metadata={"description": "By name only, so not exhaustive"}
+    )
     shared_ingredients = fields.Nested(SharedIngredientSchema, many=True)
     prescription = fields.Nested(PrescriptionReferenceSchema, allow_none=True)
     subtotal = fields.Integer()

@@ -14,6 +14,8 @@ from ringwell.models.address import ADDRESS_FIELD_NAMES, Address
 from ringwell.models.drug import Drug
 from ringwell.models.order import MAX_SUBTOTAL, Order, OrderAddress, OrderItem
 from ringwell.models.prescription import Prescription
+from ringwell.models.profile import Profile
+from ringwell.services.allergy_matches import AllergyMatch, find_allergy_matches
 from ringwell.services.cart_rules import Block, CartLine, CartReview, review_cart
 from ringwell.services.catalog.drugs import load_drugs
 from ringwell.services.idempotency import create_once
@@ -40,13 +42,15 @@ class PreviewLine:
 class CheckoutPreview:
     items: list[PreviewLine]
     blocks: list[Block]
+    allergy_matches: list[AllergyMatch]
     shared_ingredients: list[SharedIngredient]
     prescription: Prescription | None
     subtotal: int
 
 
-def preview_checkout(user_id: uuid.UUID, request: dict[str, Any], now: datetime) -> CheckoutPreview:
-    review = _review_request(user_id, request, now)
+def preview_checkout(profile: Profile, request: dict[str, Any], now: datetime) -> CheckoutPreview:
+    review = _review_request(profile.id, request, now)
+    drugs = [line.drug for line in review.lines]
     seen_prices = {item["drug_id"]: item.get("seen_price") for item in request["items"]}
     balance = review.prescription
 
@@ -62,9 +66,8 @@ def preview_checkout(user_id: uuid.UUID, request: dict[str, Any], now: datetime)
     return CheckoutPreview(
         items=[build_line(line) for line in review.lines],
         blocks=review.blocks,
-        shared_ingredients=find_shared_ingredients(
-            [line.drug for line in review.lines], list_current_medicines(user_id)
-        ),
+        allergy_matches=find_allergy_matches(drugs, profile.allergies),
+        shared_ingredients=find_shared_ingredients(drugs, list_current_medicines(profile.id)),
         prescription=balance.prescription if balance else None,
         subtotal=review.subtotal,
     )

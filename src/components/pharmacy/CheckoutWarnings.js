@@ -15,10 +15,23 @@ const describeSharedIngredient = ({
 };
 
 /** What the patient should know before paying. None of it blocks the order. */
-const CheckoutWarnings = ({ lines, sharedIngredients }) => {
+const CheckoutWarnings = ({
+  lines,
+  allergyMatches = [],
+  sharedIngredients = [],
+}) => {
   const formatMoney = useFormatMoney();
   return (
     <>
+      {allergyMatches.map(({ allergy, ingredient, itemName }) => (
+        <Notice
+          key={[allergy, ingredient, itemName].join()}
+          tone="danger"
+          role="alert"
+          title={`Check your allergy: ${allergy}`}
+          message={`${itemName} contains ${ingredient}, which may cause the same reaction. Ask your doctor or a pharmacist before you take it.`}
+        />
+      ))}
       {sharedIngredients.map(shared => (
         <Notice
           key={shared.ingredient}

@@ -90,7 +90,7 @@ const AddressFormScreen = ({ navigation, route }) => {
     const { id: addressId } = await save.mutateAsync(values);
     showToast('Address saved');
     if (returnTo) {
-      navigation.popTo(returnTo, { addressId });
+      navigation.popTo(returnTo, { addressId }, { merge: true });
     } else {
       navigation.goBack();
     }

@@ -76,7 +76,7 @@ const CartScreen = ({ navigation, route }) => {
           />
         </Notice>
       )}
-      <CheckoutWarnings lines={lines} sharedIngredients={[]} />
+      <CheckoutWarnings lines={lines} />
       {lines.map(renderLine)}
       {lines.length === 0 && !pendingQuery && <EmptyCart />}
       {savedLines.length > 0 && <SectionTitle>Saved for later</SectionTitle>}

@@ -14,6 +14,7 @@ import AddressPicker from '../../components/pharmacy/AddressPicker';
 import BlockCard from '../../components/pharmacy/BlockCard';
 import CheckoutWarnings from '../../components/pharmacy/CheckoutWarnings';
 import EmptyCart from '../../components/pharmacy/EmptyCart';
+import ExcludedLinesNotice from '../../components/pharmacy/ExcludedLinesNotice';
 import LineRow from '../../components/pharmacy/LineRow';
 import { formatValidity } from '../../content/pharmacy';
 import { useAddresses } from '../../hooks/useAddresses';
@@ -41,12 +42,16 @@ const PreviewError = ({ query }) => (
   </Notice>
 );
 
+/** Orders the cart, except for the lines in `params.excludedDrugIds`. */
 const CheckoutScreen = ({ navigation, route }) => {
-  const { timeZone } = useProfile();
-  const cart = usePricedCart(useSelector(selectCartLines));
+  const { addressId, excludedDrugIds = [] } = route.params ?? {};
+  const { allergies, timeZone } = useProfile();
+  const cartLines = useSelector(selectCartLines);
+  const isExcluded = ({ drug }) => excludedDrugIds.includes(drug.id);
+  const cart = usePricedCart(cartLines.filter(line => !isExcluded(line)));
   const addressQuery = useAddresses();
   const address =
-    addressQuery.data?.find(({ id }) => id === route.params?.addressId) ??
+    addressQuery.data?.find(({ id }) => id === addressId) ??
     addressQuery.data?.[0];
 
   const payment = useCheckoutPayment({
@@ -58,11 +63,17 @@ const CheckoutScreen = ({ navigation, route }) => {
     },
   });
 
+  const excludedLinesNotice = cartLines.some(isExcluded) && (
+    <ExcludedLinesNotice
+      lines={cartLines.filter(isExcluded)}
+      disabled={payment.isSubmitting}
+      onInclude={() => navigation.setParams({ excludedDrugIds: [] })}
+    />
+  );
+
   if (cart.lines.length === 0) {
     return (
-      <Screen title="Checkout">
-        <EmptyCart />
-      </Screen>
+      <Screen title="Checkout">{excludedLinesNotice || <EmptyCart />}</Screen>
     );
   }
 
@@ -101,6 +112,7 @@ const CheckoutScreen = ({ navigation, route }) => {
       ))}
       <CheckoutWarnings
         lines={cart.lines}
+        allergyMatches={cart.allergyMatches}
         sharedIngredients={cart.sharedIngredients}
       />
       {addressQuery.data ? (
@@ -108,7 +120,7 @@ const CheckoutScreen = ({ navigation, route }) => {
           addresses={addressQuery.data}
           address={address}
           disabled={payment.isSubmitting}
-          onSelect={addressId => navigation.setParams({ addressId })}
+          onSelect={id => navigation.setParams({ addressId: id })}
         />
       ) : (
         <QueryState
@@ -129,7 +141,14 @@ const CheckoutScreen = ({ navigation, route }) => {
           </LineRow>
         ))}
       </RowGroup>
+      {excludedLinesNotice}
       <PaymentSummary payment={payment} priceLabel="Medicines" />
+      {allergies.length > 0 && (
+        <AppText variant="caption" align="center">
+          Our allergy check only compares names, and can miss one. Always read
+          the label.
+        </AppText>
+      )}
     </Screen>
   );
 };

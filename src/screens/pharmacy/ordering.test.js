@@ -30,8 +30,9 @@ const buildBlock = fields => ({
 });
 
 /** Renders with two packs of aspirin in the cart, and `pendingOrder` as the order made from it. */
-const renderWithCart = (Component, { pendingOrder, ...state } = {}) =>
+const renderWithCart = (Component, { pendingOrder, profile, ...state } = {}) =>
   renderScreen(Component, {
+    profile,
     setUp: ({ api, services: { store } }) => {
       Object.assign(
         api.state,
@@ -147,6 +148,31 @@ describe('Checkout', () => {
     ).toBeVisible();
   });
 
+  test('an allergy match is named and leaves Pay enabled', async () => {
+    const match = {
+      allergy: 'Ibuprofen',
+      ingredient: 'aspirin',
+      itemName: 'Aspirin 81 mg',
+    };
+
+    await renderWithCart(CheckoutScreen, {
+      checkoutPreview: { allergyMatches: [match] },
+    });
+
+    expect(
+      await screen.findByText('Check your allergy: Ibuprofen'),
+    ).toBeVisible();
+    expect(await findPayButton()).toBeEnabled();
+  });
+
+  test('without an allergy match, the limits of the check are stated', async () => {
+    await renderWithCart(CheckoutScreen, {
+      profile: { allergies: ['Latex'] },
+    });
+
+    expect(await screen.findByText(/can miss one/)).toBeVisible();
+  });
+
   test('a cart whose payment is pending opens that order instead of a second one', async () => {
     const pendingOrder = buildOrder({
       state: 'unpaid',
@@ -161,6 +187,45 @@ describe('Checkout', () => {
     await waitFor(() =>
       expect(getOpenedRoute()?.params).toEqual({ orderId: pendingOrder.id }),
     );
+  });
+});
+
+describe('Checkout with excludedDrugIds', () => {
+  const tylenol = buildDrug({ displayName: 'Tylenol 500 mg', price: 1000 });
+
+  const renderRenewal = () =>
+    renderScreen(CheckoutScreen, {
+      params: { excludedDrugIds: [tylenol.id] },
+      setUp: ({ api, services: { store } }) => {
+        const drugs = [tylenol, aspirin];
+        Object.assign(api.state, { drugs, addresses: [buildAddress()] });
+        store.dispatch(cartFilled(drugs.map(drug => ({ drug, qty: 1 }))));
+      },
+    });
+
+  test('an excluded line is not ordered', async () => {
+    const { api, getOpenedRoute, user } = await renderRenewal();
+
+    await user.press(
+      await screen.findByRole('button', { name: 'Pay $2.60', disabled: false }),
+    );
+
+    await waitFor(() => expect(getOpenedRoute()?.name).toBe('OrderStatus'));
+    expect(api.findRequests('POST', '/orders')[0].body.items).toEqual([
+      { drugId: aspirin.id, qty: 1 },
+    ]);
+  });
+
+  test('an excluded line can be added to the order', async () => {
+    const { user } = await renderRenewal();
+
+    await user.press(
+      await screen.findByRole('button', { name: 'Add to this order' }),
+    );
+
+    expect(
+      await screen.findByRole('button', { name: 'Pay $12.60' }),
+    ).toBeVisible();
   });
 });
 

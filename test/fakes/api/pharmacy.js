@@ -144,6 +144,7 @@ const registerOrderRoutes = api => {
       isPrescribed: false,
     })),
     blocks: [],
+    allergyMatches: [],
     sharedIngredients: [],
     prescription: null,
     subtotal: 0,

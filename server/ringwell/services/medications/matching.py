@@ -43,7 +43,7 @@ def find_ingredients(name: str) -> list[str]:
     known_ingredients = {name for ingredients in ingredient_lists for name in ingredients}
     ingredients = [phrase for phrase in phrases if phrase in known_ingredients]
     if not any(ingredient.split()[0] == words[0] for ingredient in ingredients):
-        ingredients += _find_brand_ingredients(words)
+        ingredients += find_brand_ingredients(words)
     return list(dict.fromkeys(ingredients)) or [" ".join(typed_words)]
 
 
@@ -53,7 +53,8 @@ def _get_catalog_spelling(term: Term) -> str:
     return term.candidates[0] if is_unambiguous else term.typed_word
 
 
-def _find_brand_ingredients(words: list[str]) -> list[str]:
+def find_brand_ingredients(words: list[str]) -> list[str]:
+    """Return the ingredients of the brand that `words` spell, else of one with their first word."""
     brand_name = func.lower(Drug.brand_name)
     ingredients = db.session.scalar(
         select(Drug.active_ingredients)
