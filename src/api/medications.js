@@ -18,15 +18,15 @@ export const putMedicationState = async (http, medicationId, state) =>
   (await http.put(`/medications/${medicationId}/state`, { state })).data;
 
 /** @returns {Promise<Medication>} */
-export const putMedicationSupply = async (http, medicationId, supplyUnits) =>
-  (await http.put(`/medications/${medicationId}/supply`, { supplyUnits })).data;
+export const putMedicationSupply = async (http, medicationId, body) =>
+  (await http.put(`/medications/${medicationId}/supply`, body)).data;
 
 /** @returns {Promise<DoseRecord>} The stored record, which is another phone's if that one is later. */
 export const putDoseRecord = async (
   http,
-  { medicationId, doseTimeId, date, status, recordedAt },
+  { medicationId, doseTimeId, date, status, recordedAt, takenAt },
 ) => {
-  const body = { doseTimeId, date, status, recordedAt };
+  const body = { doseTimeId, date, status, recordedAt, takenAt };
   return (await http.put(`/medications/${medicationId}/dose-record`, body))
     .data;
 };

@@ -129,6 +129,17 @@ export const formatDueTime = (dose, now) => {
     : `was due at ${formatDoseTime(dose.time)}`;
 };
 
+/** Formats as "40 minutes", "12 hours" or "7 days". */
+export const formatInterval = minutes => {
+  const hourCount = Math.round(minutes / 60);
+  if (minutes < 60) {
+    return formatCount(Math.max(Math.round(minutes), 1), 'minute');
+  }
+  return hourCount < 48
+    ? formatCount(hourCount, 'hour')
+    : formatCount(Math.round(hourCount / 24), 'day');
+};
+
 /** Formats as "Runs out on Sunday". The supply is an estimate, so a past date says "may". */
 export const formatRunOut = ({ runsOutOn }, now) => {
   const dayOffset = getDayOffset(runsOutOn, undefined, now);

@@ -52,6 +52,12 @@ export const useMedicationsToday = () => {
   };
 };
 
+/** Returns this phone's dose records that the server refused. */
+export const useRefusedDoseRecords = () =>
+  Object.values(useSelector(selectDoseRecordsByKey)).filter(
+    ({ isRefused }) => isRefused,
+  );
+
 /** Stays idle without an `orderId` or a `prescriptionId`. */
 export const useMedicationDrafts = ({ orderId, prescriptionId }) => {
   const { http } = useServices();
@@ -105,8 +111,8 @@ export const useSetMedicationState = medicationId =>
   );
 
 export const useSetMedicationSupply = medicationId =>
-  useMedicationMutation((http, supplyUnits) =>
-    putMedicationSupply(http, medicationId, supplyUnits),
+  useMedicationMutation((http, body) =>
+    putMedicationSupply(http, medicationId, body),
   );
 
 /** Whether reminders arrive on time. It is read again on foreground. */

@@ -30,10 +30,12 @@ export const createDoseLog = ({ http, store, persistor, reportError }) => {
     /**
      * @param {import('../utils/doses').Dose} dose
      * @param {'taken'|'skipped'|'undone'} status
+     * @param {Date} [takenAt] For a dose that is logged afterwards.
      */
     recordDose: async (
       { medication, doseTimeId, date, time, units },
       status,
+      takenAt,
     ) => {
       await enqueue(
         doseRecorded({
@@ -44,6 +46,7 @@ export const createDoseLog = ({ http, store, persistor, reportError }) => {
           units,
           status,
           recordedAt: new Date().toISOString(),
+          takenAt: takenAt?.toISOString(),
         }),
       );
       await flush();

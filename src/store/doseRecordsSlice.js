@@ -22,22 +22,33 @@ const doseRecordsSlice = createSlice({
         .forEach(([key]) => delete recordsByKey[key]);
       recordsByKey[getDoseKey(record)] = { ...record, isUnsent: true };
     },
-    /** Replaces `sent` with `stored`, or drops it when the server refused it. A newer answer stays. */
+    /**
+     * Replaces `sent` with `stored`. Without `stored`, the server refused it: it stays on this
+     * phone with `isRefused`, so that a taken dose is not offered again. A newer answer stays.
+     */
     doseRecordSettled(recordsByKey, { payload: { sent, stored } }) {
       const key = getDoseKey(sent);
-      if (!isSameAnswer(recordsByKey[key], sent)) {
-        return;
+      if (isSameAnswer(recordsByKey[key], sent)) {
+        recordsByKey[key] = stored ?? {
+          ...sent,
+          isUnsent: false,
+          isRefused: true,
+        };
       }
-      if (stored) {
-        recordsByKey[key] = stored;
-      } else {
-        delete recordsByKey[key];
-      }
+    },
+    /** Clears `isRefused`. With `shouldResend`, those records are queued again. */
+    refusalsCleared(recordsByKey, { payload: { shouldResend } }) {
+      Object.values(recordsByKey)
+        .filter(({ isRefused }) => isRefused)
+        .forEach(record =>
+          Object.assign(record, { isRefused: false, isUnsent: shouldResend }),
+        );
     },
   },
 });
 
-export const { doseRecorded, doseRecordSettled } = doseRecordsSlice.actions;
+export const { doseRecorded, doseRecordSettled, refusalsCleared } =
+  doseRecordsSlice.actions;
 export const doseRecordsReducer = doseRecordsSlice.reducer;
 
 export const selectDoseRecordsByKey = state => state.account.doseRecords;

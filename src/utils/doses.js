@@ -50,13 +50,16 @@ export const buildDosePlan = ({ items, doseRecords }, localRecordsByKey) => {
   };
 };
 
+/** Whether `date` is one of the days of `schedule`. */
+export const isScheduledOn = ({ weekdays }, date) =>
+  weekdays.includes(toWallClock(date).day() || WEEK_DAY_COUNT);
+
 const listDoseTimes = (medication, date, today) => {
   const schedule =
     date >= today
       ? getCurrentSchedule(medication)
       : medication.schedules.findLast(({ firstDate }) => firstDate <= date);
-  const isoWeekday = toWallClock(date).day() || 7;
-  return schedule?.isActive && schedule.weekdays.includes(isoWeekday)
+  return schedule?.isActive && isScheduledOn(schedule, date)
     ? schedule.doseTimes.filter(({ firstDate }) => firstDate <= date)
     : [];
 };

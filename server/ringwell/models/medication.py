@@ -134,3 +134,5 @@ class DoseRecord(Base):
     units: Mapped[float]
     status: Mapped[DoseStatus]
     recorded_at: Mapped[dt.datetime]
+    # Earlier than `recorded_at` for a dose that was logged afterwards.
+    taken_at: Mapped[dt.datetime | None]

@@ -4,7 +4,7 @@ import enum
 import uuid
 from datetime import datetime
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ringwell.extensions import Base
@@ -43,6 +43,8 @@ class OrderItem(Base):
     qty: Mapped[int]
     # Of one pack, when the order was created.
     price: Mapped[int]
+    # The patient included these packs in a supply count before the order was marked delivered.
+    is_counted: Mapped[bool] = mapped_column(server_default=false())
 
     drug: Mapped[Drug] = relationship(lazy="joined", innerjoin=True)
 

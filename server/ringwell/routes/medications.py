@@ -73,9 +73,8 @@ def set_medication_state(body: dict[str, Any], medication_id: uuid.UUID) -> Medi
 @blueprint.arguments(MedicationSupplySchema)
 @blueprint.response(200, MedicationSchema)
 def set_medication_supply(body: dict[str, Any], medication_id: uuid.UUID) -> MedicationView:
-    """Set the units that the patient has now."""
-    units = body["supply_units"]
-    return editing.correct_supply(get_current_profile(), medication_id, units, get_now())
+    """Set the units at home. 409 `delivery_in_transit` asks if they include a shipped order."""
+    return editing.correct_supply(get_current_profile(), medication_id, get_now(), **body)
 
 
 @blueprint.put("/medications/<uuid:medication_id>/dose-record")

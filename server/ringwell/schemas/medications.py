@@ -28,6 +28,11 @@ def create_time_field(**kwargs: Any) -> fields.Time:
     return fields.Time("%H:%M", metadata=metadata, **kwargs)
 
 
+def create_includes_delivery_field() -> fields.Boolean:
+    metadata = {"description": "The patient's answer to a 409 `delivery_in_transit`"}
+    return fields.Boolean(load_default=None, metadata=metadata)
+
+
 class DoseTimeSchema(ResponseSchema):
     id = fields.UUID()
     time = create_time_field()
@@ -76,6 +81,7 @@ class DoseRecordSchema(ResponseSchema):
     units = fields.Float()
     status = fields.Enum(DoseStatus, by_value=True)
     recorded_at = fields.DateTime()
+    taken_at = fields.DateTime(allow_none=True)
 
 
 class MedicationListSchema(ResponseSchema):
@@ -128,6 +134,7 @@ class MedicationInputSchema(MedicationUpdateSchema):
     drug_id = fields.UUID(load_default=None)
     prescription_id = fields.UUID(load_default=None)
     supply_units = fields.Float(load_default=None, validate=SUPPLY_RANGE)
+    includes_delivery = create_includes_delivery_field()
 
     @validates_schema
     def validate_name(self, body: dict[str, Any], **kwargs: Any) -> None:
@@ -141,6 +148,7 @@ class MedicationStateSchema(RequestSchema):
 
 class MedicationSupplySchema(RequestSchema):
     supply_units = fields.Float(required=True, allow_none=True, validate=SUPPLY_RANGE)
+    includes_delivery = create_includes_delivery_field()
 
 
 class DoseRecordInputSchema(RequestSchema):
@@ -148,6 +156,9 @@ class DoseRecordInputSchema(RequestSchema):
     date = fields.Date(required=True)
     status = fields.Enum(DoseStatus, by_value=True, required=True)
     recorded_at = fields.AwareDateTime(required=True)
+    taken_at = fields.AwareDateTime(
+        load_default=None, metadata={"description": "Ignored unless `status` is taken"}
+    )
 
 
 class MedicationDraftSchema(ResponseSchema):

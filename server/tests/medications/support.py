@@ -31,6 +31,10 @@ class MedicineList:
     def put_state(self, medication, state):
         return self.client.put(f"/medications/{medication['id']}/state", json={"state": state})
 
+    def put_supply(self, medication, units, **fields):
+        body = {"supplyUnits": units, **fields}
+        return self.client.put(f"/medications/{medication['id']}/supply", json=body)
+
     def put_dose_record(self, medication, status="taken", **fields):
         body = {
             "doseTimeId": list_dose_times(medication)[0]["id"],

@@ -41,6 +41,22 @@ def test_phone_with_a_fast_clock_does_not_block_later_answers(medicines, time_ma
     assert medicines.put_dose_record(medication, "skipped").json["status"] == "skipped"
 
 
+@pytest.mark.parametrize(
+    ("fields", "expected_taken_at"),
+    [
+        ({"takenAt": "2027-03-01T08:00:00Z"}, "2027-03-01T08:00:00+00:00"),
+        ({"takenAt": "2030-01-01T08:00:00Z"}, "2027-03-01T19:00:00+00:00"),
+        ({}, "2027-03-01T19:00:00+00:00"),
+        ({"status": "skipped", "takenAt": "2027-03-01T08:00:00Z"}, None),
+    ],
+)
+def test_taken_at_is_never_after_the_answer(medicines, time_machine, fields, expected_taken_at):
+    medication = medicines.add_medication()
+    time_machine.shift(timedelta(hours=12))
+
+    assert medicines.put_dose_record(medication, **fields).json["takenAt"] == expected_taken_at
+
+
 def test_dose_queued_before_a_stop_is_recorded(medicines):
     medication = medicines.add_medication()
     medicines.put_state(medication, "stopped")

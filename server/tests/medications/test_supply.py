@@ -11,11 +11,18 @@ from tests.support.clients import create_client
 from tests.support.jobs import run_job
 
 
-def deliver_order(patient, drug, attempt_count=1, **fields):
-    order = OrderFactory(user_id=patient.id, drug=drug, state=OrderState.SHIPPED, **fields)
+def ship_order(patient, drug, **fields):
+    return OrderFactory(user_id=patient.id, drug=drug, state=OrderState.SHIPPED, **fields)
+
+
+def mark_delivered(order):
     pharmacist_client = create_client(StaffMemberFactory(role=StaffRole.PHARMACIST))
-    for _ in range(attempt_count):
-        pharmacist_client.post(f"/staff/orders/{order.id}/deliver")
+    pharmacist_client.post(f"/staff/orders/{order.id}/deliver")
+
+
+def deliver_order(patient, drug, **fields):
+    order = ship_order(patient, drug, **fields)
+    mark_delivered(order)
     return order
 
 
@@ -53,10 +60,54 @@ def test_supply_counts_down_only_while_active(medicines, time_machine):
 
 def test_delivery_of_another_pack_size_tops_up_once(medicines, patient):
     medicines.add_medication(OtcDrugFactory(), supplyUnits=3)
+    order = ship_order(patient, OtcDrugFactory(pack="90 tablets"), qty=2)
 
-    deliver_order(patient, OtcDrugFactory(pack="90 tablets"), attempt_count=2, qty=2)
+    mark_delivered(order)
+    mark_delivered(order)
 
     assert get_supply(medicines) == 183
+
+
+def test_count_during_shipping_asks_whether_it_includes_the_delivery(medicines, patient):
+    drug = OtcDrugFactory()
+    medication = medicines.add_medication(drug, supplyUnits=3)
+    ship_order(patient, drug)
+
+    response = medicines.put_supply(medication, 33)
+
+    assert (response.status_code, response.json["code"]) == (409, "delivery_in_transit")
+    assert get_supply(medicines) == 3
+
+
+def test_count_of_another_medicine_during_shipping_does_not_ask(medicines, patient):
+    medication = medicines.add_medication()
+    ship_order(patient, OtcDrugFactory())
+
+    assert medicines.put_supply(medication, 33).status_code == 200
+
+
+@pytest.mark.parametrize(("includes_delivery", "expected_units"), [(True, 33), (False, 63)])
+def test_delivery_tops_up_only_a_count_that_excludes_it(
+    medicines, patient, includes_delivery, expected_units
+):
+    drug = OtcDrugFactory()
+    medication = medicines.add_medication(drug, supplyUnits=3)
+    order = ship_order(patient, drug)
+    medicines.put_supply(medication, 33, includesDelivery=includes_delivery)
+
+    mark_delivered(order)
+
+    assert get_supply(medicines) == expected_units
+
+
+def test_delivery_counted_in_a_new_medicine_is_not_added_again(medicines, patient):
+    drug = OtcDrugFactory()
+    order = ship_order(patient, drug)
+    medicines.add_medication(drug, supplyUnits=30, includesDelivery=True)
+
+    mark_delivered(order)
+
+    assert get_supply(medicines) == 30
 
 
 def test_delivery_of_another_strength_does_not_top_up(medicines, patient):
@@ -134,7 +185,7 @@ def test_low_supply_notifies_once_in_the_daytime_from_seven_days(medicines, time
 def test_low_supply_with_an_open_order_does_not_notify(medicines, patient, time_machine):
     drug = OtcDrugFactory()
     medicines.add_medication(drug, supplyUnits=2)
-    OrderFactory(user_id=patient.id, drug=drug, state=OrderState.SHIPPED)
+    ship_order(patient, drug)
     time_machine.shift(timedelta(hours=5))
 
     run_job("notify_low_supplies")

@@ -1,16 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing, useDisplay } from '../../theme';
-import { ListRow } from '../common';
+import { ListRow, StatusPill } from '../common';
 
 // A name such as "Hydrochlorothiazide" would break in the middle beside the buttons.
 const LONG_WORD_PATTERN = /\S{13}/;
 
-/** A `ListRow` whose buttons (`children`) are on its right, or under it when space is short. */
-const ActionRow = ({ children, ...rowProps }) => {
+/** A `ListRow` whose buttons (`children`) are on its right, or under it when space is short or it has a `warning`. */
+const ActionRow = ({ warning, children, ...rowProps }) => {
   const { isCompact } = useDisplay();
-  return isCompact || LONG_WORD_PATTERN.test(rowProps.title) ? (
+  return isCompact || warning || LONG_WORD_PATTERN.test(rowProps.title) ? (
     <View>
-      <ListRow {...rowProps} />
+      <ListRow {...rowProps}>
+        {warning && (
+          <StatusPill
+            tone="danger"
+            icon="alert"
+            label={warning}
+            style={styles.warning}
+          />
+        )}
+      </ListRow>
       <View style={styles.below}>{children}</View>
     </View>
   ) : (
@@ -22,6 +31,7 @@ const ActionRow = ({ children, ...rowProps }) => {
 };
 
 const styles = StyleSheet.create({
+  warning: { marginTop: spacing.xs },
   beside: { flexDirection: 'row' },
   below: {
     flexDirection: 'row',

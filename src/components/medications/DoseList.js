@@ -4,12 +4,15 @@ import {
   formatAmount,
   formatDoseTime,
   formatDueTime,
+  formatInterval,
   getDayPart,
 } from '../../content/medications';
 import { useServices } from '../../hooks/useServices';
 import { spacing, useDisplay } from '../../theme';
-import { formatSpokenDuration } from '../../utils/dates';
+import { formatSpokenDuration, getDeviceTimeZone } from '../../utils/dates';
+import { findShortInterval } from '../../utils/doseIntervals';
 import { getMinutesUntil, isSuperseded } from '../../utils/doses';
+import { toZonedInstant } from '../../utils/zonedTime';
 import {
   Button,
   ConfirmDialog,
@@ -29,7 +32,26 @@ const STATUS_PILLS = {
 const describeDose = ({ medication, time }) =>
   `${medication.name}, ${formatDoseTime(time)}`;
 
-const DoseRow = ({ dose, now, isPast, onTake, onSkip, onUndo }) => {
+/** Returns the dialog texts to show before `dose` is taken at `now`, or null when it is on time. */
+const buildTakeQuestion = (dose, records, now) => {
+  const { name } = dose.medication;
+  const shortInterval = findShortInterval(dose, records, now);
+  const minutesUntil = getMinutesUntil(dose, now);
+  if (shortInterval) {
+    return {
+      title: 'This is soon after your last dose',
+      message: `You took ${name} about ${formatInterval(shortInterval.elapsedMinutes)} ago, and your plan leaves ${formatInterval(shortInterval.plannedMinutes)} between these doses. Ask your doctor or a pharmacist before you take it.`,
+    };
+  }
+  return minutesUntil < EARLY_MINUTES
+    ? null
+    : {
+        title: 'This dose is not due yet',
+        message: `${name} is due at ${formatDoseTime(dose.time)}, in ${formatSpokenDuration(minutesUntil)}. If you mark it now, we won’t remind you then.`,
+      };
+};
+
+const DoseRow = ({ dose, records, now, isPast, onTake, onSkip, onUndo }) => {
   const { isCompact } = useDisplay();
   const { icon, tone } = getDayPart(dose.time);
   const dueTime = isPast ? formatDoseTime(dose.time) : formatDueTime(dose, now);
@@ -58,8 +80,16 @@ const DoseRow = ({ dose, now, isPast, onTake, onSkip, onUndo }) => {
   const [skipLabel, takeLabel] = isPast
     ? ['Missed', 'Took it']
     : ['Skip', 'Take'];
+  const isDue = !isPast && getMinutesUntil(dose, now) < EARLY_MINUTES;
+  const shortInterval = isDue && findShortInterval(dose, records, now);
   return (
-    <ActionRow {...rowProps}>
+    <ActionRow
+      {...rowProps}
+      warning={
+        shortInterval &&
+        `Last taken only ${formatInterval(shortInterval.elapsedMinutes)} ago`
+      }
+    >
       <Button
         compact
         variant="text"
@@ -70,11 +100,7 @@ const DoseRow = ({ dose, now, isPast, onTake, onSkip, onUndo }) => {
       />
       <Button
         compact
-        variant={
-          !isPast && getMinutesUntil(dose, now) < EARLY_MINUTES
-            ? 'dark'
-            : 'outline'
-        }
+        variant={isDue && !shortInterval ? 'dark' : 'outline'}
         label={takeLabel}
         aria-label={`${takeLabel}: ${describeDose(dose)}`}
         haptic="success"
@@ -85,16 +111,18 @@ const DoseRow = ({ dose, now, isPast, onTake, onSkip, onUndo }) => {
   );
 };
 
-/** One day's doses. Taking a dose two hours or more early asks first, and so does an undo. */
-const DoseList = ({ doses, now, isPastDay = false }) => {
+/** One day's doses. Taking a dose early or soon after the last of `records` asks first, as does an undo. */
+const DoseList = ({ doses, records, now, isPastDay = false }) => {
   const { doseLog } = useServices();
   // The question outlives `isAsking`, so that the dialog keeps its text while it fades out.
   const [question, setQuestion] = useState({});
   const [isAsking, setIsAsking] = useState(false);
 
-  const recordDose = (dose, status) => {
+  const isPast = dose => isPastDay || isSuperseded(dose, doses, now);
+
+  const recordDose = (dose, status, takenAt) => {
     setIsAsking(false);
-    doseLog.recordDose(dose, status);
+    doseLog.recordDose(dose, status, takenAt);
   };
 
   const askQuestion = nextQuestion => {
@@ -103,14 +131,18 @@ const DoseList = ({ doses, now, isPastDay = false }) => {
   };
 
   const handleTake = dose => {
-    const minutesUntil = getMinutesUntil(dose, Date.now());
-    if (minutesUntil < EARLY_MINUTES) {
+    if (isPast(dose)) {
+      const dueAt = toZonedInstant(dose.date, dose.time, getDeviceTimeZone());
+      recordDose(dose, 'taken', dueAt);
+      return;
+    }
+    const texts = buildTakeQuestion(dose, records, Date.now());
+    if (!texts) {
       recordDose(dose, 'taken');
       return;
     }
     askQuestion({
-      title: 'This dose is not due yet',
-      message: `${dose.medication.name} is due at ${formatDoseTime(dose.time)}, in ${formatSpokenDuration(minutesUntil)}. If you mark it now, we won’t remind you then.`,
+      ...texts,
       confirmLabel: 'I have taken it',
       cancelLabel: 'Not yet',
       onConfirm: () => recordDose(dose, 'taken'),
@@ -133,8 +165,9 @@ const DoseList = ({ doses, now, isPastDay = false }) => {
           <DoseRow
             key={dose.key}
             dose={dose}
+            records={records}
             now={now}
-            isPast={isPastDay || isSuperseded(dose, doses, now)}
+            isPast={isPast(dose)}
             onTake={() => handleTake(dose)}
             onSkip={() => recordDose(dose, 'skipped')}
             onUndo={() => handleUndo(dose)}

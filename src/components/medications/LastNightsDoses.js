@@ -14,7 +14,7 @@ const LastNightsDoses = ({ plan, today, now }) => {
     doses.length > 0 && (
       <>
         <SectionTitle>Last night</SectionTitle>
-        <DoseList doses={doses} now={now} isPastDay />
+        <DoseList doses={doses} records={plan.records} now={now} isPastDay />
       </>
     )
   );

@@ -1,6 +1,9 @@
 import { Fragment } from 'react';
 import { describeRevocations, describeToday } from '../../content/medications';
-import { useMedicationsToday } from '../../hooks/useMedications';
+import {
+  useMedicationsToday,
+  useRefusedDoseRecords,
+} from '../../hooks/useMedications';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { formatCount } from '../../utils/text';
 import { Divider, ListRow } from '../common';
@@ -10,8 +13,10 @@ import LowSupplyRow from './LowSupplyRow';
 const MedicineRows = () => {
   const openRoute = useOpenRoute();
   const { query, doses, lowMedications, now } = useMedicationsToday();
+  const refusedCount = useRefusedDoseRecords().length;
   const facts = [
     ...describeRevocations(query.data?.medications ?? []),
+    refusedCount > 0 && `${formatCount(refusedCount, 'dose')} not saved`,
     describeToday(doses, now),
     lowMedications.length > 0 &&
       `${formatCount(lowMedications.length, 'medicine')} running low`,

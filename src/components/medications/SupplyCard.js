@@ -1,48 +1,15 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import {
   formatAmount,
   formatDaysLeft,
   formatRunOut,
 } from '../../content/medications';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSetMedicationSupply } from '../../hooks/useMedications';
 import { isRunningLow } from '../../utils/doses';
-import { AppText, Button, Card, Sheet, showToast } from '../common';
-import { createSubmitHandler, FormError } from '../forms';
-import { parseAmount } from './medicationForm';
+import { AppText, Button, Card } from '../common';
 import RenewButton from './RenewButton';
 import SupplyBar from './SupplyBar';
-import SupplyField from './SupplyField';
-
-const SupplyForm = ({ medication, onSaved }) => {
-  const setSupply = useSetMedicationSupply(medication.id);
-  const form = useForm({
-    defaultValues: { supplyUnits: String(medication.supplyUnits ?? '') },
-  });
-  const handleSave = createSubmitHandler(form, async ({ supplyUnits }) => {
-    await setSupply.mutateAsync(parseAmount(supplyUnits));
-    showToast('Your count is saved');
-    onSaved();
-  });
-  return (
-    <>
-      <SupplyField
-        control={form.control}
-        unit={medication.unit}
-        hint="Count every pack at home. Leave it empty to stop counting."
-        autoFocus
-        selectTextOnFocus
-      />
-      <FormError control={form.control} />
-      <Button
-        label="Save count"
-        loading={form.formState.isSubmitting}
-        onPress={handleSave}
-      />
-    </>
-  );
-};
+import SupplySheet from './SupplySheet';
 
 const describeSupply = (medication, now) => {
   const { supplyUnits, unit, runsOutOn } = medication;
@@ -66,7 +33,15 @@ const describeSupply = (medication, now) => {
 const SupplyCard = ({ medication, now }) => {
   const isOnline = useIsOnline();
   const [isCounting, setIsCounting] = useState(false);
+  // The key of the sheet, so that each opening starts from the current supply.
+  const [openCount, setOpenCount] = useState(0);
   const { title, detail } = describeSupply(medication, now);
+
+  const handleCount = () => {
+    setOpenCount(openCount + 1);
+    setIsCounting(true);
+  };
+
   return (
     <Card>
       <AppText variant="heading">{title}</AppText>
@@ -86,18 +61,14 @@ const SupplyCard = ({ medication, now }) => {
             : 'Correct the count'
         }
         disabled={!isOnline}
-        onPress={() => setIsCounting(true)}
+        onPress={handleCount}
       />
-      <Sheet
+      <SupplySheet
+        key={openCount}
         visible={isCounting}
-        title={medication.name}
+        medication={medication}
         onClose={() => setIsCounting(false)}
-      >
-        <SupplyForm
-          medication={medication}
-          onSaved={() => setIsCounting(false)}
-        />
-      </Sheet>
+      />
     </Card>
   );
 };

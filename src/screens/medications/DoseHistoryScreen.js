@@ -6,6 +6,7 @@ import {
   SectionTitle,
 } from '../../components/common';
 import DoseList from '../../components/medications/DoseList';
+import RefusedDosesNotice from '../../components/medications/RefusedDosesNotice';
 import { formatTakenCount } from '../../content/medications';
 import { useMedicationsToday } from '../../hooks/useMedications';
 import { formatDay, getDayOffset, toWallClock } from '../../utils/dates';
@@ -24,6 +25,9 @@ const DoseHistoryScreen = () => {
       offlineMessage="The doses you mark are saved."
       onRefresh={query.refetch}
     >
+      {query.data && (
+        <RefusedDosesNotice medications={query.data.medications} />
+      )}
       <QueryState query={query} errorTitle="We couldn’t load your doses">
         {plan =>
           summarizeWeek(plan, today, now)
@@ -39,6 +43,7 @@ const DoseHistoryScreen = () => {
                 </SectionTitle>
                 <DoseList
                   doses={day.doses}
+                  records={plan.records}
                   now={now}
                   isPastDay={day.date < today}
                 />

@@ -16,6 +16,7 @@ import {
   TextField,
   UnsavedChangesGuard,
 } from '../../components/forms';
+import DeliveryDialog from '../../components/medications/DeliveryDialog';
 import InstructionsCard from '../../components/medications/InstructionsCard';
 import {
   buildFormValues,
@@ -36,6 +37,9 @@ const UNIT_OPTIONS = Object.entries(DOSE_UNITS).map(([value, { label }]) => ({
   label,
 }));
 
+// The 409 codes with which the server asks the patient before it saves.
+const QUESTION_CODES = ['same_ingredient', 'delivery_in_transit'];
+
 const MedicationForm = ({ title, medication, draft }) => {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -47,24 +51,25 @@ const MedicationForm = ({ title, medication, draft }) => {
   const { control, formState, setError, setValue } = form;
   const [name, unit] = useWatch({ control, name: ['name', 'unit'] });
   const [conflictingNames, setConflictingNames] = useState([]);
-  const [isAsking, setIsAsking] = useState(false);
+  // The open question's `code`, and the `answers` to the previous ones.
+  const [question, setQuestion] = useState(null);
   const source = medication ?? draft;
   const hasFieldErrors = Object.keys(formState.errors).some(
     key => key !== 'root',
   );
 
-  const submitValues = async (values, sameIngredientAction) => {
+  const submitValues = async (values, answers) => {
     const body = buildRequestBody(values, { medication, draft });
     try {
-      await saveMedication.mutateAsync({ ...body, sameIngredientAction });
+      await saveMedication.mutateAsync({ ...body, ...answers });
     } catch (error) {
-      if (error.code !== 'same_ingredient') {
+      if (!QUESTION_CODES.includes(error.code)) {
         throw error;
       }
-      setConflictingNames(error.details.medicationNames);
-      setIsAsking(true);
+      setConflictingNames(error.details?.medicationNames ?? conflictingNames);
+      setQuestion({ code: error.code, answers });
       // An error keeps the unsaved-changes guard active.
-      setError('root.sameIngredient', { type: 'server' });
+      setError('root.question', { type: 'server' });
       return;
     }
     showToast(
@@ -79,10 +84,10 @@ const MedicationForm = ({ title, medication, draft }) => {
     navigation.goBack();
   };
 
-  const saveForm = sameIngredientAction => {
-    setIsAsking(false);
+  const saveForm = answer => {
+    setQuestion(null);
     return createSubmitHandler(form, values =>
-      submitValues(values, sameIngredientAction),
+      submitValues(values, { ...question?.answers, ...answer }),
     )();
   };
 
@@ -155,11 +160,16 @@ const MedicationForm = ({ title, medication, draft }) => {
         message="Enter what your doctor or the label says. Ringwell never works out a dose for you."
       />
       <SameIngredientDialog
-        visible={isAsking}
+        visible={question?.code === 'same_ingredient'}
         name={name}
         medicationNames={conflictingNames}
-        onAnswer={saveForm}
-        onCancel={() => setIsAsking(false)}
+        onAnswer={sameIngredientAction => saveForm({ sameIngredientAction })}
+        onCancel={() => setQuestion(null)}
+      />
+      <DeliveryDialog
+        visible={question?.code === 'delivery_in_transit'}
+        onAnswer={includesDelivery => saveForm({ includesDelivery })}
+        onCancel={() => setQuestion(null)}
       />
       <UnsavedChangesGuard control={control} />
     </Screen>

@@ -17,6 +17,7 @@ import LowSupplyCard from '../../components/medications/LowSupplyCard';
 import MedicationNotices from '../../components/medications/MedicationNotices';
 import MedicationRow from '../../components/medications/MedicationRow';
 import OrderDrafts from '../../components/medications/OrderDrafts';
+import RefusedDosesNotice from '../../components/medications/RefusedDosesNotice';
 import ReminderNotices from '../../components/medications/ReminderNotices';
 import WeekCard from '../../components/medications/WeekCard';
 import { describeMedications } from '../../content/medications';
@@ -24,11 +25,11 @@ import { useMedicationsToday } from '../../hooks/useMedications';
 import { radii, useDisplay } from '../../theme';
 import { summarizeWeek } from '../../utils/doses';
 
-const TodaysDoses = ({ doses, now }) => (
+const TodaysDoses = ({ doses, records, now }) => (
   <>
     <SectionTitle>Today</SectionTitle>
     {doses.length > 0 ? (
-      <DoseList doses={doses} now={now} />
+      <DoseList doses={doses} records={records} now={now} />
     ) : (
       <RowGroup>
         <ListRow
@@ -78,13 +79,14 @@ const MedicationsScreen = ({ navigation, route }) => {
     );
     return (
       <>
+        <RefusedDosesNotice medications={plan.medications} />
         <ReminderNotices />
         {medications.map(medication => (
           <MedicationNotices key={medication.id} medication={medication} />
         ))}
         {!isCompact && weekCard}
         <LastNightsDoses plan={plan} today={today} now={now} />
-        <TodaysDoses doses={doses} now={now} />
+        <TodaysDoses doses={doses} records={plan.records} now={now} />
         {isCompact && weekCard}
         {lowMedications.length > 0 && <SectionTitle>Running low</SectionTitle>}
         {lowMedications.map(medication => (

@@ -3,6 +3,7 @@ import { buildMedication } from '../../../test/fakes/api/medications';
 import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { parseAmount } from '../../components/medications/medicationForm';
+import MedicationDetailScreen from './MedicationDetailScreen';
 import MedicationFormScreen from './MedicationFormScreen';
 import MedicationsScreen from './MedicationsScreen';
 
@@ -15,6 +16,11 @@ const listSentStatuses = api =>
   api
     .findRequests('PUT', `/medications/${MEDICATION_ID}/dose-record`)
     .map(({ body }) => body.status);
+
+const requireDeliveryAnswer = ({ body }) =>
+  body.includesDelivery === undefined
+    ? abort(409, 'delivery_in_transit', 'On its way.')
+    : buildMedication();
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 1, 8, 5) }));
 
@@ -48,6 +54,78 @@ describe('My medicines', () => {
     await user.press(await findButton('I have taken it'));
 
     await waitFor(() => expect(listSentStatuses(api)).toEqual(['taken']));
+  });
+
+  test('a dose moved from 23:30 to 00:30 asks first that night', async () => {
+    jest.setSystemTime(new Date(2027, 2, 2, 0, 30));
+    const medication = buildMedication({ times: ['00:30'] });
+    const takenAt = new Date(2027, 2, 1, 23, 30).toISOString();
+    const { api, user } = await renderScreen(MedicationsScreen, {
+      setUp: ({ api: { state } }) => {
+        state.medications = [medication];
+        state.doseRecords = [
+          {
+            medicationId: medication.id,
+            doseTimeId: medication.schedules[0].doseTimes[0].id,
+            date: '2027-03-01',
+            time: '23:30',
+            units: 1,
+            status: 'taken',
+            recordedAt: takenAt,
+            takenAt,
+          },
+        ];
+      },
+    });
+
+    await user.press(await findButton(/^Take:/));
+
+    expect(
+      await screen.findByText(
+        /about 1 hour ago, and your plan leaves 24 hours/,
+      ),
+    ).toBeOnTheScreen();
+    expect(listSentStatuses(api)).toEqual([]);
+  });
+
+  test('logging a missed dose does not delay the next one', async () => {
+    const { api, user } = await renderList({ times: ['01:00', '08:00'] });
+
+    await user.press(await findButton(/^Took it:/));
+    await user.press(await findButton(/^Take:/));
+
+    await waitFor(() =>
+      expect(listSentStatuses(api)).toEqual(['taken', 'taken']),
+    );
+  });
+
+  const takeRefusedDose = async () => {
+    const context = await renderList();
+    context.api.put('/medications/<medicationId>/dose-record', () =>
+      abort(422, 'invalid_input', 'There is no dose on that day.'),
+    );
+    await context.user.press(await findButton(/^Take:/));
+    await screen.findByText('We couldn’t save 1 dose to your account');
+    return context;
+  };
+
+  test('a refused dose stays taken after its notice is hidden', async () => {
+    const { user } = await takeRefusedDose();
+
+    await user.press(await findButton('Hide this'));
+
+    expect(screen.queryByText(/^We couldn’t save/)).toBeNull();
+    expect(await findButton(/Taken\. Undo/)).toBeOnTheScreen();
+  });
+
+  test('a refused dose can be sent again', async () => {
+    const { api, user } = await takeRefusedDose();
+
+    await user.press(await findButton('Try again'));
+
+    await waitFor(() =>
+      expect(listSentStatuses(api)).toEqual(['taken', 'taken']),
+    );
   });
 
   test('a missed dose is only logged once the next one is nearer', async () => {
@@ -176,6 +254,49 @@ describe('adding a prescribed medicine', () => {
       doseTimes: [{ time: '08:00', units: 0.5 }],
     });
   });
+
+  test('the answers to two questions are sent together', async () => {
+    const { api, user, hasGoneBack } = await renderFormWithTime();
+    api.post('/medications', ({ body }) =>
+      body.sameIngredientAction
+        ? requireDeliveryAnswer({ body })
+        : abort(409, 'same_ingredient', 'Listed.', {
+            medicationNames: ['Norvasc'],
+          }),
+    );
+    await user.type(screen.getByLabelText('Amount at 8:00 am'), '1');
+    await user.press(await findButton('Add to my medicines'));
+
+    await user.press(await findButton('Yes, replace it'));
+    await user.press(await findButton('No, add it when it comes'));
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    expect(api.findRequests('POST', '/medications')[2].body).toMatchObject({
+      sameIngredientAction: 'replace',
+      includesDelivery: false,
+    });
+  });
+});
+
+test('a count during shipping is saved with the answer about the delivery', async () => {
+  const { api, user } = await renderScreen(MedicationDetailScreen, {
+    params: { medicationId: MEDICATION_ID },
+    setUp: context => context.api.state.medications.push(buildMedication()),
+  });
+  api.put('/medications/<medicationId>/supply', requireDeliveryAnswer);
+  await user.press(await findButton('Count what I have'));
+  await user.type(
+    await screen.findByLabelText(/^How much do you have now/),
+    '33',
+  );
+  await user.press(await findButton('Save count'));
+
+  await user.press(await findButton('Yes, it has arrived'));
+
+  await screen.findByText('Your count is saved');
+  expect(
+    api.findRequests('PUT', `/medications/${MEDICATION_ID}/supply`)[1].body,
+  ).toEqual({ supplyUnits: 33, includesDelivery: true });
 });
 
 test.each([

@@ -49,7 +49,9 @@ export default api => {
   }));
   api.post('/medications', () => buildMedication());
   api.put('/medications/<medicationId>', () => state.medications[0]);
+  api.put('/medications/<medicationId>/supply', () => state.medications[0]);
   api.put('/medications/<medicationId>/dose-record', ({ params, body }) => ({
+    takenAt: null,
     ...body,
     medicationId: params.medicationId,
     time: state.medications

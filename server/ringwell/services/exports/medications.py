@@ -10,7 +10,7 @@ from ringwell.schemas.medications import DoseRecordSchema, MedicationSchema
 from ringwell.services.export_archive import ExportArchive
 from ringwell.services.medications.queries import build_view, list_dose_records
 
-DOSE_COLUMNS = ("date", "time", "units", "status", "recordedAt")
+DOSE_COLUMNS = ("date", "time", "units", "status", "recordedAt", "takenAt")
 
 
 def write_export(archive: ExportArchive, profile: Profile) -> None:

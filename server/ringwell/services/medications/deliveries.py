@@ -1,10 +1,13 @@
-"""Adds a delivery to the supply."""
+"""Adds a delivery to the supply, once."""
 
 from datetime import datetime
 
+from sqlalchemy import select
+
+from ringwell.errors import ApiError
 from ringwell.extensions import db
 from ringwell.models.medication import Medication, MedicationState
-from ringwell.models.order import Order, OrderItem
+from ringwell.models.order import Order, OrderItem, OrderState
 from ringwell.models.prescription import Prescription
 from ringwell.models.profile import Profile
 from ringwell.services.events import emit_to_user
@@ -26,12 +29,33 @@ def top_up_supplies(order: Order, now: datetime) -> None:
         medication = next((m for m in medications if is_same_product(m, item.drug)), None)
         if medication is not None:
             medication.drug = item.drug
-            _add_packs(medication, item, time_zone, now)
+            if not item.is_counted:
+                _add_packs(medication, item, time_zone, now)
             if order.prescription_id is not None:
                 _copy_instructions(
                     medication, db.session.get_one(Prescription, order.prescription_id), item
                 )
     emit_to_user(order.user_id, "medication:update", {})
+
+
+def mark_counted_deliveries(medication: Medication, includes_delivery: bool | None) -> None:
+    """Record whether a manual count includes the shipped packs of `medication`.
+
+    A parcel can arrive before it is marked delivered. Without `includes_delivery`, ask with 409.
+    The caller holds the profile's lock and commits.
+    """
+    shipped_items = db.session.scalars(
+        select(OrderItem)
+        .join(Order)
+        .where(Order.user_id == medication.user_id, Order.state == OrderState.SHIPPED)
+    )
+    items = [item for item in shipped_items if is_same_product(medication, item.drug)]
+    if includes_delivery is not None:
+        for item in items:
+            item.is_counted = includes_delivery
+    elif not all(item.is_counted for item in items):
+        message = "An order of this medicine is on its way to you. Is it in your count?"
+        raise ApiError(409, "delivery_in_transit", message)
 
 
 def _add_packs(medication: Medication, item: OrderItem, time_zone: str, now: datetime) -> None:

@@ -27,6 +27,7 @@ def record_dose(
     date: date,
     status: DoseStatus,
     recorded_at: datetime,
+    taken_at: datetime | None,
 ) -> DoseRecord:
     """Keep one row per dose, with the `status` of the latest `recorded_at`, and return it."""
     first_date = get_local_date(medication.created_at, time_zone) - DATE_TOLERANCE
@@ -35,9 +36,11 @@ def record_dose(
     dose_time = _find_dose_time(medication, dose_time_id, date)
     key = {"medication_id": medication.id, "dose_time_id": dose_time_id, "date": date}
     clamped_recorded_at = min(max(recorded_at, medication.created_at), now)
+    clamped_taken_at = min(max(taken_at or now, medication.created_at), clamped_recorded_at)
     answer = {
         "status": status,
         "recorded_at": clamped_recorded_at,
+        "taken_at": clamped_taken_at if status is DoseStatus.TAKEN else None,
         "time": dose_time.time,
         "units": dose_time.units,
     }

@@ -22,6 +22,7 @@ from ringwell.models.profile import Profile
 from ringwell.services.catalog.drugs import get_drug
 from ringwell.services.events import emit_to_user
 from ringwell.services.idempotency import create_once
+from ringwell.services.medications.deliveries import mark_counted_deliveries
 from ringwell.services.medications.doses import count_predecessor_doses
 from ringwell.services.medications.drafts import get_prescription
 from ringwell.services.medications.matching import find_ingredients, is_same_product
@@ -47,8 +48,8 @@ def create_medication(
         Medication,
         profile.id,
         idempotency_key,
-        # A resend after the same-ingredient question may come without its answer.
-        body | {"same_ingredient_action": None},
+        # A resend after a 409 question may come without its answer.
+        body | {"same_ingredient_action": None, "includes_delivery": None},
         create=lambda: _build_medication(profile, body, now),
     )
     return _commit_change(profile, medication, now)
@@ -73,7 +74,9 @@ def _build_medication(profile: Profile, body: dict[str, Any], now: datetime) -> 
 
     _apply_schedule(profile, medication, body, now)
     supply_units = body["supply_units"]
-    if supply_units is None:
+    if supply_units:
+        mark_counted_deliveries(medication, body["includes_delivery"])
+    elif supply_units is None:
         supply_units = _find_inherited_supply(medication, replaced)
     set_supply(medication, supply_units, profile.time_zone, now)
     return medication
@@ -111,10 +114,17 @@ def change_state(
 
 
 def correct_supply(
-    profile: Profile, medication_id: uuid.UUID, units: float | None, now: datetime
+    profile: Profile,
+    medication_id: uuid.UUID,
+    now: datetime,
+    *,
+    supply_units: float | None,
+    includes_delivery: bool | None,
 ) -> MedicationView:
     medication = _lock_current_medication(profile, medication_id)
-    set_supply(medication, units, profile.time_zone, now)
+    if supply_units:
+        mark_counted_deliveries(medication, includes_delivery)
+    set_supply(medication, supply_units, profile.time_zone, now)
     return _commit_change(profile, medication, now)
 
 
