@@ -41,7 +41,7 @@ const Notice = ({
             {message}
           </AppText>
         ) : null}
-        {children}
+        {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
     </View>
   );
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
   },
   stacked: { flexDirection: 'column', gap: spacing.xs },
   texts: { gap: spacing.xs, justifyContent: 'center' },
+  actions: { gap: spacing.xs, paddingTop: spacing.xs },
   besideIcon: { flex: 1 },
 });
 
