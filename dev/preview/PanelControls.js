@@ -1,8 +1,30 @@
 import { useState, useSyncExternalStore } from 'react';
+import { devApi } from './devApi';
 
 /** Returns the current state of a stand-in or service that has `subscribe` and `getState`. */
 export const useObservedState = observable =>
   useSyncExternalStore(observable.subscribe, observable.getState);
+
+/** Returns `runAction`, which resolves to whether `action` succeeded, and the alert of its failure. */
+const useReportedAction = action => {
+  const [errorMessage, setErrorMessage] = useState(null);
+
+  const runAction = async (...parameters) => {
+    setErrorMessage(null);
+    try {
+      await action(...parameters);
+      return true;
+    } catch (error) {
+      setErrorMessage(error.response?.data?.message ?? error.message);
+      return false;
+    }
+  };
+
+  return {
+    runAction,
+    errorAlert: errorMessage && <p role="alert">{errorMessage}</p>,
+  };
+};
 
 export const PanelSection = ({ title, children }) => (
   <section>
@@ -12,22 +34,15 @@ export const PanelSection = ({ title, children }) => (
 );
 
 /** Is disabled while an asynchronous `onPress` runs, and shows its error or a check mark. */
-export const PanelButton = ({ label, onPress, selected, disabled = false }) => {
+export const PanelButton = ({ label, onPress, selected }) => {
+  const { runAction, errorAlert } = useReportedAction(onPress);
   const [isRunning, setIsRunning] = useState(false);
   const [isDone, setIsDone] = useState(false);
-  const [errorMessage, setErrorMessage] = useState(null);
 
   const handleClick = async () => {
     setIsRunning(true);
-    setErrorMessage(null);
-    try {
-      await onPress();
-      setIsDone(true);
-    } catch (error) {
-      setErrorMessage(error.response?.data?.message ?? error.message);
-    } finally {
-      setIsRunning(false);
-    }
+    setIsDone(await runAction());
+    setIsRunning(false);
   };
 
   return (
@@ -36,24 +51,40 @@ export const PanelButton = ({ label, onPress, selected, disabled = false }) => {
         type="button"
         className={isDone ? 'done' : undefined}
         aria-pressed={selected}
-        disabled={disabled || isRunning}
+        disabled={isRunning}
         onClick={handleClick}
         onMouseLeave={() => setIsDone(false)}
       >
         {label}
       </button>
-      {errorMessage && <p role="alert">{errorMessage}</p>}
+      {errorAlert}
     </>
   );
 };
 
-export const PanelToggle = ({ label, checked, onChange }) => (
-  <label>
-    <input
-      type="checkbox"
-      checked={checked}
-      onChange={event => onChange(event.target.checked)}
-    />{' '}
-    {label}
-  </label>
-);
+/** One button per entry of `labelsByPath`, which posts the signed-in `userId` to that route. */
+export const AccountButtons = ({ session, labelsByPath }) =>
+  Object.entries(labelsByPath).map(([path, label]) => (
+    <PanelButton
+      key={path}
+      label={label}
+      onPress={() => devApi.post(path, { userId: session.getUserId() })}
+    />
+  ));
+
+export const PanelToggle = ({ label, checked = false, onChange }) => {
+  const { runAction, errorAlert } = useReportedAction(onChange);
+  return (
+    <>
+      <label>
+        <input
+          type="checkbox"
+          checked={checked}
+          onChange={event => runAction(event.target.checked)}
+        />{' '}
+        {label}
+      </label>
+      {errorAlert}
+    </>
+  );
+};

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
 import { DAY_MS } from '../../../src/utils/timeUnits';
 import { devApi } from '../devApi';
-import { PanelButton, PanelSection } from '../PanelControls';
+import { AccountButtons, PanelButton, PanelSection } from '../PanelControls';
+import { useServerSetting } from '../useServerSetting';
 
 const PAYMENT_MODES = {
   approve: 'Approve',
@@ -10,21 +10,14 @@ const PAYMENT_MODES = {
   pending: 'Stay pending',
 };
 
-const DOCTOR_ACTIONS = {
-  reply_as_doctor: 'Reply',
-  prescribe_and_close: 'Prescribe and close',
-  lower_oxygen_limit: 'Set the oxygen limit to 88',
+const DOCTOR_LABELS = {
+  '/dev/care-team/reply_as_doctor': 'Reply',
+  '/dev/care-team/prescribe_and_close': 'Prescribe and close',
+  '/dev/care-team/lower_oxygen_limit': 'Set the oxygen limit to 88',
 };
 
-const ConsultPanel = ({ services }) => {
-  const [paymentMode, setPaymentMode] = useState();
-  const applyResponse = ({ data }) => setPaymentMode(data.mode);
-
-  useEffect(() => {
-    devApi
-      .get('/dev/payment-gateway')
-      .then(applyResponse, () => setPaymentMode(undefined));
-  }, []);
+const ConsultPanel = ({ services: { session } }) => {
+  const [gateway, changeGateway] = useServerSetting('/dev/payment-gateway');
 
   return (
     <>
@@ -33,25 +26,13 @@ const ConsultPanel = ({ services }) => {
           <PanelButton
             key={mode}
             label={label}
-            selected={mode === paymentMode}
-            onPress={() =>
-              devApi.post('/dev/payment-gateway', { mode }).then(applyResponse)
-            }
+            selected={mode === gateway.mode}
+            onPress={() => changeGateway({ mode })}
           />
         ))}
       </PanelSection>
       <PanelSection title="Doctor">
-        {Object.entries(DOCTOR_ACTIONS).map(([action, label]) => (
-          <PanelButton
-            key={action}
-            label={label}
-            onPress={() =>
-              devApi.post(`/dev/care-team/${action}`, {
-                userId: services.session.getUserId(),
-              })
-            }
-          />
-        ))}
+        <AccountButtons session={session} labelsByPath={DOCTOR_LABELS} />
         <PanelButton
           label="Run tomorrow’s refund job"
           onPress={() =>

@@ -1,16 +1,10 @@
-import { devApi } from '../devApi';
-import { PanelButton, PanelSection } from '../PanelControls';
+import { AccountButtons, PanelSection } from '../PanelControls';
 
-const FamilyPanel = ({ services }) => (
+const VIEWER_LABELS = { '/dev/encouragements': 'A viewer sends encouragement' };
+
+const FamilyPanel = ({ services: { session } }) => (
   <PanelSection title="Family">
-    <PanelButton
-      label="A viewer sends encouragement"
-      onPress={() =>
-        devApi.post('/dev/encouragements', {
-          userId: services.session.getUserId(),
-        })
-      }
-    />
+    <AccountButtons session={session} labelsByPath={VIEWER_LABELS} />
   </PanelSection>
 );
 

@@ -1,16 +1,15 @@
 import { selectCartLines } from '../../../src/store/cartSlice';
 import { devApi } from '../devApi';
-import { PanelButton, PanelSection } from '../PanelControls';
+import { AccountButtons, PanelButton, PanelSection } from '../PanelControls';
 
+const PHARMACIST_LABELS = {
+  '/dev/care-team/advance_orders': 'Move orders one step',
+  '/dev/care-team/cancel_orders': 'Pharmacist cancels orders',
+};
 const PRICE_RISE_CENTS = 50;
 const RESTOCKED_COUNT = 500;
 
 const PharmacyPanel = ({ services: { queryClient, session, store } }) => {
-  const runPharmacist = actionName =>
-    devApi.post(`/dev/care-team/${actionName}`, {
-      userId: session.getUserId(),
-    });
-
   const getCartLines = () => {
     const lines = selectCartLines(store.getState());
     if (lines.length === 0) {
@@ -39,14 +38,7 @@ const PharmacyPanel = ({ services: { queryClient, session, store } }) => {
 
   return (
     <PanelSection title="Pharmacy">
-      <PanelButton
-        label="Move orders one step"
-        onPress={() => runPharmacist('advance_orders')}
-      />
-      <PanelButton
-        label="Pharmacist cancels orders"
-        onPress={() => runPharmacist('cancel_orders')}
-      />
+      <AccountButtons session={session} labelsByPath={PHARMACIST_LABELS} />
       <PanelButton label="Prescribe the cart" onPress={prescribeCart} />
       <PanelButton
         label="First cart item: raise the price"

@@ -7,7 +7,15 @@ import {
 } from '../PanelControls';
 
 const PhonePanel = ({ services, network }) => {
-  const { http, notifications, permissions, session, socket } = services;
+  const {
+    http,
+    notifications,
+    permissions,
+    queryClient,
+    ring,
+    session,
+    socket,
+  } = services;
   const { isOffline } = useObservedState(network);
   const { bluetooth, camera } = useObservedState(permissions);
   const { permission, displayed } = useObservedState(notifications);
@@ -23,6 +31,13 @@ const PhonePanel = ({ services, network }) => {
     }
   };
 
+  // A phone's permissions change in Settings, and the app reads them again when it returns.
+  const changePermission = (adapter, changes) => {
+    adapter.setState(changes);
+    queryClient.invalidateQueries();
+    ring.sync();
+  };
+
   return (
     <>
       <PanelSection title="Phone">
@@ -35,7 +50,7 @@ const PhonePanel = ({ services, network }) => {
           label="Deny Bluetooth permission"
           checked={bluetooth !== 'granted'}
           onChange={isDenied =>
-            permissions.setState({
+            changePermission(permissions, {
               bluetooth: isDenied ? 'blocked' : 'granted',
             })
           }
@@ -44,14 +59,16 @@ const PhonePanel = ({ services, network }) => {
           label="Deny camera permission"
           checked={camera !== 'granted'}
           onChange={isDenied =>
-            permissions.setState({ camera: isDenied ? 'blocked' : 'granted' })
+            changePermission(permissions, {
+              camera: isDenied ? 'blocked' : 'granted',
+            })
           }
         />
         <PanelToggle
           label="Deny notifications"
           checked={permission !== 'granted'}
           onChange={isDenied =>
-            notifications.setState({
+            changePermission(notifications, {
               permission: isDenied ? 'denied' : 'granted',
             })
           }

@@ -1,23 +1,11 @@
-import { useEffect, useState } from 'react';
 import { devApi } from '../devApi';
 import { PanelButton, PanelSection, PanelToggle } from '../PanelControls';
+import { useServerSetting } from '../useServerSetting';
 
 const ReportsPanel = ({ services }) => {
-  const [isAiFailing, setIsAiFailing] = useState(false);
+  const [ai, changeAi] = useServerSetting('/dev/ai');
 
-  useEffect(() => {
-    devApi.get('/dev/ai').then(
-      ({ data }) => setIsAiFailing(data.isFailing),
-      () => setIsAiFailing(false),
-    );
-  }, []);
-
-  const handleAiToggle = async isFailing => {
-    setIsAiFailing(isFailing);
-    await devApi.post('/dev/ai', { isFailing });
-  };
-
-  const handleGenerate = async () => {
+  const generateReports = async () => {
     await devApi.post('/dev/jobs/generate_reports');
     await devApi.post('/dev/jobs/retry_report_explanations');
     await services.queryClient.invalidateQueries({ queryKey: ['reports'] });
@@ -27,10 +15,10 @@ const ReportsPanel = ({ services }) => {
     <PanelSection title="Reports">
       <PanelToggle
         label="AI service fails"
-        checked={isAiFailing}
-        onChange={handleAiToggle}
+        checked={ai.isFailing}
+        onChange={isFailing => changeAi({ isFailing })}
       />
-      <PanelButton label="Generate due reports" onPress={handleGenerate} />
+      <PanelButton label="Generate due reports" onPress={generateReports} />
     </PanelSection>
   );
 };

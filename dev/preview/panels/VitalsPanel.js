@@ -1,22 +1,15 @@
-import { devApi } from '../devApi';
-import { PanelButton, PanelSection } from '../PanelControls';
+import { AccountButtons, PanelSection } from '../PanelControls';
 
-const VitalsPanel = ({ services: { session } }) => {
-  const postForAccount = path =>
-    devApi.post(path, { userId: session.getUserId() });
-  return (
-    <PanelSection title="Alerts">
-      <PanelButton
-        label="No readings for a day"
-        onPress={() => postForAccount('/dev/ring-outage')}
-      />
-      <PanelButton
-        label="Skip the wait for SMS"
-        onPress={() => postForAccount('/dev/alert-escalation')}
-      />
-      <p>The ring simulator raises the heart-rate and oxygen alerts.</p>
-    </PanelSection>
-  );
+const ALERT_LABELS = {
+  '/dev/ring-outage': 'No readings for a day',
+  '/dev/alert-escalation': 'Skip the wait for SMS',
 };
+
+const VitalsPanel = ({ services: { session } }) => (
+  <PanelSection title="Alerts">
+    <AccountButtons session={session} labelsByPath={ALERT_LABELS} />
+    <p>The ring simulator raises the heart-rate and oxygen alerts.</p>
+  </PanelSection>
+);
 
 export default VitalsPanel;
