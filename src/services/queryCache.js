@@ -11,6 +11,9 @@ const MAX_AGE_MS = 30 * DAY_MS;
 const MAX_RETRY_COUNT = 2;
 // Change this when a persisted response changes shape, so that old caches are discarded.
 const CACHE_VERSION = '1';
+// Android cannot read back a stored value of more than 2 MB, and a character can take several bytes.
+const MAX_CACHE_LENGTH = 1_000_000;
+const LARGE_QUERY_LENGTH = 10_000;
 
 export const createQueryClient = () =>
   new QueryClient({
@@ -39,11 +42,43 @@ const dehydrateOptions = {
 // A process can run for weeks with no screen mounted, and garbage collection would empty the saved cache.
 const hydrateOptions = { defaultOptions: { queries: { gcTime: Infinity } } };
 
+const transformQueries = ({ clientState, ...cache }, transform) => ({
+  ...cache,
+  clientState: { ...clientState, queries: transform(clientState.queries) },
+});
+
 // The library's `maxAge` applies to the time of the last write, not to each query.
-const parseRecentQueries = text => {
-  const { clientState, ...cache } = JSON.parse(text);
-  const queries = clientState.queries.filter(isRecent);
-  return { ...cache, clientState: { ...clientState, queries } };
+const parseRecentQueries = text =>
+  transformQueries(JSON.parse(text), queries => queries.filter(isRecent));
+
+// Small queries come first, since the profile and the configuration can be old and are needed at launch.
+const selectQueriesWithinLimit = queries => {
+  const entries = queries
+    .map(query => {
+      const { length } = JSON.stringify(query);
+      return { query, length, isLarge: length > LARGE_QUERY_LENGTH };
+    })
+    .sort(
+      (first, second) =>
+        first.isLarge - second.isLarge ||
+        second.query.state.dataUpdatedAt - first.query.state.dataUpdatedAt,
+    );
+  const selected = [];
+  let totalLength = 0;
+  for (const { query, length } of entries) {
+    if (totalLength + length <= MAX_CACHE_LENGTH) {
+      selected.push(query);
+      totalLength += length;
+    }
+  }
+  return selected;
+};
+
+const serializeCache = cache => {
+  const text = JSON.stringify(cache);
+  return text.length > MAX_CACHE_LENGTH
+    ? JSON.stringify(transformQueries(cache, selectQueriesWithinLimit))
+    : text;
 };
 
 /** Returns the account handler that persists queries with `meta: {persist: true}` under the account's own key. */
@@ -56,6 +91,7 @@ export const createQueryCacheHandler = queryClient => {
       persister = createAsyncStoragePersister({
         storage: AsyncStorage,
         key: `queryCache:${userId}`,
+        serialize: serializeCache,
         deserialize: parseRecentQueries,
       });
       const options = { queryClient, persister, buster: CACHE_VERSION };

@@ -160,6 +160,28 @@ test('a query older than 30 days is not restored from a recently written cache',
   expect(services.queryClient.getQueryData(['kept'])).toBe('kept');
 });
 
+test('a cache over the size limit keeps its small queries and its newest large ones', async () => {
+  const context = await createTestServices();
+  const { queryClient } = context.services;
+  queryClient.setQueryDefaults(['sized'], { meta: { persist: true } });
+  const cacheText = (name, length, dayCount) =>
+    queryClient.setQueryData(['sized', name], 'x'.repeat(length), {
+      updatedAt: Date.now() - dayCount * DAY_MS,
+    });
+  cacheText('small', 100, 3);
+  cacheText('older', 600_000, 2);
+  cacheText('newer', 600_000, 1);
+  cacheText('oversized', 3_000_000, 0);
+  await cacheQueries(context.services);
+
+  const { services } = await restartApp(context);
+
+  const restoredNames = services.queryClient
+    .getQueriesData({ queryKey: ['sized'] })
+    .map(([[, name]]) => name);
+  expect(restoredNames).toEqual(['small', 'newer']);
+});
+
 test('sign-out erases the account from storage, offline too', async () => {
   const { services, api } = await createTestServices();
   services.store.dispatch(notificationShown('private-id'));
