@@ -12,6 +12,7 @@ import { createMeasurementLog } from './measurementLog';
 import { createOutbox } from './outbox';
 import { createPushService } from './PushService';
 import { createQueryCacheHandler, createQueryClient } from './queryCache';
+import { refreshQueries } from './refreshQueries';
 import { createRingService } from './ring/RingService';
 import { createSession } from './session';
 import { createSignedOutNotifier } from './signedOutNotification';
@@ -81,7 +82,7 @@ export const createServices = (adapters, config, transports = {}) => {
       http,
       onServerChange: () =>
         RING_QUERY_KEYS.forEach(queryKey =>
-          queryClient.invalidateQueries({ queryKey }),
+          refreshQueries(queryClient, queryKey),
         ),
     });
 

@@ -1,4 +1,5 @@
 import { postReadings } from '../../api/readings';
+import { ApiError } from '../../utils/errors';
 import { createSingleFlight } from '../taskScheduling';
 
 export const RETRY_DELAY_MS = 30 * 1000;
@@ -52,8 +53,11 @@ export const createReadingUploader = options => {
         sentCount += 1;
         batch = await queue.peekBatch();
       }
-    } catch {
+    } catch (error) {
       if (!signal.aborted) {
+        if (!(error instanceof ApiError)) {
+          crashReporter.notify(error);
+        }
         retryTimer = setTimeout(drain.run, RETRY_DELAY_MS);
       }
     }

@@ -33,9 +33,9 @@ const launchApp = (http = createRecordingHttp()) => {
     crashReporter,
     onUploaded: () => {},
   });
-  const enqueue = (readings, deviceId = 'ring-1') =>
+  const enqueueReadings = (readings, deviceId = 'ring-1') =>
     queue.enqueue({ deviceId, readings });
-  return { ...uploader, queue, enqueue, http, crashReporter };
+  return { ...uploader, queue, enqueue: enqueueReadings, http, crashReporter };
 };
 
 const listBatchSizes = http => http.batches.map(batch => batch.readings.length);
@@ -92,6 +92,17 @@ test.each([401, 413, 429, 500])(
     expect(queue.getState().unsentCount).toBe(3);
   },
 );
+
+test('a failure of storage is reported, and a failed request is not', async () => {
+  const { enqueue, upload, http, crashReporter } = launchApp();
+  const storageError = new Error('Disk I/O error');
+  await enqueue(createReadings(3));
+  http.error = NETWORK_ERROR;
+  await upload();
+  interceptStorage(() => Promise.reject(storageError));
+  await upload();
+  expect(crashReporter.getState().errors).toEqual([storageError]);
+});
 
 test('a stopped uploader sends no further batch', async () => {
   const { enqueue, upload, stop, http } = launchApp();
