@@ -181,6 +181,7 @@ module.exports = [
     files: ['test/**'],
     languageOptions: {
       globals: {
+        afterAll: 'readonly',
         afterEach: 'readonly',
         beforeEach: 'readonly',
         expect: 'readonly',

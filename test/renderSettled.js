@@ -1,5 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure, render } from '@testing-library/react-native';
+import { setTestTimeout } from './testTimers';
 
 // With a cold cache, a render can wait for a library module to be transformed.
 configure({ asyncUtilTimeout: 15_000 });
@@ -10,7 +11,7 @@ notifyManager.setNotifyFunction(notify => act(notify));
 // So do the updates that FlashList and the stack navigator make in an animation frame.
 beforeEach(() => {
   global.requestAnimationFrame = callback =>
-    setTimeout(() =>
+    setTestTimeout(() =>
       act(() => {
         callback(Date.now());
       }),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { Dimensions } from 'react-native';
+import { clearTestTimeouts, setTestTimeout } from './testTimers';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -24,17 +25,17 @@ console.warn = (message, ...details) => {
   }
 };
 
-// A query that unmounts after its test schedules its removal days ahead, which would keep Jest alive.
+// react-query schedules garbage collection days ahead, and cache writes a second ahead.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => {
-    const timer = setTimeout(callback, delay);
-    timer.unref?.();
-    return timer;
-  },
+  setTimeout: setTestTimeout,
   clearTimeout: timer => clearTimeout(timer),
   setInterval: (callback, delay) => setInterval(callback, delay),
   clearInterval: timer => clearInterval(timer),
 });
+
+// An afterEach hook here would run before the test's components unmount, which starts more timeouts.
+beforeEach(clearTestTimeouts);
+afterAll(clearTestTimeouts);
 
 beforeEach(async () => {
   // The preset's default font scale is 2.
