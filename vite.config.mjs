@@ -31,14 +31,14 @@ export default defineConfig(({ mode }) => {
     ['API_PORT', 'PREVIEW_PORT'],
   );
   const target = `http://127.0.0.1:${API_PORT}`;
-  const rewrite = path => path.replace(/^\/api/, '');
+  const removeApiPrefix = path => path.replace(/^\/api/, '');
   const server = {
     host: '127.0.0.1',
     port: Number(PREVIEW_PORT),
     strictPort: true,
     proxy: {
-      '/api/socket.io': { target, rewrite, ws: true },
-      '/api/': { target, rewrite, changeOrigin: true },
+      '/api/socket.io': { target, rewrite: removeApiPrefix, ws: true },
+      '/api/': { target, rewrite: removeApiPrefix, changeOrigin: true },
     },
   };
 

@@ -25,7 +25,7 @@ export const createFakeNotifications = () => {
   const { getState, setState } = state;
   const pressListeners = new Set();
 
-  const display = async notification => {
+  const displayNotification = async notification => {
     const { permission, displayed, displayCount } = getState();
     if (permission === 'granted') {
       setState({
@@ -40,7 +40,7 @@ export const createFakeNotifications = () => {
 
   return {
     ...state,
-    display,
+    display: displayNotification,
     openSettings,
     openExactAlarmSettings: openSettings,
     hasExactAlarmPermission: async () => getState().isExactAlarmGranted,
@@ -90,7 +90,7 @@ export const createFakeNotifications = () => {
     fireScheduled: (now = new Date()) => {
       const { scheduled } = getState();
       setState({ scheduled: scheduled.filter(({ at }) => at > now) });
-      scheduled.filter(({ at }) => at <= now).forEach(display);
+      scheduled.filter(({ at }) => at <= now).forEach(displayNotification);
     },
   };
 };

@@ -12,14 +12,16 @@ export const createPickerRequests = () => {
   let requestCount = 0;
 
   const openRequest = (mode, options) =>
-    new Promise(resolvePromise => {
+    new Promise(resolve => {
       getState().request?.resolve(null);
-      const resolve = date => {
+      const closeRequest = date => {
         setState({ request: null });
-        resolvePromise(date);
+        resolve(date);
       };
       requestCount += 1;
-      setState({ request: { ...options, id: requestCount, mode, resolve } });
+      setState({
+        request: { ...options, id: requestCount, mode, resolve: closeRequest },
+      });
     });
 
   return {

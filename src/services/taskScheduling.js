@@ -13,7 +13,7 @@ export const createMutex = () => {
 export const createSingleFlight = task => {
   let current = null;
 
-  const run = () => {
+  const runTask = () => {
     current ??= task().finally(() => {
       current = null;
     });
@@ -21,8 +21,8 @@ export const createSingleFlight = task => {
   };
 
   return {
-    run,
-    runAgain: () => (current ? current.then(run) : run()),
+    run: runTask,
+    runAgain: () => (current ? current.then(runTask) : runTask()),
     waitUntilIdle: async () => current,
   };
 };

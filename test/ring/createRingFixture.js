@@ -1,4 +1,3 @@
-/* global afterEach, jest */
 import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
 import { EMPTY_LOGS } from '../../dev/fakes/ringSimulator/lifelikeLogs';
 import { createSimulatedColmiRing } from '../../dev/fakes/ringSimulator/simulatedColmiRing';
@@ -61,7 +60,7 @@ export const createRingFixture = ({
   });
   service.setAccount(USER_ID);
 
-  const sync = () => runUntilSettled(service.sync());
+  const syncRing = () => runUntilSettled(service.sync());
 
   return {
     adapters,
@@ -70,14 +69,14 @@ export const createRingFixture = ({
     logs,
     ring,
     service,
-    sync,
+    sync: syncRing,
     pair: async (peripheral = ring) => {
       await runUntilSettled(service.pair(peripheral.advertisement));
-      await sync();
+      await syncRing();
     },
     syncAt: time => {
       jest.setSystemTime(new Date(time));
-      return sync();
+      return syncRing();
     },
     /** Returns the uploaded readings of `kind` as [startAt to the minute, value]. */
     listUploaded: kind =>

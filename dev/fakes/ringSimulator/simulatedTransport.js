@@ -32,7 +32,7 @@ const createConnection = (peripheral, onClose) => {
     }
   };
 
-  const disconnect = async () => {
+  const closeConnection = async () => {
     if (isOpen) {
       isOpen = false;
       peripheral.detach?.();
@@ -41,7 +41,7 @@ const createConnection = (peripheral, onClose) => {
   };
 
   return {
-    disconnect,
+    disconnect: closeConnection,
     hasCharacteristic: uuid => peripheral.characteristicUuids.includes(uuid),
     onDisconnect: listener => disconnectListeners.push(listener),
     async read(uuid) {
@@ -55,7 +55,7 @@ const createConnection = (peripheral, onClose) => {
     async subscribe(listeners) {
       assertOpen();
       peripheral.attach({
-        disconnect,
+        disconnect: closeConnection,
         notify: (uuid, bytes) => isOpen && listeners[uuid]?.(bytes),
       });
     },
@@ -63,7 +63,7 @@ const createConnection = (peripheral, onClose) => {
 };
 
 /**
- * A Bluetooth adapter whose surroundings are set with `setEnvironment`, which takes
+ * A Bluetooth adapter whose environment is set with `setEnvironment`, which takes
  * `bluetoothState` and the `peripherals` that are in range.
  *
  * @param {SimulatedPeripheral[]} peripherals Those in range at first.
