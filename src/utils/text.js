@@ -22,6 +22,8 @@ export const joinValuesToUnits = text =>
 
 export const preventLineBreaks = text => text.replaceAll(' ', '\u00a0');
 
+export const allowLineBreaks = text => text.replaceAll('\u00a0', ' ');
+
 export const capitalize = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 const splitName = name =>

@@ -1,14 +1,14 @@
 import { Children } from 'react';
 import { Text } from 'react-native';
 import { colors, useDisplay } from '../../theme';
-import { joinValuesToUnits } from '../../utils/text';
+import { allowLineBreaks, joinValuesToUnits } from '../../utils/text';
 
 const FONT_WEIGHTS = { regular: '400', medium: '500', bold: '700' };
 const SECONDARY_VARIANTS = ['caption', 'axis'];
 
 /**
  * All text goes through this component, which applies the display mode's type scale and
- * keeps a value on the same line as its unit.
+ * keeps a value on the same line as its unit, unless a line holds only one word.
  * @param {object} props
  * @param {'metric'|'title'|'headline'|'heading'|'label'|'body'|'caption'|'axis'} [props.variant]
  * @param {string} [props.color] A value of `colors`.
@@ -24,7 +24,8 @@ const AppText = ({
   children,
   ...textProps
 }) => {
-  const { typography } = useDisplay();
+  const { typography, isTextOnly } = useDisplay();
+  const formatText = isTextOnly ? allowLineBreaks : joinValuesToUnits;
   const defaultColor = SECONDARY_VARIANTS.includes(variant)
     ? colors.textSecondary
     : colors.text;
@@ -39,7 +40,7 @@ const AppText = ({
       {...textProps}
     >
       {Children.map(children, child =>
-        typeof child === 'string' ? joinValuesToUnits(child) : child,
+        typeof child === 'string' ? formatText(child) : child,
       )}
     </Text>
   );
