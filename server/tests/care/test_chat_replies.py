@@ -77,6 +77,15 @@ def test_attached_alert_is_explained_and_handed_to_staff(client, manager_client,
     assert "pending_reply" in list_work_kinds(manager_client)
 
 
+def test_withdrawn_alert_is_explained_without_its_value(client, patient):
+    alert = AlertFactory(user_id=patient.id, kind=AlertKind.BP_HIGH, value=231, withdrawn_at=NOW)
+
+    reply_text = ask_question(client, "Why did I get this alert?", alertId=str(alert.id))["text"]
+
+    assert "it was withdrawn" in reply_text
+    assert "231" not in reply_text
+
+
 @pytest.mark.parametrize("kind", AlertKind)
 def test_explanation_of_each_alert_kind_passes_the_filter(client, patient, kind):
     AlertFactory(user_id=patient.id, kind=kind, secondary_value=100)
