@@ -3,7 +3,7 @@
 import { formatDuration, getDayOffset, toWallClock } from '../utils/dates';
 import { MINUTE_MS } from '../utils/timeUnits';
 import { formatMeasurementTime } from './latestVitals';
-import { MG_DL_PER_MMOL_L } from './measurementSafety';
+import { formatInBothGlucoseUnits, SAFETY_STEPS } from './measurementSafety';
 import { expandUnits, formatValue as formatQuantity } from './measures';
 
 const NIGHT_END_HOUR = 6;
@@ -18,10 +18,10 @@ const HEART_RATE = {
 };
 
 const GLUCOSE = {
+  measurementKind: 'glucose',
   subject: 'blood sugar',
   icon: 'diabetes',
-  formatValue: ({ value }) =>
-    `${formatQuantity(value, 'mg/dL')} (${formatQuantity(value / MG_DL_PER_MMOL_L, 'mmol/L')})`,
+  formatValue: ({ value }) => formatInBothGlucoseUnits(value),
   emergencyPrompt: 'Confused or very drowsy?',
 };
 
@@ -39,6 +39,7 @@ export const ALERT_KINDS = {
     emergencyPrompt: 'Breathless or chest pain?',
   },
   bp_high: {
+    measurementKind: 'blood_pressure',
     title: 'Very high blood pressure',
     subject: 'blood pressure',
     level: 'very high',
@@ -179,6 +180,23 @@ export const formatCorrection = (kind, correction, context) => {
   const verb = correction.isDeletion ? 'deleted' : 'corrected';
   const result = correction.value ? ` to ${formatValue(correction)}` : '';
   return `${previous} was ${verb}${result} ${formatMeasurementTime(correction.correctedAt, context)}`;
+};
+
+/** Returns whether the alert still stands and staff have not closed it. */
+export const needsResponse = ({ state, withdrawnAt }) =>
+  state !== 'handled' && !withdrawnAt;
+
+/** Returns the alert's detail for read-aloud, with the advice that the patient is shown. */
+export const getSpokenAlert = (alert, context) => {
+  const advice = SAFETY_STEPS[alert.kind] ?? [ALERT_KINDS[alert.kind].advice];
+  const hasAdvice = !context.patientName && needsResponse(alert);
+  return expandUnits(
+    [
+      `${formatAlertHeadline(alert, context)}.`,
+      describeAlert(alert, context),
+      ...(hasAdvice ? advice : []),
+    ].join(' '),
+  );
 };
 
 /** Describes the open ones of `alerts` for read-aloud; the result is empty when there are none. */

@@ -1,16 +1,21 @@
 // Fixed advice for dangerous readings. The limits repeat those of the server's
 // measurement_checks.py, because the advice must also appear offline.
+import { formatValue } from './measures';
 
 const SYSTOLIC_LIMIT = 180;
 const DIASTOLIC_LIMIT = 120;
 const GLUCOSE_LOW_LIMIT_MG_DL = 54;
 const GLUCOSE_HIGH_LIMIT_MG_DL = 400;
-export const MG_DL_PER_MMOL_L = 18.016;
+const MG_DL_PER_MMOL_L = 18.016;
+
+/** Formats as "54 mg/dL (3.0 mmol/L)". */
+export const formatInBothGlucoseUnits = mgDl =>
+  `${formatValue(mgDl, 'mg/dL')} (${formatValue(mgDl / MG_DL_PER_MMOL_L, 'mmol/L')})`;
 
 /** The limits in words, by measurement kind. */
 export const MEASUREMENT_LIMIT_TEXTS = {
   blood_pressure: `A top number of ${SYSTOLIC_LIMIT} or more, or a bottom number of ${DIASTOLIC_LIMIT} or more`,
-  glucose: `Under ${GLUCOSE_LOW_LIMIT_MG_DL} mg/dL or over ${GLUCOSE_HIGH_LIMIT_MG_DL} mg/dL`,
+  glucose: `Under ${formatInBothGlucoseUnits(GLUCOSE_LOW_LIMIT_MG_DL)} or over ${formatInBothGlucoseUnits(GLUCOSE_HIGH_LIMIT_MG_DL)}`,
 };
 
 /** Steps by alert kind. */

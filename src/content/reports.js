@@ -1,7 +1,8 @@
 // Wording for reports.
 import { formatDuration } from '../utils/dates';
 import { abbreviateMonths, countDays, formatPeriod } from '../utils/periods';
-import { formatCount, preventLineBreaks } from '../utils/text';
+import { capitalize, formatCount, preventLineBreaks } from '../utils/text';
+import { ALERT_KINDS } from './alerts';
 import {
   describeChange,
   expandUnits,
@@ -91,14 +92,15 @@ export const formatReportSummary = report => {
     return NOT_ENOUGH_DATA;
   }
   const { hr, spo2, sleep } = report.stats;
-  return [
-    hr && formatValue(hr.avg, 'bpm'),
-    spo2 && formatValue(spo2.avg, '%'),
-    sleep && formatValue(sleep.avg, 'min'),
-  ]
-    .filter(Boolean)
-    .map(preventLineBreaks)
-    .join(' · ');
+  return capitalize(
+    [
+      hr && `heart ${formatValue(hr.avg, 'bpm')}`,
+      spo2 && `oxygen ${formatValue(spo2.avg, '%')}`,
+      sleep && `sleep ${formatValue(sleep.avg, 'min')}`,
+    ]
+      .filter(Boolean)
+      .join(', '),
+  );
 };
 
 /** Returns the explanation's paragraphs without the closing disclaimer, which has its own banner. */
@@ -119,4 +121,11 @@ export const formatReportText = report =>
     .filter(Boolean)
     .join('\n\n');
 
-export const getSpokenReport = report => expandUnits(formatReportText(report));
+/** Returns the report for read-aloud, led by the kinds of its alerts. */
+export const getSpokenReport = report => {
+  const alertKinds = new Set(report.alerts?.map(({ kind }) => kind));
+  return [
+    ...[...alertKinds].map(kind => `Alert: ${ALERT_KINDS[kind].title}.`),
+    expandUnits(formatReportText(report)),
+  ].join(' ');
+};

@@ -8,6 +8,7 @@ import {
   formatNumber,
   formatRange,
   formatValue,
+  MEASUREMENT_KINDS,
   MEASURES,
 } from './measures';
 import { SLEEP_STAGES } from './sleepStages';
@@ -65,6 +66,12 @@ export const listDrawnLimits = ({ kind, limits, stats }) => {
       (isRingMeasure || (limit > stats.min * 0.75 && limit < stats.max * 1.15)),
   );
 };
+
+/** Returns the lowest reading of each point that is under the oxygen limit: too brief to show in the band. */
+export const listOxygenDips = ({ kind, limits, points }) =>
+  points
+    .filter(({ min }) => kind === 'spo2' && min < limits?.low)
+    .map(({ at, min }) => ({ at: Date.parse(at), value: min }));
 
 /** Returns `{icon, text}` rows: the comparison, the usual range and any personal limits. */
 export const listTrendNotes = (trend, today) => {
@@ -146,7 +153,12 @@ export const listLegendItems = trend => {
       color: colors.danger,
       text: `Dashes mark where an alert can start: ${limits.join(' and ')}.`,
     },
-    {
+    listOxygenDips(trend).length > 0 && {
+      shape: 'dot',
+      color: colors.danger,
+      text: 'A red dot is a reading under the limit.',
+    },
+    !MEASUREMENT_KINDS.includes(kind) && {
       shape: 'block',
       color: colors.divider,
       text: 'A gap means nothing was measured at that time.',

@@ -1,6 +1,12 @@
 import { refreshQueries } from './refreshQueries';
 
-const AFFECTED_QUERY_NAMES = ['measurements', 'trends', 'alerts', 'home'];
+const AFFECTED_QUERY_NAMES = [
+  'measurements',
+  'trends',
+  'reports',
+  'alerts',
+  'home',
+];
 
 export const getMeasurementsKey = kind => ['measurements', kind];
 

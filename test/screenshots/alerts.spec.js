@@ -40,6 +40,9 @@ test('the list and an acknowledged alert', async ({ app, page, server }) => {
   const { ruth } = await createAlertedPatient(server);
   const alert = await raiseHeartRateAlert(server, ruth);
   await server.post(`/alerts/${alert.id}/acknowledge`, {}, ruth);
+  const reading = { kind: 'glucose', glucose: 410, glucoseUnit: 'mg/dL' };
+  const { id } = await server.post('/measurements', reading, ruth);
+  await server.post('/measurements', { ...reading, id, glucose: 140 }, ruth);
 
   await app.open(ruth, 'Alerts');
   await expect(page.getByText('When we alert you')).toBeVisible();
@@ -64,12 +67,20 @@ test('an alert as a family viewer sees it', async ({ app, page, server }) => {
 test('a blood pressure alert', async ({ app, page, server }) => {
   const ruth = await server.createPatient();
   const reading = { kind: 'blood_pressure', systolic: 186, diastolic: 112 };
-  await server.post('/measurements', reading, ruth);
+  const { id } = await server.post('/measurements', reading, ruth);
 
   await app.open(ruth);
   await page.getByText('Very high blood pressure').click();
   await expect(page.getByText(/no newer reading/)).toBeVisible();
   await app.captureScene('alert-detail-blood-pressure');
+
+  await app.stallRequests('/alerts/*/acknowledge');
+  await page.getByRole('button', { name: 'Acknowledge' }).click();
+  await app.captureScene('alert-detail-acknowledging');
+
+  await server.post('/measurements', { ...reading, id, systolic: 168 }, ruth);
+  await expect(page.getByText('What changed')).toBeVisible();
+  await app.captureScene('alert-detail-withdrawn');
 });
 
 test('no alerts', async ({ app, page, server }) => {

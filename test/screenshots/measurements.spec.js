@@ -37,8 +37,10 @@ test('adding a measurement', async ({ page, app, server }) => {
 
   await pressButton(page, 'Add a reading');
   await pressKeys(page, '98');
-  await pressButton(page, 'Save reading');
   await app.captureScene('measurement-add');
+
+  await pressButton(page, 'Save reading');
+  await app.captureScene('measurement-invalid');
 
   await pressKeys(page, '186');
   await pressButton(page, 'Save reading');
@@ -46,7 +48,7 @@ test('adding a measurement', async ({ page, app, server }) => {
   await app.captureScene('measurement-question');
 
   await pressButton(page, 'Yes, save 186/98 mmHg');
-  await expect(page.getByText('What to do now')).toBeVisible();
+  await expect(page.getByText('Sent as an alert')).toBeVisible();
   await app.captureScene('measurement-advice');
 });
 
@@ -58,6 +60,21 @@ test('a dangerous measurement while offline', async ({ page, app, server }) => {
 
   await app.setOffline(true);
   await pressButton(page, 'Save reading');
-  await expect(page.getByText(/^Not saved/)).toBeVisible();
+  await expect(page.getByText('Nobody has been told yet')).toBeVisible();
   await app.captureScene('measurement-advice-offline');
+
+  await pressButton(page, 'Done');
+  await app.navigate('Vitals');
+  await expect(page.getByText('Only on this phone')).toBeVisible();
+  await app.captureScene('vitals-unsent-reading');
+
+  await app.failRequests('/measurements', {
+    status: 422,
+    code: 'invalid_input',
+    message: 'Please check the number on your meter.',
+  });
+  await app.setOffline(false);
+  await page.getByRole('button', { name: /^48.*Couldn’t be sent/ }).click();
+  await expect(page.getByText('This reading couldn’t be sent')).toBeVisible();
+  await app.captureScene('measurement-refused');
 });

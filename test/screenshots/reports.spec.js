@@ -121,6 +121,10 @@ test('report states', async ({ page, app, server }) => {
     await expect(page.getByText('Explanation unavailable')).toBeVisible();
     await app.captureScene('report-without-explanation');
   });
+
+  await app.setOffline(true);
+  await expect(page.getByText(/Last updated/).last()).toBeVisible();
+  await app.captureScene('report-offline');
 });
 
 test('a report without ring data', async ({ page, app, server }) => {
@@ -140,7 +144,11 @@ test('no reports', async ({ page, app, server }) => {
 
 test('a relative’s vitals', async ({ page, app, server }) => {
   const timeZone = 'Asia/Shanghai';
-  const patient = await server.createPatient({ seeds: SEEDS, timeZone });
+  const patient = await server.createPatient({
+    name: 'Maximiliana Wolfeschlegelstein',
+    seeds: SEEDS,
+    timeZone,
+  });
   const viewer = await createViewerOf(server, patient, ['vitals', 'reports']);
   await app.open(viewer, 'SharedVitals', { ownerId: patient.profile.id });
   await expect(getChart(page, /^Heart rate, Today/)).toBeVisible();

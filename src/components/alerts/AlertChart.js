@@ -35,9 +35,9 @@ const AlertChart = ({ alert, context }) => {
       upperBound={metric === 'spo2' ? 100 : undefined}
       maxGapMs={MAX_GAPS_MS[metric]}
       highlight={highlight}
-      isPointMarked={({ value }) =>
-        level === 'low' ? value < alert.limit : value > alert.limit
-      }
+      marks={points.filter(({ value }) =>
+        level === 'low' ? value < alert.limit : value > alert.limit,
+      )}
       formatPoint={point => `${formatValue(point)} · ${formatClock(point.at)}`}
       formatAxisValue={value => (metric === 'spo2' ? `${value}%` : `${value}`)}
       plotHeight={110}

@@ -3,9 +3,11 @@ import {
   ALERT_KINDS,
   formatAlertSummary,
   formatCorrection,
+  needsResponse,
 } from '../../content/alerts';
 import { formatMeasurementTime } from '../../content/latestVitals';
 import { SAFETY_STEPS } from '../../content/measurementSafety';
+import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useProfile } from '../../hooks/useProfile';
 import { spacing } from '../../theme';
 import { formatCount, getFirstName } from '../../utils/text';
@@ -72,7 +74,7 @@ const EarlierEpisodesRow = ({ alert, context }) => (
 );
 
 const CorrectionsRow = ({ alert, context }) => (
-  <ListRow icon="pencil-outline" tone="neutral" title="What changed">
+  <ListRow icon="swap-horizontal" tone="neutral" title="What changed">
     {alert.corrections.map(correction => (
       <AppText key={correction.correctedAt} variant="caption">
         {formatCorrection(alert.kind, correction, context)}
@@ -84,23 +86,35 @@ const CorrectionsRow = ({ alert, context }) => (
 /** The patient's next step, and who has seen, acknowledged or handled the alert. */
 const AlertResponses = ({ alert, context }) => {
   const { id: accountId } = useProfile();
+  const openRoute = useOpenRoute();
   const isViewer = Boolean(context.patientName);
   const isHandled = alert.state === 'handled';
-  const needsResponse = !isHandled && !alert.withdrawnAt;
+  const isPending = needsResponse(alert);
+  const { measurementKind } = ALERT_KINDS[alert.kind];
   const otherViewers = (alert.viewers ?? []).filter(
     viewer => viewer.id !== accountId,
   );
 
   return (
     <RowGroup>
-      {!isViewer && needsResponse && <AdviceRow kind={alert.kind} />}
+      {!isViewer && isPending && <AdviceRow kind={alert.kind} />}
+      {!isViewer && isPending && measurementKind && (
+        <ListRow
+          icon="pencil-outline"
+          title="Typed it wrong?"
+          subtitle="Change the reading, and this alert changes too."
+          onPress={() =>
+            openRoute('MeasurementTrend', { kind: measurementKind })
+          }
+        />
+      )}
       {alert.corrections?.length > 0 && (
         <CorrectionsRow alert={alert} context={context} />
       )}
       {alert.earlierEpisodes?.length > 0 && (
         <EarlierEpisodesRow alert={alert} context={context} />
       )}
-      {(alert.acknowledgedAt || (isViewer && needsResponse)) && (
+      {(alert.acknowledgedAt || (isViewer && isPending)) && (
         <PatientRow alert={alert} context={context} />
       )}
       {otherViewers.map(viewer => (

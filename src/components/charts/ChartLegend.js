@@ -20,9 +20,10 @@ const Swatch = ({ shape, color }) => (
       />
     ) : (
       <Rect
-        width={SWATCH_WIDTH}
+        x={shape === 'dot' ? (SWATCH_WIDTH - SWATCH_HEIGHT) / 2 : 0}
+        width={shape === 'dot' ? SWATCH_HEIGHT : SWATCH_WIDTH}
         height={SWATCH_HEIGHT}
-        rx={4}
+        rx={shape === 'dot' ? SWATCH_HEIGHT / 2 : 4}
         fill={color}
         fillOpacity={shape === 'band' ? 0.2 : 1}
       />
@@ -33,7 +34,7 @@ const Swatch = ({ shape, color }) => (
 /**
  * Says in plain words what each mark of a chart means.
  * @param {object} props
- * @param {{shape: 'line'|'dashed'|'band'|'block', color: string, text: string}[]} props.items
+ * @param {{shape: 'line'|'dashed'|'band'|'block'|'dot', color: string, text: string}[]} props.items
  */
 const ChartLegend = ({ items }) => {
   const { typography, fontScale } = useDisplay();

@@ -26,7 +26,7 @@ const listValues = ({ value, min = value, max = value, secondaryValue }) =>
  * @param {number} [props.upperBound] The highest possible value, such as 100 for a percentage.
  * @param {number} [props.maxGapMs] Points further apart than this are not joined.
  * @param {{startAt: number, endAt: number}} [props.highlight] An interval to tint as an episode.
- * @param {(point: ChartPoint) => boolean} [props.isPointMarked] Gives a point a red dot.
+ * @param {{at: number, value: number}[]} [props.marks] Readings that get a red dot.
  * @param {(point: ChartPoint) => string} props.formatPoint The text for a selected point.
  * @param {string} props.accessibilityLabel A one-sentence summary.
  */
@@ -41,7 +41,7 @@ const LineChart = ({
   maxGapMs = Infinity,
   showsDots = false,
   highlight,
-  isPointMarked = () => false,
+  marks = [],
   formatPoint,
   formatAxisValue = String,
   plotHeight = 150,
@@ -150,11 +150,11 @@ const LineChart = ({
         color={color}
         showsDots={showsDots}
       />
-      {points.filter(isPointMarked).map(point => (
+      {marks.map(mark => (
         <Circle
-          key={point.at}
-          cx={scaleX(point.at)}
-          cy={scaleY(point.value)}
+          key={mark.at}
+          cx={scaleX(mark.at)}
+          cy={scaleY(mark.value)}
           r={5}
           fill={colors.danger}
           stroke={colors.surface}

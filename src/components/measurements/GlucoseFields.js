@@ -36,18 +36,19 @@ const GlucoseFields = ({ form }) => {
 
   return (
     <>
-      <OptionsField
-        control={control}
-        name="glucoseUnit"
-        layout="chips"
-        options={UNIT_OPTIONS}
-      />
       <NumberFields
         control={control}
         fields={[{ ...GLUCOSE_FIELD, caption: unit }]}
         activeName="glucose"
       />
       <Keypad onKey={handleKey} />
+      <OptionsField
+        control={control}
+        name="glucoseUnit"
+        label="Unit on your meter"
+        layout="chips"
+        options={UNIT_OPTIONS}
+      />
       <OptionsField
         control={control}
         name="mealTiming"

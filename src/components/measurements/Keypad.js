@@ -4,17 +4,26 @@ import { colors, radii, shadows, spacing, useDisplay } from '../../theme';
 import { AppText, Icon, Touchable } from '../common';
 import { BACKSPACE_KEY } from './measurementForm';
 
-const DIGIT_ROWS = [
+// "Next" for blood pressure, and the decimal separator for glucose.
+const ACTION_KEY = 'action';
+
+const TALL_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
   ['7', '8', '9'],
+  [ACTION_KEY, '0', BACKSPACE_KEY],
 ];
-const KEY_HEIGHT = 64;
-const TALL_KEYS_MIN_HEIGHT = 700;
+// Three rows keep the numbers and every key in view on a small phone.
+const WIDE_ROWS = [
+  ['1', '2', '3', BACKSPACE_KEY],
+  ['4', '5', '6', ACTION_KEY],
+  ['7', '8', '9', '0'],
+];
+const TALL_KEY_HEIGHT = 64;
+const TALL_LAYOUT_MIN_HEIGHT = 700;
 
-const Key = ({ label, isSecondary = false, onPress, children }) => {
-  const { minTapTarget } = useDisplay();
-  const { height } = useSafeAreaFrame();
+const Key = ({ label, icon, text, minHeight, isSecondary, onPress }) => {
+  const color = isSecondary ? colors.primary : colors.text;
   return (
     <Touchable
       aria-label={label}
@@ -23,61 +32,53 @@ const Key = ({ label, isSecondary = false, onPress, children }) => {
       style={[
         styles.key,
         isSecondary ? styles.secondaryKey : shadows.card,
-        {
-          minHeight: height < TALL_KEYS_MIN_HEIGHT ? minTapTarget : KEY_HEIGHT,
-        },
+        { minHeight },
       ]}
     >
-      {children}
+      {icon ? (
+        <Icon name={icon} size={28} color={color} />
+      ) : (
+        <AppText variant="title" weight="medium" color={color}>
+          {text}
+        </AppText>
+      )}
     </Touchable>
   );
 };
 
-/** A large number pad. Its bottom-left key is a decimal separator, or with `onNext` "Next". */
+/** A large number pad. It has a decimal separator, or with `onNext` a key for the next number. */
 const Keypad = ({ onKey, onNext }) => {
-  const decimalSeparator = (1.1).toLocaleString().includes(',') ? ',' : '.';
-  const renderDigit = digit => (
-    <Key key={digit} label={digit} onPress={() => onKey(digit)}>
-      <AppText variant="title" weight="medium">
-        {digit}
-      </AppText>
-    </Key>
-  );
+  const { minTapTarget } = useDisplay();
+  const isTall = useSafeAreaFrame().height >= TALL_LAYOUT_MIN_HEIGHT;
+  const separator = (1.1).toLocaleString().includes(',') ? ',' : '.';
+  const secondaryKeys = {
+    [BACKSPACE_KEY]: { label: 'Delete last digit', icon: 'backspace-outline' },
+    [ACTION_KEY]: onNext
+      ? { label: 'Next number', icon: 'arrow-right', onPress: onNext }
+      : {
+          label: 'Decimal point',
+          text: separator,
+          onPress: () => onKey(separator),
+        },
+  };
 
   return (
     <View style={styles.keypad}>
-      {DIGIT_ROWS.map(digits => (
-        <View key={digits[0]} style={styles.row}>
-          {digits.map(renderDigit)}
+      {(isTall ? TALL_ROWS : WIDE_ROWS).map(keys => (
+        <View key={keys[0]} style={styles.row}>
+          {keys.map(key => (
+            <Key
+              key={key}
+              label={key}
+              text={key}
+              minHeight={isTall ? TALL_KEY_HEIGHT : minTapTarget}
+              isSecondary={key in secondaryKeys}
+              onPress={() => onKey(key)}
+              {...secondaryKeys[key]}
+            />
+          ))}
         </View>
       ))}
-      <View style={styles.row}>
-        {onNext ? (
-          <Key isSecondary label="Next number" onPress={onNext}>
-            <AppText variant="label" color={colors.primary}>
-              Next
-            </AppText>
-          </Key>
-        ) : (
-          <Key
-            isSecondary
-            label="Decimal point"
-            onPress={() => onKey(decimalSeparator)}
-          >
-            <AppText variant="title" color={colors.primary}>
-              {decimalSeparator}
-            </AppText>
-          </Key>
-        )}
-        {renderDigit('0')}
-        <Key
-          isSecondary
-          label="Delete last digit"
-          onPress={() => onKey(BACKSPACE_KEY)}
-        >
-          <Icon name="backspace-outline" size={28} color={colors.primary} />
-        </Key>
-      </View>
     </View>
   );
 };

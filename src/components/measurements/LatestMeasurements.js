@@ -6,6 +6,7 @@ import {
 import { useMeasurements } from '../../hooks/useMeasurements';
 import { useNow } from '../../hooks/useNow';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
+import { useDisplay } from '../../theme';
 import { formatAge } from '../../utils/dates';
 import { ListRow, RowGroup, SectionTitle } from '../common';
 import UnsentPill from './UnsentPill';
@@ -14,11 +15,15 @@ const getEmptySubtitle = query => {
   if (query.data) {
     return 'No readings yet';
   }
-  return query.isError || query.isPaused ? 'Couldn’t be loaded' : 'Loading…';
+  if (query.isPaused) {
+    return 'Needs a connection';
+  }
+  return query.isError ? 'Couldn’t be loaded' : 'Loading…';
 };
 
 const LatestMeasurementRow = ({ kind, timeZone, ownerId }) => {
   const openRoute = useOpenRoute();
+  const separator = useDisplay().isNarrow ? '\n' : ' · ';
   const now = useNow();
   const query = useMeasurements(kind, ownerId);
   const latest = query.data?.[0];
@@ -30,7 +35,7 @@ const LatestMeasurementRow = ({ kind, timeZone, ownerId }) => {
       title={title}
       subtitle={
         latest
-          ? `${formatMeasurement(latest)} · ${formatAge(latest.measuredAt, timeZone, now)}`
+          ? `${formatMeasurement(latest)}${separator}${formatAge(latest.measuredAt, timeZone, now)}`
           : getEmptySubtitle(query)
       }
       onPress={() => openRoute('MeasurementTrend', { kind, ownerId })}

@@ -1,10 +1,13 @@
+import { StyleSheet, View } from 'react-native';
 import { formatMeasurement, MEAL_TIMINGS } from '../../content/measures';
 import { getAlertKind } from '../../content/measurementSafety';
+import { spacing, useDisplay } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { ListRow, StatusPill } from '../common';
 import UnsentPill from './UnsentPill';
 
 const MeasurementRow = ({ measurement, timeZone, onPress }) => {
+  const { isCompact } = useDisplay();
   const alertKind = getAlertKind(measurement);
   return (
     <ListRow
@@ -14,21 +17,27 @@ const MeasurementRow = ({ measurement, timeZone, onPress }) => {
         MEAL_TIMINGS[measurement.mealTiming],
       ]
         .filter(Boolean)
-        .join(' · ')}
-      value={
-        alertKind && (
+        .join(isCompact ? '\n' : ' · ')}
+      onPress={onPress}
+    >
+      <View style={styles.pills}>
+        {alertKind && (
           <StatusPill
             tone="danger"
             icon="alert"
             label={alertKind === 'glucose_low' ? 'Very low' : 'Very high'}
+            style={styles.alertPill}
           />
-        )
-      }
-      onPress={onPress}
-    >
-      <UnsentPill measurementId={measurement.id} />
+        )}
+        <UnsentPill measurementId={measurement.id} />
+      </View>
     </ListRow>
   );
 };
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  alertPill: { marginTop: spacing.xs },
+});
 
 export default MeasurementRow;

@@ -15,10 +15,13 @@ const NumberField = ({
   isActive,
   onActivate,
 }) => {
-  const { typography, isNarrow } = useDisplay();
+  const { typography, minTapTarget, isNarrow, isVeryNarrow, isTextOnly } =
+    useDisplay();
   const { field, fieldState } = useController({ control, name, rules });
+  const visibleLabel = isNarrow ? shortLabel : label;
+  const { fontSize } = typography[isVeryNarrow ? 'title' : 'metric'];
   return (
-    <FieldFrame label={isNarrow ? shortLabel : label} style={styles.field}>
+    <FieldFrame label={!isTextOnly && visibleLabel} style={styles.field}>
       <View
         style={[
           boxStyles.box,
@@ -40,7 +43,7 @@ const NumberField = ({
           onFocus={onActivate}
           onPressIn={onActivate}
           onChangeText={field.onChange}
-          style={[styles.input, { fontSize: typography.metric.fontSize }]}
+          style={[styles.input, { fontSize, minHeight: minTapTarget }]}
         />
         <AppText variant="caption" align="center">
           {caption}

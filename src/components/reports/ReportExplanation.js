@@ -32,8 +32,14 @@ const ReportExplanation = ({ report, patientName }) =>
   );
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
 });
 
 export default ReportExplanation;

@@ -13,8 +13,8 @@ const ICON_COLUMN_WIDTH = 56;
 
 const StatisticsRow = ({ row }) => {
   const { isNarrow } = useDisplay();
-  // On a small phone the title and the value need the icon's width.
-  const hasIcon = !useIsCompact();
+  // On a small phone, or with large text, the title and the value need the icon's width.
+  const hasIcon = !useIsCompact() && !isNarrow;
   const { kind, unit, avg, secondaryAvg, isAverage, spread, change } = row;
   const { title, icon, tone } = MEASURES[kind];
   const number = formatNumber(avg, unit, secondaryAvg);
@@ -36,7 +36,7 @@ const StatisticsRow = ({ row }) => {
         }
       />
       {change && (
-        <View style={[styles.change, hasIcon && !isNarrow && styles.indented]}>
+        <View style={[styles.change, hasIcon && styles.indented]}>
           <NoteLine
             {...change}
             variant="caption"

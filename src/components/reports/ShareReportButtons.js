@@ -1,30 +1,20 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatReportText, REPORT_PERIODS } from '../../content/reports';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useShareReport } from '../../hooks/useReports';
 import { useServices } from '../../hooks/useServices';
 import { spacing, useDisplay } from '../../theme';
 import { formatList } from '../../utils/text';
-import {
-  Button,
-  ConfirmDialog,
-  IconButton,
-  showErrorToast,
-  showToast,
-} from '../common';
+import { Button, IconButton, showErrorToast, showToast } from '../common';
 
 const OTHER_APP_LABEL = 'Send with another app';
 
 /** Shares a report with invited family or, as text, through the system share sheet. */
-const ShareReportButtons = ({ report }) => {
+const ShareReportButtons = ({ report, onNoViewers }) => {
   const { share } = useServices();
   const { isShort } = useDisplay();
   const isOnline = useIsOnline();
-  const openRoute = useOpenRoute();
   const shareWithFamily = useShareReport(report.id);
-  const [isInviteOffered, setIsInviteOffered] = useState(false);
 
   const handleShareWithFamily = () =>
     shareWithFamily.mutate(undefined, {
@@ -32,7 +22,7 @@ const ShareReportButtons = ({ report }) => {
         showToast(`Shared with ${formatList(viewerNames)}`),
       onError: error =>
         error.code === 'no_report_viewers'
-          ? setIsInviteOffered(true)
+          ? onNoViewers()
           : showErrorToast(error),
     });
 
@@ -43,11 +33,6 @@ const ShareReportButtons = ({ report }) => {
         message: formatReportText(report),
       })
       .catch(showErrorToast);
-
-  const handleInvite = () => {
-    setIsInviteOffered(false);
-    openRoute('InviteFamily');
-  };
 
   return (
     <View style={[styles.buttons, !isShort && styles.row]}>
@@ -73,15 +58,6 @@ const ShareReportButtons = ({ report }) => {
           onPress={handleShareSheet}
         />
       )}
-      <ConfirmDialog
-        visible={isInviteOffered}
-        title="Invite someone first"
-        message="Nobody in your family can see your reports yet. Invite a relative, and choose what they may see."
-        confirmLabel="Invite family"
-        cancelLabel="Not now"
-        onConfirm={handleInvite}
-        onCancel={() => setIsInviteOffered(false)}
-      />
     </View>
   );
 };

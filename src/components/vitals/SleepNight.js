@@ -105,9 +105,10 @@ const styles = StyleSheet.create({
   stage: { gap: spacing.xs, paddingVertical: 2 },
   stageRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
   stageName: { minWidth: 60 },
   stageMinutes: { minWidth: 92, flexShrink: 1 },

@@ -2,6 +2,7 @@ import {
   formatPoint,
   getMeasureColor,
   listDrawnLimits,
+  listOxygenDips,
   SECONDARY_LINE_COLOR,
   summarizeTrend,
 } from '../../content/trends';
@@ -47,6 +48,7 @@ const TrendChart = ({ trend, today }) => {
       color={getMeasureColor(kind)}
       secondaryColor={trend.secondaryStats ? SECONDARY_LINE_COLOR : undefined}
       limits={listDrawnLimits(trend)}
+      marks={listOxygenDips(trend)}
       upperBound={kind === 'spo2' ? 100 : undefined}
       formatAxisValue={value => (kind === 'spo2' ? `${value}%` : String(value))}
       maxGapMs={isManual ? Infinity : ringMaxGapMs}

@@ -6,7 +6,6 @@ import {
   listTrendNotes,
 } from '../../content/trends';
 import { colors, radii, spacing } from '../../theme';
-
 import ChartLegend from '../charts/ChartLegend';
 import { AppText, Icon, Touchable } from '../common';
 import NoteLine from './NoteLine';

@@ -24,9 +24,9 @@ const listCells = ({ kind, unit, stats, secondaryStats }) => {
   }
   if (secondaryStats) {
     return [
-      { label: 'Top number', text: formatSpan(stats) },
+      { label: 'Top range', text: formatSpan(stats) },
       average,
-      { label: 'Bottom number', text: formatSpan(secondaryStats) },
+      { label: 'Bottom range', text: formatSpan(secondaryStats) },
     ];
   }
   const [minLabel, maxLabel] =

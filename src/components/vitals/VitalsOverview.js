@@ -52,7 +52,7 @@ const VitalsOverview = ({
       readAloudText={
         trend
           ? getSpokenTrend(trend, selection.today)
-          : 'Nothing has loaded yet.'
+          : 'This chart hasn’t loaded yet.'
       }
       onRefresh={handleRefresh}
       {...screenProps}

@@ -16,12 +16,7 @@ import {
   Skeleton,
 } from '../../components/common';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import {
-  ALERT_KINDS,
-  describeAlert,
-  formatAlertHeadline,
-} from '../../content/alerts';
-import { expandUnits } from '../../content/measures';
+import { ALERT_KINDS, getSpokenAlert } from '../../content/alerts';
 import { useAlert, useMarkAlertSeen } from '../../hooks/useAlerts';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDisplay } from '../../theme';
@@ -50,6 +45,9 @@ const usePatientButtons = (alertId, alert) => {
   const acknowledge = alert?.state === 'open' && (
     <AcknowledgeButton alertId={alertId} />
   );
+  if (alert?.withdrawnAt) {
+    return { inline: emergencyCall, footer: askManager };
+  }
   // The footer of a short screen scrolls with the content.
   if (isShort) {
     return { leading: emergencyCall, inline: askManager, footer: acknowledge };
@@ -87,12 +85,7 @@ const AlertDetailScreen = ({ route, context }) => {
   return (
     <Screen
       title="Alert"
-      readAloudText={
-        alert &&
-        expandUnits(
-          `${formatAlertHeadline(alert, context)}. ${describeAlert(alert, context)}`,
-        )
-      }
+      readAloudText={alert && getSpokenAlert(alert, context)}
       offlineMessage={
         ownerId || alert?.state !== 'open'
           ? 'You can still call.'

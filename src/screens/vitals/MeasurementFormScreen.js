@@ -89,9 +89,13 @@ const MeasurementFormScreen = ({ navigation, route }) => {
     setQuestion(problem?.suggestion && { measurement: entered, problem });
     if (problem) {
       // An error marks the submit as failed, which keeps the unsaved-changes guard active.
-      form.setError(problem.field ?? 'root.question', {
-        message: problem.message,
-      });
+      form.setError(
+        problem.field ?? 'root.question',
+        {
+          message: problem.message,
+        },
+        { shouldFocus: Boolean(problem.field) },
+      );
       return;
     }
 
@@ -114,7 +118,17 @@ const MeasurementFormScreen = ({ navigation, route }) => {
   };
 
   if (advice) {
-    return <SafetyAdvice {...advice} onClose={navigation.goBack} />;
+    return (
+      <SafetyAdvice
+        {...advice}
+        onEdit={() =>
+          navigation.replace('EditMeasurement', {
+            measurement: advice.measurement,
+          })
+        }
+        onClose={navigation.goBack}
+      />
+    );
   }
 
   const Fields = kind === 'glucose' ? GlucoseFields : BloodPressureFields;

@@ -2,10 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import TimeZoneNote from '../../components/alerts/TimeZoneNote';
 import {
   Button,
+  Card,
   EmptyState,
   PagedList,
   Screen,
   SectionTitle,
+  Skeleton,
+  SkeletonRows,
 } from '../../components/common';
 import MeasurementRow from '../../components/measurements/MeasurementRow';
 import UnsentReadings from '../../components/measurements/UnsentReadings';
@@ -14,8 +17,17 @@ import { MEASURES } from '../../content/measures';
 import { getSpokenTrend } from '../../content/trends';
 import { useMeasurements } from '../../hooks/useMeasurements';
 import { useTrend } from '../../hooks/useTrend';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { withPatientContext } from './withPatientContext';
+
+const SKELETON = (
+  <>
+    <Card>
+      <Skeleton height={240} radius={radii.badge} />
+    </Card>
+    <SkeletonRows count={2} />
+  </>
+);
 
 const MeasurementTrendScreen = ({ navigation, route, context }) => {
   const { kind, ownerId } = route.params;
@@ -25,6 +37,7 @@ const MeasurementTrendScreen = ({ navigation, route, context }) => {
   const query = useMeasurements(kind, ownerId);
   const trend = selection.query.data;
   const hasReadings = query.data?.length > 0;
+  const isEmpty = query.data?.length === 0;
 
   const handleAdd = () => navigation.navigate('AddMeasurement', { kind });
   const handleEdit = measurement =>
@@ -40,17 +53,31 @@ const MeasurementTrendScreen = ({ navigation, route, context }) => {
     >
       <PagedList
         query={query}
+        skeleton={SKELETON}
         errorTitle="We couldn’t load the readings"
         header={
-          hasReadings && (
+          !isEmpty && (
             <View style={styles.header}>
               {!ownerId && (
-                <Button icon="plus" label="Add a reading" onPress={handleAdd} />
+                <>
+                  <Button
+                    icon="plus"
+                    label="Add a reading"
+                    onPress={handleAdd}
+                  />
+                  <UnsentReadings kind={kind} timeZone={timeZone} />
+                </>
               )}
-              {!ownerId && <UnsentReadings kind={kind} timeZone={timeZone} />}
-              <TimeZoneNote context={context} />
-              <TrendPanel selection={selection} isViewer={Boolean(ownerId)} />
-              <SectionTitle>All readings</SectionTitle>
+              {hasReadings && (
+                <>
+                  <TimeZoneNote context={context} />
+                  <TrendPanel
+                    selection={selection}
+                    isViewer={Boolean(ownerId)}
+                  />
+                  <SectionTitle>All readings</SectionTitle>
+                </>
+              )}
             </View>
           )
         }

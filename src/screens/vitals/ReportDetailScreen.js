@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
@@ -8,6 +9,7 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../components/common';
+import InviteFirstDialog from '../../components/reports/InviteFirstDialog';
 import ReportAlerts from '../../components/reports/ReportAlerts';
 import ReportExplanation from '../../components/reports/ReportExplanation';
 import ReportStatistics from '../../components/reports/ReportStatistics';
@@ -36,6 +38,7 @@ const ReportDetailScreen = ({ route, context }) => {
   const { reportId, ownerId } = route.params;
   const { isVeryNarrow } = useDisplay();
   const query = useReport(reportId, ownerId);
+  const [isInviteOffered, setIsInviteOffered] = useState(false);
   const report = query.data;
   const { patientName } = context;
   const canShare = report && !ownerId && listReportRows(report).length > 0;
@@ -50,7 +53,14 @@ const ReportDetailScreen = ({ route, context }) => {
       offlineMessage={
         canShare ? 'Sharing with family needs a connection.' : undefined
       }
-      footer={canShare && <ShareReportButtons report={report} />}
+      footer={
+        canShare && (
+          <ShareReportButtons
+            report={report}
+            onNoViewers={() => setIsInviteOffered(true)}
+          />
+        )
+      }
     >
       <QueryState
         query={query}
@@ -92,6 +102,10 @@ const ReportDetailScreen = ({ route, context }) => {
           </>
         )}
       </QueryState>
+      <InviteFirstDialog
+        visible={isInviteOffered}
+        onClose={() => setIsInviteOffered(false)}
+      />
     </Screen>
   );
 };

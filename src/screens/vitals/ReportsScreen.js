@@ -12,7 +12,7 @@ import { useReports } from '../../hooks/useReports';
 import { withPatientContext } from './withPatientContext';
 
 const SCHEDULES = {
-  day: 'every morning at 8',
+  day: 'every day at 8 am',
   week: 'every Monday at 8 am',
   month: 'on the 1st of each month at 8 am',
 };
@@ -31,7 +31,7 @@ const ReportsScreen = ({ route, context }) => {
         query={query}
         errorTitle="We couldn’t load the reports"
         header={
-          <ChipGroup scroll>
+          <ChipGroup>
             <Chip
               label="All"
               selected={!period}

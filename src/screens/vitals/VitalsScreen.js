@@ -6,14 +6,13 @@ import VitalsOverview from '../../components/vitals/VitalsOverview';
 import { useProfile } from '../../hooks/useProfile';
 import { useDisplay } from '../../theme';
 
-const HEADER_BUTTON_MIN_WIDTH = 360;
+const ADD_LABEL = 'Add a reading';
 
 const VitalsScreen = ({ navigation, route }) => {
   const { timeZone, isViewerOnly } = useProfile();
-  const { isNarrow, isShort, width } = useDisplay();
-  const hasRoomForLabel = !isNarrow && width >= HEADER_BUTTON_MIN_WIDTH;
+  const { isCompact, isNarrow, isShort } = useDisplay();
   // A full-width button would push the chart off a short screen.
-  const isButtonInHeader = hasRoomForLabel || isShort;
+  const isButtonInHeader = !isNarrow || isShort;
 
   // Each tap on a Home card brings new params, and starts again from that measure's day.
   const [visit, setVisit] = useState({ params: route.params, index: 0 });
@@ -21,16 +20,23 @@ const VitalsScreen = ({ navigation, route }) => {
     setVisit({ params: route.params, index: visit.index + 1 });
   }
 
-  const buttonProps = {
-    icon: 'plus',
-    label: 'Add a reading',
-    onPress: () => navigation.navigate('AddMeasurement'),
-  };
+  const handleAdd = () => navigation.navigate('AddMeasurement');
   const addButton =
-    isButtonInHeader && !hasRoomForLabel ? (
-      <IconButton variant="primary" {...buttonProps} />
+    isButtonInHeader && isNarrow ? (
+      <IconButton
+        variant="primary"
+        icon="plus"
+        label={ADD_LABEL}
+        onPress={handleAdd}
+      />
     ) : (
-      <Button compact={isButtonInHeader} {...buttonProps} />
+      <Button
+        compact={isButtonInHeader}
+        icon="plus"
+        label={isButtonInHeader && isCompact ? 'Add' : ADD_LABEL}
+        aria-label={ADD_LABEL}
+        onPress={handleAdd}
+      />
     );
 
   return (

@@ -72,6 +72,32 @@ test('a reading in the wrong unit is questioned offline, before any advice', asy
   expect(await screen.findByText('Very high blood sugar')).toBeOnTheScreen();
 });
 
+test('the advice leads back to the reading that it is about', async () => {
+  const { api, user, getOpenedRoute } = await renderScreen(
+    MeasurementFormScreen,
+  );
+  await pressButtons(user, ...'23185', 'Save reading');
+  await screen.findByText('Sent as an alert');
+
+  await pressButtons(user, 'Typed it wrong? Change it');
+
+  expect(getOpenedRoute()).toEqual({
+    name: 'EditMeasurement',
+    params: { measurement: listPostedBodies(api)[0] },
+  });
+});
+
+test('a reading can be added offline although the list never loaded', async () => {
+  const { user, getOpenedRoute } = await renderScreen(MeasurementTrendScreen, {
+    params: { kind: 'glucose' },
+    isOnline: false,
+  });
+
+  await pressButtons(user, 'Add a reading');
+
+  expect(getOpenedRoute().name).toBe('AddMeasurement');
+});
+
 test('a questioned reading is not left without a confirmation', async () => {
   const { user } = await renderScreen(MeasurementFormScreen);
   await pressButtons(user, ...'80130', 'Save reading', 'Let me change it');

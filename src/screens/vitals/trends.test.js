@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPoint, buildStats } from '../../../test/fakes/api/reports';
 import { renderScreen } from '../../../test/renderScreen';
+import { listOxygenDips } from '../../content/trends';
 import { addDays, toLocalDate } from '../../utils/dates';
 import SharedVitalsScreen from './SharedVitalsScreen';
 import VitalsScreen from './VitalsScreen';
@@ -132,4 +133,13 @@ test('a viewer gets the patient’s today, and nothing beyond the shared scopes'
   );
   expect(request.query.date).toBe(toLocalDate(Date.now(), timeZone));
   expect(screen.queryByText(/Reports|Add a reading|Pair/)).toBeNull();
+});
+
+test('only a lowest reading under the oxygen limit is marked', () => {
+  const at = '2026-03-09T00:00:00Z';
+  const points = [90, 87].map(min => buildPoint(at, 96, { min }));
+
+  expect(listOxygenDips({ kind: 'spo2', limits: { low: 90 }, points })).toEqual(
+    [{ at: Date.parse(at), value: 87 }],
+  );
 });

@@ -44,6 +44,17 @@ describe('the patient', () => {
     expect(await screen.findByText(/Ringwell is busy/)).toBeOnTheScreen();
   });
 
+  test('hears the advice read aloud with the alert', async () => {
+    const { user, adapters } = await renderDetail();
+    await screen.findByText('Check again');
+
+    await user.press(await findButton('Read aloud'));
+
+    expect(adapters.speech.getState().spokenTexts[0]).toMatch(
+      /^Your blood oxygen was low\..*87 percent.*Sit still/,
+    );
+  });
+
   test('asks the manager about an alert', async () => {
     const { user, getOpenedRoute } = await renderDetail();
 
