@@ -15,11 +15,8 @@ export const decodeDataUri = uri => {
   return new Blob([toByteArray(base64)], { type });
 };
 
-/** @returns {Photo} A one-pixel PNG whose upload part is a Blob. */
-export const createFakePhoto = () => ({
-  uri: PIXEL_PNG_URI,
-  uploadPart: decodeDataUri(PIXEL_PNG_URI),
-});
+/** @returns {Photo} A one-pixel PNG. */
+export const createFakePhoto = () => ({ uri: PIXEL_PNG_URI });
 
 /**
  * Picks return `photos` (one PNG while it is null; `[]` is a cancellation), or

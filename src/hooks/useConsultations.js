@@ -63,10 +63,39 @@ export const useConsultation = consultationId => {
 export const useCreateConsultation = () => {
   const { http, queryClient } = useServices();
   return async (body, idempotencyKey) => {
-    const consultation = await createConsultation(http, body, idempotencyKey);
+    const consultation = await createConsultation(
+      http,
+      body,
+      idempotencyKey,
+    ).finally(() => {
+      queryClient.invalidateQueries({ queryKey: LIST_KEY });
+    });
     queryClient.setQueryData(getDetailKey(consultation.id), consultation);
-    queryClient.invalidateQueries({ queryKey: LIST_KEY });
     return consultation;
+  };
+};
+
+/**
+ * Returns a function that cancels, in the background, the unpaid consultations other than
+ * `consultation` whose complaint is among `complaints`. After a failure they stay unpaid.
+ */
+export const useCancelUnpaidDuplicates = () => {
+  const { http, queryClient, reportError } = useServices();
+  const cancelDuplicates = async (consultation, complaints) => {
+    const { items } = await fetchConsultations(http, { isOngoing: true });
+    const duplicates = items.filter(
+      ({ id, state, complaint }) =>
+        id !== consultation.id &&
+        state === 'unpaid' &&
+        complaints.some(sent => sent.trim() === complaint.trim()),
+    );
+    await Promise.all(duplicates.map(({ id }) => cancelConsultation(http, id)));
+    await queryClient.invalidateQueries({ queryKey: LIST_KEY });
+  };
+  return (consultation, complaints) => {
+    if (complaints.length > 0) {
+      cancelDuplicates(consultation, complaints).catch(reportError);
+    }
   };
 };
 

@@ -1,36 +1,33 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useStore } from 'react-redux';
-import { draftSaved, selectDraft } from '../store/outboxSlice';
+import { useCallback, useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useDispatch, useSelector } from 'react-redux';
+import { draftCleared, draftUpdated, selectDraft } from '../store/outboxSlice';
 
-const SAVE_DELAY_MS = 500;
+/** Returns the account's unsent input under `key`, which survives leaving and a restart. */
+export const useDraft = key => {
+  const dispatch = useDispatch();
+  return {
+    draft: useSelector(state => selectDraft(state, key)),
+    updateDraft: useCallback(
+      changes => dispatch(draftUpdated({ key, changes })),
+      [dispatch, key],
+    ),
+    clearDraft: useCallback(() => dispatch(draftCleared(key)), [dispatch, key]),
+  };
+};
 
-/**
- * Returns `[text, setText]` for the composer of `threadPath`. The text survives leaving and a
- * restart. `prefillText` fills the composer if it is empty.
- */
-export const useDraft = (threadPath, prefillText) => {
-  const store = useStore();
-  const [text, setText] = useState(() =>
-    selectDraft(store.getState(), threadPath),
-  );
-
-  useEffect(() => {
-    if (prefillText) {
-      setText(currentText => currentText || prefillText);
-    }
-  }, [prefillText]);
-
-  const saveDraft = useEffectEvent(() => {
-    if (text !== selectDraft(store.getState(), threadPath)) {
-      store.dispatch(draftSaved({ threadPath, text }));
-    }
+/** `useDraft` with a react-hook-form `form`, whose edited values are kept in `draft.values`. */
+export const useDraftForm = (key, defaultValues) => {
+  const { draft, updateDraft, clearDraft } = useDraft(key);
+  const form = useForm({
+    defaultValues: { ...defaultValues, ...draft.values },
   });
+  const valuesJson = JSON.stringify(useWatch({ control: form.control }));
+  const isEdited = valuesJson !== JSON.stringify(defaultValues);
 
   useEffect(() => {
-    const timer = setTimeout(() => saveDraft(), text ? SAVE_DELAY_MS : 0);
-    return () => clearTimeout(timer);
-  }, [text]);
-  useEffect(() => () => saveDraft(), []);
+    updateDraft({ values: isEdited ? JSON.parse(valuesJson) : undefined });
+  }, [isEdited, valuesJson, updateDraft]);
 
-  return [text, setText];
+  return { form, draft, updateDraft, clearDraft };
 };

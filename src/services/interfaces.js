@@ -71,7 +71,6 @@
 /**
  * @typedef {object} Photo
  * @property {string} uri Source for an `Image`.
- * @property {object} uploadPart Value for `FormData.append`.
  */
 
 /**
@@ -80,7 +79,7 @@
  * @typedef {object} ImagePicker
  * @property {() => Promise<Photo[]>} takePhoto Call `permissions.requestCamera` first.
  * @property {(options?: {limit?: number}) => Promise<Photo[]>} pickPhotos Needs no permission. `limit` defaults to 1.
- * @property {(uri: string) => Promise<object>} createUploadPart Recreates a photo's `uploadPart` from its `uri`, after a restart too.
+ * @property {(uri: string) => Promise<object>} createUploadPart Returns the `FormData` value for a photo's `uri`, after a restart too.
  */
 
 /**

@@ -13,7 +13,7 @@ import { createObservable } from './createObservable';
  */
 
 /** Uploads a form's photos one at a time, so that a slow connection still finishes each one. */
-export const createPhotoUploads = http => {
+export const createPhotoUploads = ({ http, imagePicker }) => {
   const state = createObservable({ uploads: [] });
   let lastUpload = Promise.resolve();
 
@@ -31,7 +31,8 @@ export const createPhotoUploads = http => {
       return;
     }
     try {
-      const image = await uploadImage(http, upload.photo.uploadPart, progress =>
+      const uploadPart = await imagePicker.createUploadPart(upload.photo.uri);
+      const image = await uploadImage(http, uploadPart, progress =>
         updateUpload(id, { progress }),
       );
       updateUpload(id, { imageId: image.id });

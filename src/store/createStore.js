@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
 import {
+  createMigrate,
   FLUSH,
   PAUSE,
   PERSIST,
@@ -11,11 +12,14 @@ import {
   REHYDRATE,
 } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+import { MIGRATIONS } from './migrations';
 import { rootReducer } from './rootReducer';
 
 // With a timeout, a slow read would start from the initial state and overwrite unsent data.
 const persistConfig = {
   key: 'root',
+  version: 1,
+  migrate: createMigrate(MIGRATIONS),
   storage: AsyncStorage,
   stateReconciler: autoMergeLevel2,
   timeout: 0,

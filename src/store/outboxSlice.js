@@ -11,9 +11,12 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {string} [refusal] The server's reason for refusing it. No attempt will follow.
  */
 
+const EMPTY_DRAFT = {};
+
+// The key of a draft is the thread path of a composer, or the name of a form.
 const outboxSlice = createSlice({
   name: 'outbox',
-  initialState: { messages: [], draftsByThreadPath: {} },
+  initialState: { messages: [], draftsByKey: {} },
   reducers: {
     /** Appends the message, replacing an earlier one with the same id. */
     messageQueued: (state, { payload: message }) => {
@@ -28,22 +31,30 @@ const outboxSlice = createSlice({
     messageRemoved: (state, { payload: id }) => {
       state.messages = state.messages.filter(message => message.id !== id);
     },
-    draftSaved: (state, { payload: { threadPath, text } }) => {
-      if (text) {
-        state.draftsByThreadPath[threadPath] = text;
-      } else {
-        delete state.draftsByThreadPath[threadPath];
+    /** Merges `changes` into the draft, and removes a draft whose fields are all empty. */
+    draftUpdated: ({ draftsByKey }, { payload: { key, changes } }) => {
+      draftsByKey[key] = { ...draftsByKey[key], ...changes };
+      if (!Object.values(draftsByKey[key]).some(Boolean)) {
+        delete draftsByKey[key];
       }
+    },
+    draftCleared: ({ draftsByKey }, { payload: key }) => {
+      delete draftsByKey[key];
     },
   },
 });
 
-export const { draftSaved, messageQueued, messageRemoved, messageUpdated } =
-  outboxSlice.actions;
+export const {
+  draftCleared,
+  draftUpdated,
+  messageQueued,
+  messageRemoved,
+  messageUpdated,
+} = outboxSlice.actions;
 export const outboxReducer = outboxSlice.reducer;
 
 /** @returns {OutboxMessage[]} Oldest first. */
 export const selectOutboxMessages = state => state.account.outbox.messages;
 
-export const selectDraft = (state, threadPath) =>
-  state.account.outbox.draftsByThreadPath[threadPath] ?? '';
+export const selectDraft = (state, key) =>
+  state.account.outbox.draftsByKey[key] ?? EMPTY_DRAFT;

@@ -73,7 +73,7 @@ test('a payment in progress, then without a result', async ({
     doctorId: id,
     complaint: 'My ankles are swollen.',
   });
-  await waitForText(page, 'You already have one open');
+  await waitForText(page, 'You have an open consultation');
   await pressButton(page, 'Pay $18.00');
   await expect.poll(() => stalledRoutes.length).toBe(1);
   await app.captureScene('consult-paying');

@@ -17,7 +17,7 @@ const chooseFiles = limit =>
 const readPhoto = file =>
   new Promise((resolve, reject) => {
     const reader = new FileReader();
-    reader.onload = () => resolve({ uri: reader.result, uploadPart: file });
+    reader.onload = () => resolve({ uri: reader.result });
     reader.onerror = () => reject(reader.error);
     reader.readAsDataURL(file);
   });

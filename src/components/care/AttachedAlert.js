@@ -4,7 +4,7 @@ import { useAlert } from '../../hooks/useAlerts';
 import { useNow } from '../../hooks/useNow';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useProfile } from '../../hooks/useProfile';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, useDisplay } from '../../theme';
 import ComposerAttachment from '../chat/ComposerAttachment';
 import { AppText, Icon, IconBadge, Touchable } from '../common';
 
@@ -25,6 +25,7 @@ export const PendingAlert = ({ alertId, onRemove }) => {
     <ComposerAttachment
       leading={<IconBadge icon="alert" tone="danger" />}
       label={title}
+      shortLabel="Alert"
       removeLabel="Remove alert"
       onRemove={onRemove}
     />
@@ -34,13 +35,14 @@ export const PendingAlert = ({ alertId, onRemove }) => {
 /** The alert inside a message. An unsent message has only the `alertId`. */
 export const QuotedAlert = ({ alert, alertId = alert.id }) => {
   const openRoute = useOpenRoute();
+  const { isVeryNarrow } = useDisplay();
   const { title, summary } = useAlertTexts(alert);
   return (
     <Touchable
       onPress={() => openRoute('AlertDetail', { alertId })}
       style={styles.quote}
     >
-      <Icon name="alert" size={20} color={colors.danger} />
+      {!isVeryNarrow && <Icon name="alert" size={20} color={colors.danger} />}
       <View style={styles.texts}>
         <AppText weight="medium" color={colors.danger}>
           {title}

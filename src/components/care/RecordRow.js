@@ -14,7 +14,7 @@ const RecordRow = ({ record, ...rowProps }) => {
       icon={icon}
       tone={tone}
       title={getRecordTitle(record)}
-      subtitle={listRecordFacts(record).join(' · ')}
+      subtitle={listRecordFacts(record).join('\u00a0· ')}
       {...rowProps}
     />
   );

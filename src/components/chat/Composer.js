@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Image, Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { MAX_MESSAGE_LENGTH } from '../../api/messages';
@@ -23,12 +23,21 @@ const Composer = ({
   fallbackText = '',
   onSend,
 }) => {
-  const { typography, minTapTarget, fontScale, isNarrow, isShort } =
+  const { typography, minTapTarget, fontScale, isNarrow, isShort, isTextOnly } =
     useDisplay();
-  const [text, setText] = useDraft(threadPath, prefillText);
+  const { draft, updateDraft, clearDraft } = useDraft(threadPath);
+  const { text = '', photoUri } = draft;
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
-  const [photoUri, setPhotoUri] = useState();
   const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
+
+  const applyPrefill = useEffectEvent(() =>
+    updateDraft({ text: text || prefillText }),
+  );
+  useEffect(() => {
+    if (prefillText) {
+      applyPrefill();
+    }
+  }, [prefillText]);
 
   const messageText = text.trim() || fallbackText;
   const excessLength = [...messageText].length - MAX_MESSAGE_LENGTH;
@@ -41,12 +50,12 @@ const Composer = ({
   // Between two buttons, a line of large text holds only one or two words.
   const hidesPhotoButton =
     isNarrow && Boolean(text ? isKeyboardVisible : fallbackText);
-  const defaultPlaceholder = isNarrow ? 'Message' : 'Write a message';
+  const defaultPlaceholder =
+    (isTextOnly && 'Type') || (isNarrow && 'Message') || 'Write a message';
 
   const handleSend = () => {
+    clearDraft();
     onSend({ text: messageText, photoUri });
-    setText('');
-    setPhotoUri(undefined);
   };
 
   const handleAddPhoto = () => {
@@ -55,7 +64,7 @@ const Composer = ({
   };
 
   const handlePicked = ([photo]) => {
-    setPhotoUri(photo.uri);
+    updateDraft({ photoUri: photo.uri });
     setIsChoosingPhoto(false);
   };
 
@@ -66,8 +75,9 @@ const Composer = ({
         <ComposerAttachment
           leading={<Image source={{ uri: photoUri }} style={styles.preview} />}
           label="Photo ready to send"
+          shortLabel="Photo"
           removeLabel="Remove photo"
-          onRemove={() => setPhotoUri(undefined)}
+          onRemove={() => updateDraft({ photoUri: undefined })}
         />
       )}
       {excessLength > 0 && (
@@ -91,7 +101,7 @@ const Composer = ({
           cursorColor={colors.primary}
           multiline
           value={text}
-          onChangeText={setText}
+          onChangeText={nextText => updateDraft({ text: nextText })}
           style={[
             typography.body,
             styles.input,

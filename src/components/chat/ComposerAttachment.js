@@ -2,14 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, useDisplay } from '../../theme';
 import { AppText, IconButton } from '../common';
 
-/** Something that will be sent with the next message. `leading` is its picture or icon. */
-const ComposerAttachment = ({ leading, label, removeLabel, onRemove }) => {
-  const { isVeryNarrow } = useDisplay();
+/** Something that will be sent with the next message. `leading` is its picture or icon, and `shortLabel` is one word. */
+const ComposerAttachment = ({
+  leading,
+  label,
+  shortLabel,
+  removeLabel,
+  onRemove,
+}) => {
+  const { isVeryNarrow, isTextOnly } = useDisplay();
   return (
     <View style={styles.attachment}>
       {!isVeryNarrow && leading}
       <AppText weight="medium" numberOfLines={2} style={styles.label}>
-        {label}
+        {isTextOnly ? shortLabel : label}
       </AppText>
       <IconButton
         icon="close"

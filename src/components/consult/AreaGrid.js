@@ -5,7 +5,7 @@ import { AppText, Card, IconBadge } from '../common';
 
 /** The condition areas as tiles, one of which is selected. */
 const AreaGrid = ({ value, onChange }) => {
-  const { isNarrow } = useDisplay();
+  const { isNarrow, isTextOnly } = useDisplay();
   return (
     <View role="radiogroup" aria-label="What is it about?" style={styles.grid}>
       {CONDITION_AREAS.map(area => (
@@ -19,6 +19,7 @@ const AreaGrid = ({ value, onChange }) => {
           style={[
             styles.tile,
             isNarrow && styles.wideTile,
+            isTextOnly && styles.fullWidthTile,
             area === value && styles.selectedTile,
           ]}
         >
@@ -50,6 +51,7 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
   },
   wideTile: { flexBasis: '45%' },
+  fullWidthTile: { flexBasis: '100%' },
   selectedTile: { borderColor: colors.primary },
 });
 

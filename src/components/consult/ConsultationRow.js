@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CONSULTATION_STATES } from '../../content/consultations';
 import { colors, spacing } from '../../theme';
-import { formatDateTime } from '../../utils/dates';
+import { formatDay } from '../../utils/dates';
 import { AppText, Avatar, ListRow, StatusPill } from '../common';
 
 const ConsultationRow = ({ consultation, onPress }) => {
@@ -10,7 +10,7 @@ const ConsultationRow = ({ consultation, onPress }) => {
     <ListRow
       leading={<Avatar name={doctor.name} />}
       title={doctor.name}
-      subtitle={formatDateTime(openedAt)}
+      subtitle={formatDay(openedAt)}
       onPress={onPress}
     >
       <AppText variant="caption" color={colors.text} numberOfLines={2}>

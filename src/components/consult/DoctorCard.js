@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useFormatMoney } from '../../hooks/useConfig';
 import { spacing, useDisplay } from '../../theme';
-import { Avatar, ListRow, RowGroup, StatusPill } from '../common';
+import { AppText, Avatar, ListRow, RowGroup, StatusPill } from '../common';
 
 const ONLINE_STATUS = {
   label: 'Online now',
@@ -10,6 +10,7 @@ const ONLINE_STATUS = {
 };
 const OFFLINE_STATUS = {
   label: 'Replies within 24 h',
+  compactLabel: 'Replies in 24 h',
   icon: 'clock-outline',
   tone: 'accent',
 };
@@ -17,24 +18,36 @@ const OFFLINE_STATUS = {
 /** A doctor's name, title, online state and fee. Other props go to `ListRow`. */
 const DoctorCard = ({ doctor, ...rowProps }) => {
   const formatMoney = useFormatMoney();
-  const { isNarrow } = useDisplay();
+  const { isCompact } = useDisplay();
   const status = doctor.online ? ONLINE_STATUS : OFFLINE_STATUS;
+  const fee = formatMoney(doctor.fee);
   return (
     <RowGroup>
       <ListRow
         leading={<Avatar name={doctor.name} tone={status.tone} />}
         title={doctor.name}
         subtitle={doctor.title}
-        value={formatMoney(doctor.fee)}
-        showChevron={isNarrow && Boolean(rowProps.onPress)}
+        value={isCompact ? undefined : fee}
+        showChevron={isCompact && Boolean(rowProps.onPress)}
         {...rowProps}
       >
-        {doctor.isAvailable && <StatusPill {...status} style={styles.status} />}
+        {doctor.isAvailable && (
+          <StatusPill
+            {...status}
+            label={(isCompact && status.compactLabel) || status.label}
+            style={styles.detail}
+          />
+        )}
+        {isCompact && (
+          <AppText variant="label" style={styles.detail}>
+            {fee}
+          </AppText>
+        )}
       </ListRow>
     </RowGroup>
   );
 };
 
-const styles = StyleSheet.create({ status: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({ detail: { marginTop: spacing.xs } });
 
 export default DoctorCard;

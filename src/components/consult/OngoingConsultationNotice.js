@@ -10,7 +10,7 @@ const OngoingConsultationNotice = ({ doctor }) => {
   );
   return consultation ? (
     <Notice
-      title="You already have one open"
+      title="You have an open consultation"
       message={`You can write to ${doctor.name} there, without paying again.`}
     >
       <Button

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getPrescriptionStatus } from '../../content/consultations';
 import { useNow } from '../../hooks/useNow';
 import { useUsablePrescriptions } from '../../hooks/useOrders';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, useDisplay } from '../../theme';
 import { formatDate, formatLongDate, formatTime } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import { AppText, Button, Card, Divider, Notice, StatusPill } from '../common';
@@ -45,6 +45,7 @@ const useShownStatus = prescription => {
 
 const PrescriptionCard = ({ prescription }) => {
   const navigation = useNavigation();
+  const { isVeryNarrow } = useDisplay();
   const status = useShownStatus(prescription);
   const validityText = describeValidity(status, prescription);
   const prescriptionId = prescription.id;
@@ -69,7 +70,7 @@ const PrescriptionCard = ({ prescription }) => {
           </AppText>
           {status !== 'revoked' && (
             <Button
-              compact
+              compact={!isVeryNarrow}
               variant="outline"
               icon="bell-plus-outline"
               label="Add to my medicines"
@@ -80,7 +81,7 @@ const PrescriptionCard = ({ prescription }) => {
                   drugId,
                 })
               }
-              style={styles.addButton}
+              style={[styles.addButton, !isVeryNarrow && styles.compactButton]}
             />
           )}
         </View>
@@ -121,11 +122,8 @@ const styles = StyleSheet.create({
   },
   item: { gap: 2, paddingVertical: spacing.xs },
   name: { paddingTop: spacing.sm },
-  addButton: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    marginTop: spacing.sm,
-  },
+  addButton: { marginTop: spacing.sm },
+  compactButton: { alignSelf: 'flex-start', maxWidth: '100%' },
 });
 
 export default PrescriptionCard;

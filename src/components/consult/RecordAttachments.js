@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecords } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
@@ -34,6 +34,16 @@ const RecordChoices = ({ recordIds, onChange, onAddRecord, onDone }) => {
         extraData={recordIds}
         errorTitle="We couldn’t load your records"
         renderItem={renderRecord}
+        footer={
+          recordsQuery.data?.length > 0 && (
+            <Button
+              variant="outline"
+              icon="plus"
+              label="Add a record"
+              onPress={onAddRecord}
+            />
+          )
+        }
         empty={
           <EmptyState
             icon="file-document-outline"
@@ -51,10 +61,26 @@ const RecordChoices = ({ recordIds, onChange, onAddRecord, onDone }) => {
   );
 };
 
+/** Removes from a restored draft's `recordIds` the records that were deleted since. */
+const useDeletedRecordRemoval = (recordIds, onChange) => {
+  const { data: records, hasNextPage } = useRecords();
+  const existingIds = recordIds.filter(
+    id => !records || hasNextPage || records.some(record => record.id === id),
+  );
+  const hasDeletedRecord = existingIds.length < recordIds.length;
+  const removeDeletedRecords = useEffectEvent(() => onChange(existingIds));
+  useEffect(() => {
+    if (hasDeletedRecord) {
+      removeDeletedRecords();
+    }
+  }, [hasDeletedRecord]);
+};
+
 /** A row that opens a sheet for choosing the records that the doctor may see. */
 const RecordAttachments = ({ recordIds, onChange }) => {
   const [isOpen, setIsOpen] = useState(false);
   const navigation = useNavigation();
+  useDeletedRecordRemoval(recordIds, onChange);
 
   const handleClose = () => setIsOpen(false);
   const handleAddRecord = () => {

@@ -7,7 +7,11 @@ import ConfirmDialog from '../common/ConfirmDialog';
  * Asks before a screen with edited fields is left. A navigation during a save waits for its
  * result: it proceeds after a success, and asks after a failure.
  */
-const UnsavedChangesGuard = ({ control, hasOtherChanges = false }) => {
+const UnsavedChangesGuard = ({
+  control,
+  hasOtherChanges = false,
+  onDiscard,
+}) => {
   const navigation = useNavigation();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control,
@@ -27,6 +31,7 @@ const UnsavedChangesGuard = ({ control, hasOtherChanges = false }) => {
 
   const handleDiscard = () => {
     setBlockedAction(null);
+    onDiscard?.();
     navigation.dispatch(blockedAction);
   };
 

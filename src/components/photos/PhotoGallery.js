@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, useDisplay } from '../../theme';
 import { AppModal, AppText, IconButton } from '../common';
 import SignedImage from './SignedImage';
 
@@ -13,6 +13,7 @@ const getImageId = image => image.id;
 /** Full-screen, zoomable `images`, shown while it is mounted. */
 const PhotoGallery = ({ images, initialIndex = 0, onClose }) => {
   const insets = useSafeAreaInsets();
+  const { isTextOnly } = useDisplay();
   const galleryRef = useRef(null);
   const [index, setIndex] = useState(initialIndex);
   const [stageSize, setStageSize] = useState(null);
@@ -55,7 +56,9 @@ const PhotoGallery = ({ images, initialIndex = 0, onClose }) => {
             aria-live="polite"
             style={styles.fill}
           >
-            {hasSeveral ? `Photo ${index + 1} of ${images.length}` : 'Photo'}
+            {hasSeveral
+              ? `${isTextOnly ? '' : 'Photo '}${index + 1} of ${images.length}`
+              : 'Photo'}
           </AppText>
           <IconButton
             icon="close"
@@ -97,7 +100,7 @@ const PhotoGallery = ({ images, initialIndex = 0, onClose }) => {
             align="center"
             style={styles.fill}
           >
-            Pinch or tap twice to zoom
+            {!isTextOnly && 'Pinch or tap twice to zoom'}
           </AppText>
           {hasSeveral && (
             <IconButton

@@ -1,156 +1,65 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { v4 as createUuid } from 'uuid';
-import { MAX_RECORD_PHOTO_COUNT } from '../../api/records';
-import PhotoUploadRow from '../../components/care/PhotoUploadRow';
-import {
-  Button,
-  Notice,
-  RowGroup,
-  Screen,
-  showToast,
-} from '../../components/common';
-import {
-  createSubmitHandler,
-  DateField,
-  FieldFrame,
-  FormError,
-  OptionsField,
-  TextField,
-  UnsavedChangesGuard,
-} from '../../components/forms';
-import PhotoSourceButtons from '../../components/photos/PhotoSourceButtons';
-import { RECORD_TYPES } from '../../content/records';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePhotoUploads } from '../../hooks/usePhotoUploads';
-import { useProfile } from '../../hooks/useProfile';
+import { showErrorToast, showToast } from '../../components/common';
+import { useDraft } from '../../hooks/useDraft';
 import { useCreateRecord } from '../../hooks/useRecords';
-import { useDisplay } from '../../theme';
-import { toLocalDate } from '../../utils/dates';
+import RecordForm from './RecordForm';
+import UnconfirmedRecord from './UnconfirmedRecord';
 
-const TYPE_OPTIONS = Object.entries(RECORD_TYPES).map(
-  ([value, { label, icon }]) => ({
-    value,
-    label,
-    icon,
-  }),
-);
+const TITLE = 'Add a record';
+const DRAFT_KEY = 'newRecord';
 
-const getPhotoProblem = uploads => {
-  if (uploads.length === 0) {
-    return 'Please add at least one photo.';
-  }
-  return uploads.some(upload => upload.error)
-    ? 'A photo was not uploaded. Try it again or remove it.'
-    : undefined;
-};
-
+/**
+ * The server answers a repeated record id with the first record, which would drop an edit. So a
+ * request whose result is unknown stays in `draft.request`, and replaces the form.
+ */
 const AddRecordScreen = ({ navigation }) => {
-  const { timeZone } = useProfile();
-  const { isCompact } = useDisplay();
-  const isOnline = useIsOnline();
-  const photoUploads = usePhotoUploads();
+  const { draft, updateDraft, clearDraft } = useDraft(DRAFT_KEY);
   const createRecord = useCreateRecord();
-  // The id makes a repeat after a lost response return the same record.
-  const [recordId] = useState(createUuid);
-  const form = useForm({
-    defaultValues: {
-      type: null,
-      date: toLocalDate(Date.now(), timeZone),
-      title: '',
-    },
-  });
-  const { control, formState } = form;
-  const { uploads } = photoUploads;
-  const remainingCount = MAX_RECORD_PHOTO_COUNT - uploads.length;
+  const [isFormSaving, setIsFormSaving] = useState(false);
 
-  const handleSave = createSubmitHandler(form, async values => {
-    photoUploads.retryInterrupted();
-    const finishedUploads = await photoUploads.waitForUploads();
-    const problem = getPhotoProblem(finishedUploads);
-    if (problem) {
-      form.setError('root.server', { message: problem });
-      return;
-    }
-    const imageIds = finishedUploads.map(upload => upload.imageId);
-    await createRecord.mutateAsync({ ...values, id: recordId, imageIds });
+  const finishSaving = () => {
+    clearDraft();
     showToast('Record saved. Your health manager will read it.');
     navigation.goBack();
-  });
+  };
 
-  return (
-    <Screen
-      title="Add a record"
-      offlineMessage="You can save this record when you’re back online."
-      footer={
-        <>
-          <FormError control={control} />
-          {/* Photos or large text push the field and its own message out of view. */}
-          {(isCompact || uploads.length > 2) && formState.errors.type && (
-            <Notice tone="danger" message={formState.errors.type.message} />
-          )}
-          <Button
-            label="Save record"
-            loading={formState.isSubmitting}
-            disabled={!isOnline}
-            onPress={handleSave}
-          />
-        </>
+  // The patient came to add another record, so the empty form follows.
+  const finishEarlierVisit = () => {
+    clearDraft();
+    showToast('Your last record was saved.');
+  };
+
+  /** Rejects unless the record is saved or the result is unknown. */
+  const sendRequest = async request => {
+    updateDraft({ request });
+    try {
+      await createRecord.mutateAsync(request);
+    } catch (error) {
+      if (error.isRetryable) {
+        return;
       }
-    >
-      <FieldFrame
-        label="Photos"
-        hint={`One photo for each page, up to ${MAX_RECORD_PHOTO_COUNT}. Lay the page flat in good light.`}
-      >
-        {uploads.length > 0 && (
-          <RowGroup>
-            {uploads.map((upload, index) => (
-              <PhotoUploadRow
-                key={upload.id}
-                upload={upload}
-                number={index + 1}
-                onRetry={() => photoUploads.retryUpload(upload.id)}
-                onRemove={() => photoUploads.removeUpload(upload.id)}
-              />
-            ))}
-          </RowGroup>
-        )}
-        <PhotoSourceButtons
-          limit={remainingCount}
-          disabled={remainingCount <= 0 || formState.isSubmitting}
-          onPicked={photos => {
-            form.clearErrors('root.server');
-            photoUploads.addPhotos(photos);
-          }}
-        />
-      </FieldFrame>
-      <OptionsField
-        control={control}
-        name="type"
-        label="What is it?"
-        layout="chips"
-        options={TYPE_OPTIONS}
-        rules={{ required: 'Please choose what kind of record this is.' }}
-      />
-      <DateField
-        control={control}
-        name="date"
-        label="Date on the document"
-        maximumDate={new Date()}
-      />
-      <TextField
-        control={control}
-        name="title"
-        label="Name (optional)"
-        hint="For example: Blood test at City Lab"
-        maxLength={80}
-        returnKeyType="done"
-      />
-      <UnsavedChangesGuard
-        control={control}
-        hasOtherChanges={uploads.length > 0}
-      />
-    </Screen>
+      updateDraft({ request: undefined });
+      throw error;
+    }
+    finishSaving();
+  };
+
+  const handleSave = request => {
+    setIsFormSaving(true);
+    return sendRequest(request).finally(() => setIsFormSaving(false));
+  };
+
+  return draft.request && !isFormSaving ? (
+    <UnconfirmedRecord
+      title={TITLE}
+      request={draft.request}
+      isSending={createRecord.isPending}
+      onRetry={() => sendRequest(draft.request).catch(showErrorToast)}
+      onFound={createRecord.isIdle ? finishEarlierVisit : finishSaving}
+      onDiscard={clearDraft}
+    />
+  ) : (
+    <RecordForm title={TITLE} draftKey={DRAFT_KEY} onSave={handleSave} />
   );
 };
 

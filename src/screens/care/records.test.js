@@ -7,6 +7,7 @@ import {
 } from '../../../test/fakes/api/care';
 import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
+import { restartScreen } from '../../../test/restartScreen';
 import AddRecordScreen from './AddRecordScreen';
 import FollowUpDetailScreen from './FollowUpDetailScreen';
 import RecordDetailScreen from './RecordDetailScreen';
@@ -68,6 +69,88 @@ describe('adding a record', () => {
     await setOnline(true);
 
     expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
+  });
+
+  test('the form and its photo survive a restart', async () => {
+    const context = await renderScreen(AddRecordScreen);
+    await fillForm(context.user);
+    await screen.findByText('Uploaded');
+
+    const { api, user, hasGoneBack } = await restartScreen(
+      context,
+      AddRecordScreen,
+    );
+    await screen.findByText('Uploaded');
+    await user.press(getButton('Save record'));
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    expect(api.state.records).toMatchObject([
+      { type: 'lab', title: 'Blood test', images: [{}] },
+    ]);
+  });
+
+  test('leaving on purpose discards the draft', async () => {
+    const context = await renderScreen(AddRecordScreen);
+    await fillForm(context.user);
+    await context.user.press(getButton('Back'));
+    await context.user.press(
+      await screen.findByRole('button', { name: 'Leave' }),
+    );
+
+    await restartScreen(context, AddRecordScreen);
+
+    expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue('');
+    expect(screen.queryByText('Photo 1')).toBeNull();
+  });
+
+  describe('without a response', () => {
+    const saveWithoutResponse = async () => {
+      const context = await renderScreen(AddRecordScreen);
+      context.api.post('/records', () =>
+        abort(504, 'timeout', 'Please try again.'),
+      );
+      await fillForm(context.user);
+      await context.user.press(getButton('Save record'));
+      await screen.findByText('Not saved yet');
+      const [{ body }] = context.api.findRequests('POST', '/records');
+      return { ...context, firstBody: body };
+    };
+
+    test('the form is locked and the same request is repeated', async () => {
+      const { api, firstBody, hasGoneBack, user } = await saveWithoutResponse();
+      expect(screen.queryByLabelText('Name (optional)')).toBeNull();
+      api.post('/records', ({ body: { id } }) => buildRecord({ id }));
+
+      await user.press(getButton('Try again'));
+
+      await waitFor(() => expect(hasGoneBack()).toBe(true));
+      expect(api.findRequests('POST', '/records')[1].body).toEqual(firstBody);
+    });
+
+    test('a refusal of the repeat restores the filled form', async () => {
+      const { api, user } = await saveWithoutResponse();
+      api.post('/records', () =>
+        abort(422, 'image_missing', 'Please add it again.'),
+      );
+
+      await user.press(getButton('Try again'));
+
+      expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue(
+        'Blood test',
+      );
+    });
+
+    test('a record that was stored leaves an empty form after a restart', async () => {
+      const context = await saveWithoutResponse();
+      context.api.state.records.push(buildRecord({ id: context.firstBody.id }));
+
+      await restartScreen(context, AddRecordScreen);
+
+      expect(
+        await screen.findByLabelText('Name (optional)'),
+      ).toHaveDisplayValue('');
+    });
   });
 
   test('a denied camera offers the system settings', async () => {

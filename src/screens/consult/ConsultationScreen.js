@@ -39,7 +39,7 @@ const ConsultationScreen = ({ route }) => {
     );
   }
   return (
-    <Screen title={consultation?.doctor.name ?? 'Consultation'}>
+    <Screen title={consultation ? 'Request' : 'Consultation'}>
       <QueryState
         query={query}
         skeleton={<ConsultationSkeleton />}

@@ -8,6 +8,7 @@ import {
 import ConsultationRow from '../../components/consult/ConsultationRow';
 import { useConsultations } from '../../hooks/useConsultations';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
+import { useDisplay } from '../../theme';
 
 const SEGMENTS = [
   { value: 'ongoing', label: 'Ongoing' },
@@ -16,27 +17,31 @@ const SEGMENTS = [
 
 const ConsultationsScreen = () => {
   const openRoute = useOpenRoute();
+  const { isShort } = useDisplay();
   const ongoingQuery = useConsultations({ isOngoing: true });
   const pastQuery = useConsultations({ isOngoing: false });
   const [chosenSegment, setChosenSegment] = useState();
   const segment =
     chosenSegment ?? (ongoingQuery.data?.length === 0 ? 'past' : 'ongoing');
 
+  const segmentedControl = (
+    <SegmentedControl
+      label="Consultations"
+      options={SEGMENTS}
+      value={segment}
+      onChange={setChosenSegment}
+    />
+  );
+
   return (
     <Screen
-      title="My consultations"
+      title="Consultations"
       scroll={false}
-      subheader={
-        <SegmentedControl
-          label="Consultations"
-          options={SEGMENTS}
-          value={segment}
-          onChange={setChosenSegment}
-        />
-      }
+      subheader={!isShort && segmentedControl}
     >
       <PagedList
         key={segment}
+        header={isShort && segmentedControl}
         query={segment === 'ongoing' ? ongoingQuery : pastQuery}
         errorTitle="We couldn’t load your consultations"
         renderItem={({ item }) => (

@@ -57,7 +57,7 @@ const HealthSummaryScreen = () => {
         skeleton={<SummarySkeleton />}
         errorTitle="We couldn’t load your summary"
       >
-        {({ patientName, patientDetails, from, to, sections }) => (
+        {({ patientName, patientDetails, from, sections }) => (
           <>
             <GradientCard>
               <AppText variant="caption" color={colors.onPrimaryMuted}>
@@ -72,7 +72,7 @@ const HealthSummaryScreen = () => {
                 </AppText>
               ) : null}
               <AppText color={colors.onPrimaryMuted}>
-                Readings from {formatDate(from)} to {formatDate(to)}
+                Readings since {formatDate(from)}
               </AppText>
             </GradientCard>
             {sections.map(section => (

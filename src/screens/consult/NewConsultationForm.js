@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { ListRow, Notice, RowGroup, Screen } from '../../components/common';
 import DoctorCard from '../../components/consult/DoctorCard';
 import OngoingConsultationNotice from '../../components/consult/OngoingConsultationNotice';
@@ -14,8 +13,8 @@ import PayButton from '../../components/payment/PayButton';
 import PaymentSummary from '../../components/payment/PaymentSummary';
 import { REFUND_PROMISE } from '../../content/consultations';
 import { useConfig } from '../../hooks/useConfig';
-import { useCreateConsultation } from '../../hooks/useConsultations';
-import { usePayment } from '../../hooks/usePayment';
+import { useConsultationPayment } from '../../hooks/useConsultationPayment';
+import { useDraftForm } from '../../hooks/useDraft';
 
 const MAX_COMPLAINT_LENGTH = 2000;
 
@@ -31,56 +30,24 @@ const COMPLAINT_RULES = {
 const NewConsultationForm = ({ title, doctor, initialComplaint }) => {
   const navigation = useNavigation();
   const { emergencyNumber } = useConfig();
-  const createConsultation = useCreateConsultation();
-  const { control, handleSubmit, setError, setValue } = useForm({
-    defaultValues: {
-      complaint: initialComplaint,
-      recordIds: [],
-      includeHealthSummary: true,
-    },
+  // A prefilled form, such as a renewal, must not show the draft of another request.
+  const draftKey = `newConsultation:${initialComplaint}`;
+  const { form, draft, clearDraft } = useDraftForm(draftKey, {
+    complaint: initialComplaint,
+    recordIds: [],
+    includeHealthSummary: true,
   });
+  const { control, handleSubmit, setError, setValue } = form;
   const request = { doctorId: doctor.id, ...useWatch({ control }) };
-
-  // The created consultation, while its payment has no result.
-  const unconfirmedId = useRef(null);
-
-  const openConsultation = ({ consultationId, state }) => {
-    unconfirmedId.current = null;
-    navigation.replace('Consultation', { consultationId, paymentState: state });
-  };
-
-  const payment = usePayment({
-    scope: 'newConsultation',
-    price: doctor.fee,
+  const { payment, submit } = useConsultationPayment({
+    doctor,
     request,
-    createPayable: async idempotencyKey => {
-      const { id, emergencyAdvice, fee } = await createConsultation(
-        request,
-        idempotencyKey,
-      );
-      // The patient sees the advice, or a changed fee, before any money moves.
-      if (emergencyAdvice || fee !== doctor.fee) {
-        openConsultation({ consultationId: id });
-        return null;
-      }
-      unconfirmedId.current = id;
-      return { consultationId: id };
-    },
-    onPaid: openConsultation,
-    onUnpaid: openConsultation,
+    draftKey,
+    onOpen: params => navigation.replace('Consultation', params),
   });
 
   const submitPayment = async () => {
-    if (await payment.pay()) {
-      return;
-    }
-    if (unconfirmedId.current) {
-      // The payment may have succeeded, and an edited form would pay for a second consultation.
-      openConsultation({
-        consultationId: unconfirmedId.current,
-        state: 'unknown',
-      });
-    } else {
+    if (!(await submit())) {
       // `PayButton` shows the error. This keeps the unsaved-changes guard active.
       setError('root.payment', { type: 'server' });
     }
@@ -134,7 +101,11 @@ const NewConsultationForm = ({ title, doctor, initialComplaint }) => {
         icon="shield-check-outline"
         message={REFUND_PROMISE}
       />
-      <UnsavedChangesGuard control={control} />
+      <UnsavedChangesGuard
+        control={control}
+        hasOtherChanges={Boolean(draft.values)}
+        onDiscard={clearDraft}
+      />
     </Screen>
   );
 };

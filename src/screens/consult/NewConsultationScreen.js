@@ -10,7 +10,7 @@ import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { radii } from '../../theme';
 import NewConsultationForm from './NewConsultationForm';
 
-const TITLE = 'New consultation';
+const TITLE = 'Ask a doctor';
 
 const FormSkeleton = () => (
   <>

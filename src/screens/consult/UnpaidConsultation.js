@@ -29,11 +29,14 @@ const UnpaidConsultation = ({ consultation, paymentState }) => {
     <Screen
       // A new key scrolls to the top, where a pending payment is shown.
       key={payment.pendingPayment?.id}
-      title="Consultation"
+      title="Request"
+      readAloudText={emergencyAdvice}
       offlineMessage="Your request is saved. You can pay when you’re back online."
       footer={!payment.pendingPayment && <PayButton payment={payment} />}
     >
-      {emergencyAdvice ? <EmergencyAdvice advice={emergencyAdvice} /> : null}
+      {emergencyAdvice ? (
+        <EmergencyAdvice advice={emergencyAdvice} isCallFirst />
+      ) : null}
       {payment.pendingPayment ? (
         <PayButton payment={payment} />
       ) : (

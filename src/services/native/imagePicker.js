@@ -19,7 +19,7 @@ const readPhotos = ({ assets = [], errorCode }) => {
     const error = new Error(`Image picker failed with code ${errorCode}.`);
     throw Object.assign(error, { code: errorCode });
   }
-  return assets.map(({ uri }) => ({ uri, uploadPart: buildUploadPart(uri) }));
+  return assets.map(({ uri }) => ({ uri }));
 };
 
 /** @type {ImagePicker} */

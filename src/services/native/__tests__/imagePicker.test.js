@@ -11,7 +11,7 @@ const ASSETS = [{ uri: 'file:///a.jpg' }, { uri: 'file:///b.jpg' }];
 it('returns a React Native file part for each photo', async () => {
   launchCamera.mockResolvedValue({ assets: [ASSETS[0]] });
   const [photo] = await imagePicker.takePhoto();
-  expect(photo.uploadPart).toEqual({
+  expect(await imagePicker.createUploadPart(photo.uri)).toEqual({
     uri: 'file:///a.jpg',
     name: 'photo.jpg',
     type: 'image/jpeg',
