@@ -75,3 +75,33 @@ export const getPrescriptionStatus = ({ status, expiresAt }, now) =>
 
 export const REFUND_PROMISE =
   'If the doctor does not reply within 24 hours, you get your money and credits back.';
+
+export const describeDoctorReply = (doctor, { text }) =>
+  `${doctor.name} wrote: ${text}`;
+
+const describePrescription = (prescription, now) => {
+  const status = getPrescriptionStatus(prescription, now);
+  if (status === 'revoked') {
+    return 'The doctor has withdrawn a prescription.';
+  }
+  const items = prescription.items.map(
+    ({ displayName, dose }) => `${displayName}: ${dose}.`,
+  );
+  return `${status === 'expired' ? 'Expired prescription' : 'Prescription'}. ${items.join(' ')}`;
+};
+
+/** Returns the text for read-aloud: any emergency advice, the state, the last reply and the prescriptions. */
+export const describeConsultation = (consultation, latestReply, now) => {
+  const { doctor, emergencyAdvice, prescriptions, state } = consultation;
+  return [
+    emergencyAdvice,
+    `${CONSULTATION_STATES[state].label}.`,
+    state === 'waiting' && REFUND_PROMISE,
+    latestReply && describeDoctorReply(doctor, latestReply),
+    ...prescriptions
+      .filter(({ reissuedAt }) => !reissuedAt)
+      .map(prescription => describePrescription(prescription, now)),
+  ]
+    .filter(Boolean)
+    .join(' ');
+};

@@ -27,6 +27,15 @@ export const getSenderLabel = ({ staffMember }) =>
       }
     : { label: 'AI', icon: 'creation', tone: 'sleep' };
 
+/** Returns a reply as read-aloud and the screen reader say it. */
+export const describeManagerReply = message => {
+  const { label, name } = getSenderLabel(message);
+  return `${[label, name].filter(Boolean).join(' ')} wrote: ${message.text}`;
+};
+
+export const CHAT_INTRODUCTION =
+  'Our AI explains your readings straight away. For anything else, a person replies within 12 hours on working days.';
+
 /** Splits AI text into its body and the disclaimer, which is always its last paragraph. */
 export const splitDisclaimer = text => {
   const index = text.lastIndexOf('\n\n');

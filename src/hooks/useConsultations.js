@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import {
   cancelConsultation,
   closeConsultation,
@@ -10,6 +9,7 @@ import {
   markConsultationRead,
 } from '../api/consultations';
 import { useIsOnline } from './useIsOnline';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { usePagedQuery } from './usePagedQuery';
 import { invalidateMoneyQueries } from './usePayment';
 import { useServices } from './useServices';
@@ -115,16 +115,12 @@ export const useCancelConsultation = consultationId =>
 export const useCloseConsultation = consultationId =>
   useConsultationAction(closeConsultation, consultationId);
 
-const subscribeToForeground = listener => focusManager.subscribe(listener);
-const isInForeground = () => focusManager.isFocused();
-
 /** Marks the consultation read while it is really on screen, which stops the reminder SMS. */
 export const useMarkRead = ({ id, hasUnread, lastReplyAt }) => {
   const { http, queryClient, reportError } = useServices();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
-  const isActive = useSyncExternalStore(subscribeToForeground, isInForeground);
-  const shouldMark = hasUnread && isFocused && isActive && isOnline;
+  const shouldMark = hasUnread && isVisible && isOnline;
 
   useEffect(() => {
     if (shouldMark) {

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { fetchChatStatus, markChatRead } from '../api/managerChat';
 import { useIsOnline } from './useIsOnline';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useServices } from './useServices';
 
 export const CHAT_STATUS_KEY = ['managerChatStatus'];
@@ -22,11 +22,8 @@ export const useUnreadMessageCount = () =>
 /** Marks the chat as read up to `messageId`, while its screen is visible in the foreground. */
 export const useMarkChatRead = messageId => {
   const { http, queryClient } = useServices();
-  const isScreenFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
-  const isAppFocused = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
   const unreadCount = useUnreadMessageCount();
   const { mutate } = useMutation({
     mutationFn: id => markChatRead(http, id),
@@ -36,7 +33,6 @@ export const useMarkChatRead = messageId => {
     },
   });
 
-  const isVisible = isScreenFocused && isAppFocused;
   useEffect(() => {
     if (messageId && unreadCount > 0 && isVisible && isOnline) {
       mutate(messageId);

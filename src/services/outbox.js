@@ -28,6 +28,7 @@ export const createOutbox = ({
   reportError,
 }) => {
   const listMessages = () => selectOutboxMessages(store.getState());
+  const findMessage = id => listMessages().find(message => message.id === id);
   const getUserId = () => store.getState().session.userId;
 
   /** Performs the next request of `message`: the upload of its photo, or the message itself. */
@@ -37,7 +38,10 @@ export const createOutbox = ({
       const uploadPart = await imagePicker.createUploadPart(photoUri);
       if (ownerId === getUserId()) {
         const { id: imageId } = await uploadImage(http, uploadPart);
-        store.dispatch(messageUpdated({ id, body: { ...body, imageId } }));
+        // The photo may have been removed during its upload.
+        if (findMessage(id)?.photoUri) {
+          store.dispatch(messageUpdated({ id, body: { ...body, imageId } }));
+        }
       }
       return;
     }
@@ -69,6 +73,18 @@ export const createOutbox = ({
     await flush();
   };
 
+  const retryMessage = id => {
+    const message = findMessage(id);
+    if (!message?.refusal) {
+      store.dispatch(messageUpdated({ id, isDelayed: false }));
+      return flush();
+    }
+    // The server deletes an image that stays unattached, so the photo is uploaded again.
+    const body = { ...message.body, imageId: undefined };
+    const { threadPath, photoUri } = message;
+    return queueMessage({ id, threadPath, photoUri, body });
+  };
+
   return {
     flush,
     start,
@@ -79,16 +95,18 @@ export const createOutbox = ({
       queueMessage({ id: createUuid(), threadPath, photoUri, body: fields }),
 
     /** Retries a delayed message in its position, or queues a refused one again at the end. */
-    retryMessage: id => {
-      const message = listMessages().find(candidate => candidate.id === id);
-      if (!message?.refusal) {
-        store.dispatch(messageUpdated({ id, isDelayed: false }));
-        return flush();
-      }
-      // The server deletes an image that stays unattached, so the photo is uploaded again.
-      const body = { ...message.body, imageId: undefined };
-      const { threadPath, photoUri } = message;
-      return queueMessage({ id, threadPath, photoUri, body });
+    retryMessage,
+
+    /** Retries the message without its photo, which has not been uploaded. */
+    removePhoto: id => {
+      store.dispatch(messageUpdated({ id, photoUri: undefined }));
+      return retryMessage(id);
+    },
+
+    /** Queues a refused message at the end of another thread. */
+    redirectMessage: (id, threadPath) => {
+      store.dispatch(messageUpdated({ id, threadPath }));
+      return retryMessage(id);
     },
 
     deleteMessage: id => {

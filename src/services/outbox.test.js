@@ -56,6 +56,20 @@ test('a message sent on reconnection does not overtake the queue when a response
   expect(listUnsent(services)).toEqual([]);
 });
 
+test('a message keeps its position when its delayed photo is removed', async () => {
+  const { services, api } = await createTestServices();
+  api.post('/images', () => abort(503, 'unavailable', 'Please try again.'));
+  await services.outbox.sendMessage(PATH, {
+    text: 'A',
+    photoUri: createFakePhoto().uri,
+  });
+  await services.outbox.sendMessage(PATH, { text: 'B' });
+
+  await services.outbox.removePhoto(listUnsent(services)[0].id);
+
+  expect(listDeliveredTexts(api)).toEqual(['A', 'B']);
+});
+
 test('the order and the ids survive a restart after a lost response', async () => {
   const first = await createTestServices();
   await queueOffline(first.services, 'A', 'B');

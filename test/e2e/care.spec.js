@@ -40,7 +40,7 @@ test('an alert leads to an AI reply, a live staff reply and a summarised record'
   await page.getByRole('radio', { name: 'Lab result' }).click();
   await pressButton(page, 'Save record');
   await page
-    .getByRole('button', { name: /2 photos.*Waiting for your health manager/ })
+    .getByRole('button', { name: /2\sphotos.*Summary to come/ })
     .click();
 
   await runManagerAction(server, 'summarize_records', patient);

@@ -1,3 +1,4 @@
+import { sendMessage } from '../playwright/care';
 import {
   createConsultation,
   findDoctor,
@@ -26,9 +27,41 @@ test('Consult tab and list', async ({ app, page, server }) => {
   await app.captureScene('consult-tab');
 
   await pressButton(page, 'My consultations');
+  await waitForText(page, 'Unread');
+  await app.captureScene('consult-list-ongoing');
+
   await page.getByRole('tab', { name: 'Past' }).click();
   await waitForText(page, 'Refunded');
   await app.captureScene('consult-list');
+});
+
+test('doctors with long names offline, and no doctors', async ({
+  app,
+  page,
+  server,
+}) => {
+  await transformResponses(
+    page,
+    '/doctors?area=heart',
+    ({ items, ...fields }) => ({
+      ...fields,
+      items: [{ ...items[0], name: LONG_DOCTOR_NAME }],
+    }),
+  );
+  await transformResponses(page, '/doctors?area=joints', fields => ({
+    ...fields,
+    items: [],
+  }));
+  await app.open(await server.createPatient(), 'Consult');
+  await page.getByRole('radio', { name: 'Joints' }).click();
+  await waitForText(page, 'No doctors here yet');
+  await app.captureScene('consult-tab-empty');
+
+  await page.getByRole('radio', { name: 'Heart' }).click();
+  await waitForText(page, LONG_DOCTOR_NAME);
+  await app.setOffline(true);
+  await waitForText(page, 'You can start a consultation when');
+  await app.captureScene('consult-tab-offline');
 });
 
 test('choosing a subject in large mode', async ({ app, page, server }) => {
@@ -137,6 +170,11 @@ test('new consultation', async ({ app, page, server }) => {
   await app.captureScene('consult-new-records');
 
   await pressButton(page, 'Done');
+  await app.failRequests('/consultations');
+  await pressButton(page, 'Pay $17.00');
+  await waitForText(page, 'We couldn’t confirm');
+  await app.captureScene('consult-new-failed');
+
   await app.setOffline(true);
   await waitForText(page, 'Paying needs a connection.');
   await app.captureScene('consult-new-offline');
@@ -184,6 +222,18 @@ test('waiting and refunded', async ({ app, page, server }) => {
   await waitForText(page, 'Cancel this consultation?');
   await app.captureScene('consult-cancel-dialog');
 
+  const stalledRoutes = [];
+  await page.route('**/cancel', route => stalledRoutes.push(route), {
+    times: 1,
+  });
+  await pressButton(page, 'Cancel and refund');
+  await expect.poll(() => stalledRoutes.length).toBe(1);
+  await app.captureScene('consult-cancelling');
+
+  await stalledRoutes[0].abort();
+  await waitForText(page, 'We can’t reach Ringwell');
+  await app.captureScene('consult-cancel-failed');
+
   await pressButton(page, 'Cancel and refund');
   await waitForText(page, 'Refunded');
   await app.captureScene('consult-refunded');
@@ -198,9 +248,39 @@ test('active and closed', async ({ app, page, server }) => {
   await waitForText(page, 'any side effects');
   await app.captureScene('consult-active');
 
+  await pressButton(page, 'End consultation');
+  await app.captureScene('consult-end-dialog');
+  await pressButton(page, 'Keep it open');
+
+  await sendMessage(page, 'None, I feel well.');
+  await waitForText(page, 'We will tell you when');
+  await app.captureScene('consult-awaiting-reply');
+
   await runDoctorAction(server, ruth, 'prescribe_and_close');
   await waitForText(page, 'Finished on');
   await app.captureScene('consult-closed');
+});
+
+test('a message that is unsent when the doctor closes', async ({
+  app,
+  page,
+  server,
+}) => {
+  const ruth = await server.createPatient();
+  const consultationId = await createConsultation(server, ruth);
+  await payConsultation(server, ruth, consultationId);
+  await runDoctorAction(server, ruth, 'reply_as_doctor');
+  await app.open(ruth, 'Consultation', { consultationId });
+  await waitForText(page, 'any side effects');
+  await app.setOffline(true);
+  await sendMessage(page, 'Only a dry cough.');
+  await waitForText(page, 'Not sent yet');
+  await app.captureScene('consult-offline');
+
+  await server.post(`/consultations/${consultationId}/close`, {}, ruth);
+  await app.setOffline(false);
+  await waitForText(page, 'The doctor did not get your last message');
+  await app.captureScene('consult-closed-unsent');
 });
 
 test('health summary', async ({ app, page, server }) => {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { CHAT_INTRODUCTION } from '../../content/managerChat';
 import { useConfig } from '../../hooks/useConfig';
 import { useChatStatus } from '../../hooks/useManagerChat';
 import { colors, spacing, useDisplay } from '../../theme';
@@ -33,10 +34,7 @@ const ChatWelcome = () => {
           )}
         </View>
       </View>
-      <AppText>
-        Our AI explains your readings straight away. For anything else, a person
-        replies within 12 hours on working days.
-      </AppText>
+      <AppText>{CHAT_INTRODUCTION}</AppText>
       <AppText variant="caption">
         {`This chat is not for emergencies. In an emergency, call ${emergencyNumber}.`}
       </AppText>

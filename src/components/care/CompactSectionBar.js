@@ -62,7 +62,6 @@ const CompactSectionBar = ({ options, value, onChange }) => {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    marginBottom: spacing.sm,
     paddingHorizontal: spacing.sm,
     borderBottomWidth: 1.5,
     borderBottomColor: colors.accentLight,

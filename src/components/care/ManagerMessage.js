@@ -1,10 +1,11 @@
 import {
+  describeManagerReply,
   getSenderLabel,
   offersEmergencyCall,
   splitDisclaimer,
 } from '../../content/managerChat';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
-import { colors } from '../../theme';
+import { colors, useDisplay } from '../../theme';
 import MessageBubble from '../chat/MessageBubble';
 import {
   AppText,
@@ -66,14 +67,19 @@ const renderContent = message => {
 };
 
 /** @param {{message: import('../../api/schema').ManagerMessage}} props */
-const ManagerMessage = ({ message }) => (
-  <MessageBubble
-    message={message}
-    senderLabel={getSenderLabel(message)}
-    isUrgent={message.replyKind === 'emergency'}
-  >
-    {renderContent(message)}
-  </MessageBubble>
-);
+const ManagerMessage = ({ message }) => {
+  // A short screen has no title bar for the speaker button.
+  const { isShort } = useDisplay();
+  return (
+    <MessageBubble
+      message={message}
+      senderLabel={getSenderLabel(message)}
+      readAloudText={isShort && describeManagerReply(message)}
+      isUrgent={message.replyKind === 'emergency'}
+    >
+      {renderContent(message)}
+    </MessageBubble>
+  );
+};
 
 export default ManagerMessage;

@@ -8,7 +8,7 @@ const SUMMARIZED = {
   tone: 'primary',
 };
 const WAITING = {
-  label: 'Waiting for your health manager',
+  label: 'Summary to come',
   icon: 'clock-outline',
   tone: 'accent',
 };

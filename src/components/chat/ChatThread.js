@@ -5,9 +5,9 @@ import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { AppText } from '../common';
 import Composer from './Composer';
-import MessageBubble from './MessageBubble';
 import ThreadHeader from './ThreadHeader';
 import UnsentAdvice from './UnsentAdvice';
+import { useMessageReveal } from './useMessageReveal';
 
 disableMaintenanceNotice();
 
@@ -38,31 +38,30 @@ const Toolbar = ({ composerProps, onSend }) =>
  * A chat with older pages, delivery states and a composer, inside `<Screen scroll={false}>`.
  * @param {object} props
  * @param {ReturnType<typeof import('../../hooks/useThread').useThread>} props.thread
- * @param {(message: object) => {label: string, icon: string, tone?: string, name?: string}} [props.getSenderLabel] Names the sender of a message that is not the patient's.
- * @param {(message: object) => import('react').ReactElement} [props.renderMessage] Replaces the plain `MessageBubble`.
+ * @param {(message: object) => import('react').ReactElement} props.renderMessage
+ * @param {boolean} [props.revealsReply] Scrolls to the start of the newest message, if it is a reply.
  * @param {import('react').ReactNode} [props.header] Scrolls above the oldest message.
  * @param {import('react').ReactNode} [props.footer] Scrolls below the newest message.
  * @param {import('react').ReactNode} [props.accessory] Stays above the text box.
  * @param {string} [props.prefillText] Fills the text box if it is empty.
  * @param {string} [props.fallbackText] Is sent when nothing is typed.
- * @param {boolean} [props.readOnly] Hides the composer.
  * @param {(content: {text: string, photoUri?: string}) => void} [props.onSend] Defaults to `thread.sendMessage`.
  */
 const ChatThread = ({
   thread,
-  getSenderLabel,
-  renderMessage = message => (
-    <MessageBubble message={message} senderLabel={getSenderLabel(message)} />
-  ),
+  renderMessage,
+  revealsReply = false,
   header,
   footer,
   accessory,
   prefillText,
   fallbackText,
-  readOnly = false,
   onSend = thread.sendMessage,
 }) => {
-  const { threadPath, query, messages } = thread;
+  const { threadPath, isClosed, latestReply, query, messages } = thread;
+  const revealedId =
+    revealsReply && latestReply === messages[0] ? latestReply?.id : undefined;
+  const reveal = useMessageReveal(revealedId);
   const giftedMessages = useMemo(
     () => messages.map(toGiftedMessage),
     [messages],
@@ -72,6 +71,7 @@ const ChatThread = ({
   return (
     <GiftedChat
       messages={giftedMessages}
+      messagesContainerRef={reveal.listRef}
       user={PATIENT}
       colorScheme="light"
       isAlignedTop="auto"
@@ -85,26 +85,31 @@ const ChatThread = ({
         onPress: query.fetchNextPage,
       }}
       listProps={{
+        onLayout: reveal.onListLayout,
         // The list is inverted, so its footer is at the top.
         ListFooterComponent: (
           <ThreadHeader query={query}>{header}</ThreadHeader>
         ),
-        ListHeaderComponent:
-          footer || hasWaitingMessage ? (
-            <View style={styles.footer}>
-              {footer}
-              {hasWaitingMessage && <UnsentAdvice />}
-            </View>
-          ) : null,
+        ListHeaderComponent: (
+          <View
+            onLayout={reveal.onFooterLayout}
+            style={(footer || hasWaitingMessage) && styles.footer}
+          >
+            {footer}
+            {hasWaitingMessage && <UnsentAdvice />}
+          </View>
+        ),
         ListEmptyComponent: null,
       }}
       renderDay={renderDay}
-      renderMessage={({ currentMessage }) =>
-        renderMessage(currentMessage.message)
-      }
+      renderMessage={({ currentMessage: { message } }) => (
+        <View onLayout={event => reveal.onMessageLayout(message.id, event)}>
+          {renderMessage(message)}
+        </View>
+      )}
       renderInputToolbar={Toolbar}
       composerProps={
-        readOnly ? null : { threadPath, accessory, prefillText, fallbackText }
+        isClosed ? null : { threadPath, accessory, prefillText, fallbackText }
       }
       onSend={([{ content }]) => onSend(content)}
     />

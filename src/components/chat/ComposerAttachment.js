@@ -12,7 +12,7 @@ const ComposerAttachment = ({
 }) => {
   const { isVeryNarrow, isTextOnly } = useDisplay();
   return (
-    <View style={styles.attachment}>
+    <View style={[styles.attachment, isVeryNarrow && styles.textOnly]}>
       {!isVeryNarrow && leading}
       <AppText weight="medium" numberOfLines={2} style={styles.label}>
         {isTextOnly ? shortLabel : label}
@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  textOnly: { gap: 0, paddingLeft: spacing.lg },
   label: { flex: 1 },
 });
 

@@ -1,31 +1,40 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, useDisplay } from '../../theme';
 import { formatTime } from '../../utils/dates';
-import { AppText, StatusPill } from '../common';
-import MessagePhoto from './MessagePhoto';
+import { AppText, ReadAloudButton, StatusPill } from '../common';
+import MessagePhoto, { PHOTO_SIZE } from './MessagePhoto';
 import MessageStatus from './MessageStatus';
 
 const TAIL_RADIUS = 6;
 
 /**
  * One message. `senderLabel` holds `StatusPill` props and an optional `name`, for a message that is not the patient's.
- * `children` replace the plain text.
+ * `readAloudText` adds a speaker button beside it, and `children` replace the plain text.
  */
-const MessageBubble = ({ message, senderLabel, isUrgent, children }) => {
-  const { isNarrow } = useDisplay();
+const MessageBubble = ({
+  message,
+  senderLabel,
+  readAloudText,
+  isUrgent,
+  children,
+}) => {
+  const { isNarrow, isVeryNarrow } = useDisplay();
   const isOwn = message.sender === 'patient';
   const hasPhoto = Boolean(message.image || message.photoUri);
 
   return (
     <View style={[styles.row, isOwn && styles.ownRow]}>
       {!isOwn && (
-        <View style={styles.sender}>
-          <StatusPill {...senderLabel} />
-          <AppText variant="caption">
-            {[senderLabel.name, formatTime(message.at)]
-              .filter(Boolean)
-              .join(' · ')}
-          </AppText>
+        <View style={styles.header}>
+          <View style={styles.sender}>
+            <StatusPill {...senderLabel} />
+            <AppText variant="caption">
+              {[senderLabel.name, formatTime(message.at)]
+                .filter(Boolean)
+                .join(' · ')}
+            </AppText>
+          </View>
+          {readAloudText ? <ReadAloudButton text={readAloudText} /> : null}
         </View>
       )}
       <View
@@ -39,7 +48,13 @@ const MessageBubble = ({ message, senderLabel, isUrgent, children }) => {
       >
         {hasPhoto && <MessagePhoto message={message} />}
         {Boolean(children || message.text) && (
-          <View style={[styles.content, hasPhoto && styles.caption]}>
+          <View
+            style={[
+              styles.content,
+              hasPhoto && styles.caption,
+              hasPhoto && !isVeryNarrow && styles.narrowCaption,
+            ]}
+          >
             {children || (
               <AppText selectable color={isOwn ? colors.onPrimary : undefined}>
                 {message.text}
@@ -61,11 +76,17 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   ownRow: { alignItems: 'flex-end' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.sm,
+  },
   sender: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    maxWidth: '100%',
     columnGap: spacing.sm,
   },
   bubble: {
@@ -74,7 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
     borderRadius: radii.card,
   },
-  wideBubble: { maxWidth: '96%' },
+  wideBubble: { maxWidth: '100%' },
   ownBubble: {
     borderBottomRightRadius: TAIL_RADIUS,
     backgroundColor: colors.primary,
@@ -92,7 +113,8 @@ const styles = StyleSheet.create({
   },
   photoBubble: { paddingHorizontal: 6, paddingVertical: 6 },
   content: { gap: spacing.sm },
-  caption: { maxWidth: 200, padding: spacing.sm },
+  caption: { padding: spacing.sm },
+  narrowCaption: { maxWidth: PHOTO_SIZE },
 });
 
 export default MessageBubble;

@@ -5,6 +5,8 @@ import { Icon, Touchable } from '../common';
 import PhotoGallery from '../photos/PhotoGallery';
 import SignedImage from '../photos/SignedImage';
 
+export const PHOTO_SIZE = 200;
+
 /** The photo of a stored message, which opens full screen, or the local photo of an unsent one. */
 const MessagePhoto = ({ message: { image, photoUri } }) => {
   const [isOpen, setIsOpen] = useState(false);
@@ -35,8 +37,8 @@ const MessagePhoto = ({ message: { image, photoUri } }) => {
 
 const styles = StyleSheet.create({
   photo: {
-    width: 200,
-    height: 200,
+    minWidth: PHOTO_SIZE,
+    height: PHOTO_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -14,16 +14,17 @@ const ThreadSkeleton = () => (
   </>
 );
 
-/** Above the oldest loaded message: the state of `query`, the older-page button, or `children`. */
+/** Above the oldest loaded message: `children` at the start of the thread, and the state of `query`. */
 const ThreadHeader = ({ query, children }) => (
   <View style={styles.header}>
+    {!query.hasNextPage && children}
     <QueryState
       query={query}
       skeleton={<ThreadSkeleton />}
       errorTitle="We couldn’t load your messages"
     >
       {() =>
-        query.hasNextPage ? (
+        query.hasNextPage && (
           <Button
             variant="text"
             label="Show earlier messages"
@@ -31,8 +32,6 @@ const ThreadHeader = ({ query, children }) => (
             disabled={query.isPaused}
             onPress={query.fetchNextPage}
           />
-        ) : (
-          children
         )
       }
     </QueryState>

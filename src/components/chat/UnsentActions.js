@@ -1,20 +1,42 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MANAGER_THREAD_PATH } from '../../api/managerChat';
+import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import { Button, ConfirmDialog } from '../common';
 
 /** What the patient can do with a delayed or refused message. */
 const UnsentActions = ({ message }) => {
-  const { id, threadPath, body, isPhotoRefused } = message;
+  const { id, isPhotoPending, isThreadClosed, refusal, text } = message;
   const { outbox } = useServices();
+  const openRoute = useOpenRoute();
   const [isConfirming, setIsConfirming] = useState(false);
+  const isPhotoRefused = isPhotoPending && Boolean(refusal);
 
-  const handleSendText = () =>
-    Promise.all([
-      outbox.sendMessage(threadPath, body),
-      outbox.deleteMessage(id),
-    ]);
+  const handleForward = () => {
+    outbox.redirectMessage(id, MANAGER_THREAD_PATH);
+    openRoute('Care', { section: 'chat' });
+  };
+
+  const actions = isThreadClosed
+    ? [
+        refusal && {
+          label: 'Send to my health manager',
+          onPress: handleForward,
+        },
+      ]
+    : [
+        isPhotoPending &&
+          text && {
+            label: 'Send text only',
+            onPress: () => outbox.removePhoto(id),
+          },
+        !isPhotoRefused && {
+          label: 'Try again',
+          onPress: () => outbox.retryMessage(id),
+        },
+      ];
 
   return (
     <View style={styles.actions}>
@@ -24,22 +46,15 @@ const UnsentActions = ({ message }) => {
         label="Delete"
         onPress={() => setIsConfirming(true)}
       />
-      {!isPhotoRefused && (
+      {actions.filter(Boolean).map(action => (
         <Button
+          key={action.label}
           compact
           variant="outline"
-          label="Try again"
-          onPress={() => outbox.retryMessage(id)}
+          style={styles.action}
+          {...action}
         />
-      )}
-      {isPhotoRefused && Boolean(body.text) && (
-        <Button
-          compact
-          variant="outline"
-          label="Send text only"
-          onPress={handleSendText}
-        />
-      )}
+      ))}
       <ConfirmDialog
         visible={isConfirming}
         destructive
@@ -57,10 +72,12 @@ const UnsentActions = ({ message }) => {
 const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexWrap: 'wrap-reverse',
     justifyContent: 'flex-end',
-    columnGap: spacing.sm,
+    maxWidth: '100%',
+    gap: spacing.sm,
   },
+  action: { maxWidth: '100%' },
 });
 
 export default UnsentActions;

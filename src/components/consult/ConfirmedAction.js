@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Button, ConfirmDialog } from '../common';
+import { Button, ConfirmDialog, showErrorToast } from '../common';
 
 /** A button that runs `mutation` after a confirmation. Other props go to `ConfirmDialog`. */
 const ConfirmedAction = ({ label, variant, mutation, ...dialogProps }) => {
@@ -11,6 +11,14 @@ const ConfirmedAction = ({ label, variant, mutation, ...dialogProps }) => {
     setIsAsking(false);
     mutation.reset();
   };
+
+  const handleConfirm = () =>
+    mutation.mutateAsync().then(handleClose, error => {
+      // A conflict means that the state has changed, which removes this dialog and its message.
+      if (error.status === 409) {
+        showErrorToast(error);
+      }
+    });
 
   return (
     <>
@@ -24,7 +32,7 @@ const ConfirmedAction = ({ label, variant, mutation, ...dialogProps }) => {
         visible={isAsking}
         loading={mutation.isPending}
         error={mutation.error}
-        onConfirm={() => mutation.mutate(undefined, { onSuccess: handleClose })}
+        onConfirm={handleConfirm}
         onCancel={handleClose}
         {...dialogProps}
       />

@@ -66,13 +66,6 @@ const WaitingStatus = ({ consultation }) => {
   );
 };
 
-const Prescriptions = ({ consultation: { prescriptions } }) =>
-  [...prescriptions]
-    .reverse()
-    .map(prescription => (
-      <PrescriptionCard key={prescription.id} prescription={prescription} />
-    ));
-
 // The thread opens at its end, so the next step comes last: the order, or a new consultation.
 const ClosedStatus = ({ consultation }) => {
   const { closedAt, complaint, doctor, prescriptions } = consultation;
@@ -87,7 +80,9 @@ const ClosedStatus = ({ consultation }) => {
         icon="check-circle-outline"
         message={`Finished on ${formatDate(closedAt)}. You paid ${usePaidText(consultation)}.`}
       />
-      <Prescriptions consultation={consultation} />
+      {[...prescriptions].reverse().map(prescription => (
+        <PrescriptionCard key={prescription.id} prescription={prescription} />
+      ))}
       {!statuses.includes('valid') && (
         <ConsultAgainButton
           doctor={doctor}
@@ -135,13 +130,12 @@ const CancelledStatus = ({ consultation: { complaint, doctor } }) => (
 
 const STATUS_COMPONENTS = {
   waiting: WaitingStatus,
-  active: Prescriptions,
   closed: ClosedStatus,
   refunded: RefundedStatus,
   cancelled: CancelledStatus,
 };
 
-/** Where a consultation stands and what the patient can do, in every state but `unpaid`. */
+/** Where a consultation stands and what the patient can do, unless it is `unpaid` or `active`. */
 const ConsultationStatus = ({ consultation }) => {
   const Status = STATUS_COMPONENTS[consultation.state];
   return <Status consultation={consultation} />;

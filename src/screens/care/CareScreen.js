@@ -1,10 +1,15 @@
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { MANAGER_THREAD_PATH } from '../../api/managerChat';
 import CompactSectionBar from '../../components/care/CompactSectionBar';
 import { IconButton, Screen, SegmentedControl } from '../../components/common';
+import {
+  CHAT_INTRODUCTION,
+  describeManagerReply,
+} from '../../content/managerChat';
 import { useUnreadMessageCount } from '../../hooks/useManagerChat';
 import { useThread } from '../../hooks/useThread';
-import { useDisplay } from '../../theme';
+import { spacing, useDisplay } from '../../theme';
 import ChatSection from './ChatSection';
 import FollowUpsSection from './FollowUpsSection';
 import RecordsSection from './RecordsSection';
@@ -23,9 +28,9 @@ const CareScreen = ({ navigation, route }) => {
   const { section = 'chat', alertId, prefillText } = route.params ?? {};
   const unreadCount = useUnreadMessageCount();
   const thread = useThread(MANAGER_THREAD_PATH);
-  const latestReply = thread.messages.find(
-    ({ sender }) => sender !== 'patient',
-  );
+  const chatSummary = thread.latestReply
+    ? describeManagerReply(thread.latestReply)
+    : CHAT_INTRODUCTION;
   const { isShort } = useDisplay();
   const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
 
@@ -50,7 +55,8 @@ const CareScreen = ({ navigation, route }) => {
       variant="tab"
       title="Care"
       scroll={false}
-      readAloudText={section === 'chat' ? latestReply?.text : undefined}
+      contentStyle={isShort && section !== 'chat' && styles.listUnderBar}
+      readAloudText={section === 'chat' && thread.query.data && chatSummary}
       header={isShort ? <CompactSectionBar {...sectionProps} /> : undefined}
       offlineMessage={isShort ? '' : OFFLINE_MESSAGES[section]}
       actions={
@@ -83,5 +89,7 @@ const CareScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ listUnderBar: { paddingTop: spacing.sm } });
 
 export default CareScreen;

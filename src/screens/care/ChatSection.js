@@ -3,8 +3,14 @@ import ChatWelcome from '../../components/care/ChatWelcome';
 import ManagerMessage from '../../components/care/ManagerMessage';
 import SuggestedQuestions from '../../components/care/SuggestedQuestions';
 import ChatThread from '../../components/chat/ChatThread';
-import { ALERT_QUESTION, offersEmergencyCall } from '../../content/managerChat';
+import ReplyWait from '../../components/chat/ReplyWait';
+import {
+  ALERT_QUESTION,
+  describeManagerReply,
+  offersEmergencyCall,
+} from '../../content/managerChat';
 import { useMarkChatRead } from '../../hooks/useManagerChat';
+import { useReplyAnnouncement } from '../../hooks/useReplyAnnouncement';
 import { useDisplay } from '../../theme';
 
 const renderMessage = message => <ManagerMessage message={message} />;
@@ -16,8 +22,9 @@ const allowsSuggestions = newestMessage =>
     !offersEmergencyCall(newestMessage.replyKind));
 
 const ChatSection = ({ thread, alertId, prefillText, onClearParams }) => {
-  const { query, messages, sendMessage } = thread;
+  const { threadPath, isAwaitingReply, query, messages, sendMessage } = thread;
   useMarkChatRead(query.data?.[0]?.id);
+  useReplyAnnouncement(threadPath, describeManagerReply);
 
   const { isCompact, isShort } = useDisplay();
   const isEmpty = messages.length === 0;
@@ -36,13 +43,19 @@ const ChatSection = ({ thread, alertId, prefillText, onClearParams }) => {
     <ChatThread
       thread={thread}
       renderMessage={renderMessage}
-      header={isEmpty && <ChatWelcome />}
+      // A call button is at the end of its reply.
+      revealsReply={!offersEmergencyCall(messages[0]?.replyKind)}
+      header={isEmpty && query.data && <ChatWelcome />}
       footer={
-        showsSuggestions && (
-          <SuggestedQuestions
-            scroll={!isEmpty || isCompact}
-            onAsk={text => sendMessage({ text })}
-          />
+        isAwaitingReply ? (
+          <ReplyWait>A reply is on its way…</ReplyWait>
+        ) : (
+          showsSuggestions && (
+            <SuggestedQuestions
+              scroll={!isEmpty || isCompact}
+              onAsk={text => sendMessage({ text })}
+            />
+          )
         )
       }
       accessory={

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakePhoto } from '../../../dev/fakes/fakePickers';
 import { buildManagerMessage } from '../../../test/fakes/api/care';
 import { buildAlert } from '../../../test/fakes/api/vitals';
 import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
+import { restartScreen } from '../../../test/restartScreen';
 import CareScreen from './CareScreen';
 
 const PATH = '/manager-messages';
@@ -111,6 +113,45 @@ test('a draft survives a visit to another section', async () => {
   layOutChat();
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('My ankles');
+});
+
+test('a draft and its photo survive a restart', async () => {
+  const context = await renderChat();
+  typeMessage('My ankles');
+  await context.user.press(getButton('Add a photo'));
+  await context.user.press(getButton('Choose from library'));
+
+  await restartScreen(context, CareScreen);
+  layOutChat();
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('My ankles');
+  expect(screen.getByText('Photo ready to send')).toBeOnTheScreen();
+});
+
+test('the wait for a reply is explained', async () => {
+  const { user } = await renderChat();
+
+  typeMessage('Hello');
+  await user.press(getButton('Send'));
+
+  expect(await screen.findByText('A reply is on its way…')).toBeOnTheScreen();
+});
+
+test('a reply that arrives is announced with its sender', async () => {
+  const { api, emitSocketEvent } = await renderChat();
+  const message = buildManagerMessage({
+    sender: 'ai',
+    replyKind: 'answer',
+    text: 'You slept well.',
+  });
+  api.state.managerMessages = [message];
+
+  await emitSocketEvent('message:new', { threadPath: PATH, message });
+  await screen.findByText('You slept well.');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'AI wrote: You slept well.',
+  );
 });
 
 test('a prefilled message can be sent as it is', async () => {

@@ -291,6 +291,46 @@ describe('a consultation', () => {
     ).toBeNull();
   });
 
+  test('read-aloud says the medicine and its dose', async () => {
+    const { adapters, user } = await renderPrescription(buildPrescription());
+    const speak = jest.spyOn(adapters.speech, 'speak');
+
+    await user.press(await findButton('Read aloud'));
+
+    expect(speak).toHaveBeenCalledWith(
+      'Finished. Prescription. Amlodipine 5 mg: One tablet each morning.',
+    );
+  });
+
+  test('a prescription is shown while the consultation is still active', async () => {
+    await renderConsultation({
+      state: 'active',
+      prescriptions: [buildPrescription()],
+    });
+
+    expect(await screen.findByText('One tablet each morning')).toBeVisible();
+  });
+
+  test('text typed before the doctor closed can go to the health manager', async () => {
+    const { api, services, user } = await renderConsultation({
+      state: 'active',
+    });
+    fireEvent.changeText(screen.getByLabelText('Message'), 'A dry cough');
+    Object.assign(api.state.consultation, {
+      state: 'closed',
+      closedAt: PAID_AT,
+    });
+    await act(() => services.queryClient.invalidateQueries());
+
+    await user.press(await findButton('Send to my health manager'));
+
+    await waitFor(() =>
+      expect(api.state.managerMessages).toMatchObject([
+        { text: 'A dry cough' },
+      ]),
+    );
+  });
+
   test('a reply stays unread until the app is in the foreground', async () => {
     focusManager.setFocused(false);
     const { api } = await renderConsultation({
