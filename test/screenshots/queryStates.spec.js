@@ -52,6 +52,12 @@ const ROUTES = [
     path: '/follow-ups/*',
   },
   { scene: 'doctors', name: 'Consult', path: '/doctors*' },
+  {
+    scene: 'new-consultation',
+    name: 'NewConsultation',
+    params: { doctorId: ID },
+    path: '/doctors/*',
+  },
   { scene: 'consultations', name: 'Consultations', path: '/consultations*' },
   {
     scene: 'consultation',
