@@ -2,12 +2,12 @@ export const BLUETOOTH_USES = [
   {
     icon: 'circle-double',
     title: 'To find your ring',
-    text: 'Ringwell looks only for rings and health monitors.',
+    message: 'Ringwell looks only for rings and health monitors.',
   },
   {
     icon: 'sync',
     title: 'To fetch your readings',
-    text: 'They arrive by themselves whenever the ring is near.',
+    message: 'They arrive by themselves whenever the ring is near.',
   },
 ];
 
@@ -15,23 +15,46 @@ export const RING_HELP_STEPS = [
   {
     icon: 'battery-charging',
     title: 'Wake it up',
-    text: 'Put the ring on its charger until it lights up, then take it off.',
+    message:
+      'Put the ring on its charger until it lights up, then take it off.',
   },
   {
     icon: 'cellphone-wireless',
     title: 'Bring it close',
-    text: 'Hold the ring next to your phone.',
+    message: 'Hold the ring next to your phone.',
   },
   {
     icon: 'close-box-outline',
     title: 'Close other ring apps',
-    text: 'A ring talks to one app at a time. Close QRing here and on any other phone.',
+    message:
+      'A ring talks to one app at a time. Close QRing here and on any other phone.',
   },
   {
     icon: 'timer-sand',
     title: 'Give it a minute',
-    text: 'A ring can stay hidden for a minute after another app has used it.',
+    message:
+      'A ring can stay hidden for a minute after another app has used it.',
   },
+];
+
+const COME_BACK_STEP = {
+  icon: 'arrow-u-left-top',
+  title: 'Come back',
+  text: 'We’ll start looking for your ring.',
+};
+
+const listSettingsSteps = settingName => [
+  {
+    icon: 'cog-outline',
+    title: 'Open your phone’s Settings',
+    message: 'Leave Ringwell and tap the cog wheel among your apps.',
+  },
+  {
+    icon: 'toggle-switch-outline',
+    title: `Turn on ${settingName}`,
+    message: `Tap ${settingName}, then its switch.`,
+  },
+  COME_BACK_STEP,
 ];
 
 /** Why pairing failed, by RingError code. */
@@ -45,31 +68,28 @@ export const PAIRING_PROBLEMS = {
       {
         icon: 'cog-outline',
         title: 'Open Settings',
-        text: 'The button below takes you there.',
+        message: 'The button below takes you there.',
       },
       {
         icon: 'toggle-switch-outline',
         title: 'Allow Bluetooth',
-        text: 'It may be called Nearby devices or Location.',
+        message: 'It may be called Nearby devices or Location.',
       },
-      {
-        icon: 'arrow-u-left-top',
-        title: 'Come back',
-        text: 'We’ll start looking for your ring.',
-      },
+      COME_BACK_STEP,
     ],
   },
   bluetoothOff: {
     icon: 'bluetooth-off',
     title: 'Bluetooth is off',
-    message:
-      'Turn on Bluetooth in your phone’s settings. We’ll look for your ring as soon as it’s on.',
+    message: 'Your ring needs it to send its readings.',
+    tips: listSettingsSteps('Bluetooth'),
   },
   locationOff: {
     icon: 'map-marker-off-outline',
     title: 'Location is off',
     message:
       'This phone can only find Bluetooth devices while Location is on. Ringwell never uses your location.',
+    tips: listSettingsSteps('Location'),
   },
   bluetoothUnsupported: {
     icon: 'cellphone-off',
@@ -90,12 +110,12 @@ export const PAIRING_PROBLEMS = {
       {
         icon: 'circle-double',
         title: 'Colmi rings that use the QRing app',
-        text: 'Such as the R02, R06, R09 and R10.',
+        message: 'Such as the R02, R06, R09 and R10.',
       },
       {
         icon: 'heart-pulse',
         title: 'Standard Bluetooth monitors',
-        text: 'Heart rate monitors and pulse oximeters.',
+        message: 'Heart rate monitors and pulse oximeters.',
       },
     ],
   },
@@ -169,3 +189,7 @@ export const NOTIFICATIONS_OFF_NOTICE = {
   title: 'Notifications are off',
   message: 'You could miss a health alert.',
 };
+
+/** Joins `notices` into sentences for read-aloud. */
+export const describeNotices = notices =>
+  notices.map(({ title, message }) => `${title}. ${message}`).join(' ');

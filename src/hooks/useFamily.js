@@ -38,6 +38,10 @@ export const useSharedPatients = () => {
   });
 };
 
+/** The followed people who have an open alert. */
+export const useAlertedPatients = () =>
+  useSharedPatients().data?.filter(patient => patient.openAlertCount > 0) ?? [];
+
 export const useEncouragements = () => {
   const { http } = useServices();
   return usePagedQuery({

@@ -8,9 +8,13 @@ import MedicineRows from '../medications/MedicineRows';
 
 /**
  * What comes next, one row per area. A row with nothing to show is skipped with `field && <Row />`.
- * @param {{home: Home, offersConsultation?: boolean}} props
+ * @param {{home: Home, offersConsultation?: boolean, offersRing?: boolean}} props
  */
-const AgendaCard = ({ home, offersConsultation = false }) => {
+const AgendaCard = ({
+  home,
+  offersConsultation = false,
+  offersRing = false,
+}) => {
   const openRoute = useOpenRoute();
   return (
     <RowGroup>
@@ -19,6 +23,14 @@ const AgendaCard = ({ home, offersConsultation = false }) => {
       )}
       <MedicineRows />
       {home.nextFollowUp && <NextFollowUpRow followUp={home.nextFollowUp} />}
+      {offersRing && (
+        <ListRow
+          icon="circle-double"
+          title="Use a ring yourself"
+          subtitle="Heart rate, blood oxygen and sleep"
+          onPress={() => openRoute('RingPairing')}
+        />
+      )}
       {offersConsultation && (
         <ListRow
           icon="stethoscope"

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { colors, spacing, useDisplay } from '../../theme';
 import {
@@ -17,7 +18,7 @@ import {
   StatusPill,
   Touchable,
 } from '../common';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import AlertsButton from './AlertsButton';
 
 const getGreeting = ({ timeZone, now }) => {
   const hour = toWallClock(now, timeZone).hour();
@@ -72,7 +73,7 @@ const Greeting = ({ greeting, firstName, buttonCount }) => {
   );
 };
 
-/** The greeting, ring sync and credits, with the read-aloud, Alerts and Me buttons. */
+/** The greeting, ring sync and credits, with the read-aloud, Alerts and Me buttons. `children` go below. */
 const HomeHeader = ({
   name,
   isNewcomer,
@@ -81,6 +82,7 @@ const HomeHeader = ({
   alertCount,
   readAloudText,
   context,
+  children,
 }) => {
   const { isLarge } = useDisplay();
   const openRoute = useOpenRoute();
@@ -109,13 +111,7 @@ const HomeHeader = ({
         {readAloudText ? (
           <ReadAloudButton text={readAloudText} variant="glass" />
         ) : null}
-        <IconButton
-          icon="bell-outline"
-          label="Alerts"
-          variant="glass"
-          badgeCount={alertCount}
-          onPress={() => openRoute('Alerts')}
-        />
+        <AlertsButton ownAlertCount={alertCount} />
         <IconButton
           icon="account-outline"
           label="Me"
@@ -139,6 +135,7 @@ const HomeHeader = ({
           />
         </View>
       )}
+      {children}
     </GradientHeader>
   );
 };

@@ -15,6 +15,7 @@ import { formatDuration } from '../../utils/dates';
 import { AppText, Card } from '../common';
 import IconLabel from './IconLabel';
 import MetricValue from './MetricValue';
+import { findTileAlert } from './tileAlerts';
 
 const CARD_STATUSES = {
   primary: 'selected',
@@ -80,12 +81,11 @@ const ValueTile = ({ kind, latest, alert, context, onPress }) => {
 /** Large mode's three tiles. A tile with an open alert shows it, and opens it when pressed. */
 const LargeTiles = ({ vitals, openAlerts, context, onOpen, onOpenAlert }) => {
   const night = getTodaysSleep(vitals.lastNight, context);
+  const sleepStatus = getSleepStatus(night, vitals.usualSleep, context);
   return (
     <>
       {['hr', 'spo2'].map(kind => {
-        const alert = openAlerts.find(
-          openAlert => ALERT_KINDS[openAlert.kind].metric === kind,
-        );
+        const alert = findTileAlert(openAlerts, kind);
         return (
           <ValueTile
             key={kind}
@@ -100,8 +100,12 @@ const LargeTiles = ({ vitals, openAlerts, context, onOpen, onOpenAlert }) => {
       <Tile
         metric={SLEEP_METRIC}
         value={night && formatDuration(night.minutesAsleep)}
-        status={getSleepStatus(night, vitals.usualSleep, context)}
-        label={describeSleep(night)}
+        status={sleepStatus}
+        label={
+          night
+            ? `${describeSleep(night)} ${sleepStatus.label}.`
+            : describeSleep(night)
+        }
         onPress={() => onOpen('sleep')}
       />
     </>

@@ -17,6 +17,7 @@ const CARD_STATUSES = { primary: 'normal', danger: 'danger' };
 const ValueCard = ({ kind, latest, context, isCompact, onPress, style }) => {
   const { title, icon, tone, unit } = LATEST_METRICS[kind];
   const status = getValueStatus(latest, context);
+  const isOld = status.tone === 'neutral';
   return (
     <Card
       accessible
@@ -34,7 +35,7 @@ const ValueCard = ({ kind, latest, context, isCompact, onPress, style }) => {
       />
       <MetricValue
         text={latest && `${Math.round(latest.value)} ${unit}`}
-        isMuted={status.tone === 'neutral'}
+        isMuted={isOld}
       />
       {latest?.sparkline.some(Boolean) && (
         <Sparkline values={latest.sparkline} {...tones[tone]} />
@@ -43,7 +44,7 @@ const ValueCard = ({ kind, latest, context, isCompact, onPress, style }) => {
         icon={status.icon}
         iconSize={14}
         tone={status.tone === 'primary' ? 'neutral' : status.tone}
-        text={formatStatus(status, isCompact ? '\n' : ' · ')}
+        text={formatStatus(status, isCompact || isOld ? '\n' : ' · ')}
         variant="axis"
         weight="regular"
       />

@@ -2,8 +2,8 @@ import { ListRow, RowGroup } from '../common';
 
 const TipList = ({ tips }) => (
   <RowGroup>
-    {tips.map(({ icon, title, text }) => (
-      <ListRow key={title} icon={icon} title={title} subtitle={text} />
+    {tips.map(({ icon, title, message }) => (
+      <ListRow key={title} icon={icon} title={title} subtitle={message} />
     ))}
   </RowGroup>
 );

@@ -1,14 +1,18 @@
 import { QueryState, Screen } from '../../components/common';
 import HomeHeader from '../../components/home/HomeHeader';
 import HomeSkeleton from '../../components/home/HomeSkeleton';
+import StatusLines from '../../components/home/StatusLines';
 import { describeOpenAlerts } from '../../content/alerts';
 import { describeVitals } from '../../content/latestVitals';
+import { describeNotices } from '../../content/ring';
 import { useHome } from '../../hooks/useHome';
 import { useHomeVitals } from '../../hooks/useHomeVitals';
 import { useNow } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
 import { useRingState } from '../../hooks/useRing';
+import { useRingNotices } from '../../hooks/useRingNotices';
 import { useServices } from '../../hooks/useServices';
+import { useDisplay } from '../../theme';
 import HomeContent from './HomeContent';
 
 const HomeScreen = () => {
@@ -20,6 +24,17 @@ const HomeScreen = () => {
   const vitals = useHomeVitals(home, profile.timeZone);
   const context = { timeZone: profile.timeZone, now: useNow() };
   const hasRing = Boolean(vitals?.ring || ringState.device);
+  const ringNotices = useRingNotices();
+  const { isLarge, isShort } = useDisplay();
+  // On a short screen the lines scroll with the tiles, which a taller header would hide.
+  const statusLines = isLarge && home && hasRing && (
+    <StatusLines home={home} context={context} />
+  );
+  const spokenParts = [
+    home && describeOpenAlerts(home.openAlerts, context),
+    home && hasRing && describeNotices(ringNotices),
+    home && hasRing && describeVitals(vitals, context),
+  ];
 
   const handleRefresh = () => {
     // A sync can take a minute and refetches Home when it ends, so the spinner does not wait.
@@ -39,19 +54,18 @@ const HomeScreen = () => {
       header={
         <HomeHeader
           name={profile.name}
-          isNewcomer={Boolean(home) && !hasRing}
+          isNewcomer={Boolean(home) && !hasRing && !profile.isViewerOnly}
           creditBalance={home?.creditBalance ?? profile.creditBalance}
           ring={vitals?.ring}
           alertCount={home?.openAlerts.length}
-          readAloudText={
-            home &&
-            hasRing &&
-            `${describeOpenAlerts(home.openAlerts, context)} ${describeVitals(vitals, context)}`.trim()
-          }
+          readAloudText={spokenParts.filter(Boolean).join(' ')}
           context={context}
-        />
+        >
+          {!isShort && statusLines}
+        </HomeHeader>
       }
     >
+      {isShort && statusLines}
       <QueryState
         query={query}
         skeleton={<HomeSkeleton />}

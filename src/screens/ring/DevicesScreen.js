@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import {
+  Card,
   EmptyState,
   ErrorState,
   RingIllustration,
@@ -51,7 +52,11 @@ const DevicesScreen = ({ navigation }) => {
         aria-label="Loading"
         style={styles.skeleton}
       >
-        <Skeleton height={232} radius={radii.card} />
+        <Card style={styles.summarySkeleton}>
+          <Skeleton width={112} height={112} radius={radii.full} />
+          <Skeleton width="40%" height={22} />
+          <Skeleton width="30%" />
+        </Card>
         <SkeletonRows count={2} />
       </View>
     );
@@ -68,6 +73,9 @@ const DevicesScreen = ({ navigation }) => {
   );
 };
 
-const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+  summarySkeleton: { alignItems: 'center', gap: spacing.md },
+});
 
 export default DevicesScreen;

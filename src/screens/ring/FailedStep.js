@@ -1,6 +1,6 @@
 import { Button } from '../../components/common';
-import TipList from '../../components/ring/TipList';
 import { PAIRING_PROBLEMS } from '../../content/ring';
+import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useServices } from '../../hooks/useServices';
 import { RingError } from '../../services/ring/RingError';
 import { getErrorMessage } from '../../utils/errors';
@@ -23,11 +23,11 @@ const FailedStep = ({
   pairRing,
 }) => {
   const { permissions } = useServices();
-  const { tips, ...problem } = describeProblem(error);
+  const openRoute = useOpenRoute();
 
   const renderActions = () => {
     if (error.code === 'bluetoothUnsupported') {
-      return null;
+      return <Button label="Back to Home" onPress={() => openRoute('Home')} />;
     }
     if (error.code === 'permissionDenied') {
       return (
@@ -60,9 +60,11 @@ const FailedStep = ({
   };
 
   return (
-    <PairingFrame {...problem} tone="accent" footer={renderActions()}>
-      {tips && <TipList tips={tips} />}
-    </PairingFrame>
+    <PairingFrame
+      {...describeProblem(error)}
+      tone="accent"
+      footer={renderActions()}
+    />
   );
 };
 

@@ -1,6 +1,5 @@
 import { ActivityIndicator } from 'react-native';
 import { Button, ProgressBar, Screen } from '../../components/common';
-import TipList from '../../components/ring/TipList';
 import { BLUETOOTH_USES } from '../../content/ring';
 import { useRingState } from '../../hooks/useRing';
 import { useRingPairing } from '../../hooks/useRingPairing';
@@ -18,9 +17,8 @@ const ExplainingStep = ({ requestPermission }) => (
     title="Your ring uses Bluetooth"
     message="Your phone will ask whether Ringwell may use Bluetooth. Choose Allow."
     footer={<Button label="Continue" onPress={requestPermission} />}
-  >
-    <TipList tips={BLUETOOTH_USES} />
-  </PairingFrame>
+    tips={BLUETOOTH_USES}
+  />
 );
 
 const ConnectingStep = () => (

@@ -3,7 +3,6 @@ import { Button, Notice } from '../../components/common';
 import FoundRings from '../../components/ring/FoundRings';
 import RingHelpSheet from '../../components/ring/RingHelpSheet';
 import ScanProgress from '../../components/ring/ScanProgress';
-import TipList from '../../components/ring/TipList';
 import { RING_HELP_STEPS } from '../../content/ring';
 import { useRingState } from '../../hooks/useRing';
 import PairingFrame from './PairingFrame';
@@ -13,14 +12,15 @@ const SCANNING = {
   message: 'Keep it close to your phone.',
 };
 const FOUND = {
-  title: 'Tap your ring',
-  message: 'The closest ring usually has the strongest signal.',
+  title: 'Choose your ring below',
+  message: 'It is usually the one with the strongest signal.',
 };
 const NONE_FOUND = {
   icon: 'magnify-close',
   tone: 'accent',
   title: 'No ring found',
   message: 'Make sure the ring is charged and nearby.',
+  tips: RING_HELP_STEPS,
 };
 
 const ScanStep = ({ step, rings, startScan, pairRing }) => {
@@ -28,7 +28,7 @@ const ScanStep = ({ step, rings, startScan, pairRing }) => {
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const isScanning = step === 'scanning';
   const hasFoundNone = !isScanning && rings.length === 0;
-  const outcome = rings.length > 0 ? FOUND : NONE_FOUND;
+  const emptyContent = isScanning ? SCANNING : NONE_FOUND;
 
   const handleSearchAgain = () => {
     setIsHelpVisible(false);
@@ -39,7 +39,7 @@ const ScanStep = ({ step, rings, startScan, pairRing }) => {
 
   return (
     <PairingFrame
-      {...(isScanning ? SCANNING : outcome)}
+      {...(rings.length > 0 ? FOUND : emptyContent)}
       progress={isScanning && <ScanProgress />}
       footer={
         hasFoundNone ? (
@@ -53,7 +53,6 @@ const ScanStep = ({ step, rings, startScan, pairRing }) => {
         )
       }
     >
-      {hasFoundNone && <TipList tips={RING_HELP_STEPS} />}
       {rings.length > 0 && <FoundRings rings={rings} onSelect={pairRing} />}
       {rings.length > 0 && device && (
         <Notice

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { v4 as createUuid } from 'uuid';
 import { buildAlert, EMPTY_VITALS } from '../../../../test/fakes/api/vitals';
 import { renderScreen } from '../../../../test/renderScreen';
 import { DAY_MS } from '../../../utils/timeUnits';
@@ -21,9 +22,28 @@ const buildVitals = (ageMs = 0) => {
   };
 };
 
-const renderHome = ({ vitals = buildVitals(), alerts = [], ...options } = {}) =>
+const ALERTED_RELATIVE = {
+  ownerId: '7c9e6679-7425-40de-944b-e07fc1f90ae7',
+  name: 'Edith Baum',
+  timeZone: 'UTC',
+  scopes: ['alerts'],
+  lastReadingAt: null,
+  openAlertCount: 1,
+  acknowledgedAlertCount: 0,
+};
+
+const buildAlerts = kinds =>
+  kinds.map(kind => buildAlert({ kind, id: createUuid() }));
+
+const renderHome = ({
+  vitals = buildVitals(),
+  alerts = [],
+  sharedPatients = [],
+  ...options
+} = {}) =>
   renderScreen(HomeScreen, {
-    setUp: ({ api }) => Object.assign(api.state, { vitals, alerts }),
+    setUp: ({ api }) =>
+      Object.assign(api.state, { vitals, alerts, sharedPatients }),
     ...options,
   });
 
@@ -85,6 +105,71 @@ test('large mode keeps three tiles and shows an alert on its tile', async () => 
   expect(await findButton(/^Blood oxygen: 96 .* Was low/)).toBeOnTheScreen();
   expect(screen.getAllByTestId('home-tile')).toHaveLength(3);
   expect(screen.queryByText(/^Down to/)).toBeNull();
+});
+
+test.each([
+  [['no_data'], 'No readings from the ring', 'AlertDetail'],
+  [['hr_high', 'hr_low'], 'Low heart rate', 'AlertDetail'],
+  [['spo2_low', 'glucose_low', 'no_data'], '3 alerts need attention', 'Alerts'],
+])(
+  'in large mode, alerts %j show the line "%s"',
+  async (kinds, title, routeName) => {
+    const { user, getOpenedRoute } = await renderHome({
+      displayMode: 'large',
+      alerts: buildAlerts(kinds),
+    });
+
+    await user.press(await findButton(title));
+
+    expect(getOpenedRoute().name).toBe(routeName);
+  },
+);
+
+test('large mode shows a ring problem as one line', async () => {
+  const { services } = await renderHome({ displayMode: 'large' });
+
+  act(() =>
+    services.ring.setState({ battery: { percent: 9, isCharging: false } }),
+  );
+
+  expect(await findButton('Charge your ring')).toBeOnTheScreen();
+  expect(screen.queryByText(/Its battery/)).toBeNull();
+});
+
+test('large mode shows the alert of a followed relative', async () => {
+  await renderHome({
+    displayMode: 'large',
+    sharedPatients: [ALERTED_RELATIVE],
+  });
+
+  expect(await findButton('Edith has 1 new alert')).toBeOnTheScreen();
+});
+
+test('a follower’s bell opens the alerts of her relative', async () => {
+  const { user, getOpenedRoute } = await renderHome({
+    vitals: EMPTY_VITALS,
+    sharedPatients: [ALERTED_RELATIVE],
+  });
+
+  await user.press(await findButton('Alerts, 1'));
+
+  expect(getOpenedRoute()).toEqual({
+    name: 'Alerts',
+    params: { ownerId: ALERTED_RELATIVE.ownerId },
+  });
+});
+
+test('a follower without an invitation shares a request with her number', async () => {
+  const { user, services } = await renderHome({
+    vitals: EMPTY_VITALS,
+    profile: { isViewerOnly: true, phone: '+12025550102' },
+  });
+
+  await user.press(await findButton('Ask my relative'));
+
+  expect(services.share.getState().sharedItems).toMatchObject([
+    { message: expect.stringContaining('+1 202 555 0102') },
+  ]);
 });
 
 test('read-aloud speaks the alert first and then each value', async () => {
