@@ -10,7 +10,7 @@ export const PRIVACY_SUMMARY = [
   },
   {
     icon: 'account-lock-outline',
-    title: 'You decide who sees it',
+    title: 'You control sharing',
     text: 'Family sees only what you share, until you stop it.',
   },
   {

@@ -52,6 +52,11 @@ test('first invite', async ({ page, app, server }) => {
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await app.captureScene('family-invite-confirm');
+
+  await app.failRequests('/share-grants');
+  await page.getByRole('button', { name: 'Send invitation' }).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await app.captureScene('family-invite-error');
 });
 
 test('viewer without an invite', async ({ page, app, server }) => {
@@ -60,6 +65,10 @@ test('viewer without an invite', async ({ page, app, server }) => {
   );
   await expect(page.getByText('Waiting for an invitation')).toBeVisible();
   await app.captureScene('family-viewer-waiting');
+
+  await app.navigate('Tour');
+  await expect(page.getByText('See how they’re doing')).toBeVisible();
+  await app.captureScene('tour-viewer');
 });
 
 test('viewer', async ({ page, app, server }) => {
@@ -78,6 +87,17 @@ test('viewer', async ({ page, app, server }) => {
   await page.getByRole('button', { name: LONG_NAME }).click();
   await expect(page.getByText(/Ring synced/)).toBeVisible();
   await app.captureScene('family-dashboard');
+
+  await page.getByRole('button', { name: /^Stop following/ }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await app.captureScene('family-stop-following');
+  await page.getByRole('button', { name: 'Keep following' }).click();
+
+  await app.setOffline(true);
+  await expect(page.getByText('You can send a message when')).toBeVisible();
+  await app.captureScene('family-dashboard-offline');
+  await app.setOffline(false);
+  await app.waitUntilSignedIn();
 
   await page.getByRole('button', { name: 'Write my own…' }).click();
   await expect(

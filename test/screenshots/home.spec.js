@@ -31,6 +31,18 @@ test('home with readings from an earlier day', async ({
   await app.captureScene('home-stale');
 });
 
+test('home with an alert that has no tile', async ({ app, page, server }) => {
+  const patient = await server.createPatient({
+    name: 'Margarethe Featherstone-Villanueva',
+    seeds: ['vitals'],
+  });
+  const reading = { kind: 'blood_pressure', systolic: 186, diastolic: 112 };
+  await server.post('/measurements', reading, patient);
+  await app.open(patient);
+  await expect(page.getByText('Very high blood pressure')).toBeVisible();
+  await app.captureScene('home-blood-pressure-alert');
+});
+
 test('home without a ring', async ({ app, page, server }) => {
   await app.open(await server.createPatient());
   await expect(page.getByText('Let your ring do the work')).toBeVisible();

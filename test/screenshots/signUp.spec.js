@@ -22,12 +22,37 @@ test('sign-in', async ({ app, page, server }) => {
   await app.captureScene('sign-in-country');
   await pressButton(page, 'Close');
 
+  await app.setOffline(true);
+  await page.getByText('You’re offline').waitFor();
+  await app.captureScene('sign-in-offline');
+  await app.setOffline(false);
+  await page.getByText('You’re offline').waitFor({ state: 'hidden' });
+
   const code = await requestCode({ page, server, phone: createPhoneNumber() });
   await enterCode(page, code === '000000' ? '111111' : '000000');
   await page.getByRole('alert').waitFor();
   await app.captureScene('sign-in-code-error');
   await enterCode(page, '482');
   await app.captureScene('sign-in-code');
+});
+
+test('expired session', async ({ app, page, server }) => {
+  await app.open(await server.createPatient());
+  await app.callService('session', 'expire');
+  await page.getByText('You’ve been signed out').waitFor();
+  await app.stallRequests('/auth/code');
+  await page.getByLabel('Phone number').fill('202 555 0147');
+  await pressButton(page, 'Send code');
+  await app.captureScene('sign-in-expired-submitting');
+});
+
+test('launch after an error', async ({ app, page, server }) => {
+  const { token, profile } = await server.createPatient();
+  await app.failRequests('/me');
+  await app.openSignedOut();
+  await app.callService('session', 'signIn', { token, userId: profile.id });
+  await page.getByText('We couldn’t open Ringwell').waitFor();
+  await app.captureScene('launch-error');
 });
 
 test('identity check', async ({ app, page, server }) => {
@@ -57,6 +82,11 @@ test('onboarding', async ({ app, page, server }) => {
   await page.getByRole('heading', { name: 'Your health data' }).waitFor();
   await app.captureScene('consent');
 
+  await pressButton(page, 'I don’t agree');
+  await page.getByRole('dialog').waitFor();
+  await app.captureScene('consent-decline');
+  await pressButton(page, 'Stay signed in');
+
   await acceptConsent(page);
   await page.getByRole('heading', { name: 'What brings you' }).waitFor();
   await app.captureScene('onboarding-purpose');
@@ -74,7 +104,11 @@ test('onboarding', async ({ app, page, server }) => {
   await page.getByRole('checkbox', { name: 'High blood pressure' }).click();
   await app.captureScene('onboarding-conditions');
   await continueTo(page, 'Which text size');
-  await app.captureScene('onboarding-display-mode');
+  await app.failRequests('/me');
+  await pressButton(page, 'Finish');
+  await page.getByRole('alert').waitFor();
+  await app.captureScene('onboarding-display-mode-error');
+  await page.unrouteAll();
 
   await app.setFakeState('notifications', { permission: 'undetermined' });
   await pressButton(page, 'Finish');

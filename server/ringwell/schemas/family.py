@@ -59,6 +59,7 @@ class EncouragementInputSchema(RequestSchema):
 
 class EncouragementSchema(ResponseSchema):
     id = fields.UUID()
+    sender_id = fields.UUID()
     sender_name = fields.String(attribute="sender.display_name")
     text = fields.String()
     at = fields.DateTime()

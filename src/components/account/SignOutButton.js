@@ -1,11 +1,19 @@
 import { useState } from 'react';
+import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { formatCount } from '../../utils/text';
 import { Button, ConfirmDialog, Notice } from '../common';
 
-/** Signs out after a confirmation, which warns when unsent data would be lost. */
-const SignOutButton = ({ label = 'Sign out', ...buttonProps }) => {
+const CONSEQUENCE =
+  'This phone will stop syncing your ring and showing alerts and reminders. Everything already sent stays in your account.';
+
+/** Signs out after a confirmation, which gives `reason` and warns when unsent data would be lost. */
+const SignOutButton = ({ label = 'Sign out', reason, ...buttonProps }) => {
   const { session } = useServices();
+  const { isOnboarded } = useProfile();
+  const message = [reason, isOnboarded && CONSEQUENCE]
+    .filter(Boolean)
+    .join(' ');
   const [isConfirming, setIsConfirming] = useState(false);
   const [unsentCount, setUnsentCount] = useState(0);
 
@@ -26,7 +34,7 @@ const SignOutButton = ({ label = 'Sign out', ...buttonProps }) => {
         visible={isConfirming}
         destructive
         title="Sign out?"
-        message="This phone will stop syncing your ring and showing alerts and reminders. Everything already sent stays in your account."
+        message={message}
         confirmLabel={unsentCount > 0 ? 'Sign out anyway' : 'Yes, sign out'}
         cancelLabel="Stay signed in"
         onConfirm={session.signOut}

@@ -1,21 +1,22 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { radii, tones } from '../../theme';
+import { radii, tones, useDisplay } from '../../theme';
 import { getInitials } from '../../utils/text';
 
 /** Decorative initials; the name must also appear as text. */
 const Avatar = ({ name, tone = 'primary', size = 52 }) => {
   const { color, tint } = tones[tone];
+  const side = useDisplay().isLarge ? size * 1.2 : size;
   return (
     <View
       aria-hidden
       style={[
         styles.avatar,
-        { width: size, height: size, backgroundColor: tint },
+        { width: side, height: side, backgroundColor: tint },
       ]}
     >
       <Text
         allowFontScaling={false}
-        style={[styles.initials, { color, fontSize: size * 0.35 }]}
+        style={[styles.initials, { color, fontSize: side * 0.35 }]}
       >
         {getInitials(name)}
       </Text>

@@ -1,4 +1,6 @@
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
 import ChoiceRow from '../common/ChoiceRow';
 import FieldFrame from './FieldFrame';
 
@@ -6,7 +8,10 @@ import FieldFrame from './FieldFrame';
 const CheckboxField = ({ control, name, rules, label, ...rowProps }) => {
   const { field, fieldState } = useController({ control, name, rules });
   return (
-    <FieldFrame error={fieldState.error?.message}>
+    <FieldFrame
+      error={fieldState.error?.message}
+      style={fieldState.invalid && styles.invalid}
+    >
       <ChoiceRow
         title={label}
         checked={Boolean(field.value)}
@@ -16,5 +21,9 @@ const CheckboxField = ({ control, name, rules, label, ...rowProps }) => {
     </FieldFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  invalid: { gap: 0, paddingBottom: spacing.md },
+});
 
 export default CheckboxField;

@@ -110,8 +110,8 @@ const DeleteAccountScreen = ({ navigation }) => {
         )}
         <ListRow
           icon="cash-refund"
-          title="Open payments come back"
-          subtitle="Unanswered consultations and unpacked orders are refunded. Past orders stay without your name."
+          title="You get refunds"
+          subtitle="For unanswered consultations and orders we haven’t packed yet. Past orders stay without your name."
         />
       </RowGroup>
       <Button

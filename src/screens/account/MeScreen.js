@@ -92,7 +92,7 @@ const MeScreen = ({ navigation }) => {
     >
       <RowGroup>
         <ListRow
-          leading={<Avatar name={profile.name} />}
+          leading={<Avatar name={profile.name} size={44} />}
           title={profile.name}
           subtitle={formatPhone(profile.phone)}
           onPress={() => navigation.navigate('EditProfile')}

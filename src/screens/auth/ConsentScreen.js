@@ -69,7 +69,11 @@ const ConsentScreen = ({ navigation }) => {
         loading={form.formState.isSubmitting}
         onPress={handleAgree}
       />
-      <SignOutButton label="I don’t agree" variant="text" />
+      <SignOutButton
+        label="I don’t agree"
+        variant="text"
+        reason="Ringwell can’t be used without your agreement."
+      />
     </Screen>
   );
 };

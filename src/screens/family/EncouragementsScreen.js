@@ -1,12 +1,17 @@
+import { StyleSheet } from 'react-native';
 import {
   Avatar,
+  Button,
+  callPhone,
   EmptyState,
   ListRow,
   PagedList,
   Screen,
 } from '../../components/common';
-import { useEncouragements } from '../../hooks/useFamily';
+import { useEncouragements, useShareGrants } from '../../hooks/useFamily';
+import { spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
+import { getFirstName } from '../../utils/text';
 
 const READ_ALOUD_MESSAGE_COUNT = 3;
 
@@ -18,6 +23,33 @@ const describeMessages = messages =>
 
 const EncouragementsScreen = ({ navigation }) => {
   const messages = useEncouragements();
+  const grants = useShareGrants();
+
+  const renderMessage = ({ item: { id, senderId, senderName, text, at } }) => {
+    const grant = grants.data?.find(({ viewerId }) => viewerId === senderId);
+    const newestOfSender = messages.data.find(
+      message => message.senderId === senderId,
+    );
+    return (
+      <ListRow
+        leading={<Avatar name={senderName} tone="heartRate" size={48} />}
+        title={`“${text}”`}
+        subtitle={`${senderName} · ${formatDateTime(at)}`}
+      >
+        {grant && id === newestOfSender?.id && (
+          <Button
+            compact
+            variant="outline"
+            icon="phone"
+            label={`Call ${getFirstName(senderName)}`}
+            onPress={() => callPhone(grant.viewerPhone)}
+            style={styles.callButton}
+          />
+        )}
+      </ListRow>
+    );
+  };
+
   return (
     <Screen
       title="From your family"
@@ -27,15 +59,7 @@ const EncouragementsScreen = ({ navigation }) => {
       <PagedList
         query={messages}
         errorTitle="We couldn’t load your messages"
-        renderItem={({ item }) => (
-          <ListRow
-            leading={
-              <Avatar name={item.senderName} tone="heartRate" size={48} />
-            }
-            title={`“${item.text}”`}
-            subtitle={`${item.senderName} · ${formatDateTime(item.at)}`}
-          />
-        )}
+        renderItem={renderMessage}
         empty={
           <EmptyState
             icon="heart-outline"
@@ -50,5 +74,9 @@ const EncouragementsScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  callButton: { alignSelf: 'flex-start', marginTop: spacing.sm },
+});
 
 export default EncouragementsScreen;

@@ -1,13 +1,22 @@
 import { EmptyState, QueryState, Screen } from '../../components/common';
 import HomeSkeleton from '../../components/home/HomeSkeleton';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { describeOpenAlerts } from '../../content/alerts';
 import { describeVitals } from '../../content/latestVitals';
 import { useHome } from '../../hooks/useHome';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNow } from '../../hooks/useNow';
 import { isAccessEnded } from '../../hooks/useSharedAccess';
 import { useDisplay } from '../../theme';
 import { getFirstName } from '../../utils/text';
 import SharedDashboard from './SharedDashboard';
+
+const describeDashboard = ({ openAlerts = [], vitals, timeZone }, now) =>
+  [
+    describeOpenAlerts(openAlerts, { timeZone, now }),
+    vitals && describeVitals(vitals, { timeZone, now }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 
 const SharedPatientScreen = ({ navigation, route }) => {
   const query = useHome(route.params.ownerId);
@@ -36,10 +45,7 @@ const SharedPatientScreen = ({ navigation, route }) => {
         (isNarrow || isCompact ? getFirstName(home?.name) : home?.name) ||
         'Family'
       }
-      readAloudText={
-        home?.vitals &&
-        describeVitals(home.vitals, { timeZone: home.timeZone, now })
-      }
+      readAloudText={home && describeDashboard(home, now)}
       onRefresh={query.refetch}
       offlineMessage="New readings and alerts can’t reach you until you’re back online."
     >

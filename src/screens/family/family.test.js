@@ -1,7 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import { buildAlert } from '../../../test/fakes/api/vitals';
 import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { useSharedAccess } from '../../hooks/useSharedAccess';
+import EncouragementsScreen from './EncouragementsScreen';
 import InviteFamilyScreen from './InviteFamilyScreen';
 import SharedPatientScreen from './SharedPatientScreen';
 
@@ -39,7 +43,10 @@ describe('inviting', () => {
     await enterPhone(user);
     await pressButton(user, 'Send invitation');
 
-    expect(await screen.findByText('Already invited.')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.queryByText('Change it')).not.toBeOnTheScreen(),
+    );
+    expect(screen.getByText('Already invited.')).toBeOnTheScreen();
   });
 });
 
@@ -71,6 +78,19 @@ describe('the viewer’s dashboard', () => {
     expect(screen.getByText(/All times here are Edith’s/)).toBeOnTheScreen();
   });
 
+  test('read-aloud starts with an open alert', async () => {
+    const { services, user } = await renderScreen(SharedPatientScreen, {
+      params: { ownerId: OWNER_ID },
+      setUp: ({ api }) => api.state.alerts.push(buildAlert()),
+    });
+
+    await user.press(await screen.findByRole('button', { name: 'Read aloud' }));
+
+    expect(services.speech.getState().spokenTexts[0]).toMatch(
+      /^Alert: Low blood oxygen/,
+    );
+  });
+
   test('a refused request erases the cached dashboard', async () => {
     const { api, services } = await renderDashboard();
     api.get(HOME_ROUTE, () => abort(403, 'grant_revoked', 'No longer shared.'));
@@ -96,4 +116,35 @@ describe('the viewer’s dashboard', () => {
     const [first, second] = api.findRequests('POST', ENCOURAGEMENT_PATH);
     expect(second.body.id).toBe(first.body.id);
   });
+});
+
+test('the patient can call the sender of a message', async () => {
+  const viewerId = createUuid();
+  const at = new Date().toISOString();
+  const { user } = await renderScreen(EncouragementsScreen, {
+    setUp: ({ api: { state } }) => {
+      state.shareGrants.push({
+        id: createUuid(),
+        ownerId: OWNER_ID,
+        viewerId,
+        viewerName: 'Anna Adler',
+        viewerPhone: '+12025550102',
+        scopes: ['vitals'],
+        state: 'accepted',
+        invitedAt: at,
+        acceptedAt: at,
+      });
+      state.encouragements.push({
+        id: createUuid(),
+        senderId: viewerId,
+        senderName: 'Anna Adler',
+        text: 'Call me when you can',
+        at,
+      });
+    },
+  });
+
+  await user.press(await screen.findByRole('button', { name: 'Call Anna' }));
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550102');
 });

@@ -2,7 +2,6 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { toProfileChanges } from '../../components/account/profileForm';
-import SignOutButton from '../../components/account/SignOutButton';
 import {
   AppText,
   Button,
@@ -12,6 +11,7 @@ import {
 } from '../../components/common';
 import { createSubmitHandler, FormError } from '../../components/forms';
 import { useUpdateProfile } from '../../hooks/useProfile';
+import { useServices } from '../../hooks/useServices';
 import { tourRequested } from '../../store/preferencesSlice';
 import { colors, spacing, useDisplay } from '../../theme';
 import { listSteps } from './steps';
@@ -19,6 +19,7 @@ import { listSteps } from './steps';
 /** One question of onboarding. The steps share one form, which the last step saves. */
 const OnboardingStepScreen = ({ navigation, route }) => {
   const dispatch = useDispatch();
+  const { session } = useServices();
   const updateProfile = useUpdateProfile();
   const { isNarrow, isVeryNarrow, isShort } = useDisplay();
   const form = useFormContext();
@@ -86,7 +87,11 @@ const OnboardingStepScreen = ({ navigation, route }) => {
       {renderFields({ control, onSubmitEditing: handleContinue })}
       {!nextStep && <FormError control={control} />}
       {stepIndex === 0 && (
-        <SignOutButton label="Use a different number" variant="text" />
+        <Button
+          label="Use a different number"
+          variant="text"
+          onPress={session.signOut}
+        />
       )}
     </Screen>
   );

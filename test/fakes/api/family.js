@@ -26,6 +26,7 @@ export default api => {
   api.get('/encouragements', () => createPage(state.encouragements));
   api.post('/shared-patients/<ownerId>/encouragements', ({ body }) => ({
     ...body,
+    senderId: state.profile.id,
     senderName: state.profile.name,
     at: new Date().toISOString(),
   }));
