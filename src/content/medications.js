@@ -188,6 +188,20 @@ export const describeRevocations = medications =>
       ({ name }) => `${name}: prescription withdrawn, please ask your doctor`,
     );
 
+/** The read-aloud text of one medicine's page. */
+export const describeMedication = (medication, now) =>
+  [
+    ...describeRevocations([medication]),
+    medication.name,
+    medication.instructions,
+    medication.state === 'paused'
+      ? 'Reminders are paused'
+      : formatSchedule(medication),
+    medication.runsOutOn && formatDaysLeft(medication, now),
+  ]
+    .filter(Boolean)
+    .join('. ');
+
 /** The read-aloud text of My medicines. */
 export const describeMedications = (
   { medications, doses, lowMedications },

@@ -123,6 +123,18 @@ export const formatValidity = (expiresAt, timeZone) =>
 export const hasListedPrice = drug =>
   ['in_stock', 'out_of_stock'].includes(drug.availability);
 
+/** The read-aloud text of a drug's page. */
+export const describeDrug = (drug, formatMoney) =>
+  [
+    `${drug.displayName}, ${drug.packLabel}`,
+    hasListedPrice(drug) && formatMoney(drug.price),
+    UNAVAILABLE_TEXTS[drug.availability]?.label ??
+      (drug.rxOnly ? 'Prescription only' : 'No prescription needed'),
+    drug.labelSummary,
+  ]
+    .filter(Boolean)
+    .join('. ');
+
 /** Returns the route params of a consultation in which the patient asks for `drug`. */
 export const getConsultationParams = drug => ({
   complaint: `I would like a prescription for ${drug.displayName} (${drug.pack}).`,

@@ -148,7 +148,7 @@ test('an order is paid on the payment page', async ({ app, page, server }) => {
   await setPaymentMode(server, ruth, 'pending');
   const paymentPage = page.context().waitForEvent('page');
   await getPayButton(page).click();
-  await expectHeading(page, 'Not paid yet');
+  await expect(page.getByText('Waiting for your payment')).toBeVisible();
 
   await pressButton(await paymentPage, 'Approve');
 

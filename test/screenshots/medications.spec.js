@@ -1,6 +1,7 @@
 import { transformResponses } from '../playwright/consultations';
 import { test } from '../playwright/fixtures';
 import { setClock, waitForText } from '../playwright/medications';
+import { findDrug } from '../playwright/pharmacy';
 import { pressButton } from '../playwright/signUp';
 
 test('My medicines, the week and one medicine', async ({
@@ -65,15 +66,23 @@ test('Adding a medicine by hand', async ({ app, page, server }) => {
     .getByRole('button', { name: /^Choose Amlodipine 10 mg/ })
     .first()
     .click();
-  await page.getByRole('radio', { name: 'Tablets' }).click();
   await page.getByRole('radio', { name: 'Every day' }).click();
   await pressButton(page, 'Morning');
   await page.getByLabel('Amount at 8:00 am').fill('1');
   await app.captureScene('medicine-form');
 
   await pressButton(page, 'Add to my medicines');
-  await waitForText(page, 'Does this replace Amlodipine 5 mg?');
+  await waitForText(page, 'Does this replace one you take?');
   await app.captureScene('medicine-same-ingredient');
+
+  await app.failRequests('/medications');
+  await pressButton(page, 'Yes, replace it');
+  await waitForText(page, 'Something went wrong');
+  await app.captureScene('medicine-form-failed');
+
+  await app.stallRequests('/medications');
+  await pressButton(page, 'Add to my medicines');
+  await app.captureScene('medicine-form-submitting');
 });
 
 test('Adding from an order', async ({ app, page, server }) => {
@@ -88,6 +97,65 @@ test('Adding from an order', async ({ app, page, server }) => {
   await pressButton(page, 'Add Metformin 500 mg');
   await page.getByRole('radio', { name: 'On certain days' }).click();
   await app.captureScene('medicine-form-prescribed');
+});
+
+test('Counting a medicine that is on its way', async ({
+  app,
+  page,
+  server,
+}) => {
+  const ruth = await server.createPatient({ seeds: ['orders'] });
+  const { id: medicationId } = await server.post(
+    '/medications',
+    {
+      drugId: (await findDrug(server, ruth, 'aspirin 81')).id,
+      unit: 'tablet',
+      weekdays: [1, 2, 3, 4, 5, 6, 7],
+      doseTimes: [],
+    },
+    ruth,
+  );
+  await app.open(ruth, 'MedicationDetail', { medicationId });
+  await pressButton(page, 'Count what I have');
+  await page.getByLabel('How much do you have now?').fill('30');
+  await pressButton(page, 'Save count');
+  await waitForText(page, 'Did you count your new order?');
+  await app.captureScene('medicine-count-delivery');
+
+  await pressButton(page, 'Yes, it has arrived');
+  await waitForText(page, '30 tablets');
+  await app.setOffline(true);
+  await waitForText(page, 'You can make changes');
+  await app.captureScene('medicine-detail-offline');
+});
+
+test('A dose soon after the last, which the server refuses', async ({
+  app,
+  page,
+  server,
+}) => {
+  await setClock(page, '12:05');
+  const takenAt = await page.evaluate(() =>
+    new Date(Date.now() - 3_600_000).toISOString(),
+  );
+  await transformResponses(page, '/medications', ({ items, doseRecords }) => ({
+    items,
+    doseRecords: doseRecords
+      .filter(({ date }) => date < takenAt.slice(0, 10))
+      .map(record => ({ ...record, takenAt })),
+  }));
+  await app.failRequests('/medications/*/dose-record', { status: 422 });
+  await app.open(
+    await server.createPatient({ seeds: ['medications'] }),
+    'Medications',
+  );
+  await pressButton(page, 'Take: Metformin 500 mg, 12:00 pm');
+  await waitForText(page, 'This is soon after your last dose');
+  await app.captureScene('dose-too-soon');
+
+  await pressButton(page, 'I have taken it');
+  await waitForText(page, 'We couldn’t save 1 dose');
+  await app.captureScene('dose-refused');
 });
 
 test('Running low, late reminders and offline', async ({
@@ -124,6 +192,10 @@ test('A long medicine name', async ({ app, page, server }) => {
   await app.open(ruth, 'Medications');
   await waitForText(page, 'Renew with Dr. Okafor');
   await app.captureScene('medicines-long-name');
+
+  await page.getByRole('button', { name: /Every day at 8:00 am/ }).click();
+  await waitForText(page, 'Dr. Ada Okafor wrote');
+  await app.captureScene('medicine-detail-long-name');
 });
 
 test('No medicines', async ({ app, page, server }) => {

@@ -49,6 +49,51 @@ test('checkout', async ({ page, app, server }) => {
   await app.captureScene('checkout-offline');
 });
 
+test('checkout of a renewal with an allergy match', async ({
+  page,
+  app,
+  server,
+}) => {
+  const patient = await server.createPatient({
+    seeds: ['address'],
+    allergies: ['Ibuprofen'],
+  });
+  const [aspirin, tylenol] = await Promise.all(
+    ['aspirin 81', 'tylenol 500'].map(query =>
+      findDrug(server, patient, query),
+    ),
+  );
+  await app.open(patient);
+  await fillCart(
+    app,
+    [aspirin, tylenol].map(drug => ({ drug, qty: 1 })),
+  );
+  await app.navigate('Checkout', { excludedDrugIds: [tylenol.id] });
+  await expect(page.getByText('Check your allergy')).toBeVisible();
+  await app.captureScene('checkout-renewal-allergy');
+});
+
+test('checkout that fails', async ({ page, app, server }) => {
+  const { patient, lines } = await createShopper(server);
+  await setPaymentMode(server, patient, 'decline');
+  await app.failRequests('/checkout-previews');
+  await app.open(patient);
+  await fillCart(app, lines);
+  await app.navigate('Checkout');
+  await expect(page.getByText('We couldn’t check your order')).toBeVisible();
+  await app.captureScene('checkout-error');
+
+  await page.unroute('/api/checkout-previews');
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await getPayButton(page).click();
+  await expect(page.getByText('Your payment was declined')).toBeVisible();
+  await app.captureScene('checkout-declined');
+
+  await app.stallRequests('/payments');
+  await getPayButton(page).click();
+  await app.captureScene('checkout-submitting');
+});
+
 test('checkout with blocks and warnings', async ({ page, app, server }) => {
   const patient = await server.createPatient();
   const [longNamed, tylenol, excedrin] = await Promise.all(
@@ -115,6 +160,10 @@ test('orders', async ({ page, app, server }) => {
   await runPharmacist(server, patient);
   await expect(page.getByRole('heading', { name: 'Delivered' })).toBeVisible();
   await app.captureScene('order-delivered');
+
+  await app.setOffline(true);
+  await expect(page.getByText('may have moved on')).toBeVisible();
+  await app.captureScene('order-offline');
 });
 
 test('no orders', async ({ page, app, server }) => {

@@ -87,6 +87,18 @@ test('addresses', async ({ page, app, server }) => {
   await page.getByRole('button', { name: 'Save address' }).click();
   await expect(page.getByText('Enter the town or city.')).toBeVisible();
   await app.captureScene('address-form-errors');
+
+  await app.failRequests('/addresses');
+  await page
+    .getByLabel('Who receives it')
+    .fill('Wilhelmina Featherstonehaugh-Adler');
+  await page
+    .getByLabel('Street address')
+    .fill('Flat 12, 1400 Massachusetts Avenue');
+  await page.getByLabel('Town or city').fill('Springfield');
+  await page.getByRole('button', { name: 'Save address' }).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await app.captureScene('address-form-failed');
 });
 
 test('address book', async ({ page, app, server }) => {

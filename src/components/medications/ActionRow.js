@@ -1,14 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing, useDisplay } from '../../theme';
 import { ListRow, StatusPill } from '../common';
-
-// A name such as "Hydrochlorothiazide" would break in the middle beside the buttons.
-const LONG_WORD_PATTERN = /\S{13}/;
+import { hasLongWord } from './MedicineNameRow';
 
 /** A `ListRow` whose buttons (`children`) are on its right, or under it when space is short or it has a `warning`. */
 const ActionRow = ({ warning, children, ...rowProps }) => {
   const { isCompact } = useDisplay();
-  return isCompact || warning || LONG_WORD_PATTERN.test(rowProps.title) ? (
+  return isCompact || warning || hasLongWord(rowProps.title) ? (
     <View>
       <ListRow {...rowProps}>
         {warning && (

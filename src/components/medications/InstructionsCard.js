@@ -7,7 +7,8 @@ import { AppText, GradientCard, Icon } from '../common';
 const InstructionsCard = ({
   medication: { name, unit, instructions, doctorName },
 }) => {
-  const { isNarrow } = useDisplay();
+  const { isNarrow, isVeryNarrow } = useDisplay();
+  const titleVariant = isNarrow ? 'heading' : 'headline';
   return (
     <GradientCard>
       {!isNarrow && (
@@ -18,7 +19,8 @@ const InstructionsCard = ({
         />
       )}
       <AppText
-        variant={isNarrow ? 'heading' : 'headline'}
+        variant={isVeryNarrow ? 'label' : titleVariant}
+        weight="bold"
         role="heading"
         color={colors.onPrimary}
       >

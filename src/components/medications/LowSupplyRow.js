@@ -1,6 +1,7 @@
 import { DOSE_UNITS, formatRunOut } from '../../content/medications';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import ActionRow, { actionStyles } from './ActionRow';
+import { hasLongWord } from './MedicineNameRow';
 import RenewButton from './RenewButton';
 
 const LowSupplyRow = ({ medication, now }) => {
@@ -11,6 +12,7 @@ const LowSupplyRow = ({ medication, now }) => {
       tone="heartRate"
       title={medication.name}
       subtitle={formatRunOut(medication, now)}
+      {...(hasLongWord(medication.name) && { showChevron: false })}
       onPress={() =>
         openRoute('MedicationDetail', { medicationId: medication.id })
       }

@@ -6,13 +6,14 @@ import {
 } from '../../content/medications';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { spacing } from '../../theme';
-import { AppText, ListRow, StatusPill } from '../common';
+import { AppText, StatusPill } from '../common';
+import MedicineNameRow from './MedicineNameRow';
 
 const MedicationRow = ({ medication, now }) => {
   const openRoute = useOpenRoute();
   const isPaused = medication.state === 'paused';
   return (
-    <ListRow
+    <MedicineNameRow
       icon={DOSE_UNITS[medication.unit].icon}
       tone={isPaused ? 'neutral' : 'primary'}
       title={medication.name}
@@ -40,7 +41,7 @@ const MedicationRow = ({ medication, now }) => {
           style={styles.pill}
         />
       )}
-    </ListRow>
+    </MedicineNameRow>
   );
 };
 

@@ -4,9 +4,10 @@ import { getDrugBadge } from '../../content/pharmacy';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDrugSearch } from '../../hooks/useDrugs';
 import { capitalize } from '../../utils/text';
-import { ListRow, RowGroup } from '../common';
+import { RowGroup } from '../common';
 import { TextField } from '../forms';
-import { NAME_RULES } from './medicationForm';
+import { findDoseUnit, NAME_RULES } from './medicationForm';
+import MedicineNameRow from './MedicineNameRow';
 
 const SEARCH_DELAY_MS = 300;
 const MIN_SEARCH_LENGTH = 3;
@@ -17,7 +18,7 @@ const CatalogMatches = ({ searchText, onPick }) => {
   return (
     <RowGroup>
       {drugs.slice(0, MAX_MATCH_COUNT).map(drug => (
-        <ListRow
+        <MedicineNameRow
           key={drug.id}
           {...getDrugBadge(drug)}
           title={drug.displayName}
@@ -37,10 +38,14 @@ const NameField = ({ control, setValue, offersCatalog }) => {
   const searchText = useDebouncedValue(name.trim(), SEARCH_DELAY_MS);
   const isPicked = pickedDrug.value?.displayName === name;
 
-  const handlePick = ({ id, displayName }) => {
+  const handlePick = ({ id, displayName, dosageForm }) => {
+    const unit = findDoseUnit(dosageForm);
     Keyboard.dismiss();
     pickedDrug.onChange({ id, displayName });
     setValue('name', displayName, { shouldDirty: true, shouldValidate: true });
+    if (unit) {
+      setValue('unit', unit, { shouldDirty: true, shouldValidate: true });
+    }
   };
 
   return (

@@ -2,6 +2,7 @@ import { DOSE_UNITS } from '../../content/medications';
 import { useMedicationDrafts } from '../../hooks/useMedications';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import {
+  AppText,
   Button,
   ListRow,
   QueryState,
@@ -43,6 +44,9 @@ const OrderDrafts = ({ orderId }) => {
   return (
     <>
       <SectionTitle>From your order</SectionTitle>
+      <AppText variant="caption">
+        Add each medicine that you want reminders for.
+      </AppText>
       <QueryState
         query={useMedicationDrafts({ orderId })}
         skeleton={<SkeletonRows count={1} />}

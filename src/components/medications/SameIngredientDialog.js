@@ -11,8 +11,8 @@ const SameIngredientDialog = ({
 }) => (
   <ConfirmDialog
     visible={visible}
-    title={`Does this replace ${formatList(medicationNames)}?`}
-    message={`${name.trim()} ${medicationNames.includes(name.trim()) ? 'is already on your list' : 'seems to have the same active ingredient'}, so taking both could be a double dose. Replacing stops the old reminders.`}
+    title="Does this replace one you take?"
+    message={`Your list has ${formatList(medicationNames)}${medicationNames.includes(name.trim()) ? ' already' : ', which seems to have the same active ingredient'}. Taking both could be a double dose. Replacing stops the old reminders.`}
     confirmLabel="Yes, replace it"
     cancelLabel="Go back"
     onConfirm={() => onAnswer('replace')}

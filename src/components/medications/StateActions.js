@@ -51,8 +51,8 @@ const StateActions = ({ medication, onStopped }) => {
       <ConfirmDialog
         visible={isAsking}
         destructive
-        title={`Stop ${medication.name}?`}
-        message="Its reminders end and it leaves your list. Talk to your doctor before you stop a prescribed medicine."
+        title="Stop this medicine?"
+        message={`${medication.name} leaves your list, and its reminders end. Talk to your doctor before you stop a prescribed medicine.`}
         confirmLabel="Yes, stop it"
         cancelLabel="Keep it"
         loading={stop.isPending}

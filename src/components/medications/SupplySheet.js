@@ -39,7 +39,7 @@ const SupplySheet = ({ visible, medication, onClose }) => {
     <>
       <Sheet
         visible={visible && !isAsking}
-        title={medication.name}
+        title="Your supply"
         onClose={onClose}
       >
         <SupplyField

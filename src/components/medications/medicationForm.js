@@ -16,6 +16,10 @@ export const parseAmount = text => {
     : NaN;
 };
 
+/** Returns the unit that `dosageForm` is always counted in. A liquid or an inhaler has none. */
+export const findDoseUnit = dosageForm =>
+  ['tablet', 'capsule', 'patch'].find(unit => dosageForm.startsWith(unit));
+
 const validateRange = (amount, min, max, example) =>
   (amount >= min && amount <= max) ||
   `Please enter a number from ${min} to ${max}, such as ${example}.`;

@@ -22,7 +22,11 @@ const CartLineCard = ({ line, isPrescribed }) => {
         {...(!isSavedForLater && { title: drug.displayName })}
         onPress={() => openRoute('DrugDetail', { drugId: drug.id })}
       >
-        <DrugStatusPill drug={drug} isPrescribed={isPrescribed} />
+        <DrugStatusPill
+          drug={drug}
+          isPrescribed={isPrescribed}
+          style={styles.pill}
+        />
       </LineRow>
       <View style={isCompact ? styles.stackedActions : styles.actions}>
         {isSavedForLater ? (
@@ -59,6 +63,7 @@ const CartLineCard = ({ line, isPrescribed }) => {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.xs },
+  pill: { marginTop: spacing.xs },
   stackedActions: { gap: spacing.xs },
   actions: {
     flexDirection: 'row',

@@ -15,7 +15,7 @@ const summarizeItems = items => {
   );
 };
 
-const OrderRow = ({ order, detail }) => {
+const OrderRow = ({ order, detail, total }) => {
   const openRoute = useOpenRoute();
   const { label, icon, tone } = ORDER_STATES[order.state];
   return (
@@ -24,6 +24,7 @@ const OrderRow = ({ order, detail }) => {
       tone={tone}
       title={label}
       subtitle={summarizeItems(order.items)}
+      value={total}
       onPress={() => openRoute('OrderStatus', { orderId: order.id })}
     >
       {detail ? <AppText variant="caption">{detail}</AppText> : null}

@@ -1,10 +1,11 @@
 import { useOrderedDrugs } from '../../hooks/useDrugs';
+import { useOpenRoute } from '../../hooks/useOpenRoute';
 import {
   useFindPrescribedItem,
   useOrders,
   useUsablePrescriptions,
 } from '../../hooks/useOrders';
-import { RowGroup, SectionTitle } from '../common';
+import { ListRow, RowGroup, SectionTitle } from '../common';
 import MedicineRows from '../medications/MedicineRows';
 import DrugRow from './DrugRow';
 import OrderRow from './OrderRow';
@@ -14,13 +15,14 @@ const OPEN_ORDER_STATES = ['paid', 'packed', 'shipped'];
 
 /** What the Pharmacy tab shows before any search: the patient's own medicines first. */
 const PharmacyShortcuts = () => {
+  const openRoute = useOpenRoute();
   const findPrescribedItem = useFindPrescribedItem();
   const prescriptions = useUsablePrescriptions().data ?? [];
   const orderedDrugs = useOrderedDrugs().data ?? [];
-  const openOrders =
-    useOrders().data?.filter(order =>
-      OPEN_ORDER_STATES.includes(order.state),
-    ) ?? [];
+  const orders = useOrders().data ?? [];
+  const openOrders = orders.filter(order =>
+    OPEN_ORDER_STATES.includes(order.state),
+  );
 
   return (
     <>
@@ -29,6 +31,13 @@ const PharmacyShortcuts = () => {
         {openOrders.map(order => (
           <OrderRow key={order.id} order={order} />
         ))}
+        {orders.length > openOrders.length && (
+          <ListRow
+            icon="history"
+            title="All my orders"
+            onPress={() => openRoute('Orders')}
+          />
+        )}
       </RowGroup>
       {prescriptions.length > 0 && (
         <SectionTitle>Your prescriptions</SectionTitle>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { drugRemoved, MAX_LINE_QTY, qtyChanged } from '../../store/cartSlice';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, useDisplay } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { AppText, IconButton } from '../common';
 
@@ -10,6 +10,7 @@ const QuantityStepper = ({ drug, qty }) => {
   const dispatch = useDispatch();
   const changeQty = nextQty =>
     dispatch(qtyChanged({ drugId: drug.id, qty: nextQty }));
+  const { isTextOnly } = useDisplay();
   return (
     <View style={styles.stepper}>
       {qty > 1 ? (
@@ -33,7 +34,7 @@ const QuantityStepper = ({ drug, qty }) => {
         aria-live="polite"
         style={styles.count}
       >
-        {formatCount(qty, 'pack')}
+        {isTextOnly ? qty : formatCount(qty, 'pack')}
       </AppText>
       <IconButton
         icon="plus"

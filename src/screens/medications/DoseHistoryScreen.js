@@ -36,7 +36,9 @@ const DoseHistoryScreen = () => {
               <Fragment key={day.date}>
                 <SectionTitle
                   action={
-                    <AppText variant="caption">{formatTakenCount(day)}</AppText>
+                    <AppText variant="caption">
+                      {formatTakenCount({ ...day, dueCount: day.doses.length })}
+                    </AppText>
                   }
                 >
                   {formatPastDay(day.date, now)}

@@ -12,7 +12,7 @@ import MedicationNotices from '../../components/medications/MedicationNotices';
 import StateActions from '../../components/medications/StateActions';
 import SupplyCard from '../../components/medications/SupplyCard';
 import {
-  describeRevocations,
+  describeMedication,
   formatAmount,
   formatDoseTime,
   formatWeekdays,
@@ -74,11 +74,7 @@ const MedicationDetailScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={TITLE}
-      readAloudText={[
-        ...describeRevocations([medication]),
-        medication.name,
-        medication.instructions,
-      ].join('. ')}
+      readAloudText={describeMedication(medication, now)}
       offlineMessage="You can make changes when you’re back online."
       onRefresh={query.refetch}
     >

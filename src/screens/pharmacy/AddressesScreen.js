@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import {
   Button,
   EmptyState,
@@ -9,6 +10,7 @@ import {
 } from '../../components/common';
 import { formatAddress } from '../../content/pharmacy';
 import { useAddresses } from '../../hooks/useAddresses';
+import { spacing } from '../../theme';
 
 const AddressesScreen = ({ navigation }) => {
   const query = useAddresses();
@@ -49,7 +51,11 @@ const AddressesScreen = ({ navigation }) => {
                   }
                 >
                   {address.isDefault && (
-                    <StatusPill icon="check" label="Usual address" />
+                    <StatusPill
+                      icon="check"
+                      label="Usual address"
+                      style={styles.pill}
+                    />
                   )}
                 </ListRow>
               ))}
@@ -60,5 +66,7 @@ const AddressesScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ pill: { marginTop: spacing.xs } });
 
 export default AddressesScreen;

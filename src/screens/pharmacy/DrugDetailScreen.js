@@ -15,6 +15,7 @@ import DrugFacts from '../../components/pharmacy/DrugFacts';
 import DrugSummary from '../../components/pharmacy/DrugSummary';
 import QuantityStepper from '../../components/pharmacy/QuantityStepper';
 import {
+  describeDrug,
   formatValidity,
   getConsultationParams,
   hasListedPrice,
@@ -152,10 +153,7 @@ const DrugDetailScreen = ({ navigation, route }) => {
       title="Medicine"
       actions={<CartButton />}
       onRefresh={query.refetch}
-      readAloudText={
-        shownDrug &&
-        `${shownDrug.displayName}, ${shownDrug.packLabel}. ${shownDrug.labelSummary}`
-      }
+      readAloudText={shownDrug && describeDrug(shownDrug, formatMoney)}
       footer={!isShort && cartActions}
     >
       <QueryState

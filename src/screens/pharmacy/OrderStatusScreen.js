@@ -40,6 +40,10 @@ const OrderView = ({ query, navigation }) => {
   });
 
   const isUnpaid = order.state === 'unpaid';
+  const isPaying = isUnpaid && Boolean(payment.pendingPayment);
+  const stateLabel = isPaying
+    ? 'Waiting for the payment'
+    : ORDER_STATES[order.state].label;
   const refundText = formatList([
     formatMoney(order.total),
     ...(order.creditsUsed ? [formatCount(order.creditsUsed, 'credit')] : []),
@@ -85,12 +89,17 @@ const OrderView = ({ query, navigation }) => {
           ? 'You can pay when you’re back online.'
           : 'Your order may have moved on since.'
       }
-      readAloudText={`Your order of ${formatList(order.items.map(item => item.displayName))}: ${ORDER_STATES[order.state].label}.`}
+      readAloudText={`Your order of ${formatList(order.items.map(item => item.displayName))}: ${stateLabel}. ${order.cancellationReason ?? ''}`.trim()}
       footer={renderFooter()}
     >
-      {isUnpaid && payment.pendingPayment && <PayButton payment={payment} />}
       <QueryState query={query}>
-        {() => <OrderHeadline order={order} refundText={refundText} />}
+        {() =>
+          isPaying ? (
+            <PayButton payment={payment} />
+          ) : (
+            <OrderHeadline order={order} refundText={refundText} />
+          )
+        }
       </QueryState>
       {order.cancellationReason ? (
         <Notice

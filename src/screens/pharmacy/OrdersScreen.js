@@ -18,7 +18,8 @@ const OrdersScreen = () => {
         renderItem={({ item: order }) => (
           <OrderRow
             order={order}
-            detail={`${formatDay(order.createdAt, timeZone)} · ${formatMoney(order.total)}`}
+            detail={formatDay(order.createdAt, timeZone)}
+            total={formatMoney(order.total)}
           />
         )}
         empty={

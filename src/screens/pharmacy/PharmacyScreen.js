@@ -14,6 +14,7 @@ import { arrangeCategories } from '../../content/pharmacy';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDrugCategories, useDrugSearch } from '../../hooks/useDrugs';
 import { useFindPrescribedItem, useRefreshOrders } from '../../hooks/useOrders';
+import { useDisplay } from '../../theme';
 
 const SEARCH_DEBOUNCE_MS = 250;
 const MAX_SEARCH_LENGTH = 200;
@@ -40,6 +41,7 @@ const NoResults = ({ searchText, category, onClearCategory, onClearSearch }) =>
   );
 
 const PharmacyScreen = ({ route }) => {
+  const { isShort, isTextOnly } = useDisplay();
   const listRef = useRef(null);
   const [typedText, setTypedText] = useState('');
   const [category, setCategory] = useState();
@@ -67,6 +69,17 @@ const PharmacyScreen = ({ route }) => {
     setCategory(name);
   };
 
+  // On a short screen it scrolls with the results, which would otherwise have no room.
+  const searchBox = (
+    <SearchBox
+      label="Search medicines"
+      placeholder={isTextOnly ? 'Search' : undefined}
+      value={typedText}
+      onChangeText={setTypedText}
+      maxLength={MAX_SEARCH_LENGTH}
+    />
+  );
+
   return (
     <Screen
       variant="tab"
@@ -74,14 +87,7 @@ const PharmacyScreen = ({ route }) => {
       scroll={false}
       offlineMessage="Searching needs a connection."
       actions={<CartButton />}
-      subheader={
-        <SearchBox
-          label="Search medicines"
-          value={typedText}
-          onChangeText={setTypedText}
-          maxLength={MAX_SEARCH_LENGTH}
-        />
-      }
+      subheader={!isShort && searchBox}
     >
       <PagedList
         ref={listRef}
@@ -98,6 +104,7 @@ const PharmacyScreen = ({ route }) => {
         )}
         header={
           <>
+            {isShort && searchBox}
             <CategoryChips
               categories={categories}
               selectedName={category}
