@@ -104,18 +104,25 @@ export const formatDoseTime = time =>
 export const formatAmount = (units, unit) =>
   formatCount(units, DOSE_UNITS[unit].singular, DOSE_UNITS[unit].plural);
 
-export const formatWeekdays = weekdays =>
-  weekdays.length === WEEKDAY_NAMES.length
+/** Formats the days of a schedule as "Every day", "Every other day" or "Every Monday". */
+export const formatFrequency = ({ weekdays, recurrence }) => {
+  if (recurrence) {
+    return recurrence.intervalDays === 2
+      ? 'Every other day'
+      : `Every ${recurrence.intervalDays} days`;
+  }
+  return weekdays.length === WEEKDAY_NAMES.length
     ? 'Every day'
     : `Every ${formatList(weekdays.map(weekday => WEEKDAY_NAMES[weekday - 1]))}`;
+};
 
 /** Formats as "Every day at 8:00 am and 8:00 pm". */
 export const formatSchedule = medication => {
-  const { weekdays, doseTimes } = getCurrentSchedule(medication);
-  const times = doseTimes.map(({ time }) => formatDoseTime(time));
+  const schedule = getCurrentSchedule(medication);
+  const times = schedule.doseTimes.map(({ time }) => formatDoseTime(time));
   return times.length === 0
     ? 'Only when needed'
-    : `${formatWeekdays(weekdays)} at ${formatList(times)}`;
+    : `${formatFrequency(schedule)} at ${formatList(times)}`;
 };
 
 /** Formats as "8:00 am", "due now" or "was due at 8:00 am". */

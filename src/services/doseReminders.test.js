@@ -75,6 +75,22 @@ describe('planDoseReminders', () => {
     expect(overdueIds).toEqual(['dose:2027-03-01T23:55:00.000Z']);
   });
 
+  test('an every-other-day medicine reminds from its start date', () => {
+    const recurrence = { intervalDays: 2, startDate: '2027-03-03' };
+    const schedules = [buildSchedule(['08:00'], { recurrence })];
+
+    const instants = planInstants(
+      buildMedication({ schedules }),
+      'UTC',
+      `${TODAY}T00:00:00Z`,
+    );
+
+    expect(instants.slice(0, 2)).toEqual([
+      '2027-03-03T08:00',
+      '2027-03-05T08:00',
+    ]);
+  });
+
   test('a weekly medicine reminds only on its weekday', () => {
     const schedules = [buildSchedule(['08:00'], { weekdays: [7] })];
 

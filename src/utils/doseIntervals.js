@@ -4,22 +4,26 @@ import { MINUTE_MS } from './timeUnits';
 
 // An interval is short when it is below this fraction of the planned one.
 const MIN_INTERVAL_RATIO = 0.75;
-const MAX_INTERVAL_DAY_COUNT = 7;
+const WEEK_DAY_COUNT = 7;
+
+/** Returns the days from the previous day of `schedule` to `date`. */
+const countDaysSincePrevious = (schedule, date) =>
+  schedule.recurrence?.intervalDays ??
+  Array.from({ length: WEEK_DAY_COUNT }, (_, index) => index + 1).find(
+    dayCount => isScheduledOn(schedule, addDays(date, -dayCount)),
+  );
 
 /** Returns the minutes that the current schedule leaves between `dose` and the dose before it. */
 const getPlannedMinutes = ({ medication, date, time }) => {
   const schedule = getCurrentSchedule(medication);
-  const dueAt = Date.parse(`${date}T${time}:00Z`);
-  return Math.min(
-    ...Array.from({ length: MAX_INTERVAL_DAY_COUNT + 1 }, (_, dayCount) =>
-      addDays(date, -dayCount),
-    )
-      .filter(day => isScheduledOn(schedule, day))
-      .flatMap(day =>
-        schedule.doseTimes.map(other => `${day}T${other.time}:00Z`),
-      )
-      .map(otherDueAt => (dueAt - Date.parse(otherDueAt)) / MINUTE_MS)
-      .filter(minutes => minutes > 0),
+  const times = schedule.doseTimes.map(doseTime => doseTime.time);
+  const earlierTime = times.findLast(other => other < time);
+  const previous = earlierTime
+    ? `${date}T${earlierTime}`
+    : `${addDays(date, -countDaysSincePrevious(schedule, date))}T${times.at(-1)}`;
+  return (
+    (Date.parse(`${date}T${time}:00Z`) - Date.parse(`${previous}:00Z`)) /
+    MINUTE_MS
   );
 };
 

@@ -49,6 +49,18 @@ test('moving a weekly dose to the next day shortens the interval', () => {
   });
 });
 
+test('restarting an every-other-day plan a day early shortens the interval', () => {
+  const recurrence = { intervalDays: 2, startDate: MONDAY };
+
+  expect(
+    checkInterval(
+      buildSchedule(['08:00'], { recurrence }),
+      { takenAt: '2027-02-28T08:00:00Z' },
+      `${MONDAY}T08:00:00Z`,
+    ),
+  ).toMatchObject({ plannedMinutes: 48 * HOUR_MINUTES });
+});
+
 test.each([
   ['a dose taken two hours late', { takenAt: `${MONDAY}T10:00:00Z` }],
   [

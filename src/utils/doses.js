@@ -51,8 +51,25 @@ export const buildDosePlan = ({ items, doseRecords }, localRecordsByKey) => {
 };
 
 /** Whether `date` is one of the days of `schedule`. */
-export const isScheduledOn = ({ weekdays }, date) =>
-  weekdays.includes(toWallClock(date).day() || WEEK_DAY_COUNT);
+export const isScheduledOn = ({ weekdays, recurrence }, date) => {
+  if (!recurrence) {
+    return weekdays.includes(toWallClock(date).day() || WEEK_DAY_COUNT);
+  }
+  const dayCount = toWallClock(date).diff(
+    toWallClock(recurrence.startDate),
+    'day',
+  );
+  return dayCount >= 0 && dayCount % recurrence.intervalDays === 0;
+};
+
+/** Returns the first day of `recurrence` from `today` on. */
+export const findNextDate = ({ intervalDays, startDate }, today) => {
+  const dayCount = toWallClock(today).diff(toWallClock(startDate), 'day');
+  return addDays(
+    startDate,
+    Math.max(Math.ceil(dayCount / intervalDays), 0) * intervalDays,
+  );
+};
 
 const listDoseTimes = (medication, date, today) => {
   const schedule =

@@ -97,6 +97,10 @@ test('Adding from an order', async ({ app, page, server }) => {
   await pressButton(page, 'Add Metformin 500 mg');
   await page.getByRole('radio', { name: 'On certain days' }).click();
   await app.captureScene('medicine-form-prescribed');
+
+  await page.getByRole('radio', { name: 'Every few days' }).click();
+  await page.getByLabel('Every how many days?').fill('2');
+  await app.captureScene('medicine-form-every-few-days');
 });
 
 test('Counting a medicine that is on its way', async ({

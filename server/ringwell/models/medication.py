@@ -21,6 +21,7 @@ MAX_DOSE_TIME_COUNT = 8
 MIN_DOSE_UNITS = 0.1
 MAX_DOSE_UNITS = 200
 MAX_SUPPLY_UNITS = 9999
+MAX_INTERVAL_DAY_COUNT = 30
 
 
 class MedicationState(enum.StrEnum):
@@ -55,6 +56,13 @@ class DoseTime(msgspec.Struct, frozen=True):
     first_date: dt.date
 
 
+class Recurrence(msgspec.Struct, frozen=True):
+    """`start_date`, and every `interval_days` after it."""
+
+    interval_days: int
+    start_date: dt.date
+
+
 class Schedule(msgspec.Struct, frozen=True):
     """The plan from `first_date` until the next schedule. `weekdays` are ISO: Monday is 1."""
 
@@ -62,6 +70,8 @@ class Schedule(msgspec.Struct, frozen=True):
     is_active: bool
     weekdays: list[int]
     dose_times: list[DoseTime]
+    # Replaces `weekdays`.
+    recurrence: Recurrence | None = None
 
 
 class Medication(OwnedMixin, Base):

@@ -5,6 +5,7 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 from ringwell.models.medication import (
     MAX_DOSE_TIME_COUNT,
     MAX_DOSE_UNITS,
+    MAX_INTERVAL_DAY_COUNT,
     MAX_SUPPLY_UNITS,
     MIN_DOSE_UNITS,
     DoseStatus,
@@ -40,11 +41,19 @@ class DoseTimeSchema(ResponseSchema):
     first_date = fields.Date()
 
 
+class RecurrenceSchema(ResponseSchema):
+    interval_days = fields.Integer()
+    start_date = fields.Date()
+
+
 class ScheduleSchema(ResponseSchema):
     first_date = fields.Date()
     is_active = fields.Boolean()
     weekdays = fields.List(fields.Integer(), metadata={"description": "Monday is 1, Sunday is 7"})
     dose_times = fields.Nested(DoseTimeSchema, many=True)
+    recurrence = fields.Nested(
+        RecurrenceSchema, allow_none=True, metadata={"description": "Replaces `weekdays`"}
+    )
 
 
 class MedicationSchema(ResponseSchema):
@@ -96,6 +105,15 @@ class DoseTimeInputSchema(RequestSchema):
     )
 
 
+class RecurrenceInputSchema(RequestSchema):
+    interval_days = fields.Integer(
+        required=True,
+        strict=True,
+        validate=validate.Range(2, MAX_INTERVAL_DAY_COUNT, error=RANGE_MESSAGE),
+    )
+    start_date = fields.Date(required=True)
+
+
 def validate_distinct_times(dose_times: list[dict[str, Any]]) -> None:
     if len({dose_time["time"] for dose_time in dose_times}) < len(dose_times):
         raise ValidationError("Two doses have the same time. Please change or remove one.")
@@ -122,6 +140,9 @@ class MedicationUpdateSchema(RequestSchema):
             validate_distinct_times,
         ],
         metadata={"description": "Empty for a medicine that is taken only when needed"},
+    )
+    recurrence = fields.Nested(
+        RecurrenceInputSchema, load_default=None, metadata={"description": "Replaces `weekdays`"}
     )
     same_ingredient_action = fields.String(
         load_default=None,

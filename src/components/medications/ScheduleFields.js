@@ -1,11 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { WEEKDAY_NAMES } from '../../content/medications';
-import { OptionsField } from '../forms';
+import { DateField, OptionsField, TextField } from '../forms';
 import DoseTimeFields from './DoseTimeFields';
+import { INTERVAL_RULES } from './medicationForm';
 
 const FREQUENCY_OPTIONS = [
   { value: 'daily', label: 'Every day' },
   { value: 'someDays', label: 'On certain days' },
+  { value: 'everyFewDays', label: 'Every few days' },
   { value: 'asNeeded', label: 'Only when needed' },
 ];
 
@@ -13,6 +15,28 @@ const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((label, index) => ({
   value: index + 1,
   label,
 }));
+
+const RecurrenceFields = ({ control }) => (
+  <>
+    <TextField
+      control={control}
+      name="intervalDays"
+      rules={INTERVAL_RULES}
+      label="Every how many days?"
+      hint="2 is every other day."
+      suffix="days"
+      inputMode="numeric"
+      maxLength={2}
+    />
+    <DateField
+      control={control}
+      name="startDate"
+      rules={{ required: 'Please choose the day of your next dose.' }}
+      label="When is your next dose?"
+      minimumDate={new Date()}
+    />
+  </>
+);
 
 const ScheduleFields = ({ control }) => {
   const frequency = useWatch({ control, name: 'frequency' });
@@ -45,6 +69,7 @@ const ScheduleFields = ({ control }) => {
           multiple
         />
       )}
+      {frequency === 'everyFewDays' && <RecurrenceFields control={control} />}
       {frequency && frequency !== 'asNeeded' && (
         <DoseTimeFields control={control} />
       )}

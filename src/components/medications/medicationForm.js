@@ -1,4 +1,5 @@
-import { getCurrentSchedule } from '../../utils/doses';
+import { toLocalDate } from '../../utils/dates';
+import { findNextDate, getCurrentSchedule } from '../../utils/doses';
 
 export const MAX_DOSE_TIME_COUNT = 8;
 const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
@@ -36,6 +37,16 @@ export const SUPPLY_RULES = {
     !text.trim() || validateRange(parseAmount(text), 0, 9999, '28'),
 };
 
+export const INTERVAL_RULES = {
+  validate: text => {
+    const dayCount = parseAmount(text);
+    return (
+      (Number.isInteger(dayCount) && dayCount >= 2 && dayCount <= 30) ||
+      'Please enter a whole number from 2 to 30.'
+    );
+  },
+};
+
 export const NAME_RULES = {
   validate: text =>
     Boolean(text.trim()) || 'Please enter the name of the medicine.',
@@ -56,9 +67,12 @@ export const DOSE_TIMES_RULES = {
   },
 };
 
-const getFrequency = ({ weekdays, doseTimes }) => {
+const getFrequency = ({ weekdays, doseTimes, recurrence }) => {
   if (doseTimes.length === 0) {
     return 'asNeeded';
+  }
+  if (recurrence) {
+    return 'everyFewDays';
   }
   return weekdays.length === EVERY_WEEKDAY.length ? 'daily' : 'someDays';
 };
@@ -71,6 +85,7 @@ export const buildFormValues = ({ medication, draft }) => {
   const source = medication ?? draft;
   const schedule = medication && getCurrentSchedule(medication);
   const frequency = schedule ? getFrequency(schedule) : null;
+  const recurrence = schedule?.recurrence;
   return {
     name: source?.name ?? '',
     pickedDrug: null,
@@ -78,6 +93,10 @@ export const buildFormValues = ({ medication, draft }) => {
     unit: source?.unit ?? null,
     frequency,
     weekdays: frequency === 'someDays' ? schedule.weekdays : [],
+    intervalDays: String(recurrence?.intervalDays ?? ''),
+    startDate: recurrence
+      ? findNextDate(recurrence, toLocalDate(Date.now()))
+      : null,
     doseTimes: (schedule?.doseTimes ?? []).map(({ time, units }) => ({
       time,
       units: String(units),
@@ -94,6 +113,13 @@ export const buildRequestBody = (values, { medication, draft }) => {
     instructions,
     unit,
     weekdays: frequency === 'someDays' ? values.weekdays : EVERY_WEEKDAY,
+    recurrence:
+      frequency === 'everyFewDays'
+        ? {
+            intervalDays: parseAmount(values.intervalDays),
+            startDate: values.startDate,
+          }
+        : null,
     doseTimes:
       frequency === 'asNeeded'
         ? []

@@ -15,19 +15,25 @@ import {
   describeMedication,
   formatAmount,
   formatDoseTime,
-  formatWeekdays,
+  formatFrequency,
   getDayPart,
 } from '../../content/medications';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDosePlan } from '../../hooks/useMedications';
 import { useNow } from '../../hooks/useNow';
-import { findCurrentMedication, getCurrentSchedule } from '../../utils/doses';
+import { formatDay, toLocalDate } from '../../utils/dates';
+import {
+  findCurrentMedication,
+  findNextDate,
+  getCurrentSchedule,
+} from '../../utils/doses';
 import MedicationQueryState from './MedicationQueryState';
 
 const TITLE = 'Medicine';
 
-const ScheduleRows = ({ medication }) => {
-  const { weekdays, doseTimes } = getCurrentSchedule(medication);
+const ScheduleRows = ({ medication, now }) => {
+  const schedule = getCurrentSchedule(medication);
+  const { doseTimes, recurrence } = schedule;
   return (
     <RowGroup>
       {doseTimes.length === 0 && (
@@ -43,10 +49,21 @@ const ScheduleRows = ({ medication }) => {
           icon={getDayPart(time).icon}
           tone={getDayPart(time).tone}
           title={formatDoseTime(time)}
-          subtitle={formatWeekdays(weekdays)}
+          subtitle={formatFrequency(schedule)}
           value={formatAmount(units, medication.unit)}
         />
       ))}
+      {recurrence && schedule.isActive && (
+        <ListRow
+          icon="calendar-refresh-outline"
+          title="Day to take it"
+          subtitle={formatDay(
+            findNextDate(recurrence, toLocalDate(now)),
+            undefined,
+            now,
+          )}
+        />
+      )}
     </RowGroup>
   );
 };
@@ -103,7 +120,7 @@ const MedicationDetailScreen = ({ navigation, route }) => {
       >
         Reminders
       </SectionTitle>
-      <ScheduleRows medication={medication} />
+      <ScheduleRows medication={medication} now={now} />
       <SectionTitle>Supply</SectionTitle>
       <SupplyCard medication={medication} now={now} />
       <StateActions medication={medication} onStopped={handleStopped} />

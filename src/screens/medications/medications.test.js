@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildMedication } from '../../../test/fakes/api/medications';
+import {
+  buildMedication,
+  buildSchedule,
+} from '../../../test/fakes/api/medications';
 import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { parseAmount } from '../../components/medications/medicationForm';
@@ -275,6 +278,26 @@ describe('adding a prescribed medicine', () => {
       sameIngredientAction: 'replace',
       includesDelivery: false,
     });
+  });
+});
+
+test('editing an every-few-days plan keeps its days', async () => {
+  const recurrence = { intervalDays: 3, startDate: '2027-02-24' };
+  const schedules = [buildSchedule(['08:00'], { recurrence })];
+  const { api, user, hasGoneBack } = await renderScreen(MedicationFormScreen, {
+    params: { medicationId: MEDICATION_ID },
+    setUp: context =>
+      context.api.state.medications.push(buildMedication({ schedules })),
+  });
+
+  await user.press(await findButton('Save changes'));
+
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
+  expect(
+    api.findRequests('PUT', `/medications/${MEDICATION_ID}`)[0].body.recurrence,
+  ).toEqual({
+    intervalDays: 3,
+    startDate: '2027-03-02',
   });
 });
 

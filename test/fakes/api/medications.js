@@ -2,6 +2,7 @@ export const buildSchedule = (times, fields) => ({
   firstDate: '2020-01-01',
   isActive: true,
   weekdays: [1, 2, 3, 4, 5, 6, 7],
+  recurrence: null,
   doseTimes: times.map((time, index) => ({
     id: `00000000-0000-4000-8000-0000000008${String(index).padStart(2, '0')}`,
     time,

@@ -57,6 +57,8 @@ def _describe_schedule(medication: Medication) -> str:
         f"{dose.units:g} {singular if dose.units == 1 else plural} at {format_time(dose.time)}"
         for dose in schedule.dose_times
     )
+    if schedule.recurrence is not None:
+        return f"{text}, every {schedule.recurrence.interval_days} days"
     if len(schedule.weekdays) == len(calendar.day_name):
         return text
     return f"{text}, on {', '.join(calendar.day_name[day - 1] for day in schedule.weekdays)}"

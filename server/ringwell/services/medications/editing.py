@@ -2,7 +2,7 @@
 
 import uuid
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import date, datetime
 from typing import Any
 
 from msgspec.structs import replace
@@ -13,9 +13,11 @@ from ringwell.extensions import db
 from ringwell.local_time import get_local_date
 from ringwell.models.drug import Drug
 from ringwell.models.medication import (
+    MAX_INTERVAL_DAY_COUNT,
     MAX_MEDICATION_COUNT,
     Medication,
     MedicationState,
+    Recurrence,
     Schedule,
 )
 from ringwell.models.profile import Profile
@@ -204,8 +206,17 @@ def _apply_schedule(
         is_active=medication.state is MedicationState.ACTIVE,
         weekdays=sorted(set(body["weekdays"])),
         dose_times=build_dose_times(body["dose_times"], previous, wall_clock, taken_count),
+        recurrence=_build_recurrence(body["recurrence"], wall_clock.date()),
     )
     medication.schedules = append_schedule(schedules, schedule)
+
+
+def _build_recurrence(request: dict[str, Any] | None, today: date) -> Recurrence | None:
+    if request is None:
+        return None
+    if abs(request["start_date"] - today).days > 2 * MAX_INTERVAL_DAY_COUNT:
+        raise InvalidInputError({"startDate": "Please choose a day in the next two months."})
+    return Recurrence(**request)
 
 
 def _apply_state(

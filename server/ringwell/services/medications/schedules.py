@@ -23,8 +23,15 @@ def get_wall_clock(instant: datetime, time_zone: str) -> datetime:
     return instant.astimezone(ZoneInfo(time_zone)).replace(tzinfo=None)
 
 
+def is_scheduled_on(schedule: Schedule, day: date) -> bool:
+    if schedule.recurrence is None:
+        return day.isoweekday() in schedule.weekdays
+    day_count = (day - schedule.recurrence.start_date).days
+    return day_count >= 0 and day_count % schedule.recurrence.interval_days == 0
+
+
 def list_dose_times(schedule: Schedule, day: date) -> list[DoseTime]:
-    if not schedule.is_active or day.isoweekday() not in schedule.weekdays:
+    if not schedule.is_active or not is_scheduled_on(schedule, day):
         return []
     return [dose_time for dose_time in schedule.dose_times if dose_time.first_date <= day]
 

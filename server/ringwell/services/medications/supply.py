@@ -1,7 +1,7 @@
 """The supply counts down with the schedule, so it warns a patient who records no doses too."""
 
 from collections.abc import Iterator
-from datetime import date, datetime, timedelta
+from datetime import date, datetime, time, timedelta
 
 from ringwell.local_time import list_dates
 from ringwell.models.medication import MAX_SUPPLY_UNITS, Medication, Schedule
@@ -9,6 +9,8 @@ from ringwell.services.medications.schedules import get_wall_clock, list_dose_ti
 
 LOW_SUPPLY_PERIOD = timedelta(days=7)
 WEEK = timedelta(weeks=1)
+# Keeps the forecast of a very large supply within the range of `date`.
+MAX_CYCLE_COUNT = 10_000
 
 
 def compute_supply(medication: Medication, time_zone: str, now: datetime) -> float | None:
@@ -16,10 +18,12 @@ def compute_supply(medication: Medication, time_zone: str, now: datetime) -> flo
     if medication.counted_units is None:
         return None
     schedule = medication.schedules[-1]
-    start, end = get_wall_clock(medication.counted_at, time_zone), get_wall_clock(now, time_zone)
-    week_count = max((end - start) // WEEK, 0)
-    used_units = week_count * _sum_weekly_units(schedule) + sum(
-        units for _, units in _iterate_doses(schedule, start + week_count * WEEK, end)
+    start = _skip_to_first_cycle(schedule, get_wall_clock(medication.counted_at, time_zone))
+    end = get_wall_clock(now, time_zone)
+    period, cycle_units = _measure_cycle(schedule)
+    cycle_count = max((end - start) // period, 0)
+    used_units = cycle_count * cycle_units + sum(
+        units for _, units in _iterate_doses(schedule, start + cycle_count * period, end)
     )
     return max(round(medication.counted_units - used_units, 2), 0)
 
@@ -36,21 +40,32 @@ def set_supply(medication: Medication, units: float | None, time_zone: str, now:
 
 
 def _find_run_out_date(schedule: Schedule, units: float | None, now: datetime) -> date | None:
-    weekly_units = _sum_weekly_units(schedule)
-    if units is None or weekly_units == 0:
+    period, cycle_units = _measure_cycle(schedule)
+    if units is None or cycle_units == 0:
         return None
-    week_count, remaining_units = divmod(units, weekly_units)
-    start = now + int(week_count) * WEEK
-    for day, dose_units in _iterate_doses(schedule, start, start + 3 * WEEK):
+    cycle_count, remaining_units = divmod(units, cycle_units)
+    start = _skip_to_first_cycle(schedule, now) + min(int(cycle_count), MAX_CYCLE_COUNT) * period
+    for day, dose_units in _iterate_doses(schedule, start, start + 3 * period):
         remaining_units = round(remaining_units - dose_units, 2)
         if remaining_units < 0:
             return day
     return None
 
 
-def _sum_weekly_units(schedule: Schedule) -> float:
-    daily_units = sum(dose_time.units for dose_time in schedule.dose_times)
-    return daily_units * len(schedule.weekdays) if schedule.is_active else 0
+def _measure_cycle(schedule: Schedule) -> tuple[timedelta, float]:
+    """Return the period after which `schedule` repeats, and the units that one period uses."""
+    daily_units = sum(dose.units for dose in schedule.dose_times) if schedule.is_active else 0
+    if schedule.recurrence is None:
+        return WEEK, daily_units * len(schedule.weekdays)
+    return timedelta(days=schedule.recurrence.interval_days), daily_units
+
+
+def _skip_to_first_cycle(schedule: Schedule, start: datetime) -> datetime:
+    """Return `start`, or the last instant before the recurrence begins if that is later."""
+    if schedule.recurrence is None:
+        return start
+    eve = schedule.recurrence.start_date - timedelta(days=1)
+    return max(start, datetime.combine(eve, time.max))
 
 
 def _iterate_doses(
