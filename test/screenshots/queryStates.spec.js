@@ -81,6 +81,13 @@ const ROUTES = [
   },
   { scene: 'addresses', name: 'Addresses', path: '/addresses' },
   { scene: 'medicines', name: 'Medications', path: '/medications' },
+  { scene: 'medicines-week', name: 'DoseHistory', path: '/medications' },
+  {
+    scene: 'medicine-detail',
+    name: 'MedicationDetail',
+    params: { medicationId: ID },
+    path: '/medications',
+  },
 ];
 
 const waitUntilVisible = locator =>
