@@ -2,10 +2,14 @@
 
 from datetime import time, timedelta
 
+from sqlalchemy import update
+
 from dev.seeding import patient_seed
 from dev.synthetic_readings import generate_readings
 from ringwell.clock import get_now
+from ringwell.extensions import db
 from ringwell.local_time import get_local_date, get_local_instant
+from ringwell.models.alert import Alert, AlertKind
 from ringwell.models.device import Device
 from ringwell.models.profile import Profile
 from ringwell.models.reading import ReadingKind
@@ -46,3 +50,9 @@ def seed_low_oxygen_alert(profile: Profile) -> None:
         for value, at in zip(DIP_VALUES, times, strict=True)
     ]
     store_batch(profile.id, ReadingBatch(pair_simulated_ring(profile).id, readings), now)
+    # Dated at the seed's own time, the notification would suppress the next one for an hour.
+    db.session.execute(
+        update(Alert)
+        .filter_by(user_id=profile.id, kind=AlertKind.SPO2_LOW)
+        .values(notified_at=times[-1])
+    )
