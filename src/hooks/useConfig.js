@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchConfig } from '../api/config';
 import { formatMoney } from '../utils/money';
+import { HOUR_MS } from '../utils/timeUnits';
 import { useServices } from './useServices';
 
 export const useConfigQuery = () => {
@@ -8,7 +9,7 @@ export const useConfigQuery = () => {
   return useQuery({
     queryKey: ['config'],
     queryFn: () => fetchConfig(http),
-    staleTime: 60 * 60_000,
+    staleTime: HOUR_MS,
     meta: { persist: true },
   });
 };

@@ -58,13 +58,13 @@ export const useConsultationPayment = ({
     onUnpaid: openConsultation,
   });
 
-  const submit = async () => {
+  const submitRequest = async () => {
     createdConsultation.current = null;
     const hasResult = await payment.pay();
     const consultation = createdConsultation.current;
     if (WITHDRAWN_STATES.includes(consultation?.state)) {
       // The stored keys were those of an identical, withdrawn request. The next payment has new ones.
-      return submit();
+      return submitRequest();
     }
     if (consultation && !hasResult) {
       // The payment may have succeeded, and an edited form would pay for a second consultation.
@@ -73,5 +73,5 @@ export const useConsultationPayment = ({
     return Boolean(consultation);
   };
 
-  return { payment, submit };
+  return { payment, submit: submitRequest };
 };

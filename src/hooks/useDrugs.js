@@ -5,11 +5,12 @@ import {
   fetchOrderedDrugs,
   searchDrugs,
 } from '../api/drugs';
+import { MINUTE_MS } from '../utils/timeUnits';
 import { useIsOnline } from './useIsOnline';
 import { usePagedQuery } from './usePagedQuery';
 import { useServices } from './useServices';
 
-const SEARCH_CACHE_TIME_MS = 5 * 60_000;
+const SEARCH_CACHE_TIME_MS = 5 * MINUTE_MS;
 
 const selectSearchResult = ({ pages }) => {
   // An import between two pages can move an item onto both.

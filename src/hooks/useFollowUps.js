@@ -54,7 +54,7 @@ export const useMarkArticleRead = followUpId => {
   });
 };
 
-/** Keeps the phone's reminders in step with the planned follow-ups. */
+/** Synchronizes the phone's reminders with the planned follow-ups. */
 export const useFollowUpReminders = () => {
   const services = useServices();
   const { data: followUps, dataUpdatedAt } = usePlannedFollowUps();

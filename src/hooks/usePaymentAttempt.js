@@ -5,10 +5,11 @@ import {
   attemptSaved,
   selectPaymentAttempt,
 } from '../store/paymentAttemptsSlice';
+import { DAY_MS } from '../utils/timeUnits';
 import { useServices } from './useServices';
 
 // Every payment is final long before this, so the same request after it is a new purchase.
-const MAX_ATTEMPT_AGE_MS = 24 * 60 * 60_000;
+const MAX_ATTEMPT_AGE_MS = DAY_MS;
 
 /** Keeps the idempotency keys of `request` under `scope`, across a restart. */
 export const usePaymentAttempt = (scope, request) => {

@@ -123,7 +123,7 @@ export const scheduleDoseReminders = ({
     }
   });
 
-/** For a background run: tops up from the cache, then from the server when it can be reached. */
+/** For a background run: schedules from the cache, then from the server when it can be reached. */
 export const refreshDoseReminders = async services => {
   await scheduleDoseReminders(services);
   if (onlineManager.isOnline()) {

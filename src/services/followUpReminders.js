@@ -1,12 +1,13 @@
 import { fetchPlannedFollowUps } from '../api/followUps';
 import { formatTime } from '../utils/dates';
+import { HOUR_MS } from '../utils/timeUnits';
 
 /** @import {FollowUp} from '../api/schema' */
 
 const ID_PREFIX = 'follow-up:';
 // iOS keeps 64 pending notifications per app, and medicine reminders use the rest.
 const MAX_REMINDER_COUNT = 6;
-const LEAD_TIME_MS = 60 * 60_000;
+const LEAD_TIME_MS = HOUR_MS;
 
 // The text appears on the lock screen, so it omits the follow-up's own title.
 const TEXTS = {

@@ -22,7 +22,7 @@ const setUpWithUnsentReading = async () => {
   return context;
 };
 
-const reconnect = ({ measurementLog }) => {
+const restoreConnection = ({ measurementLog }) => {
   onlineManager.setOnline(true);
   return measurementLog.flush();
 };
@@ -44,7 +44,7 @@ test('after a 401 a reading waits for its own account', async () => {
   await session.expire();
 
   await session.signIn({ token: 'other-token', userId: OTHER_USER_ID });
-  await reconnect(services);
+  await restoreConnection(services);
   expect([listPostedBodies(api), listChanges(services)]).toEqual([[], []]);
 
   await session.signIn({ token: 'test-token', userId: api.state.profile.id });
@@ -61,7 +61,7 @@ test('an unsent reading counts toward the sign-out warning', async () => {
 test('a background run sends a delayed reading', async () => {
   const { services, api } = await setUpWithUnsentReading();
   api.isReachable = false;
-  await reconnect(services);
+  await restoreConnection(services);
   api.isReachable = true;
 
   await Promise.all(backgroundSteps.map(runStep => runStep(services)));
@@ -74,7 +74,7 @@ test('a reading corrected offline is sent with the correction only', async () =>
   const corrected = { ...MEASUREMENT, systolic: 130 };
 
   await services.measurementLog.saveMeasurement(corrected);
-  await reconnect(services);
+  await restoreConnection(services);
 
   expect(listPostedBodies(api)).toEqual([corrected]);
 });
@@ -83,7 +83,7 @@ test('a correction made while the reading is in flight is sent after it', async 
   const { services, api } = await setUpWithUnsentReading();
   const corrected = { ...MEASUREMENT, systolic: 130 };
 
-  const sending = reconnect(services);
+  const sending = restoreConnection(services);
   await services.measurementLog.saveMeasurement(corrected);
   await sending;
 
@@ -96,7 +96,7 @@ test('deleting a reading whose response was lost deletes it on the server', asyn
     api.state.measurements.push(body);
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
   });
-  await reconnect(services);
+  await restoreConnection(services);
 
   await services.measurementLog.deleteMeasurement(MEASUREMENT);
   await services.measurementLog.flush();
@@ -109,7 +109,7 @@ test('a sent reading is in the cached list before the list is refetched', async 
   const queryKey = getMeasurementsKey(MEASUREMENT.kind);
   services.queryClient.setQueryData(queryKey, { pages: [{ items: [] }] });
 
-  await reconnect(services);
+  await restoreConnection(services);
 
   expect(services.queryClient.getQueryData(queryKey).pages).toEqual([
     { items: [MEASUREMENT] },
@@ -120,7 +120,7 @@ test('a refused reading is kept with its reason', async () => {
   const { services, api } = await setUpWithUnsentReading();
   api.post(PATH, () => abort(422, 'invalid_input', 'Please check it.'));
 
-  await reconnect(services);
+  await restoreConnection(services);
 
   expect(listChanges(services)).toMatchObject([
     { measurement: MEASUREMENT, refusal: 'Please check it.' },
@@ -136,7 +136,7 @@ test('a reading from a phone whose clock is ahead takes the time of the server',
       : MEASUREMENT,
   );
 
-  await reconnect(services);
+  await restoreConnection(services);
 
   expect(listChanges(services)).toEqual([]);
 });

@@ -15,7 +15,7 @@ import { createSendQueue } from './sendQueue';
 /**
  * Delivers the signed-in account's chat messages: one at a time per thread, in the order queued.
  * A message leaves the store only when the server has confirmed it or the user deletes it. A
- * transient failure holds back the rest of its thread; a refused message steps aside.
+ * transient failure blocks the rest of its thread; a refused message is skipped.
  * @param {object} options
  * @param {(threadPath: string, message: object) => void} options.onDelivered Receives the stored message.
  */

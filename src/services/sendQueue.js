@@ -43,7 +43,7 @@ export const createSendQueue = ({
 
   const scheduleRetry = () => {
     clearTimeout(retryTimer);
-    retryTimer = setTimeout(flush, retryDelayMs);
+    retryTimer = setTimeout(flushQueue, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   };
 
@@ -80,22 +80,22 @@ export const createSendQueue = ({
   };
 
   /** Resolves when every partition is empty, offline or waiting for a retry. */
-  const flush = () =>
+  const flushQueue = () =>
     Promise.all(listPending().map(getPartitionKey).map(flushPartition));
 
   return {
-    flush,
+    flush: flushQueue,
 
     /** Dispatches `action`, which adds an item, and resolves once the store is on disk. */
     enqueue: async action => {
       store.dispatch(action);
       await persistor.flush().catch(reportError);
-      flush();
+      flushQueue();
     },
 
     start: signedInUserId => {
       userId = signedInUserId;
-      flush();
+      flushQueue();
     },
 
     stop: () => {

@@ -4,12 +4,13 @@ import {
   signedOut,
   tokenRenewed,
 } from '../store/sessionSlice';
+import { DAY_MS } from '../utils/timeUnits';
 import { createObservable } from './createObservable';
 import { createMutex } from './taskScheduling';
 import { createTokenRevoker } from './tokenRevoker';
 
 const TOKEN_KEY = 'sessionToken';
-const RENEWAL_AGE_MS = 24 * 60 * 60_000;
+const RENEWAL_AGE_MS = DAY_MS;
 
 /**
  * A service that holds data or connections of the signed-in account. The session awaits each

@@ -7,23 +7,23 @@ import {
 
 const SEEDS = ['vitals', 'alert', 'measurements', 'reports'];
 
-const press = (page, role, name) =>
+const pressControl = (page, role, name) =>
   page.getByRole(role, { name, exact: true }).click();
 const getChart = (page, name) => page.getByRole('img', { name });
 
 test('heart rate and oxygen trends', async ({ page, app, server }) => {
   await app.open(await server.createPatient({ seeds: SEEDS }), 'Vitals');
-  await press(page, 'button', 'Previous day');
+  await pressControl(page, 'button', 'Previous day');
   await getChart(page, /^Heart rate, Yesterday/).click();
   await app.captureScene('vitals-heart-day');
 
-  await press(page, 'radio', 'Week');
-  await press(page, 'button', 'How to read this chart');
+  await pressControl(page, 'radio', 'Week');
+  await pressControl(page, 'button', 'How to read this chart');
   await getChart(page, /^Heart rate, .* to /).click();
   await app.captureScene('vitals-heart-week');
 
-  await press(page, 'tab', 'SpO₂, blood oxygen');
-  await press(page, 'radio', 'Month');
+  await pressControl(page, 'tab', 'SpO₂, blood oxygen');
+  await pressControl(page, 'radio', 'Month');
   await expect(getChart(page, /^Blood oxygen, \w+ \d{4}/)).toBeVisible();
   await app.captureScene('vitals-oxygen-month');
 });
@@ -31,11 +31,11 @@ test('heart rate and oxygen trends', async ({ page, app, server }) => {
 test('sleep trends', async ({ page, app, server }) => {
   const patient = await server.createPatient({ seeds: ['vitals'] });
   await app.open(patient, 'Vitals', { kind: 'sleep' });
-  await press(page, 'button', 'Previous night');
+  await pressControl(page, 'button', 'Previous night');
   await expect(getChart(page, /^Sleep, \w{3} \d+ to/)).toBeVisible();
   await app.captureScene('vitals-sleep-night');
 
-  await press(page, 'radio', 'Week');
+  await pressControl(page, 'radio', 'Week');
   await expect(getChart(page, /^Sleep, \d.* to /)).toBeVisible();
   await app.captureScene('vitals-sleep-week');
 });
@@ -51,20 +51,20 @@ test('trend states', async ({ page, app, server }) => {
   const now = new Date().toISOString();
   const readings = [{ kind: 'spo2', value: 97, startAt: now, endAt: now }];
   await server.post('/readings', { deviceId, readings }, patient);
-  await press(page, 'tab', 'SpO₂, blood oxygen');
+  await pressControl(page, 'tab', 'SpO₂, blood oxygen');
   await expect(getChart(page, /97 percent/)).toBeVisible();
   await app.captureScene('vitals-one-reading');
 
   await app.stallRequests('/trends*');
-  await press(page, 'radio', 'Week');
+  await pressControl(page, 'radio', 'Week');
   await app.captureScene('vitals-loading');
 
   await app.failRequests('/trends*');
-  await press(page, 'radio', 'Month');
+  await pressControl(page, 'radio', 'Month');
   await expect(page.getByText('We couldn’t load this chart')).toBeVisible();
   await app.captureScene('vitals-error');
 
-  await press(page, 'radio', 'Day');
+  await pressControl(page, 'radio', 'Day');
   await app.setOffline(true);
   await expect(page.getByText(/Last updated/).last()).toBeVisible();
   await app.captureScene('vitals-offline');
@@ -85,7 +85,7 @@ test('a day with a gap', async ({ page, app, server }) => {
   await server.post('/readings', { deviceId, readings }, patient);
 
   await app.open(patient, 'Vitals');
-  await press(page, 'button', 'Show the latest readings');
+  await pressControl(page, 'button', 'Show the latest readings');
   await expect(page.getByText('No data', { exact: true })).toBeVisible();
   await app.captureScene('vitals-gap');
 });
@@ -106,7 +106,7 @@ test('report screens', async ({ page, app, server }) => {
   await expect(page.getByText('What this means')).toBeVisible();
   await app.captureScene('report-detail');
 
-  await press(page, 'button', 'Share with family');
+  await pressControl(page, 'button', 'Share with family');
   await expect(page.getByText('Invite someone first')).toBeVisible();
   await app.captureScene('report-invite');
 });

@@ -1,7 +1,7 @@
 import { ApiError, getErrorMessage } from '../../utils/errors';
 
 /** Puts the server's messages beside their fields; any other failure goes to `FormError`. */
-export const applyServerError = (form, error) => {
+const applyServerError = (form, error) => {
   const fieldErrors = Object.entries(error.details?.fields ?? {}).filter(
     ([name]) => name in form.getValues(),
   );

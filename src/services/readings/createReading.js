@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../../utils/timeUnits';
+
 /**
  * A reading as POST /readings takes it.
  *
@@ -20,7 +22,7 @@ export const createSpotReading = (kind, value, instant) => {
 
 export const createSleepReading = (sleepStage, start, end) => ({
   kind: 'sleep',
-  value: (end - start) / 60_000,
+  value: (end - start) / MINUTE_MS,
   startAt: new Date(start).toISOString(),
   endAt: new Date(end).toISOString(),
   sleepStage,

@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '../../utils/timeUnits';
 import { isPlausible } from './createReading';
 
 /** @import {Reading} from './createReading' */
@@ -11,9 +12,9 @@ import { isPlausible } from './createReading';
 /** @type {LatestReadings} */
 export const NO_LATEST_READINGS = { hr: null, spo2: null, sleepSegments: [] };
 
-const SLEEP_RETENTION_MS = 48 * 60 * 60 * 1000;
-const SLEEP_PERIOD_GAP_MS = 60 * 60 * 1000;
-const MAX_FUTURE_MS = 10 * 60 * 1000;
+const SLEEP_RETENTION_MS = 48 * HOUR_MS;
+const SLEEP_PERIOD_GAP_MS = HOUR_MS;
+const MAX_FUTURE_MS = 10 * MINUTE_MS;
 
 // `readings` must be sorted oldest first.
 export const mergeLatestReadings = (latest, readings, now) => {

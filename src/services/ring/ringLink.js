@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '../../utils/timeUnits';
 import { createSingleFlight } from '../taskScheduling';
 import { findDriver } from './drivers';
 import { recordBattery } from './lowBattery';
 import { RingError, assertBluetoothOn } from './RingError';
 
-export const SYNC_INTERVAL_MS = 5 * 60 * 1000;
+export const SYNC_INTERVAL_MS = 5 * MINUTE_MS;
 // A ring that connects and then fails would otherwise be retried in a tight loop.
 const MAX_RECONNECTS_PER_INTERVAL = 3;
 

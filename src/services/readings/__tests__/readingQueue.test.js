@@ -93,12 +93,18 @@ test.each([401, 413, 429, 500])(
   },
 );
 
-test('a failure of storage is reported, and a failed request is not', async () => {
+test('a failed request is not reported', async () => {
   const { enqueue, upload, http, crashReporter } = launchApp();
-  const storageError = new Error('Disk I/O error');
   await enqueue(createReadings(3));
   http.error = NETWORK_ERROR;
   await upload();
+  expect(crashReporter.getState().errors).toEqual([]);
+});
+
+test('a failure of storage is reported', async () => {
+  const { enqueue, upload, crashReporter } = launchApp();
+  const storageError = new Error('Disk I/O error');
+  await enqueue(createReadings(3));
   interceptStorage(() => Promise.reject(storageError));
   await upload();
   expect(crashReporter.getState().errors).toEqual([storageError]);

@@ -11,7 +11,7 @@ import { decodeReply } from './replies';
 import * as requests from './requests';
 
 const HEART_RATE_INTERVAL_MINUTES = 5;
-const MEASUREMENT_TIMEOUT_MS = 60 * 1000;
+const MEASUREMENT_TIMEOUT_MS = 60_000;
 // The first values of a measurement are warm-up values, so only the last one counts.
 const MEASUREMENT_VALUE_COUNT = 5;
 const SPO2_LOG_PAYLOAD = [0xff];
