@@ -20,13 +20,15 @@ _DRUG_CLASSES = [
         r"ace|\w+pril",
         r"(?!nystatin)\w*statins?",
         r"nsaids?|aspirin|celecoxib|etodolac|indomethacin|ketorolac|nabumetone|naproxen|sulindac"
-        r"|\w+(?:fenac|oxicam|profen)",
+        r"|\w*inflammator(?:y|ies)|\w+(?:fenac|oxicam|profen)",
     )
 ]
 # First words that identify no substance, as in "vitamin d" and "sodium fluoride".
 _GENERIC_WORDS = frozenset(("sodium", "vitamin"))
-# "Allergy" is also the first word of several brands.
-_FILLER_WORDS = frozenset(("allergic", "allergies", "allergy", "no", "to"))
+# Words that name no medicine. Several also start a brand, as in "Milk of Magnesia".
+_IGNORED_WORDS = frozenset(
+    ("allergic", "allergies", "allergy", "anti", "milk", "no", "rash", "severe", "to")
+)
 
 
 @dataclass(frozen=True)
@@ -50,7 +52,7 @@ def find_allergy_matches(drugs: Sequence[Drug], allergies: Sequence[str]) -> lis
 
 def _list_allergen_words(allergy: str) -> list[str]:
     """Return the words of `allergy`, and the ingredients of the brand that it starts with."""
-    words = [word for word in extract_words(allergy) if word not in _FILLER_WORDS]
+    words = [word for word in extract_words(allergy) if word not in _IGNORED_WORDS]
     brand_ingredients = find_brand_ingredients(words) if words else []
     return words + extract_words(" ".join(brand_ingredients))
 

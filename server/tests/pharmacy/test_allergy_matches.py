@@ -32,6 +32,7 @@ def test_matching_allergy_warns_without_blocking(shopper):
         ("pennicilin", "amoxicillin", "amoxicillin"),
         ("Sulfa drugs", "sulfamethoxazole / trimethoprim", "sulfamethoxazole"),
         ("Ibuprofen", "naproxen sodium", "naproxen"),
+        ("Anti-inflammatories", "ibuprofen", "ibuprofen"),
         ("ACE inhibitors", "lisinopril", "lisinopril"),
         ("statins", "atorvastatin calcium", "atorvastatin"),
     ],
@@ -59,3 +60,9 @@ def test_brand_matches_its_generic(app):
     OtcDrugFactory(name="Tylenol", brand_name="Tylenol PM", generic_name="acetaminophen")
 
     assert list_matched_ingredients("Tylenol allergy", "acetaminophen") == ["acetaminophen"]
+
+
+def test_food_does_not_match_a_brand_with_its_name(app):
+    OtcDrugFactory(brand_name="Milk of Magnesia", generic_name="magnesium hydroxide")
+
+    assert list_matched_ingredients("Milk", "magnesium hydroxide") == []
