@@ -1,8 +1,10 @@
 import { formatDay, getDayOffset, toWallClock } from '../utils/dates';
+import { findShortInterval } from '../utils/doseIntervals';
 import {
   getCurrentSchedule,
   getDaysLeft,
   getMinutesUntil,
+  isEarly,
   isSuperseded,
 } from '../utils/doses';
 import { formatCount, formatList, getShortDoctorName } from '../utils/text';
@@ -147,6 +149,17 @@ export const formatInterval = minutes => {
     : formatCount(Math.round(hourCount / 24), 'day');
 };
 
+/** Returns the warning for an open `dose` that is due soon after the last taken one, else null. */
+export const describeShortInterval = (dose, records, now) => {
+  const shortInterval =
+    dose.status === 'open' &&
+    !isEarly(dose, now) &&
+    findShortInterval(dose, records, now);
+  return shortInterval
+    ? `Last taken only ${formatInterval(shortInterval.elapsedMinutes)} ago`
+    : null;
+};
+
 /** Formats as "Runs out on Sunday". The supply is an estimate, so a past date says "may". */
 export const formatRunOut = ({ runsOutOn }, now) => {
   const dayOffset = getDayOffset(runsOutOn, undefined, now);
@@ -211,20 +224,22 @@ export const describeMedication = (medication, now) =>
 
 /** The read-aloud text of My medicines. */
 export const describeMedications = (
-  { medications, doses, lowMedications },
+  { medications, records, doses, lowMedications },
   now,
 ) =>
   [
     ...describeRevocations(medications),
     describeToday(doses, now) ?? 'No doses today',
-    ...doses.map(
-      dose =>
-        `${dose.medication.name}, ${formatAmount(dose.units, dose.medication.unit)}, ${formatDueTime(dose, now)}${SPOKEN_STATUSES[dose.status]}`,
-    ),
+    ...doses.flatMap(dose => [
+      `${dose.medication.name}, ${formatAmount(dose.units, dose.medication.unit)}, ${formatDueTime(dose, now)}${SPOKEN_STATUSES[dose.status]}`,
+      !isSuperseded(dose, doses, now) &&
+        describeShortInterval(dose, records, now),
+    ]),
     ...lowMedications.map(
       medication => `${medication.name}: ${formatDaysLeft(medication, now)}`,
     ),
   ]
+    .filter(Boolean)
     .map(sentence => `${sentence}.`)
     .join(' ');
 

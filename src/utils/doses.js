@@ -16,6 +16,7 @@ import { addDays, getDayOffset, toWallClock } from './dates';
 
 /** @typedef {{medications: Medication[], records: DoseRecord[]}} DosePlan */
 
+const EARLY_MINUTES = 120;
 const LOW_SUPPLY_DAY_COUNT = 7;
 const WEEK_DAY_COUNT = 7;
 
@@ -118,6 +119,9 @@ export const listDoses = ({ medications, records }, date, today) =>
 export const getMinutesUntil = (dose, now) =>
   (Date.parse(`${dose.date}T${dose.time}:00Z`) - toWallClock(now).valueOf()) /
   60_000;
+
+export const isEarly = (dose, now) =>
+  getMinutesUntil(dose, now) >= EARLY_MINUTES;
 
 /** Whether the next of `doses` of the same medicine is nearer to `now` than `dose` is. */
 export const isSuperseded = (dose, doses, now) =>

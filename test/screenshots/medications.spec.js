@@ -1,5 +1,5 @@
 import { transformResponses } from '../playwright/consultations';
-import { test } from '../playwright/fixtures';
+import { expect, test } from '../playwright/fixtures';
 import { setClock, waitForText } from '../playwright/medications';
 import { findDrug } from '../playwright/pharmacy';
 import { pressButton } from '../playwright/signUp';
@@ -127,7 +127,8 @@ test('Counting a medicine that is on its way', async ({
   await app.captureScene('medicine-count-delivery');
 
   await pressButton(page, 'Yes, it has arrived');
-  await waitForText(page, '30 tablets');
+  await waitForText(page, 'Your count is saved');
+  await expect(page.getByText('Your count is saved')).toBeHidden();
   await app.setOffline(true);
   await waitForText(page, 'You can make changes');
   await app.captureScene('medicine-detail-offline');

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
+  describeShortInterval,
   formatAmount,
   formatDoseTime,
   formatDueTime,
@@ -11,7 +12,7 @@ import { useServices } from '../../hooks/useServices';
 import { spacing, useDisplay } from '../../theme';
 import { formatSpokenDuration, getDeviceTimeZone } from '../../utils/dates';
 import { findShortInterval } from '../../utils/doseIntervals';
-import { getMinutesUntil, isSuperseded } from '../../utils/doses';
+import { getMinutesUntil, isEarly, isSuperseded } from '../../utils/doses';
 import { toZonedInstant } from '../../utils/zonedTime';
 import {
   Button,
@@ -22,8 +23,6 @@ import {
 } from '../common';
 import ActionRow, { actionStyles } from './ActionRow';
 
-const EARLY_MINUTES = 120;
-
 const STATUS_PILLS = {
   taken: { label: 'Taken', icon: 'check', tone: 'primary' },
   skipped: { label: 'Skipped', icon: 'minus', tone: 'accent' },
@@ -32,23 +31,24 @@ const STATUS_PILLS = {
 const describeDose = ({ medication, time }) =>
   `${medication.name}, ${formatDoseTime(time)}`;
 
-/** Returns the dialog texts to show before `dose` is taken at `now`, or null when it is on time. */
+/** Returns the dialog props to show before `dose` is taken at `now`, or null when it is on time. */
 const buildTakeQuestion = (dose, records, now) => {
   const { name } = dose.medication;
   const shortInterval = findShortInterval(dose, records, now);
   const minutesUntil = getMinutesUntil(dose, now);
   if (shortInterval) {
     return {
+      destructive: true,
       title: 'This is soon after your last dose',
       message: `You took ${name} about ${formatInterval(shortInterval.elapsedMinutes)} ago, and your plan leaves ${formatInterval(shortInterval.plannedMinutes)} between these doses. Ask your doctor or a pharmacist before you take it.`,
     };
   }
-  return minutesUntil < EARLY_MINUTES
-    ? null
-    : {
+  return isEarly(dose, now)
+    ? {
         title: 'This dose is not due yet',
         message: `${name} is due at ${formatDoseTime(dose.time)}, in ${formatSpokenDuration(minutesUntil)}. If you mark it now, we won’t remind you then.`,
-      };
+      }
+    : null;
 };
 
 const DoseRow = ({ dose, records, now, isPast, onTake, onSkip, onUndo }) => {
@@ -80,16 +80,10 @@ const DoseRow = ({ dose, records, now, isPast, onTake, onSkip, onUndo }) => {
   const [skipLabel, takeLabel] = isPast
     ? ['Missed', 'Took it']
     : ['Skip', 'Take'];
-  const isDue = !isPast && getMinutesUntil(dose, now) < EARLY_MINUTES;
-  const shortInterval = isDue && findShortInterval(dose, records, now);
+  const isDue = !isPast && !isEarly(dose, now);
+  const warning = !isPast && describeShortInterval(dose, records, now);
   return (
-    <ActionRow
-      {...rowProps}
-      warning={
-        shortInterval &&
-        `Last taken only ${formatInterval(shortInterval.elapsedMinutes)} ago`
-      }
-    >
+    <ActionRow {...rowProps} warning={warning}>
       <Button
         compact
         variant="text"
@@ -100,7 +94,7 @@ const DoseRow = ({ dose, records, now, isPast, onTake, onSkip, onUndo }) => {
       />
       <Button
         compact
-        variant={isDue && !shortInterval ? 'dark' : 'outline'}
+        variant={isDue && !warning ? 'dark' : 'outline'}
         label={takeLabel}
         aria-label={`${takeLabel}: ${describeDose(dose)}`}
         haptic="success"
@@ -136,13 +130,13 @@ const DoseList = ({ doses, records, now, isPastDay = false }) => {
       recordDose(dose, 'taken', dueAt);
       return;
     }
-    const texts = buildTakeQuestion(dose, records, Date.now());
-    if (!texts) {
+    const takeQuestion = buildTakeQuestion(dose, records, Date.now());
+    if (!takeQuestion) {
       recordDose(dose, 'taken');
       return;
     }
     askQuestion({
-      ...texts,
+      ...takeQuestion,
       confirmLabel: 'I have taken it',
       cancelLabel: 'Not yet',
       onConfirm: () => recordDose(dose, 'taken'),

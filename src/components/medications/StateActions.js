@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSetMedicationState } from '../../hooks/useMedications';
+import { getCurrentSchedule } from '../../utils/doses';
 import { Button, ConfirmDialog, showErrorToast, showToast } from '../common';
 
 const TOASTS = {
@@ -15,6 +16,7 @@ const StateActions = ({ medication, onStopped }) => {
   const stop = useSetMedicationState(medication.id);
   const [isAsking, setIsAsking] = useState(false);
   const isPaused = medication.state === 'paused';
+  const hasReminders = getCurrentSchedule(medication).doseTimes.length > 0;
 
   const handleToggle = () =>
     toggle.mutate(isPaused ? 'active' : 'paused', {
@@ -34,14 +36,16 @@ const StateActions = ({ medication, onStopped }) => {
 
   return (
     <>
-      <Button
-        variant={isPaused ? 'primary' : 'outline'}
-        icon={isPaused ? 'play' : 'pause'}
-        label={isPaused ? 'Resume reminders' : 'Pause reminders'}
-        loading={toggle.isPending}
-        disabled={!isOnline}
-        onPress={handleToggle}
-      />
+      {(hasReminders || isPaused) && (
+        <Button
+          variant={isPaused ? 'primary' : 'outline'}
+          icon={isPaused ? 'play' : 'pause'}
+          label={isPaused ? 'Resume reminders' : 'Pause reminders'}
+          loading={toggle.isPending}
+          disabled={!isOnline}
+          onPress={handleToggle}
+        />
+      )}
       <Button
         variant="dangerText"
         label="Stop this medicine"

@@ -1,5 +1,6 @@
 import {
   Button,
+  CachedAge,
   ListRow,
   Notice,
   RowGroup,
@@ -95,6 +96,7 @@ const MedicationDetailScreen = ({ navigation, route }) => {
       offlineMessage="You can make changes when you’re back online."
       onRefresh={query.refetch}
     >
+      <CachedAge query={query} />
       <InstructionsCard medication={medication} />
       <MedicationNotices medication={medication} />
       {medication.state === 'paused' && (

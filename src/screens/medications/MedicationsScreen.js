@@ -129,10 +129,7 @@ const MedicationsScreen = ({ navigation, route }) => {
       }
       readAloudText={
         query.data?.medications.length > 0 &&
-        describeMedications(
-          { doses, lowMedications, medications: query.data.medications },
-          now,
-        )
+        describeMedications({ ...query.data, doses, lowMedications }, now)
       }
       offlineMessage="Reminders still work, and the doses you mark are saved."
       onRefresh={query.refetch}

@@ -59,11 +59,11 @@ describe('My medicines', () => {
     await waitFor(() => expect(listSentStatuses(api)).toEqual(['taken']));
   });
 
-  test('a dose moved from 23:30 to 00:30 asks first that night', async () => {
+  const renderDoseMovedPastMidnight = () => {
     jest.setSystemTime(new Date(2027, 2, 2, 0, 30));
     const medication = buildMedication({ times: ['00:30'] });
     const takenAt = new Date(2027, 2, 1, 23, 30).toISOString();
-    const { api, user } = await renderScreen(MedicationsScreen, {
+    return renderScreen(MedicationsScreen, {
       setUp: ({ api: { state } }) => {
         state.medications = [medication];
         state.doseRecords = [
@@ -80,6 +80,20 @@ describe('My medicines', () => {
         ];
       },
     });
+  };
+
+  test('read-aloud warns of a dose soon after the last', async () => {
+    const { adapters, user } = await renderDoseMovedPastMidnight();
+
+    await user.press(await findButton('Read aloud'));
+
+    expect(adapters.speech.getState().spokenTexts[0]).toContain(
+      'Last taken only 1 hour ago',
+    );
+  });
+
+  test('a dose moved from 23:30 to 00:30 asks first that night', async () => {
+    const { api, user } = await renderDoseMovedPastMidnight();
 
     await user.press(await findButton(/^Take:/));
 
