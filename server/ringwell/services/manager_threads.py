@@ -3,11 +3,12 @@
 import uuid
 from datetime import datetime, timedelta
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from ringwell.clock import get_now
 from ringwell.extensions import db
+from ringwell.jobs import process_rows
 from ringwell.models.care_team_notice import NoticeReason
 from ringwell.models.manager_chat import ManagerMessage, ManagerThread
 from ringwell.schemas.manager_chat import ManagerMessageSchema
@@ -75,21 +76,28 @@ def clear_staff_request(thread: ManagerThread) -> None:
     thread.has_health_concern = False
 
 
-def notify_of_waiting_threads(now: datetime) -> None:
+def report_waiting_threads(now: datetime) -> None:
     """Report each overdue reply once, and each unanswered urgent chat again every hour."""
     needs_reminder = ManagerThread.urgent_notified_at <= now - URGENT_REMINDER_INTERVAL
     is_newly_overdue = (ManagerThread.reply_due_at < now) & (
         ManagerThread.overdue_notified_at.is_(None)
     )
-    rows = db.session.execute(
-        select(ManagerThread, needs_reminder, is_newly_overdue)
-        .where(ManagerThread.reply_due_at.is_not(None), or_(needs_reminder, is_newly_overdue))
-        .with_for_update(skip_locked=True)
-    ).all()
-    for thread, should_remind, is_overdue in rows:
+    is_due = ManagerThread.reply_due_at.is_not(None) & (needs_reminder | is_newly_overdue)
+
+    def report_thread(user_id: uuid.UUID) -> None:
+        row = db.session.execute(
+            select(ManagerThread, needs_reminder, is_newly_overdue)
+            .where(ManagerThread.user_id == user_id, is_due)
+            .with_for_update(skip_locked=True)
+            .execution_options(populate_existing=True)
+        ).one_or_none()
+        if row is None:
+            return
+        thread, should_remind, is_overdue = row
         if should_remind:
             mark_urgent(thread, thread.urgent_reason or NoticeReason.URGENT_CHAT, now)
         if is_overdue:
             thread.overdue_notified_at = now
-            notify_care_team(thread.user_id, NoticeReason.OVERDUE_REPLY)
-    db.session.commit()
+            notify_care_team(user_id, NoticeReason.OVERDUE_REPLY)
+
+    process_rows(db.session.scalars(select(ManagerThread.user_id).where(is_due)), report_thread)

@@ -15,4 +15,4 @@ def reply_to_manager_message(message_id: str) -> None:
 @periodic_job(timedelta(minutes=1))
 def escalate_manager_chats(now: datetime) -> None:
     chat_replies.hand_off_unanswered_messages(now)
-    manager_threads.notify_of_waiting_threads(now)
+    manager_threads.report_waiting_threads(now)

@@ -8,8 +8,9 @@ from sqlalchemy import select
 from ringwell.clock import get_now
 from ringwell.extensions import db
 from ringwell.models.follow_up import FollowUp, FollowUpKind, FollowUpState
+from ringwell.models.manager_chat import ManagerThread
 from ringwell.models.prescription import Prescription
-from ringwell.services import follow_ups
+from ringwell.services import follow_ups, manager_threads
 from ringwell.services.medications import notices
 from tests.factories.accounts import ProfileFactory
 from tests.factories.consult import PrescriptionFactory
@@ -36,6 +37,18 @@ def fail_for_first_user(user_ids, monkeypatch, suppressed_errors):
 
 def list_user_ids(model, condition):
     return db.session.scalars(select(model.user_id).where(condition)).all()
+
+
+def test_failing_chat_does_not_block_another_overdue_chat(user_ids, fail_for_first_user):
+    for user_id in user_ids:
+        manager_threads.request_staff_reply(manager_threads.lock_thread(user_id), get_now())
+    db.session.commit()
+    fail_for_first_user(manager_threads, "notify_care_team")
+
+    run_job("escalate_manager_chats", get_now() + 5 * DAY)
+
+    is_reported = ManagerThread.overdue_notified_at.is_not(None)
+    assert list_user_ids(ManagerThread, is_reported) == user_ids[1:]
 
 
 def test_failing_prescription_does_not_block_another_expiry_notice(user_ids, fail_for_first_user):
