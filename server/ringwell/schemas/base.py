@@ -1,11 +1,10 @@
 """Base classes for schemas: camelCase keys, errors worded for patients, and pages."""
 
-from functools import cache, cached_property
-from typing import Any
+from functools import cache
 
 from marshmallow import Schema, fields, validate
 
-from ringwell.schemas.dumping import Converter, create_dumper
+from ringwell.schemas.dumping import FastDumpSchema
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
@@ -51,21 +50,12 @@ class RequestSchema(CamelCaseSchema):
                 field_obj.error_messages[key] = template.format(label=field_name.replace("_", " "))
 
 
-class ResponseSchema(CamelCaseSchema):
+class ResponseSchema(CamelCaseSchema, FastDumpSchema):
     """A response. Every field is always present; a nullable one declares `allow_none`."""
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[object]) -> None:
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
-
-    @cached_property
-    def dump_object(self) -> Converter:
-        return create_dumper(self.dump_fields)
-
-    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
-        """Dump as `Schema.dump` does, without dump hooks, `Method` fields or `Function` fields."""
-        is_many = self.many if many is None else many
-        return [*map(self.dump_object, obj)] if is_many else self.dump_object(obj)
 
 
 class ErrorSchema(CamelCaseSchema):

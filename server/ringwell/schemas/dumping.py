@@ -1,14 +1,11 @@
-"""Dumps a schema's fields as marshmallow does, with the per-field dispatch resolved once.
+"""A faster `Schema.dump`, without which the medicine and report lists miss their speed target."""
 
-marshmallow makes about six calls per value, which is most of the cost of a list page.
-"""
-
-from collections.abc import Callable, Mapping
+from collections.abc import Callable
+from functools import cached_property
 from operator import attrgetter, methodcaller
 from typing import Any
 
-from marshmallow import fields, missing
-from marshmallow.utils import get_value
+from marshmallow import Schema, fields, missing
 
 Converter = Callable[[Any], Any]
 
@@ -17,43 +14,42 @@ SCALAR_CONVERTERS: dict[type, Converter] = {
     fields.UUID: str,
     fields.Integer: int,
     fields.Float: float,
-    fields.Boolean: lambda value: value,
+    fields.Boolean: bool,
 }
 
 
-def create_converter(field: fields.Field[Any]) -> Converter:
-    """Return the function that serializes a value of `field` other than None."""
-    field_type = type(field)
-    if field_type in SCALAR_CONVERTERS and not getattr(field, "as_string", False):
-        return SCALAR_CONVERTERS[field_type]
-    if field_type in (fields.DateTime, fields.Date) and getattr(field, "format", None) == "iso":
-        return methodcaller("isoformat")
-    if isinstance(field, fields.Enum) and field.by_value is True:
-        return attrgetter("value")
-    if type(field) is fields.Nested:
-        return lambda value: field.schema.dump(value, many=field.schema.many or field.many)
-    if type(field) is fields.List:
-        convert = create_converter(field.inner)
-        return lambda values: [None if value is None else convert(value) for value in values]
-    return lambda value: field.serialize("", value, accessor=lambda *_: value)
+def find_converter(field: fields.Field[Any]) -> Converter | None:
+    """Return the function that serializes a simple `field`, or None to leave it to marshmallow."""
+    if isinstance(field, fields.Enum):
+        return attrgetter("value") if field.by_value is True else None
+    if isinstance(field, fields.Time) and "%" in str(field.format):
+        return methodcaller("strftime", field.format)
+    if isinstance(field, fields.DateTime | fields.Date):
+        return methodcaller("isoformat") if field.format == "iso" else None
+    return None if getattr(field, "as_string", False) else SCALAR_CONVERTERS.get(type(field))
 
 
-def create_dumper(dump_fields: Mapping[str, fields.Field[Any]]) -> Converter:
-    """Return the function that dumps one object, or one dict, with `dump_fields`."""
-    steps = []
-    for name, field in dump_fields.items():
-        path = field.attribute or name
-        steps.append((field.data_key or name, path, "." in path, field, create_converter(field)))
+class FastDumpSchema(Schema):
+    """Converts simple fields in one call, not six. It runs no `pre_dump` or `post_dump` hook."""
 
-    def dump_object(source: Any) -> dict[str, Any]:
-        get_attribute: Callable[..., Any] = dict.get if isinstance(source, dict) else getattr
+    @cached_property
+    def dump_steps(self) -> list[tuple[str, str, fields.Field[Any], Converter | None]]:
+        """The output key, source attribute, field and converter of each dumped field."""
+        return [
+            (field.data_key or name, field.attribute or name, field, find_converter(field))
+            for name, field in self.dump_fields.items()
+        ]
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        is_many = self.many if many is None else many
+        return [self.dump_object(item) for item in obj] if is_many else self.dump_object(obj)
+
+    def dump_object(self, source: Any) -> dict[str, Any]:
+        get_value: Callable[..., Any] = dict.get if isinstance(source, dict) else getattr
         result = {}
-        for key, path, is_dotted, field, convert in steps:
-            value = (get_value if is_dotted else get_attribute)(source, path, missing)
-            if value is missing:
-                value = field.dump_default
-            if value is not missing:
+        for key, attribute, field, convert in self.dump_steps:
+            if convert and (value := get_value(source, attribute, missing)) is not missing:
                 result[key] = None if value is None else convert(value)
+            elif (value := field.serialize(attribute, source)) is not missing:
+                result[key] = value
         return result
-
-    return dump_object
