@@ -57,6 +57,7 @@ SPREADSHEET_FILES = {
     "padded cells": CLEAN_FILE.replace("Norvasc", " Norvasc\u00a0"),
     "thousands separator": CLEAN_FILE.replace("1604", '"1,604"'),
     "zero decimals": CLEAN_FILE.replace("1604", "1604.00"),
+    "exponent with every digit": CLEAN_FILE.replace("1604", "1.604E+03"),
 }
 
 
@@ -80,6 +81,7 @@ def test_spreadsheet_file_gives_the_same_rows(text):
         ("A-1", "4.5E+10", "line 2, column sku"),
         ("B-2", "A-1", "line 3, column sku: 'A-1' is also on line 2"),
         (",Heart,1604", "", "line 2: has 8 cells"),
+        (ASPIRIN, "Total,,,,,,,,,1604", "^line 3: names no medicine; delete it if it is a total"),
         ('chewable"', "chewable", "line 3: invalid CSV quoting"),
     ],
 )

@@ -4,11 +4,13 @@ import re
 import unicodedata
 import uuid
 from collections.abc import Callable
+from decimal import Decimal
 
 from ringwell.models.drug import MAX_PRICE, MAX_STOCK
 
 MAX_TEXT_LENGTH = 300
 MAX_SUMMARY_LENGTH = 4000
+MAX_INTEGER_LENGTH = 20
 
 _BOOLEANS = {
     **dict.fromkeys(("true", "t", "yes", "y", "1"), True),
@@ -60,6 +62,15 @@ def _refuse_scientific_notation(cell: str) -> None:
         )
 
 
+def _expand_scientific_notation(cell: str) -> str:
+    """Return "186155" for "1.86155E+05", which shows every digit. Other cells stay as they are."""
+    if _SCIENTIFIC_NOTATION.fullmatch(cell) and len(cell) <= MAX_INTEGER_LENGTH:
+        number = Decimal(cell.replace(",", "."))
+        if number.as_tuple().exponent == 0:
+            return str(number)
+    return cell
+
+
 def parse_sku(cell: str) -> str:
     _refuse_scientific_notation(cell)
     return parse_required_text(cell)
@@ -90,8 +101,9 @@ def create_integer_parser(minimum: int, maximum: int) -> Callable[[str], int | N
     def parse_integer(cell: str) -> int | None:
         if not cell:
             return None
+        cell = _expand_scientific_notation(cell)
         _refuse_scientific_notation(cell)
-        match = _INTEGER.fullmatch(cell) if len(cell) <= 20 else None
+        match = _INTEGER.fullmatch(cell) if len(cell) <= MAX_INTEGER_LENGTH else None
         value = int(re.sub(r"\D", "", match[1])) if match else None
         if value is None or not minimum <= value <= maximum:
             raise ValueError(

@@ -8,10 +8,13 @@ from collections.abc import Callable, Iterator
 from dataclasses import dataclass, field
 from typing import Any, NamedTuple
 
+from ringwell.gateways.wording import format_count
 from ringwell.services.catalog import cells
 
 DELIMITERS = ",;\t|"
 MAX_TITLE_LINE_COUNT = 20
+# A row with none of these is not an item.
+ITEM_COLUMN_NAMES = ("name", "generic_name", "dosage_form", "pack")
 
 
 class Column(NamedTuple):
@@ -159,12 +162,19 @@ def _parse_record(
     column_count = max(index for index, name in enumerate(header) if name) + 1
     if len(record) < column_count or any(record[len(header) :]):
         problems.append(
-            f"line {line_number}: has {len(record)} cells, but the header has {len(header)}"
+            f"line {line_number}: has {format_count(len(record), 'cell')}, "
+            f"but the header has {len(header)}"
+        )
+        return None
+    cells_by_name = dict(zip(header, record, strict=False))
+    if not any(cells_by_name[name] for name in ITEM_COLUMN_NAMES):
+        problems.append(
+            f"line {line_number}: names no medicine; delete it if it is a total or a note"
         )
         return None
     row = {}
     problem_count = len(problems)
-    for name, cell in zip(header, record, strict=False):
+    for name, cell in cells_by_name.items():
         if column := COLUMNS.get(name):
             try:
                 row[column.attribute] = column.parse(cell)
