@@ -46,7 +46,7 @@ def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[Any, ...]:
         raise InvalidInputError(INVALID_CURSOR) from error
 
 
-def paginate(
+def fetch_page(
     statement: Select[Item],
     query: PageQuery,
     sort_columns: SortColumns,

@@ -5,12 +5,7 @@ from ringwell.schemas.base import PageQuerySchema, ResponseSchema
 
 
 class AlertQuerySchema(PageQuerySchema):
-    state = fields.Enum(
-        AlertState,
-        by_value=True,
-        load_default=None,
-        error_messages={"unknown": "The state must be one of: {choices}."},
-    )
+    state = fields.Enum(AlertState, by_value=True, load_default=None)
 
 
 class AlertFieldsSchema(ResponseSchema):

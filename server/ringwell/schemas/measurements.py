@@ -1,16 +1,14 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from typing import Any
 
 from marshmallow import ValidationError, fields, validates, validates_schema
 
-from ringwell.clock import get_now
+from ringwell.clock import MAX_CLOCK_SKEW, get_now
 from ringwell.models.measurement import GlucoseUnit, MealTiming, MeasurementKind
 from ringwell.schemas.base import PageQuerySchema, RequestSchema, ResponseSchema
 
-MAX_CLOCK_SKEW = timedelta(minutes=10)
 EARLIEST_MEASURED_AT = datetime(2000, 1, 1, tzinfo=UTC)
 
-KIND_MESSAGES: dict[str, Any] = {"unknown": "The kind must be one of: {choices}."}
 REQUIRED_FIELD_MESSAGES = {
     MeasurementKind.BLOOD_PRESSURE: {
         "systolic": "Please enter the top number.",
@@ -42,7 +40,7 @@ class WholeNumber(TypedNumber):
 
 
 class MeasurementInputSchema(RequestSchema):
-    kind = fields.Enum(MeasurementKind, by_value=True, required=True, error_messages=KIND_MESSAGES)
+    kind = fields.Enum(MeasurementKind, by_value=True, required=True)
     measured_at = fields.AwareDateTime(load_default=None, metadata={"description": "Default: now"})
     systolic = WholeNumber(load_default=None)
     diastolic = WholeNumber(load_default=None)
@@ -79,7 +77,7 @@ class NewMeasurementSchema(MeasurementInputSchema):
 
 
 class MeasurementQuerySchema(PageQuerySchema):
-    kind = fields.Enum(MeasurementKind, by_value=True, required=True, error_messages=KIND_MESSAGES)
+    kind = fields.Enum(MeasurementKind, by_value=True, required=True)
 
 
 class MeasurementSchema(ResponseSchema):

@@ -51,7 +51,7 @@ class AlertViewer:
     name: str
     phone: str
     # False for a viewer who got the alerts scope after the last notification.
-    is_told: bool
+    is_notified: bool
     seen_at: datetime | None
 
 
@@ -67,7 +67,7 @@ def build_alert_detail(alert: Alert, *, includes_vitals: bool = True) -> dict[st
         "latest": latest,
         "earlier_episodes": _list_earlier_episodes(alert),
         "corrections": _list_corrections(alert, includes_vitals=includes_vitals),
-        "viewers": [viewer for viewer in list_alert_viewers(alert) if viewer.is_told],
+        "viewers": [viewer for viewer in list_alert_viewers(alert) if viewer.is_notified],
         "patient_seen_at": patient_recipient and patient_recipient.seen_at,
         "handled_by_name": alert.handled_by and alert.handled_by.name,
     }
@@ -99,8 +99,8 @@ def list_alert_viewers(alert: Alert) -> list[AlertViewer]:
         .order_by(Profile.name, Profile.id)
     )
     return [
-        AlertViewer(viewer.id, viewer.display_name, viewer.phone, is_told, seen_at)
-        for viewer, is_told, seen_at in rows
+        AlertViewer(viewer.id, viewer.display_name, viewer.phone, is_notified, seen_at)
+        for viewer, is_notified, seen_at in rows
     ]
 
 

@@ -26,7 +26,7 @@ def record_episode(
     if known_episodes:
         stored = _merge_episodes(kind, known_episodes, episode)
         if not should_reopen(stored):
-            _show_episode(stored.alert, stored, limit)
+            _copy_episode_if_newest(stored.alert, stored, limit)
             emit_alert_event(stored.alert)
             return None
     else:
@@ -67,7 +67,7 @@ def _add_to_open_alert(
     alert: Alert, stored: AlertEpisode, limit: int | None, now: datetime
 ) -> Alert | None:
     _attach_episode(alert, stored)
-    _show_episode(alert, stored, limit)
+    _copy_episode_if_newest(alert, stored, limit)
     if now - alert.notified_at >= REPEAT_INTERVAL:
         notify_alert(alert, now)
         return alert
@@ -139,7 +139,7 @@ def _attach_episode(alert: Alert, stored: AlertEpisode) -> None:
     db.session.flush()
 
 
-def _show_episode(alert: Alert, stored: AlertEpisode, limit: int | None) -> None:
+def _copy_episode_if_newest(alert: Alert, stored: AlertEpisode, limit: int | None) -> None:
     """Copy `stored` to `alert`, unless the alert already shows a more recent episode."""
     if stored.end_at >= alert.at:
         copy_episode(alert, stored, limit)

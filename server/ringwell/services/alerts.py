@@ -3,15 +3,16 @@
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from ringwell.clock import get_now
-from ringwell.errors import NotFoundError
+from ringwell.errors import require_found
 from ringwell.extensions import db
+from ringwell.locks import acquire_advisory_lock
 from ringwell.models.alert import Alert, AlertEpisode, AlertRecipient, AlertState
 from ringwell.models.staff import StaffMember
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.services.alert_notifications import emit_alert_event
 
 SELECT_OPEN_ALERTS = (
@@ -30,8 +31,7 @@ def lock_alerts(user_id: uuid.UUID) -> None:
 
     The lock is advisory because a first alert has no row to lock. Take it after any device lock.
     """
-    key = func.hashtextextended(f"alerts:{user_id}", 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(key)))
+    acquire_advisory_lock(f"alerts:{user_id}")
 
 
 def lock_alert(alert: Alert) -> None:
@@ -41,17 +41,14 @@ def lock_alert(alert: Alert) -> None:
 
 
 def get_alert(user_id: uuid.UUID, alert_id: uuid.UUID) -> Alert:
-    alert = db.session.scalar(select(Alert).filter_by(id=alert_id, user_id=user_id))
-    if alert is None:
-        raise NotFoundError
-    return alert
+    return require_found(db.session.scalar(select(Alert).filter_by(id=alert_id, user_id=user_id)))
 
 
 def list_alerts(user_id: uuid.UUID, query: AlertQuery) -> Page[Alert]:
     statement = select(Alert).filter_by(user_id=user_id)
     if query["state"] is not None:
         statement = statement.filter_by(state=query["state"])
-    return paginate(statement, query, (Alert.notified_at, Alert.id))
+    return fetch_page(statement, query, (Alert.notified_at, Alert.id))
 
 
 def list_open_alerts(user_id: uuid.UUID) -> Sequence[Alert]:
@@ -64,6 +61,12 @@ def acknowledge_alert(alert: Alert) -> Alert:
     if alert.state == AlertState.OPEN:
         alert.acknowledged_at = get_now()
         _change_state(alert, AlertState.ACKNOWLEDGED)
+    db.session.commit()
+    return alert
+
+
+def handle_alert(alert: Alert, staff_member: StaffMember) -> Alert:
+    mark_alert_handled(alert, staff_member)
     db.session.commit()
     return alert
 

@@ -16,7 +16,7 @@ from ringwell.extensions import db
 from ringwell.models.audit import AuditAction, AuditEntry, AuditResource
 from ringwell.models.profile import Profile
 from ringwell.models.share_grant import Scope, ShareGrant
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 
 REPEAT_WINDOW = timedelta(hours=1)
 
@@ -121,4 +121,4 @@ def list_audit_entries(profile: Profile, query: PageQuery) -> Page[AuditEntry]:
         .options(joinedload(AuditEntry.viewer), joinedload(AuditEntry.staff_member))
         .where(AuditEntry.user_id == profile.id, ~AuditEntry.is_repeat)
     )
-    return paginate(statement, query, (AuditEntry.at, AuditEntry.id))
+    return fetch_page(statement, query, (AuditEntry.at, AuditEntry.id))

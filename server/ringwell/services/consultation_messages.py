@@ -15,7 +15,7 @@ from ringwell.models.consultation import (
     ConsultMessage,
     ConsultSender,
 )
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.schemas.consultations import ConsultMessageSchema
 from ringwell.services.consultation_state import (
     announce_doctor_update,
@@ -34,7 +34,7 @@ UNREAD_SMS_DELAY = timedelta(minutes=30)
 
 def list_messages(consultation: Consultation, query: PageQuery) -> Page[ConsultMessage]:
     statement = select(ConsultMessage).filter_by(consultation_id=consultation.id)
-    return paginate(statement, query, (ConsultMessage.at, ConsultMessage.id))
+    return fetch_page(statement, query, (ConsultMessage.at, ConsultMessage.id))
 
 
 def send_message(

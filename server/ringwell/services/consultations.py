@@ -14,7 +14,7 @@ from ringwell.jobs import process_rows
 from ringwell.models.consultation import REPLY_TIMEOUT, Consultation, ConsultationState
 from ringwell.models.medical_record import MedicalRecord
 from ringwell.models.payment import Payment, Refund
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.services.consultation_state import (
     check_state,
     lock_consultation,
@@ -89,7 +89,7 @@ def list_consultations(
     statement = select(Consultation).filter_by(user_id=user_id)
     if is_ongoing is not None:
         statement = statement.where(Consultation.closed_at.is_(None) == is_ongoing)
-    return paginate(statement, query, (Consultation.opened_at, Consultation.id))
+    return fetch_page(statement, query, (Consultation.opened_at, Consultation.id))
 
 
 def cancel_consultation(consultation: Consultation, now: datetime) -> None:

@@ -7,7 +7,7 @@ from sqlalchemy import select, update
 from ringwell.extensions import db
 from ringwell.models.credit import CreditEntry, CreditReason, CreditRefKind
 from ringwell.models.profile import Profile
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 
 SIGNUP_CREDITS = 100
 
@@ -43,4 +43,4 @@ def grant_signup_credits(user_id: uuid.UUID) -> None:
 
 def list_credit_entries(profile: Profile, query: PageQuery) -> Page[CreditEntry]:
     statement = select(CreditEntry).filter_by(user_id=profile.id)
-    return paginate(statement, query, (CreditEntry.at, CreditEntry.id))
+    return fetch_page(statement, query, (CreditEntry.at, CreditEntry.id))

@@ -8,7 +8,7 @@ from ringwell.errors import NotFoundError, require_found
 from ringwell.extensions import db
 from ringwell.models.consultation import OPEN_STATES, Consultation, ConsultationState
 from ringwell.models.prescription import Prescription
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 
 READABLE_STATES = (*OPEN_STATES, ConsultationState.CLOSED)
 
@@ -23,12 +23,12 @@ def list_open_consultations(doctor_id: uuid.UUID, query: PageQuery) -> Page[Cons
     """Return the open consultations: urgent ones first, then oldest first."""
     statement = select_readable_consultations(doctor_id).where(Consultation.state.in_(OPEN_STATES))
     sort_columns = (Consultation.is_routine, Consultation.opened_at, Consultation.id)
-    return paginate(statement, query, sort_columns, is_descending=False)
+    return fetch_page(statement, query, sort_columns, is_descending=False)
 
 
 def list_closed_consultations(doctor_id: uuid.UUID, query: PageQuery) -> Page[Consultation]:
     statement = select_readable_consultations(doctor_id).filter_by(state=ConsultationState.CLOSED)
-    return paginate(statement, query, (Consultation.opened_at, Consultation.id))
+    return fetch_page(statement, query, (Consultation.opened_at, Consultation.id))
 
 
 def get_consultation(doctor_id: uuid.UUID, consultation_id: uuid.UUID) -> Consultation:

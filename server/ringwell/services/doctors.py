@@ -10,7 +10,7 @@ from ringwell.errors import ApiError, require_found
 from ringwell.extensions import db
 from ringwell.models.doctor import ConditionArea, Doctor
 from ringwell.models.staff import StaffMember
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 
 
 def list_doctors(area: ConditionArea | None, query: PageQuery) -> Page[Doctor]:
@@ -23,7 +23,7 @@ def list_doctors(area: ConditionArea | None, query: PageQuery) -> Page[Doctor]:
     )
     if area is not None:
         statement = statement.where(Doctor.areas.contains([area]))
-    return paginate(statement, query, (Doctor.online, Doctor.fee, Doctor.id))
+    return fetch_page(statement, query, (Doctor.online, Doctor.fee, Doctor.id))
 
 
 def list_all_doctors() -> Sequence[Doctor]:

@@ -10,7 +10,7 @@ from ringwell.errors import ApiError
 from ringwell.extensions import db
 from ringwell.models.encouragement import Encouragement
 from ringwell.models.profile import Profile
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.services.events import emit_to_user
 from ringwell.services.notifications import notify_user
 
@@ -46,7 +46,7 @@ def send_encouragement(
 
 def list_encouragements(profile: Profile, query: PageQuery) -> Page[Encouragement]:
     statement = select(Encouragement).filter_by(user_id=profile.id)
-    return paginate(statement, query, (Encouragement.at, Encouragement.id))
+    return fetch_page(statement, query, (Encouragement.at, Encouragement.id))
 
 
 def find_recent_encouragement(user_id: uuid.UUID, now: datetime) -> Encouragement | None:

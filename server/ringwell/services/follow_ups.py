@@ -12,7 +12,7 @@ from ringwell.errors import ApiError, InvalidInputError
 from ringwell.extensions import db
 from ringwell.jobs import process_rows
 from ringwell.models.follow_up import FollowUp, FollowUpKind, FollowUpState
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.services.events import emit_to_user
 from ringwell.services.notifications import notify_user
 
@@ -44,7 +44,7 @@ def list_follow_ups(user_id: uuid.UUID, query: dict[str, Any]) -> Page[FollowUp]
     if query["is_planned"] is not None:
         is_planned = FollowUp.state == FollowUpState.PLANNED
         statement = statement.where(is_planned if query["is_planned"] else ~is_planned)
-    return paginate(
+    return fetch_page(
         statement,
         cast(PageQuery, query),
         (FollowUp.due_at, FollowUp.id),

@@ -13,7 +13,7 @@ from ringwell.models.audit import AuditAction, AuditResource
 from ringwell.models.order import OPEN_STATES, Order, OrderState
 from ringwell.models.prescription import Prescription
 from ringwell.models.profile import Profile
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.services.audit import add_audit_entry, record_list_read, record_read
 from ringwell.services.medications.deliveries import top_up_supplies
 from ringwell.services.notifications import notify_user
@@ -40,7 +40,7 @@ def list_open_orders(state: OrderState | None, query: PageQuery) -> Page[Order]:
     """Return the open orders, or those in `state`, the first paid first."""
     states = [state] if state else OPEN_STATES
     statement = select(Order).options(lazyload(Order.items)).where(Order.state.in_(states))
-    page = paginate(statement, query, (Order.paid_at, Order.id), is_descending=False)
+    page = fetch_page(statement, query, (Order.paid_at, Order.id), is_descending=False)
     record_list_read([order.user_id for order in page.items], AuditResource.ORDER)
     return page
 

@@ -10,7 +10,7 @@ from ringwell.extensions import db
 from ringwell.models.audit import AuditAction, AuditResource
 from ringwell.models.base import OwnedMixin
 from ringwell.models.profile import Profile
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.services.audit import add_audit_entry, record_list_read, record_read
 
 Resource = TypeVar("Resource", bound=OwnedMixin)
@@ -61,6 +61,6 @@ def list_patients(query: dict[str, Any]) -> Page[Profile]:
     statement = select(Profile).where(Profile.name.is_not(None), ~Profile.is_viewer_only)
     if query["phone"] is not None:
         statement = statement.filter_by(phone=query["phone"])
-    page = paginate(statement, cast(PageQuery, query), (Profile.created_at, Profile.id))
+    page = fetch_page(statement, cast(PageQuery, query), (Profile.created_at, Profile.id))
     record_list_read([patient.id for patient in page.items], AuditResource.PROFILE)
     return page

@@ -13,7 +13,7 @@ from ringwell.extensions import db
 from ringwell.jobs import enqueue_task
 from ringwell.models.manager_chat import ManagerMessage, ManagerSender, ManagerThread
 from ringwell.models.staff import StaffMember
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.services import alerts, chat_replies, images, manager_threads
 from ringwell.services.notifications import notify_user
 from ringwell.services.working_hours import get_working_hours
@@ -40,7 +40,9 @@ COUNT_UNREAD_MESSAGES = select(func.count()).select_from(
 
 
 def list_messages(user_id: uuid.UUID, query: PageQuery) -> Page[ManagerMessage]:
-    return paginate(select(ManagerMessage).filter_by(user_id=user_id), query, (ManagerMessage.at,))
+    return fetch_page(
+        select(ManagerMessage).filter_by(user_id=user_id), query, (ManagerMessage.at,)
+    )
 
 
 def count_unread_messages(user_id: uuid.UUID) -> int:

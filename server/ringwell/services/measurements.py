@@ -11,7 +11,7 @@ from ringwell.errors import InvalidInputError, NotFoundError
 from ringwell.extensions import db
 from ringwell.models.measurement import GlucoseUnit, MealTiming, Measurement, MeasurementKind
 from ringwell.models.report import ReportProgress
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.services.measurement_alerts import (
     record_deleted_measurement,
     record_saved_measurement,
@@ -35,7 +35,7 @@ def list_measurements(
     user_id: uuid.UUID, kind: MeasurementKind, query: PageQuery
 ) -> Page[Measurement]:
     statement = select(Measurement).filter_by(user_id=user_id, kind=kind)
-    return paginate(statement, query, (Measurement.measured_at, Measurement.id))
+    return fetch_page(statement, query, (Measurement.measured_at, Measurement.id))
 
 
 def save_measurement(

@@ -9,7 +9,7 @@ from ringwell.clock import get_now
 from ringwell.extensions import db
 from ringwell.models.auth import AuthSession
 from ringwell.models.notification import Notification, NotificationChannel, NotificationKind
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.schemas.notification import NotificationSchema
 from ringwell.services.events import emit_to_user
 
@@ -55,7 +55,7 @@ def list_notifications(auth_session: AuthSession, query: PageQuery) -> Page[Noti
         Notification.user_id == auth_session.user_id,
         Notification.created_at >= max(auth_session.created_at, get_now() - RETENTION),
     )
-    return paginate(statement, query, (Notification.created_at, Notification.id))
+    return fetch_page(statement, query, (Notification.created_at, Notification.id))
 
 
 def delete_old_notifications(now: datetime) -> None:

@@ -12,7 +12,7 @@ from ringwell.extensions import db
 from ringwell.jobs import process_rows
 from ringwell.models.drug import LABEL_COLUMNS, Drug
 from ringwell.models.order import Order, OrderAddress, OrderItem, OrderState
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.services.catalog.drugs import load_drugs
 from ringwell.services.order_state import lock_order, release_reservation, set_order_state
 from ringwell.services.payment_settlement import abandon_pending_payment
@@ -30,7 +30,7 @@ SELECT_ORDER_SUMMARIES = select(Order).options(
 
 def list_orders(user_id: uuid.UUID, query: PageQuery) -> Page[Order]:
     statement = SELECT_ORDER_SUMMARIES.filter_by(user_id=user_id)
-    return paginate(statement, query, (Order.created_at, Order.id))
+    return fetch_page(statement, query, (Order.created_at, Order.id))
 
 
 def list_ordered_drugs(user_id: uuid.UUID) -> Sequence[Drug]:

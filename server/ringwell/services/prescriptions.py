@@ -18,7 +18,7 @@ from ringwell.models.prescription import (
     PrescriptionItem,
     PrescriptionStatus,
 )
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.services.consultation_state import (
     announce_doctor_update,
     check_state,
@@ -46,7 +46,7 @@ class ItemRequest(TypedDict):
 
 def list_prescriptions(user_id: uuid.UUID, query: PageQuery) -> Page[Prescription]:
     statement = SELECT_LISTED_PRESCRIPTIONS.filter_by(user_id=user_id)
-    return paginate(statement, query, (Prescription.issued_at, Prescription.id))
+    return fetch_page(statement, query, (Prescription.issued_at, Prescription.id))
 
 
 def issue_prescription(

@@ -7,6 +7,7 @@ from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import DateTime, Integer, bindparam, func, update
 
+from ringwell.clock import MAX_CLOCK_SKEW
 from ringwell.errors import require_found
 from ringwell.extensions import db
 from ringwell.models.alert import Alert
@@ -18,7 +19,6 @@ from ringwell.services.alert_limits import LIMIT_COLUMNS
 from ringwell.services.alert_rules import apply_alert_rules
 from ringwell.services.no_data_alerts import NO_DATA_THRESHOLD, resolve_no_data_alert
 
-MAX_CLOCK_SKEW = timedelta(minutes=10)
 # An earlier timestamp comes from a ring whose clock was reset.
 EARLIEST_PLAUSIBLE_TIME = datetime(2010, 1, 1, tzinfo=UTC)
 PLAUSIBLE_RANGES = {

@@ -16,7 +16,7 @@ from ringwell.local_time import get_local_date
 from ringwell.models.image import Image
 from ringwell.models.medical_record import MedicalRecord, RecordType
 from ringwell.models.profile import Profile
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.services import images
 from ringwell.services.events import emit_to_user
 from ringwell.services.notifications import notify_user
@@ -64,7 +64,7 @@ def list_records(user_id: uuid.UUID, query: dict[str, Any]) -> Page[MedicalRecor
     if query["type"] is not None:
         statement = statement.filter_by(type=query["type"])
     sort_columns = (MedicalRecord.date, MedicalRecord.created_at, MedicalRecord.id)
-    return paginate(statement, cast(PageQuery, query), sort_columns)
+    return fetch_page(statement, cast(PageQuery, query), sort_columns)
 
 
 def delete_record(record: MedicalRecord) -> None:

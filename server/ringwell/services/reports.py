@@ -10,14 +10,14 @@ from sqlalchemy import func, select
 from ringwell.access import list_viewer_ids
 from ringwell.calendar_periods import PeriodKind
 from ringwell.clock import get_now
-from ringwell.errors import ApiError, NotFoundError
+from ringwell.errors import ApiError, require_found
 from ringwell.extensions import db
 from ringwell.local_time import get_day_bounds
 from ringwell.models.alert import Alert, AlertEpisode, AlertKind
 from ringwell.models.profile import Profile
 from ringwell.models.report import Report
 from ringwell.models.share_grant import Scope
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.services.notifications import notify_user
 
 REPORT_NAMES = {
@@ -53,15 +53,15 @@ def list_reports(user_id: uuid.UUID, period: PeriodKind | None, query: PageQuery
     statement = select(Report).filter_by(user_id=user_id)
     if period is not None:
         statement = statement.filter_by(period=period)
-    return paginate(statement, query, (Report.last_date, Report.period))
+    return fetch_page(statement, query, (Report.last_date, Report.period))
 
 
 def get_report_detail(
     user_id: uuid.UUID, report_id: uuid.UUID, *, includes_alerts: bool
 ) -> ReportDetail:
-    report = db.session.scalar(select(Report).filter_by(id=report_id, user_id=user_id))
-    if report is None:
-        raise NotFoundError
+    report = require_found(
+        db.session.scalar(select(Report).filter_by(id=report_id, user_id=user_id))
+    )
     return ReportDetail(report, _list_period_alerts(report) if includes_alerts else None)
 
 

@@ -15,7 +15,7 @@ from ringwell.extensions import db, socketio
 from ringwell.models.auth import AuthSession, SocketConnection
 from ringwell.models.profile import Profile
 from ringwell.models.staff import StaffMember
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 
 SESSION_LIFETIME = timedelta(days=30)
 
@@ -90,7 +90,7 @@ def list_signed_in_phones(current_session: AuthSession, query: PageQuery) -> Pag
     statement = select(AuthSession).where(
         AuthSession.user_id == current_session.user_id, AuthSession.expires_at > get_now()
     )
-    page = paginate(statement, query, (AuthSession.created_at, AuthSession.id))
+    page = fetch_page(statement, query, (AuthSession.created_at, AuthSession.id))
     phones = [
         SignedInPhone(
             id=auth_session.id,

@@ -13,7 +13,7 @@ from ringwell.extensions import db
 from ringwell.models.notification import Notification
 from ringwell.models.profile import Profile
 from ringwell.models.share_grant import GrantState, Scope, ShareGrant
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.phones import format_phone
 from ringwell.services.events import emit_to_user
 from ringwell.services.notifications import notify_user
@@ -53,7 +53,7 @@ def list_grants(owner: Profile, query: PageQuery) -> Page[ShareGrant]:
         .options(joinedload(ShareGrant.viewer))
         .where(ShareGrant.owner_id == owner.id, ShareGrant.state != GrantState.REVOKED)
     )
-    return paginate(statement, query, (ShareGrant.invited_at, ShareGrant.id))
+    return fetch_page(statement, query, (ShareGrant.invited_at, ShareGrant.id))
 
 
 def lock_grant(owner_id: uuid.UUID, grant_id: uuid.UUID) -> ShareGrant:

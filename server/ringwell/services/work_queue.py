@@ -11,7 +11,7 @@ from ringwell.models.care_team_notice import NoticeReason
 from ringwell.models.manager_chat import ManagerThread
 from ringwell.models.medical_record import MedicalRecord
 from ringwell.models.profile import Profile
-from ringwell.pagination import Page, PageQuery, paginate
+from ringwell.pagination import Page, PageQuery, fetch_page
 from ringwell.schemas.work_queue import WorkKind
 
 PRIORITIES = {kind: priority for priority, kind in enumerate(WorkKind)}
@@ -62,7 +62,7 @@ def list_work_items(query: dict[str, Any], now: datetime) -> Page[dict[str, Any]
         statement = statement.where(_work.c.patient_id == query["patient_id"])
 
     sort_columns: Any = (_work.c.priority, _work.c.since, _work.c.resource_id)
-    page = paginate(statement, cast(PageQuery, query), sort_columns, is_descending=False)
+    page = fetch_page(statement, cast(PageQuery, query), sort_columns, is_descending=False)
     kinds = list(WorkKind)
     items = [{**row._asdict(), "kind": kinds[row.priority]} for row in page.items]
     return Page(items, page.next_cursor)

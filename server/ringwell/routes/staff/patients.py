@@ -3,7 +3,6 @@ from typing import Any
 
 from ringwell.access import get_current_staff, require_staff
 from ringwell.clock import get_now
-from ringwell.extensions import db
 from ringwell.models.alert import Alert
 from ringwell.models.audit import AuditResource
 from ringwell.models.profile import Profile
@@ -104,6 +103,4 @@ def handle_alert(alert_id: uuid.UUID) -> Alert:
     alert = managed_patients.get_resource_for_change(
         Alert, alert_id, AuditResource.ALERTS, for_update=False
     )
-    alerts.mark_alert_handled(alert, get_current_staff())
-    db.session.commit()
-    return alert
+    return alerts.handle_alert(alert, get_current_staff())
