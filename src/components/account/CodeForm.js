@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { colors } from '../../theme';
 import { formatPhone } from '../../utils/phone';
-import { preventLineBreaks } from '../../utils/text';
 import { AppText, Button } from '../common';
 import { CodeField, createSubmitHandler, FormError } from '../forms';
 import ResendCodeButton from './ResendCodeButton';
@@ -42,9 +41,9 @@ const CodeForm = ({
   return (
     <>
       <AppText color={colors.textSecondary}>
-        We texted a six-digit code to{' '}
-        <AppText weight="bold">{preventLineBreaks(formatPhone(phone))}</AppText>
-        . It works for 10 minutes.
+        We texted a six-digit code to{'\n'}
+        <AppText weight="bold">{formatPhone(phone)}</AppText>
+        {'\n'}It works for 10 minutes.
       </AppText>
       <CodeField
         control={form.control}

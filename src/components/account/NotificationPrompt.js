@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { spacing } from '../../theme';
 import { Button, Notice } from '../common';
 
 /** Explains why notifications matter and asks for the permission; renders nothing once it is granted. */
@@ -26,12 +24,9 @@ const NotificationPrompt = ({
             : 'Open Settings'
         }
         onPress={enable}
-        style={styles.button}
       />
     </Notice>
   );
 };
-
-const styles = StyleSheet.create({ button: { marginTop: spacing.xs } });
 
 export default NotificationPrompt;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PATIENT_TOUR, VIEWER_TOUR } from '../../content/welcomeTour';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useProfile } from '../../hooks/useProfile';
 import { colors, radii, spacing, tones, useDisplay } from '../../theme';
 import {
@@ -15,7 +16,8 @@ import NotificationPrompt from './NotificationPrompt';
 
 const WelcomeTour = ({ onFinish }) => {
   const { isViewerOnly } = useProfile();
-  const { isShort, isLarge, isVeryNarrow } = useDisplay();
+  const { isShort, isLarge, isCompact, isVeryNarrow } = useDisplay();
+  const { permission } = useNotificationPermission();
   const [pageIndex, setPageIndex] = useState(0);
   const pages = isViewerOnly ? VIEWER_TOUR : PATIENT_TOUR;
   const {
@@ -27,6 +29,8 @@ const WelcomeTour = ({ onFinish }) => {
   } = pages[pageIndex];
   const isLastPage = pageIndex === pages.length - 1;
   const pictureSize = isShort || isLarge ? 140 : 200;
+  const showsPrompt = asksForNotifications && permission !== 'granted';
+  const showsPicture = !isVeryNarrow && !(isCompact && showsPrompt);
   useAnnouncement(title);
 
   return (
@@ -47,7 +51,7 @@ const WelcomeTour = ({ onFinish }) => {
       }
     >
       <View style={styles.page}>
-        {!isVeryNarrow && (
+        {showsPicture && (
           <RingIllustration size={pictureSize} haloColor={tones[tone].color}>
             {icon && (
               <IconBadge
@@ -71,7 +75,7 @@ const WelcomeTour = ({ onFinish }) => {
         <AppText align="center" color={colors.textSecondary}>
           {message}
         </AppText>
-        {asksForNotifications && <NotificationPrompt />}
+        {showsPrompt && <NotificationPrompt />}
         <View
           accessible
           role="img"

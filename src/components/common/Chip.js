@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+// A full pill on one line. A larger radius would cut into a label that wraps.
+const CORNER_RADIUS = 32;
 
 /** A pill. It is a radio button when `selected` is a boolean, unless `role` says "checkbox", and otherwise a button. */
 const Chip = ({
@@ -48,7 +51,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radii.full,
+    borderRadius: CORNER_RADIUS,
     borderWidth: 1.5,
     borderColor: colors.accentLight,
     backgroundColor: colors.surface,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing, useDisplay } from '../../theme';
+import { preventLineBreaks } from '../../utils/text';
 import AppText from './AppText';
 import FocusedStatusBar from './FocusedStatusBar';
 import IconButton from './IconButton';
@@ -18,7 +19,11 @@ const useTitleLayout = ({ title = '', isTab, buttonCount }) => {
       variant => estimateMinWidth(title, variant) <= availableWidth,
     );
 
-  const isCrowded = isVeryNarrow && buttonCount > 1 && title.includes(' ');
+  const isCrowded =
+    isVeryNarrow &&
+    buttonCount > 1 &&
+    title.includes(' ') &&
+    estimateMinWidth(preventLineBreaks(title), 'heading') > widthBesideButtons;
   const variantBesideButtons = findVariant(
     isTab && !isVeryNarrow ? ['title', 'heading'] : ['heading', 'body'],
     widthBesideButtons,

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, useDisplay } from '../../theme';
 import AppModal from './AppModal';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -9,6 +9,12 @@ import IconButton from './IconButton';
 /** A bottom sheet that stays above the keyboard. With `scroll={false}` it is full height, for a list. */
 const Sheet = ({ visible, title, onClose, scroll = true, children }) => {
   const insets = useSafeAreaInsets();
+  const { width, minTapTarget, estimateMinWidth } = useDisplay();
+  const titleWidth = width - 2 * spacing.lg - spacing.sm - minTapTarget;
+  const titleVariant =
+    ['heading', 'body'].find(
+      variant => estimateMinWidth(title ?? '', variant) <= titleWidth,
+    ) ?? 'caption';
   const keyboardHeight = useKeyboardState(keyboard =>
     keyboard.isVisible ? keyboard.height : 0,
   );
@@ -30,7 +36,8 @@ const Sheet = ({ visible, title, onClose, scroll = true, children }) => {
       >
         <View style={styles.header}>
           <AppText
-            variant="heading"
+            variant={titleVariant}
+            weight="bold"
             role="heading"
             color={colors.primary}
             style={styles.title}
@@ -71,7 +78,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
 });
 

@@ -1,7 +1,6 @@
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { formatPhone } from '../../utils/phone';
-import { preventLineBreaks } from '../../utils/text';
 import { EmptyState, showErrorToast } from '../common';
 
 /** For a follower whom nobody shares with: offers a ready message that asks for an invitation. */
@@ -21,7 +20,7 @@ const InvitationRequest = () => {
       icon="account-heart-outline"
       tone="heartRate"
       title="Waiting for an invitation"
-      message={`Ask your relative to open Family in Ringwell and invite ${preventLineBreaks(phone)}.`}
+      message={`Ask your relative to open Family in Ringwell and invite\n${phone}`}
       actionLabel="Ask my relative"
       actionIcon="message-text-outline"
       onAction={requestInvitation}

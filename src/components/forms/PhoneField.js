@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useConfig } from '../../hooks/useConfig';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, useDisplay } from '../../theme';
 import { isPossiblePhone, parsePhone } from '../../utils/phone';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 import CountrySheet from './CountrySheet';
 import FieldFrame from './FieldFrame';
-import InputBox from './InputBox';
+import InputBox, { boxStyles } from './InputBox';
 
 const FALLBACK_REGION = 'US';
 
@@ -38,6 +38,7 @@ const PhoneField = ({
     rules: PHONE_RULES,
   });
   const config = useConfig();
+  const { isTextOnly } = useDisplay();
   const [entry, setEntry] = useState({
     text: '',
     region: undefined,
@@ -72,16 +73,28 @@ const PhoneField = ({
     );
   };
 
+  const countryButton = (
+    <Touchable
+      aria-label={`Country code ${callingCode}`}
+      onPress={() => setIsPickerOpen(true)}
+      style={styles.country}
+    >
+      <AppText variant="label">{callingCode}</AppText>
+      <Icon name="menu-down" />
+    </Touchable>
+  );
+
   return (
     <FieldFrame
       label={hideLabel ? undefined : label}
       hint={hint}
       error={fieldState.error?.message}
     >
+      {isTextOnly && <View style={boxStyles.box}>{countryButton}</View>}
       <InputBox
         ref={field.ref}
         aria-label={label}
-        placeholder={hideLabel ? label : undefined}
+        placeholder={hideLabel && !isTextOnly ? label : undefined}
         value={text}
         invalid={fieldState.invalid}
         onBlur={field.onBlur}
@@ -90,17 +103,12 @@ const PhoneField = ({
         autoComplete="tel"
         maxLength={32}
         prefix={
-          <>
-            <Touchable
-              aria-label={`Country code ${callingCode}`}
-              onPress={() => setIsPickerOpen(true)}
-              style={styles.country}
-            >
-              <AppText variant="label">{callingCode}</AppText>
-              <Icon name="menu-down" />
-            </Touchable>
-            <View style={styles.separator} />
-          </>
+          !isTextOnly && (
+            <>
+              {countryButton}
+              <View style={styles.separator} />
+            </>
+          )
         }
         {...inputProps}
       />

@@ -20,7 +20,7 @@ const StatusLine = ({ icon, title, onPress, fill, color }) => {
       onPress={onPress}
       style={[styles.line, { backgroundColor: fill }]}
     >
-      {!isVeryNarrow && <Icon name={icon} size={20} color={color} />}
+      {!isTextOnly && <Icon name={icon} size={20} color={color} />}
       <AppText
         variant="caption"
         weight="bold"
@@ -29,7 +29,7 @@ const StatusLine = ({ icon, title, onPress, fill, color }) => {
       >
         {title}
       </AppText>
-      {!isTextOnly && <Icon name="chevron-right" size={20} color={color} />}
+      {!isVeryNarrow && <Icon name="chevron-right" size={20} color={color} />}
     </Touchable>
   );
 };

@@ -16,7 +16,7 @@ import { useSignIn } from '../../hooks/useSignIn';
 import { colors } from '../../theme';
 
 const EXPLANATION =
-  'Your account hasn’t been used for a while. To keep it private, tell us what you gave when you signed up.';
+  'This number’s account hasn’t been used for a while. If it’s yours, tell us what you gave when you signed up.';
 const REQUIRED_BIRTH_YEAR_RULES = {
   ...BIRTH_YEAR_RULES,
   required: 'Enter the year you were born.',

@@ -1,4 +1,9 @@
-import { ActivityIndicator, StatusBar, StyleSheet } from 'react-native';
+import {
+  ActivityIndicator,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { QueryState, RingIllustration } from '../../components/common';
 import { colors, spacing } from '../../theme';
@@ -7,26 +12,28 @@ import { colors, spacing } from '../../theme';
 const LaunchScreen = ({ query }) => (
   <SafeAreaView style={styles.screen}>
     <StatusBar barStyle="dark-content" />
-    <RingIllustration />
-    {query && (
-      <QueryState
-        query={query}
-        errorTitle="We couldn’t open Ringwell"
-        skeleton={<ActivityIndicator color={colors.primary} aria-hidden />}
-      >
-        {() => null}
-      </QueryState>
-    )}
+    <ScrollView contentContainerStyle={styles.content}>
+      <RingIllustration />
+      {query && (
+        <QueryState
+          query={query}
+          errorTitle="We couldn’t open Ringwell"
+          skeleton={<ActivityIndicator color={colors.primary} aria-hidden />}
+        >
+          {() => null}
+        </QueryState>
+      )}
+    </ScrollView>{' '}
   </SafeAreaView>
 );
 
 const styles = StyleSheet.create({
-  screen: {
-    flex: 1,
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: {
+    flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.xl,
     padding: spacing.lg,
-    backgroundColor: colors.background,
   },
 });
 

@@ -80,7 +80,7 @@ const SignInScreen = ({ navigation }) => {
       offlineMessage="You need a connection to sign in."
     >
       {hasExpired && (
-        <Notice message="You’ve been signed out, so readings and reminders have stopped. Sign in with the same number to continue them, and we’ll send anything that was waiting." />
+        <Notice message="You’ve been signed out, so readings and reminders have stopped. Sign in with the same number. Nothing is lost." />
       )}
       <View style={styles.intro}>
         <SectionTitle>Sign in with your phone</SectionTitle>

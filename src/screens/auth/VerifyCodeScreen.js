@@ -39,7 +39,7 @@ const VerifyCodeScreen = ({ navigation, route }) => {
   }
   return (
     <Screen
-      title="Enter your code"
+      title="Your code"
       offlineMessage="You need a connection to sign in."
     >
       <CodeForm

@@ -52,7 +52,7 @@ const EncouragementsScreen = ({ navigation }) => {
 
   return (
     <Screen
-      title="From your family"
+      title="Messages"
       scroll={false}
       readAloudText={describeMessages(messages.data ?? [])}
     >

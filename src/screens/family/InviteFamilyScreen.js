@@ -50,11 +50,14 @@ const InviteFamilyScreen = ({ navigation }) => {
       title="Invite family"
       offlineMessage="You can send the invitation when you’re back online."
       footer={
-        <Button
-          label="Continue"
-          disabled={!isOnline}
-          onPress={handleContinue}
-        />
+        <>
+          <FormError control={form.control} />
+          <Button
+            label="Continue"
+            disabled={!isOnline}
+            onPress={handleContinue}
+          />
+        </>
       }
     >
       <PhoneField
@@ -65,7 +68,6 @@ const InviteFamilyScreen = ({ navigation }) => {
         autoComplete="off"
       />
       <ScopesField control={form.control} />
-      <FormError control={form.control} />
       <Notice
         tone="primary"
         icon="shield-lock-outline"
@@ -81,7 +83,7 @@ const InviteFamilyScreen = ({ navigation }) => {
         onConfirm={handleConfirm}
         onCancel={() => setIsConfirming(false)}
       >
-        <AppText variant="headline">{formatPhone(viewerPhone)}</AppText>
+        <AppText variant="heading">{formatPhone(viewerPhone)}</AppText>
       </ConfirmDialog>
       <UnsavedChangesGuard control={form.control} />
     </Screen>

@@ -15,7 +15,6 @@ const SharedDashboard = ({ home }) => {
 
   return (
     <>
-      <PatientContactCard home={home} />
       {openAlerts?.map(alert => (
         <AlertBanner
           key={alert.id}
@@ -26,6 +25,7 @@ const SharedDashboard = ({ home }) => {
           }
         />
       ))}
+      <PatientContactCard home={home} />
       {vitals && (
         <VitalsCards
           vitals={vitals}

@@ -60,11 +60,14 @@ const OnboardingStepScreen = ({ navigation, route }) => {
       readAloudText={`${question} ${explanation ?? ''}`}
       offlineMessage="Your answers stay here. You need a connection for the last step."
       footer={
-        <Button
-          label={nextStep ? 'Continue' : 'Finish'}
-          loading={isSubmitting}
-          onPress={handleContinue}
-        />
+        <>
+          {!nextStep && <FormError control={control} />}
+          <Button
+            label={nextStep ? 'Continue' : 'Finish'}
+            loading={isSubmitting}
+            onPress={handleContinue}
+          />
+        </>
       }
     >
       <ProgressBar
@@ -85,7 +88,6 @@ const OnboardingStepScreen = ({ navigation, route }) => {
         )}
       </View>
       {renderFields({ control, onSubmitEditing: handleContinue })}
-      {!nextStep && <FormError control={control} />}
       {stepIndex === 0 && (
         <Button
           label="Use a different number"
