@@ -40,7 +40,7 @@ export const RING_HELP_STEPS = [
 const COME_BACK_STEP = {
   icon: 'arrow-u-left-top',
   title: 'Come back',
-  text: 'We’ll start looking for your ring.',
+  message: 'We’ll start looking for your ring.',
 };
 
 const listSettingsSteps = settingName => [

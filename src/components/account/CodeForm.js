@@ -41,7 +41,7 @@ const CodeForm = ({
   return (
     <>
       <AppText color={colors.textSecondary}>
-        We texted a six-digit code to{'\n'}
+        We texted a code to{'\n'}
         <AppText weight="bold">{formatPhone(phone)}</AppText>
         {'\n'}It works for 10 minutes.
       </AppText>

@@ -5,7 +5,7 @@ import { formatCount } from '../../utils/text';
 import { Button, ConfirmDialog, Notice } from '../common';
 
 const CONSEQUENCE =
-  'This phone will stop syncing your ring and showing alerts and reminders. Everything already sent stays in your account.';
+  'This phone will stop getting readings, alerts and reminders. Everything already sent stays in your account.';
 
 /** Signs out after a confirmation, which gives `reason` and warns when unsent data would be lost. */
 const SignOutButton = ({ label = 'Sign out', reason, ...buttonProps }) => {

@@ -19,15 +19,26 @@ const ExportScreen = () => {
       title="Download my data"
       offlineMessage="You can download when you’re back online."
       footer={
-        <Button
-          icon="download"
-          label="Download"
-          loading={download.isPending}
-          disabled={!isOnline}
-          onPress={() =>
-            download.mutate(undefined, { onError: showErrorToast })
-          }
-        />
+        <>
+          {download.isSuccess && (
+            <Notice
+              tone="primary"
+              icon="check-circle-outline"
+              role="alert"
+              title="Your download has started"
+              message="It continues in your browser. You’ll find the file in Downloads."
+            />
+          )}
+          <Button
+            icon="download"
+            label="Download"
+            loading={download.isPending}
+            disabled={!isOnline}
+            onPress={() =>
+              download.mutate(undefined, { onError: showErrorToast })
+            }
+          />
+        </>
       }
     >
       <AppText color={colors.textSecondary}>
@@ -56,15 +67,6 @@ const ExportScreen = () => {
         icon="lock-open-outline"
         message="The file has no password. Share it only with people you trust."
       />
-      {download.isSuccess && (
-        <Notice
-          tone="primary"
-          icon="check-circle-outline"
-          role="alert"
-          title="Your download has started"
-          message="It continues in your browser. You’ll find the file in Downloads."
-        />
-      )}
     </Screen>
   );
 };

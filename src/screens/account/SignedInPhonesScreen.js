@@ -87,7 +87,7 @@ const SignedInPhonesScreen = () => {
         visible={Boolean(chosenPhone)}
         destructive
         title="Sign that phone out?"
-        message="It will stop syncing your ring and receiving alerts, and will need a new code to get back in."
+        message="It will stop getting readings and alerts, and will need a new code to get back in."
         confirmLabel="Sign it out"
         loading={signOutPhone.isPending}
         error={signOutPhone.error}

@@ -44,6 +44,16 @@ describe('ring pairing', () => {
     expect(services.permissions.getState().openSettingsCount).toBe(1);
   });
 
+  test('read-aloud includes the steps that solve a problem', async () => {
+    const { services, user } = await renderPairing(({ permissions }) =>
+      permissions.setState({ bluetooth: 'blocked' }),
+    );
+    await user.press(getButton('Read aloud'));
+    expect(services.speech.getState().spokenTexts[0]).toMatch(
+      /Come back\. We’ll start looking for your ring\.$/,
+    );
+  });
+
   test('scans again on Retry after finding nothing', async () => {
     const { user } = await renderPairing(({ ring }) =>
       jest.spyOn(ring, 'scan').mockResolvedValueOnce([]),
