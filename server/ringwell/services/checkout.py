@@ -8,7 +8,7 @@ from typing import Any
 
 from sqlalchemy import select
 
-from ringwell.errors import ApiError, InvalidInputError, NotFoundError
+from ringwell.errors import ApiError, InvalidInputError, require_found
 from ringwell.extensions import db
 from ringwell.models.address import ADDRESS_FIELD_NAMES, Address
 from ringwell.models.drug import Drug
@@ -85,11 +85,9 @@ def create_order(
 
 
 def _build_order(user_id: uuid.UUID, request: dict[str, Any], now: datetime) -> Order:
-    address = db.session.scalar(
-        select(Address).filter_by(id=request["address_id"], user_id=user_id)
+    address = require_found(
+        db.session.scalar(select(Address).filter_by(id=request["address_id"], user_id=user_id))
     )
-    if address is None:
-        raise NotFoundError
     review = _review_request(user_id, request, now)
     review.raise_if_blocked()
     if request.get("expected_subtotal", review.subtotal) != review.subtotal:
@@ -129,7 +127,5 @@ def _load_prescriptions(
     if prescription_id is None:
         newest_first = statement.order_by(Prescription.issued_at.desc())
         return db.session.scalars(newest_first.limit(RECENT_PRESCRIPTION_COUNT)).all()
-    prescription = db.session.scalar(statement.filter_by(id=prescription_id))
-    if prescription is None:
-        raise NotFoundError
+    prescription = require_found(db.session.scalar(statement.filter_by(id=prescription_id)))
     return [prescription]
