@@ -13,7 +13,7 @@ SYNC_ADVICE = "Check that the ring is charged, on your finger and near your phon
 UNHANDLED_ALERT_NOTICE = (
     "You also have an alert that your care team has not closed yet. You can find it under Alerts."
 )
-WITHDRAWN_ALERT_TEXT = "You changed or deleted the reading that raised it, so it was withdrawn."
+WITHDRAWN_ALERT_TEXT = "You changed or deleted that reading, so the alert no longer applies."
 READING_TOPICS = frozenset({Topic.HEART_RATE, Topic.BLOOD_OXYGEN, Topic.OVERVIEW})
 
 STATUS_SENTENCES = {

@@ -82,7 +82,7 @@ def test_withdrawn_alert_is_explained_without_its_value(client, patient):
 
     reply_text = ask_question(client, "Why did I get this alert?", alertId=str(alert.id))["text"]
 
-    assert "it was withdrawn" in reply_text
+    assert "no longer applies" in reply_text
     assert "231" not in reply_text
 
 
