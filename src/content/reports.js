@@ -99,6 +99,7 @@ export const formatReportSummary = report => {
       sleep && `sleep ${formatValue(sleep.avg, 'min')}`,
     ]
       .filter(Boolean)
+      .map(preventLineBreaks)
       .join(', '),
   );
 };

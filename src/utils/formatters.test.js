@@ -60,7 +60,7 @@ test.each([
 
 test.each([
   ['Down to 87% at 3:20 am', 'Down to 87% at 3:20\u00a0am'],
-  ['7 h 02 min on 9 January', '7\u00a0h 02\u00a0min on 9\u00a0January'],
+  ['7 h 02 min on 9 January', '7\u00a0h\u00a002\u00a0min on 9\u00a0January'],
   ['Take 1 amlodipine tablet', 'Take 1 amlodipine tablet'],
 ])('joinValuesToUnits joins only the units in "%s"', (text, expected) => {
   expect(joinValuesToUnits(text)).toBe(expected);

@@ -15,10 +15,13 @@ const SPACE_BEFORE_UNIT_PATTERN = new RegExp(
   `(\\d) (?=${UNIT_PATTERN}|${MONTH_PATTERN})`,
   'g',
 );
+const SPACE_IN_DURATION_PATTERN = /(\d h) (?=\d+ min)/g;
 
-/** Replaces the space in "3:00 am", "72 bpm" or "9 January" with a no-break space. */
+/** Replaces the spaces in "3:00 am", "72 bpm", "7 h 02 min" or "9 January" with no-break spaces. */
 export const joinValuesToUnits = text =>
-  text.replace(SPACE_BEFORE_UNIT_PATTERN, '$1\u00a0');
+  text
+    .replace(SPACE_IN_DURATION_PATTERN, '$1\u00a0')
+    .replace(SPACE_BEFORE_UNIT_PATTERN, '$1\u00a0');
 
 export const preventLineBreaks = text => text.replaceAll(' ', '\u00a0');
 

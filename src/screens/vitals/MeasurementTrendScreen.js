@@ -49,7 +49,12 @@ const MeasurementTrendScreen = ({ navigation, route, context }) => {
         ownerId ? `${context.patientName}’s ${title.toLowerCase()}` : title
       }
       scroll={false}
-      readAloudText={trend && getSpokenTrend(trend, selection.today)}
+      readAloudText={
+        hasReadings && trend
+          ? getSpokenTrend(trend, selection.today)
+          : undefined
+      }
+      offlineMessage={ownerId ? undefined : 'You can still add a reading.'}
     >
       <PagedList
         query={query}
