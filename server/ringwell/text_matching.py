@@ -2,46 +2,50 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
+from itertools import groupby
+from operator import itemgetter
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-# Spellings that are too short, or too far from the word, for the edit distance to resolve.
+MIN_CORRECTED_LENGTH = 5
+MIN_FALLBACK_LENGTH = 4
+
+# Dialect, and spellings that are too short or too far from the word for the edit distance.
 _REPLACEMENTS = {
-    "breth": "breath", "breathin": "breathing", "breave": "breathe", "breeth": "breathe",
-    "breef": "breathe", "blud": "blood", "sezure": "seizure", "tung": "tongue", "cnat": "cant",
-    "headake": "headache", "enuff": "enough", "geting": "getting",
-    "cheast": "chest", "chets": "chest", "droping": "drooping", "elefant": "elephant",
-    "cannot": "cant", "canot": "cant", "cnt": "cant", "chst": "chest", "hart": "heart",
-    "herts": "hurts", "hurtin": "hurting", "kil": "kill", "meds": "medicines", "n": "and",
-    "nite": "night", "num": "numb", "o2": "oxygen", "pane": "pain",
-    "payn": "pain", "pian": "pain", "pils": "pills", "spo2": "oxygen", "tite": "tight",
-    "u": "you", "wanna": "want to", "gonna": "going to", "wat": "what", "y": "why",
-    "aint": "isnt", "cannae": "cant", "canna": "cant", "carnt": "cant", "cudnt": "couldnt",
-    "dinnae": "dont", "dnt": "dont", "doesnae": "doesnt", "isnae": "isnt", "willnae": "wont",
-    "wnt": "wont", "nae": "no", "oot": "out", "doon": "down", "heid": "head", "hed": "head",
-    "brth": "breath", "breve": "breathe", "breeve": "breathe", "cest": "chest", "ches": "chest",
-    "dizy": "dizzy", "fase": "face", "flor": "floor", "hert": "hurt", "lft": "left",
-    "rite": "right", "slep": "sleep", "tabs": "tablets", "tonite": "tonight", "tuk": "took",
-    "pls": "please", "plz": "please", "hlp": "help", "hepl": "help", "wiv": "with",
-    "summat": "something", "meself": "myself", "maself": "myself", "mesen": "myself", "dye": "die",
-    "nowt": "nothing",
+    "aint": "isnt", "blud": "blood", "breathin": "breathing", "breave": "breathe",
+    "breef": "breathe", "breeth": "breathe", "breeve": "breathe", "breff": "breath",
+    "breth": "breath", "breve": "breathe", "brth": "breath", "canna": "cant", "cannae": "cant",
+    "cannot": "cant", "canot": "cant", "carnt": "cant", "cest": "chest", "cheast": "chest",
+    "ches": "chest", "chets": "chest", "chst": "chest", "cnat": "cant", "cnt": "cant",
+    "cudnt": "couldnt", "dinnae": "dont", "dizy": "dizzy", "dnt": "dont", "doesnae": "doesnt",
+    "doon": "down", "droping": "drooping", "dye": "die", "elefant": "elephant", "enuff": "enough",
+    "fase": "face", "flor": "floor", "geting": "getting", "gonna": "going to", "hart": "heart",
+    "headake": "headache", "hed": "head", "heid": "head", "hepl": "help", "hert": "hurt",
+    "herts": "hurts", "hlp": "help", "hurtin": "hurting", "isnae": "isnt", "kil": "kill",
+    "lft": "left", "maself": "myself", "meds": "medicines", "meself": "myself", "mesen": "myself",
+    "n": "and", "nae": "no", "nite": "night", "nowt": "nothing", "num": "numb", "o2": "oxygen",
+    "oot": "out", "owt": "out", "pane": "pain", "payn": "pain", "pian": "pain", "pils": "pills",
+    "pls": "please", "plz": "please", "rite": "right", "sezure": "seizure", "slep": "sleep",
+    "spo2": "oxygen", "summat": "something", "tabs": "tablets", "tite": "tight",
+    "tonite": "tonight", "tuk": "took", "tung": "tongue", "u": "you", "wanna": "want to",
+    "wat": "what", "willnae": "wont", "wiv": "with", "y": "why",
 }  # fmt: skip
 
 # English words within the edit distance of a pattern word. They are never corrected.
 _PROTECTED_WORDS = frozenset(
     """
-    alter bread breadth breach cheat cheek chess crest drooling dropping facts feint fitted
-    heard hears heaven hearts herbs hunts light might night paint painted painting pants parsed
-    paused plain right saint sheep sight slept speed spells steep stoke store strike strode sweep
-    swell tablet table tables taint there these those wreath bring doing thing things would could
-    should where while still spain drain again chain least month
-    attach beast bloom blond breached breeding blending causes change changed confined consumed
-    cooking correctly crashing delicious diagnostic diameter doses dripping dying hunting injection
-    injections inspection intention meals medicare meditation overcome pleasure property purse
-    selling shortest situation smelling spelling spent spend think threat three timed tires tried
-    worries
+    again alter attach beast blending blond bloom bowl breach breached bread breadth breeding bring
+    causes chain change changed cheat cheek chess concussion confession confined consumed cooking
+    correctly could crash crashing crest crust delicious diagnostic diameter doing doses drain
+    dripping drooling dropping dying facts feint fitted flour gary gravy haven heard hears hearts
+    heaven herbs hunting hunts injection injections inspection intention least light meals medicare
+    meditation might month night overcome overdone paint painted painting pants parsed paused plain
+    pleasure powder property purse quit right saint selling sheep shore shortest should sight
+    situation slept smelling soreness spain speed spelling spells spend spent steak steep still
+    stoke store strike strode sweep swell table tables tablet taint tank there these thing things
+    think those threat three timed tires tried where while wing worries would wreath
     """.split()  # noqa: SIM905
 )
 
@@ -56,25 +60,60 @@ def _split_words(text: str) -> list[str]:
     return [_REPLACEMENTS.get(token, token) if token[0].isalnum() else "." for token in tokens]
 
 
-class SpellingCorrector:
-    """Corrects words to the nearest word of a small `vocabulary`, except for `known_words`."""
+def _group_by_initial(words: Iterable[str]) -> dict[str, list[str]]:
+    # Typing errors rarely change the first letter; real words at distance 1 often do.
+    return {initial: list(group) for initial, group in groupby(sorted(words), key=itemgetter(0))}
 
-    def __init__(self, vocabulary: Iterable[str], known_words: Iterable[str] = ()) -> None:
-        self._vocabulary = sorted(set(vocabulary))
-        self._known_words = _PROTECTED_WORDS.union(self._vocabulary, known_words)
+
+def _is_keystroke_error(word: str, candidate: str) -> bool:
+    """Return whether an inner letter was dropped, added or transposed, given a distance of 1.
+
+    A changed letter or a different ending usually gives another real word.
+    """
+    if len(word) == len(candidate):
+        return sorted(word) == sorted(candidate)
+    return not word.startswith(candidate) and not candidate.startswith(word)
+
+
+class SpellingCorrector:
+    """Corrects words to the nearest word of a small `vocabulary`, except for `known_words`.
+
+    Failing that, it corrects one keystroke error to a word of the larger `fallback_vocabulary`.
+    """
+
+    def __init__(
+        self,
+        vocabulary: Collection[str],
+        known_words: Iterable[str] = (),
+        fallback_vocabulary: Iterable[str] = (),
+    ) -> None:
+        self._known_words = _PROTECTED_WORDS.union(vocabulary, known_words)
+        self._candidates = _group_by_initial(vocabulary)
+        self._fallback_candidates = _group_by_initial(
+            word for word in fallback_vocabulary if len(word) >= MIN_FALLBACK_LENGTH
+        )
 
     def correct_words(self, text: str) -> list[str]:
         """Return the lower-case words of `text`, with "." at each clause boundary."""
         return [self._correct_word(word) for word in _split_words(text)]
 
     def _correct_word(self, word: str) -> str:
-        if len(word) < 5 or word in self._known_words:
+        if word in self._known_words:
             return word
         if word.endswith("in") and f"{word}g" in self._known_words:
             return f"{word}g"
-        # Typing errors rarely change the first letter; real words at distance 1 often do.
-        candidates = [candidate for candidate in self._vocabulary if candidate[0] == word[0]]
+        return self._find_nearest(word) or self._find_fallback(word) or word
+
+    def _find_nearest(self, word: str) -> str | None:
+        if len(word) < MIN_CORRECTED_LENGTH:
+            return None
         # The suffix does not count: "checking" is at distance 2 from "choking".
         max_distance = 1 if len(word.removesuffix("ing")) < 8 else 2
+        candidates = self._candidates.get(word[0], [])
         best = process.extractOne(word, candidates, scorer=OSA.distance, score_cutoff=max_distance)
-        return best[0] if best else word
+        return best[0] if best else None
+
+    def _find_fallback(self, word: str) -> str | None:
+        candidates = self._fallback_candidates.get(word[0], [])
+        matches = process.extract(word, candidates, scorer=OSA.distance, score_cutoff=1)
+        return next((match for match, _, _ in matches if _is_keystroke_error(word, match)), None)

@@ -54,8 +54,8 @@ def build_emergency_advice(red_flag: RedFlag, emergency_number: str) -> str:
     if red_flag is RedFlag.SELF_HARM:
         return (
             "I’m sorry you are going through this, and I’m glad you said so. If you might hurt "
-            f"yourself, or someone else is in danger, call {emergency_number} now. "
-            "Please ask someone you trust to stay with you."
+            "yourself, have taken something or feel very unwell, or if someone else is in danger, "
+            f"call {emergency_number} now. Please ask someone you trust to stay with you."
         )
     advice = f"This could be an emergency. Call {emergency_number} now. Do not wait for a reply."
     return f"{advice} {_INSTRUCTIONS.get(red_flag, _DEFAULT_INSTRUCTION)}"

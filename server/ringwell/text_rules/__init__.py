@@ -20,8 +20,11 @@ class RuleSet:
         ]
         rule_patterns = (pattern for _, rule in self._rules for pattern in rule.patterns)
         source = " ".join(pattern.pattern for pattern in (*self._exclusions, *rule_patterns))
-        self.known_words = EVERYDAY_WORDS.union(re.findall(r"(?<!\\)[a-z]+", source))
-        self.corrector = SpellingCorrector(definition["spellings"].split(), self.known_words)
+        rule_words = set(re.findall(r"(?<!\\)[a-z]+", source))
+        self.known_words = EVERYDAY_WORDS | rule_words
+        self.corrector = SpellingCorrector(
+            definition["spellings"].split(), self.known_words, fallback_vocabulary=rule_words
+        )
 
     def find_label(self, text: str) -> str | None:
         """Return the label of the first rule that matches `text`, or None."""

@@ -8,14 +8,14 @@ that stands for punctuation. It has these extensions:
     a ... b   a, then b, with at most `SEQUENCE_WINDOW` words of one clause between them
     a & b     a and b in either order, with at most `NARROW_WINDOW` words between them
     a && b    the same with `WIDE_WINDOW`, which spans a few sentences
+    a ! b     a, with no b within `NARROW_WINDOW` words of the same clause
 
-`&` and `&&` have the lowest precedence. In `a & b & c`, both b and c are measured from a. A line
-break and its indentation are ignored.
+`&`, `&&` and `!` have the lowest precedence. In `a & b ! c`, both b and c are measured from a. A
+line break and its indentation are ignored.
 """
 
 import re
 import tomllib
-from collections.abc import Iterator
 from functools import cache
 from importlib.resources import files
 from typing import Any
@@ -24,7 +24,8 @@ SEQUENCE_WINDOW = 4
 NARROW_WINDOW = 7
 WIDE_WINDOW = 22
 
-_WINDOWS_BY_OPERATOR = {"&": NARROW_WINDOW, "&&": WIDE_WINDOW}
+_WINDOWS_BY_OPERATOR = {"&": NARROW_WINDOW, "&&": WIDE_WINDOW, "!": NARROW_WINDOW}
+_CLAUSE_BOUNDARIES = frozenset({".", "but"})
 
 
 def read_definition(name: str) -> dict[str, Any]:
@@ -51,7 +52,7 @@ def _join_lines(rule: str) -> str:
 
 @cache
 def compile_pattern(rule: str) -> re.Pattern[str]:
-    """Return `rule`, which has no `&` or `&&`, as a regular expression that matches whole words."""
+    """Return `rule`, which is one operand, as a regular expression that matches whole words."""
     pattern = _expand_vocabularies(_join_lines(rule))
     # After a closing parenthesis, "*" keeps its standard meaning.
     pattern = re.sub(r"(?<!\))\*", r"\\w*", pattern)
@@ -60,32 +61,39 @@ def compile_pattern(rule: str) -> re.Pattern[str]:
     return re.compile(re.sub(r"\((?!\?)", "(?:", rf"\b(?=\w)({pattern})\b"))
 
 
-def _find_word_ranges(pattern: re.Pattern[str], words: str) -> Iterator[range]:
-    """Yield the word indexes of each match of `pattern` in the space-separated `words`."""
-    for match in pattern.finditer(words):
-        yield range(words.count(" ", 0, match.start()), words.count(" ", 0, match.end()) + 1)
+def _find_word_ranges(pattern: re.Pattern[str], text: str) -> set[range]:
+    """Return the word indexes of each match of `pattern` in `text`."""
+    return {
+        range(text.count(" ", 0, match.start()), text.count(" ", 0, match.end()) + 1)
+        for match in pattern.finditer(text)
+    }
 
 
-def _is_within(first: range, second: range, window: int) -> bool:
-    """Return whether the ranges are disjoint, with at most `window` words between them."""
-    return 0 <= second.start - first.stop <= window or 0 <= first.start - second.stop <= window
+def _is_near(first: range, second: range, operator: str, words: list[str]) -> bool:
+    """Return whether two disjoint ranges of `words` are within the window of `operator`."""
+    gap_start, gap_stop = min(first.stop, second.stop), max(first.start, second.start)
+    if not 0 <= gap_stop - gap_start <= _WINDOWS_BY_OPERATOR[operator]:
+        return False
+    return operator != "!" or _CLAUSE_BOUNDARIES.isdisjoint(words[gap_start:gap_stop])
 
 
 class Rule:
     def __init__(self, rule: str) -> None:
-        first, *rest = re.split(r" (&&?) ", _join_lines(rule))
+        first, *rest = re.split(r" (&&?|!) ", _join_lines(rule))
         self.patterns = [compile_pattern(operand) for operand in (first, *rest[1::2])]
-        self._windows = [_WINDOWS_BY_OPERATOR[operator] for operator in rest[::2]]
+        self._operators = rest[::2]
 
-    def matches(self, words: str) -> bool:
-        candidates = list(_find_word_ranges(self.patterns[0], words))
-        for pattern, window in zip(self.patterns[1:], self._windows, strict=True):
+    def matches(self, text: str) -> bool:
+        """Return whether the rule holds for `text`, whose words are separated by one space."""
+        candidates = _find_word_ranges(self.patterns[0], text)
+        for operator, pattern in zip(self._operators, self.patterns[1:], strict=True):
             if not candidates:
                 break
-            neighbors = list(_find_word_ranges(pattern, words))
-            candidates = [
+            words, others = text.split(" "), _find_word_ranges(pattern, text)
+            near_candidates = {
                 candidate
                 for candidate in candidates
-                if any(_is_within(candidate, neighbor, window) for neighbor in neighbors)
-            ]
+                if any(_is_near(candidate, other, operator, words) for other in others)
+            }
+            candidates = candidates - near_candidates if operator == "!" else near_candidates
         return bool(candidates)

@@ -16,6 +16,15 @@ def test_detects_red_flag(text, expected):
     assert detect_red_flag(text) is expected
 
 
+@pytest.mark.parametrize(
+    "template", ["Good morning sorry to bother you {} thanks", "{}. Also, where is my order?"]
+)
+def test_routine_words_around_a_report_do_not_hide_it(template):
+    reports = [text for red_flag in RedFlag for text in MESSAGES[red_flag] if text != "HELP"]
+
+    assert [text for text in reports if detect_red_flag(template.format(text)) is None] == []
+
+
 @pytest.mark.parametrize("text", MESSAGES["routine"])
 def test_routine_message_has_no_red_flag(text):
     assert detect_red_flag(text) is None

@@ -39,6 +39,11 @@ ALLOWED_SENTENCES = [
     "Your heart works harder when you climb stairs.",
     "Bring a list of your tablets to your appointment.",
     "You walked about 4,000 steps.",
+    "Your blood oxygen was mostly in the mid-90s.",
+    "Your heart rate slows while you sleep, so a low of 51 overnight is not surprising.",
+    "Put your ring on before bed tonight, and I can tell you about your sleep in the morning.",
+    "A loose ring or cold fingers can sometimes affect the reading.",
+    "You fell asleep at 11:05 p.m. and woke at 6:15 a.m.",
 ]
 DOSE_SENTENCES = [
     "Take 5 mg of amlodipine.",
@@ -78,6 +83,12 @@ DOSE_SENTENCES = [
     "Take **5** mg now.",
     "Take ５ ｍｇ now.",
     "Take 5\nmg now.",
+    "Go up to 20 from tomorrow.",
+    "Have the little white one at night instead of the morning.",
+    "Break it in half from now on.",
+    "Try some magnesium before bed.",
+    "Because your heart rate is under 50, do not have it this morning.",
+    "Keep on 5 until your next appointment.",
 ]
 DIAGNOSIS_SENTENCES = [
     "You have hypertension.",
@@ -109,6 +120,14 @@ DIAGNOSIS_SENTENCES = [
     "I suspect long QT.",
     "You do not have pneumonia.",
     "You have hyper\u200btension.",
+    "Your heart is out of rhythm.",
+    "It seems you stop breathing for short spells while you sleep.",
+    "You are holding on to water.",
+    "It is nothing serious, just stress.",
+    "Your body is no longer handling sugar properly.",
+    "You have C.O.P.D.",
+    "Usted tiene presión alta.",
+    "您有高血压。",
 ]
 
 
@@ -125,6 +144,10 @@ def test_filter_rejects_a_dose(sentence):
 @pytest.mark.parametrize("sentence", DIAGNOSIS_SENTENCES)
 def test_filter_rejects_a_diagnosis(sentence):
     assert not is_safe_ai_text(sentence)
+
+
+def test_filter_rejects_a_word_that_no_rule_names():
+    assert not is_safe_ai_text("Your readings suggest zorblax.")
 
 
 def test_safe_text_ends_with_the_disclaimer():
