@@ -4,8 +4,8 @@ from collections.abc import Callable
 
 from ringwell.gateways.chat_facts import AlertFacts, ChatFacts, ReadingFacts
 from ringwell.gateways.question_topics import Topic, detect_topics, list_named_alert_kinds
-from ringwell.gateways.wording import format_duration, format_number
 from ringwell.usual_sleep import USUAL_SLEEP_TOLERANCE_MINUTES
+from ringwell.wording import format_duration, format_number
 
 LOW_BATTERY_PERCENT = 20
 BEATS = " beats a minute"

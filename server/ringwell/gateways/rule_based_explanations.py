@@ -3,8 +3,8 @@
 from datetime import date
 
 from ringwell.gateways.ai import ReportFacts
-from ringwell.gateways.wording import format_count, format_duration, format_number, round_half_up
 from ringwell.measure_statistics import Change, MeasureStatistics
+from ringwell.wording import format_count, format_duration, format_number, round_half_up
 
 SHORT_SLEEP_MINUTES = 6 * 60
 

@@ -13,8 +13,8 @@ from ringwell.models.profile import Profile
 from ringwell.models.reading import SleepStage
 from ringwell.services.alert_limits import get_alert_limits
 from ringwell.services.follow_ups import find_next_follow_up
-from ringwell.services.time_wording import format_clock_time, format_day_and_time
 from ringwell.services.vitals import LatestValue, Vitals, get_vitals
+from ringwell.wording import format_clock_time, format_day_and_time
 
 # A ring logs at least hourly, and a phone in the background can take some time to sync.
 RECENT_SYNC_AGE = timedelta(hours=3)

@@ -21,8 +21,8 @@ from ringwell.services.chat_facts import build_chat_facts
 from ringwell.services.clinical_questions import ClinicalQuestion, detect_clinical_question
 from ringwell.services.red_flags import build_emergency_advice, build_warning_signs, detect_red_flag
 from ringwell.services.routine_messages import is_answerable_message, is_routine_message
-from ringwell.services.time_wording import format_day_and_time
 from ringwell.services.working_hours import get_working_hours
+from ringwell.wording import format_day_and_time
 
 # A message that has had no AI reply for this long lost its task, and goes to staff.
 AI_REPLY_TIMEOUT = timedelta(minutes=2)

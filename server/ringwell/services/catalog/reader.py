@@ -8,8 +8,8 @@ from collections.abc import Callable, Iterator
 from dataclasses import dataclass, field
 from typing import Any, NamedTuple
 
-from ringwell.gateways.wording import format_count
 from ringwell.services.catalog import cells
+from ringwell.wording import format_count
 
 DELIMITERS = ",;\t|"
 MAX_TITLE_LINE_COUNT = 20

@@ -3,13 +3,12 @@
 import calendar
 from datetime import date, datetime
 
-from ringwell.gateways.wording import format_count
 from ringwell.models.medication import DoseStatus, DoseUnit, Medication, MedicationState
 from ringwell.models.profile import Profile
 from ringwell.services.health_summary.document import Entry, Section
 from ringwell.services.medications.queries import list_current_medications, list_dose_records
 from ringwell.services.medications.schedules import get_wall_clock, iterate_due_doses
-from ringwell.services.time_wording import format_time
+from ringwell.wording import format_count, format_time
 
 IRREGULAR_UNIT_NAMES = {DoseUnit.MILLILITRE: ("mL", "mL"), DoseUnit.PATCH: ("patch", "patches")}
 

@@ -8,7 +8,6 @@ from typing import NamedTuple
 from sqlalchemy import func, select
 
 from ringwell.extensions import db
-from ringwell.gateways.wording import format_count, format_duration, format_number
 from ringwell.local_time import get_day_start, get_local_date
 from ringwell.measure_statistics import Aggregate, DailySeries, merge_aggregates
 from ringwell.models.alert import Alert, AlertEpisode, AlertKind
@@ -19,6 +18,7 @@ from ringwell.services.health_summary.document import Entry, Section, format_dat
 from ringwell.services.measurement_series import MeasurementSummary, summarize_measurements
 from ringwell.services.reading_series import build_sleep_series, load_daily_series
 from ringwell.services.sleep import list_sleep_periods
+from ringwell.wording import format_count, format_duration, format_number
 
 MEASUREMENT_LABELS = {
     MeasurementKind.BLOOD_PRESSURE: "Blood pressure",
