@@ -169,6 +169,16 @@ def test_question_with_a_remark_never_reaches_the_gateway(
     assert ask_question(client, text)["replyKind"] == expected
 
 
+@pytest.mark.parametrize("text", ["Ruth Adler, is my pulse ok?", "is my pulse ok? 202 555 0101"])
+def test_name_or_phone_number_never_reaches_the_gateway(client, gateways, monkeypatch, text):
+    questions = []
+    monkeypatch.setattr(gateways.ai, "answer_question", lambda text, _: questions.append(text))
+
+    ask_question(client, text)
+
+    assert questions == []
+
+
 def test_unrelated_text_with_an_attached_alert_gets_no_reading(client, patient, ring):
     alert = AlertFactory(user_id=patient.id, at=NOW - timedelta(hours=11))
     ReadingFactory(device=ring, kind=ReadingKind.SPO2, value=96)
