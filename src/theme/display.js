@@ -6,6 +6,7 @@ import { textVariants } from './tokens';
 const LARGE_TYPE_SCALE = 1.5;
 
 const COMPACT_WIDTH = 375;
+const SMALL_PHONE_WIDTH = 385;
 
 // Breakpoints, in points divided by the combined type scale.
 const NARROW_WIDTH = 300;
@@ -22,6 +23,7 @@ const BOLD_CHARACTER_WIDTH_IN_EM = 0.57;
  * @property {number} fontScale The system font scale, which applies on top of `typeScale`.
  * @property {number} minTapTarget 48, or 64 in large mode.
  * @property {number} width The width of the app's frame.
+ * @property {boolean} isSmallPhone Narrower than an ordinary phone after the system font scale, in either display mode.
  * @property {boolean} isCompact An icon, a text and a control do not fit side by side.
  * @property {boolean} isNarrow Two texts do not fit side by side.
  * @property {boolean} isVeryNarrow A text needs the full width, so decoration is dropped.
@@ -68,6 +70,7 @@ const getDisplay = ({ displayMode, width, height, fontScale }) => {
     fontScale,
     width,
     minTapTarget: isLarge ? 64 : 48,
+    isSmallPhone: width / fontScale < SMALL_PHONE_WIDTH,
     isCompact: width < COMPACT_WIDTH || width / combinedScale < NARROW_WIDTH,
     isNarrow: width / combinedScale < NARROW_WIDTH,
     isVeryNarrow: width / combinedScale < VERY_NARROW_WIDTH,

@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 
 from ringwell.clock import get_now
+from ringwell.extensions import db
 from tests.factories.accounts import ProfileFactory
 from tests.factories.care import ImageFactory
 from tests.support.clients import connect_socket, list_events
@@ -105,6 +106,18 @@ def test_unread_replies_are_announced_by_one_sms_after_30_minutes(
     (text,) = gateways.sms.list_texts(patient.phone)
     assert "Dr. Ada Okafor" in text
     assert "blood pressure" not in text
+
+
+def test_reply_is_not_announced_to_a_released_number(
+    patient, doctor_client, create_consultation, gateways
+):
+    send_reply(doctor_client, create_consultation("waiting"))
+    patient.is_phone_released = True
+    db.session.commit()
+
+    run_unread_job(minutes_later=30)
+
+    assert gateways.sms.list_texts(patient.phone) == []
 
 
 def test_read_reply_is_not_announced(client, patient, doctor_client, create_consultation, gateways):

@@ -4,6 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import { ENCOURAGEMENT_PRESETS } from '../../content/family';
 import { useSendEncouragement } from '../../hooks/useFamily';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useDisplay } from '../../theme';
 import {
   AppText,
   Button,
@@ -24,6 +25,7 @@ const TEXT_RULES = {
 /** Sends a preset or typed message to the patient `ownerId`. */
 const EncouragementComposer = ({ ownerId, firstName }) => {
   const isOnline = useIsOnline();
+  const { isTextOnly } = useDisplay();
   const send = useSendEncouragement();
   const form = useForm({ defaultValues: { text: '' } });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -71,7 +73,7 @@ const EncouragementComposer = ({ ownerId, firstName }) => {
       )}
       <Sheet
         visible={isSheetOpen}
-        title={`Write to ${firstName}`}
+        title={isTextOnly ? 'Write' : `Write to ${firstName}`}
         onClose={() => setIsSheetOpen(false)}
       >
         <TextField

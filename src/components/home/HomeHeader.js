@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { colors, spacing, useDisplay } from '../../theme';
 import {
@@ -31,12 +30,12 @@ const getGreeting = ({ timeZone, now }) => {
 const formatRingSync = (
   { lastSyncAt, battery },
   { timeZone, now },
-  isCompact,
+  isSmallPhone,
 ) => {
   const sync = lastSyncAt
     ? `Synced ${formatAge(lastSyncAt, timeZone, now)}`
     : 'Not synced yet';
-  return battery === null || isCompact ? sync : `${sync} · ${battery}%`;
+  return battery === null || isSmallPhone ? sync : `${sync} · ${battery}%`;
 };
 
 const HeaderPill = ({ icon, label, onPress }) => (
@@ -84,10 +83,9 @@ const HomeHeader = ({
   context,
   children,
 }) => {
-  const { isLarge } = useDisplay();
+  const { isLarge, isSmallPhone } = useDisplay();
   const openRoute = useOpenRoute();
-  const isCompact = useIsCompact();
-  const returningGreeting = isCompact ? 'Hello' : getGreeting(context);
+  const returningGreeting = isSmallPhone ? 'Hello' : getGreeting(context);
   const greeting = isNewcomer ? 'Welcome' : returningGreeting;
 
   return (
@@ -96,7 +94,7 @@ const HomeHeader = ({
         <View style={styles.titles}>
           {!isLarge && (
             <AppText variant="caption" color={colors.onPrimaryMuted}>
-              {(isCompact ? formatDate : formatLongDate)(
+              {(isSmallPhone ? formatDate : formatLongDate)(
                 context.now,
                 context.timeZone,
               )}
@@ -124,7 +122,7 @@ const HomeHeader = ({
           {ring && (
             <HeaderPill
               icon="circle-double"
-              label={formatRingSync(ring, context, isCompact)}
+              label={formatRingSync(ring, context, isSmallPhone)}
               onPress={() => openRoute('Devices')}
             />
           )}

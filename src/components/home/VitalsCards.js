@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { spacing, useDisplay } from '../../theme';
 import SleepCard from './SleepCard';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import ValueCard from './ValueCard';
 
 /** The three cards of a `Vitals` payload. `onOpen` receives 'hr', 'spo2' or 'sleep'. */
 const VitalsCards = ({ vitals, timeZone, onOpen }) => {
-  const { isNarrow } = useDisplay();
-  const isCompact = useIsCompact() && !isNarrow;
+  const { isNarrow, isSmallPhone } = useDisplay();
+  const isCompact = isSmallPhone && !isNarrow;
   const context = { timeZone, now: useNow() };
   return (
     <>

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { formatNumber, MEASURES } from '../../content/measures';
 import { listReportRows } from '../../content/reports';
 import { getMeasureColor } from '../../content/trends';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing, useDisplay } from '../../theme';
 import { AppText, ListRow, RowGroup } from '../common';
 import MetricValue from '../home/MetricValue';
@@ -12,9 +11,9 @@ import NoteLine from '../vitals/NoteLine';
 const ICON_COLUMN_WIDTH = 56;
 
 const StatisticsRow = ({ row }) => {
-  const { isNarrow } = useDisplay();
+  const { isNarrow, isSmallPhone } = useDisplay();
   // On a small phone, or with large text, the title and the value need the icon's width.
-  const hasIcon = !useIsCompact() && !isNarrow;
+  const hasIcon = !isSmallPhone && !isNarrow;
   const { kind, unit, avg, secondaryAvg, isAverage, spread, change } = row;
   const { title, icon, tone } = MEASURES[kind];
   const number = formatNumber(avg, unit, secondaryAvg);

@@ -1,14 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { colors, spacing, useDisplay } from '../../theme';
 import { AppText, IconBadge, RingIllustration } from '../common';
 
 /** The picture, title and sentence of a pairing step. An `icon` replaces the ring. */
 const PairingHero = ({ icon, tone = 'primary', title, message, children }) => {
-  const { isLarge, isShort, isVeryNarrow } = useDisplay();
-  const isCompact = useIsCompact();
-  const size = isShort || isLarge || isCompact ? 128 : 216;
+  const { isLarge, isShort, isVeryNarrow, isSmallPhone } = useDisplay();
+  const size = isShort || isLarge || isSmallPhone ? 128 : 216;
   useAnnouncement(title);
 
   return (

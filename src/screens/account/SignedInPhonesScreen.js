@@ -9,10 +9,9 @@ import {
   showToast,
   StatusPill,
 } from '../../components/common';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSignedInPhones, useSignOutPhone } from '../../hooks/usePrivacy';
-import { colors } from '../../theme';
+import { colors, useDisplay } from '../../theme';
 import { formatAge, formatDate } from '../../utils/dates';
 
 const getPhoneName = phone => phone.deviceName ?? 'Phone';
@@ -21,7 +20,7 @@ const SignedInPhonesScreen = () => {
   const query = useSignedInPhones();
   const signOutPhone = useSignOutPhone();
   const isOnline = useIsOnline();
-  const isCompact = useIsCompact();
+  const { isSmallPhone } = useDisplay();
   const [chosenPhone, setChosenPhone] = useState(null);
 
   const handleChoose = phone => {
@@ -39,7 +38,7 @@ const SignedInPhonesScreen = () => {
 
   const renderPhone = ({ item: phone }) => (
     <ListRow
-      icon={isCompact ? undefined : 'cellphone'}
+      icon={isSmallPhone ? undefined : 'cellphone'}
       tone={phone.isCurrent ? 'primary' : 'neutral'}
       title={getPhoneName(phone)}
       subtitle={`Signed in ${formatDate(phone.createdAt)}`}

@@ -15,7 +15,6 @@ import {
   Screen,
   Skeleton,
 } from '../../components/common';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { ALERT_KINDS, getSpokenAlert } from '../../content/alerts';
 import { useAlert, useMarkAlertSeen } from '../../hooks/useAlerts';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -33,8 +32,7 @@ const SKELETON = (
 
 /** Returns the patient's buttons as `{leading, inline, footer}`, with the emergency call kept in view. */
 const usePatientButtons = (alertId, alert) => {
-  const { isLarge, isShort } = useDisplay();
-  const isCompact = useIsCompact();
+  const { isLarge, isShort, isSmallPhone } = useDisplay();
   const isOnline = useIsOnline();
   const emergencyCall = (
     <EmergencyCallButton
@@ -53,7 +51,7 @@ const usePatientButtons = (alertId, alert) => {
     return { leading: emergencyCall, inline: askManager, footer: acknowledge };
   }
   // Large text, a small phone or the offline banner would push an inline call button off the screen.
-  const isCallInFooter = isLarge || isCompact || !isOnline;
+  const isCallInFooter = isLarge || isSmallPhone || !isOnline;
   return {
     inline: isCallInFooter ? askManager : emergencyCall,
     footer: (

@@ -3,7 +3,6 @@ import HomeSkeleton from '../../components/home/HomeSkeleton';
 import { describeOpenAlerts } from '../../content/alerts';
 import { describeVitals } from '../../content/latestVitals';
 import { useHome } from '../../hooks/useHome';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNow } from '../../hooks/useNow';
 import { isAccessEnded } from '../../hooks/useSharedAccess';
 import { useDisplay } from '../../theme';
@@ -20,8 +19,7 @@ const describeDashboard = ({ openAlerts = [], vitals, timeZone }, now) =>
 
 const SharedPatientScreen = ({ navigation, route }) => {
   const query = useHome(route.params.ownerId);
-  const { isNarrow } = useDisplay();
-  const isCompact = useIsCompact();
+  const { isNarrow, isSmallPhone } = useDisplay();
   const now = useNow();
   const home = query.data;
 
@@ -42,7 +40,7 @@ const SharedPatientScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={
-        (isNarrow || isCompact ? getFirstName(home?.name) : home?.name) ||
+        (isNarrow || isSmallPhone ? getFirstName(home?.name) : home?.name) ||
         'Family'
       }
       readAloudText={home && describeDashboard(home, now)}
