@@ -33,14 +33,6 @@ _INSTRUCTIONS = {
     ),
     RedFlag.FALL: "If you are hurt, do not try to get up. Keep warm, and call out for help.",
 }
-_WARNING_SIGNS = (
-    "Chest pain or trouble breathing",
-    "A drooping face, weak arm or muddled speech",
-    "Fainting, a bad fall or heavy bleeding",
-    "Too much medicine taken",
-    "Thoughts of harming yourself",
-    "Feeling suddenly very unwell",
-)
 
 
 def detect_red_flag(text: str) -> RedFlag | None:
@@ -63,5 +55,8 @@ def build_emergency_advice(red_flag: RedFlag, emergency_number: str) -> str:
 
 def build_warning_signs(emergency_number: str) -> str:
     """Return the fixed advice for a message that has no red flag and is not routine."""
-    signs = "".join(f"\n• {sign}" for sign in _WARNING_SIGNS)
-    return f"For any of these, do not wait for a reply: call {emergency_number} now.{signs}"
+    return (
+        "If you or someone with you has chest pain, trouble breathing, a drooping face, a weak arm "
+        "or muddled speech, has fainted, taken too much medicine or thought of self-harm, or is "
+        f"suddenly very unwell, do not wait for a reply: call {emergency_number} now."
+    )

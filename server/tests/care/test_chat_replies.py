@@ -135,7 +135,7 @@ def test_complaint_or_unrecognized_text_gets_the_warning_signs(client, manager_c
     reply = ask_question(client, text)
 
     assert reply["replyKind"] == "caution"
-    assert "Chest pain or trouble breathing" in reply["text"]
+    assert "chest pain, trouble breathing" in reply["text"]
     assert list_work_kinds(manager_client) == ["health_concern"]
 
 

@@ -30,6 +30,7 @@ def test_message_about_the_service_is_routine(text):
         "having trouble getting off to sleep",
         "mum keeps re-taking her pills",
         "cancel the appointment, nobody needs me",
+        "been taking four when the label says one",
     ],
 )
 def test_complaint_beside_a_routine_subject_is_not_routine(text):
@@ -37,7 +38,14 @@ def test_complaint_beside_a_routine_subject_is_not_routine(text):
 
 
 @pytest.mark.parametrize(
-    "text", ["", "😢", "hello it is happening again", "no puedo respirar, mi ring dice ochenta"]
+    "text",
+    [
+        "",
+        "😢",
+        "hello it is happening again",
+        "that is everything sorted out now, thank you",
+        "no puedo respirar, mi ring dice ochenta",
+    ],
 )
 def test_unrecognized_message_is_not_routine(text):
     assert not is_routine_message(text)
