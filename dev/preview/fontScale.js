@@ -6,6 +6,7 @@ const UNSCALED_SELECTOR = [
   '[aria-hidden="true"] > *',
   '[style*="MaterialDesignIcons"]',
   '[data-testid="tab-bar"] *',
+  '[data-testid="section-bar"] *',
   '[data-testid="axis-label"]',
 ].join();
 

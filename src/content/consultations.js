@@ -2,6 +2,7 @@ export const CONDITION_AREAS = [
   {
     value: 'heart',
     label: 'Heart',
+    listTitle: 'Heart doctors',
     icon: 'heart-pulse',
     tone: 'heartRate',
     conditionPattern: /heart|atrial|coronary/i,
@@ -9,6 +10,7 @@ export const CONDITION_AREAS = [
   {
     value: 'blood_pressure',
     label: 'Blood pressure',
+    listTitle: 'Blood pressure doctors',
     icon: 'gauge',
     tone: 'primary',
     conditionPattern: /blood pressure|hypertension/i,
@@ -16,6 +18,7 @@ export const CONDITION_AREAS = [
   {
     value: 'diabetes',
     label: 'Diabetes',
+    listTitle: 'Diabetes doctors',
     icon: 'water-outline',
     tone: 'accent',
     conditionPattern: /diabet/i,
@@ -23,6 +26,7 @@ export const CONDITION_AREAS = [
   {
     value: 'lungs',
     label: 'Lungs',
+    listTitle: 'Lung doctors',
     icon: 'lungs',
     tone: 'bloodOxygen',
     conditionPattern: /copd|asthma|lung/i,
@@ -30,6 +34,7 @@ export const CONDITION_AREAS = [
   {
     value: 'joints',
     label: 'Joints',
+    listTitle: 'Joint doctors',
     icon: 'bone',
     tone: 'sleep',
     conditionPattern: /arthritis|joint|gout/i,
@@ -37,16 +42,19 @@ export const CONDITION_AREAS = [
   {
     value: 'general',
     label: 'General',
+    listTitle: 'General doctors',
     icon: 'stethoscope',
     tone: 'primary',
   },
 ];
 
+export const GENERAL_AREA = CONDITION_AREAS.at(-1);
+
 /** Returns the first area that matches one of the patient's `conditions`, or else the general one. */
 export const suggestArea = conditions =>
-  CONDITION_AREAS.find(
-    ({ conditionPattern }) => conditionPattern?.test(conditions.join()) ?? true,
-  );
+  CONDITION_AREAS.find(({ conditionPattern }) =>
+    conditionPattern?.test(conditions.join()),
+  ) ?? GENERAL_AREA;
 
 export const CONSULTATION_STATES = {
   unpaid: {

@@ -127,7 +127,7 @@ test('records with a long name, filtered and offline', async ({
   }));
   const patient = await server.createPatient({ seeds: ['records'] });
   await app.open(patient, 'Care', { section: 'records' });
-  await pressButton(page, 'Other record');
+  await page.getByRole('radio', { name: 'Other record' }).click();
   await expect(page.getByText('No records of this kind')).toBeVisible();
   await app.captureScene('care-records-filtered');
 

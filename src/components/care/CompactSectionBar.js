@@ -49,6 +49,7 @@ const CompactSectionBar = ({ options, value, onChange }) => {
 
   return (
     <View
+      testID="section-bar"
       role="tablist"
       aria-label="Care"
       style={[styles.bar, { paddingTop: insets.top }]}

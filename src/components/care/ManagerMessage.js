@@ -35,15 +35,15 @@ const AiContent = ({ message: { text, replyKind } }) => {
           onPress={() => openRoute('Consult')}
         />
       )}
-      {hasCallButton && <EmergencyCallButton prompt="" />}
       {disclaimer && <Divider />}
-      {/* The short form keeps the call button in view on the smallest screen. */}
+      {/* The thread opens at its end: the button is last, and the short form keeps the advice near. */}
       {disclaimer &&
         (hasCallButton ? (
           <Disclaimer compact />
         ) : (
           <AppText variant="caption">{disclaimer}</AppText>
         ))}
+      {hasCallButton && <EmergencyCallButton prompt="" />}
     </>
   );
 };

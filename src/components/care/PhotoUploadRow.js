@@ -1,6 +1,7 @@
 import { Image, StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, useDisplay } from '../../theme';
 import { getErrorMessage, isTransientError } from '../../utils/errors';
 import {
   AppText,
@@ -20,10 +21,13 @@ const UploadState = ({
   onRetry,
 }) => {
   const isOnline = useIsOnline();
+  const isWaiting = !isOnline && isTransientError(error);
+  const problem = error && !isWaiting && getErrorMessage(error);
+  useAnnouncement(problem);
   if (imageId) {
     return <StatusPill label="Uploaded" icon="check-circle" />;
   }
-  if (!isOnline && isTransientError(error)) {
+  if (isWaiting) {
     return (
       <AppText variant="caption">
         It will upload when you’re back online.
@@ -41,7 +45,7 @@ const UploadState = ({
   return (
     <>
       <AppText variant="caption" color={colors.danger} role="alert">
-        {getErrorMessage(error)}
+        {problem}
       </AppText>
       {!REFUSAL_STATUSES.includes(error.status) && (
         <Button
@@ -57,30 +61,51 @@ const UploadState = ({
 };
 
 /** @param {{upload: import('../../services/photoUploads').PhotoUpload, number: number}} props */
-const PhotoUploadRow = ({ upload, number, onRetry, onRemove }) => (
-  <ListRow
-    title={`Photo ${number}`}
-    leading={
-      <Image source={{ uri: upload.photo.uri }} style={styles.preview} />
-    }
-    action={
-      <IconButton
-        icon="close"
-        label={`Remove photo ${number}`}
-        variant="plain"
-        onPress={onRemove}
+const PhotoUploadRow = ({ upload, number, onRetry, onRemove }) => {
+  const { isVeryNarrow, isTextOnly } = useDisplay();
+  const preview = (
+    <Image source={{ uri: upload.photo.uri }} style={styles.preview} />
+  );
+  const removeLabel = `Remove photo ${number}`;
+  return (
+    <ListRow
+      title={`Photo ${number}`}
+      leading={preview}
+      action={
+        isTextOnly ? (
+          <Button
+            variant="dangerText"
+            label="Remove"
+            aria-label={removeLabel}
+            onPress={onRemove}
+          />
+        ) : (
+          <IconButton
+            icon="close"
+            label={removeLabel}
+            variant="plain"
+            onPress={onRemove}
+          />
+        )
+      }
+    >
+      {/* A very narrow row drops `leading`, but the preview is what identifies the page. */}
+      {isVeryNarrow && preview}
+      <UploadState
+        upload={upload}
+        title={`photo ${number}`}
+        onRetry={onRetry}
       />
-    }
-  >
-    <UploadState upload={upload} title={`photo ${number}`} onRetry={onRetry} />
-  </ListRow>
-);
+    </ListRow>
+  );
+};
 
 const styles = StyleSheet.create({
   preview: {
     width: 56,
     height: 56,
     borderRadius: radii.badge,
+    marginVertical: 2,
     backgroundColor: colors.surfaceMuted,
   },
   retry: { marginTop: spacing.xs },

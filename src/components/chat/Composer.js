@@ -105,6 +105,7 @@ const Composer = ({
           style={[
             typography.body,
             styles.input,
+            isTextOnly && styles.textOnlyInput,
             {
               paddingTop: paddingVertical,
               paddingBottom: paddingVertical,
@@ -149,7 +150,13 @@ const styles = StyleSheet.create({
     color: colors.text,
     backgroundColor: colors.surface,
   },
-  preview: { width: 44, height: 44, borderRadius: radii.badge },
+  textOnlyInput: { paddingHorizontal: spacing.sm },
+  preview: {
+    width: 44,
+    height: 44,
+    borderRadius: radii.badge,
+    backgroundColor: colors.surfaceMuted,
+  },
 });
 
 export default Composer;

@@ -26,6 +26,12 @@ export const useMessageReveal = messageId => {
       scrollToMessage();
     }
   }, [isMeasured, footerHeight, measuredMessage]);
+  // Whatever replaces the revealed message, such as emergency advice, is at the end of the list.
+  useEffect(() => {
+    if (!messageId) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [messageId]);
 
   return {
     listRef,

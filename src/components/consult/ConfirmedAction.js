@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Button, ConfirmDialog, showErrorToast } from '../common';
+import { AppText, Button, ConfirmDialog, showErrorToast } from '../common';
 
-/** A button that runs `mutation` after a confirmation. Other props go to `ConfirmDialog`. */
-const ConfirmedAction = ({ label, variant, mutation, ...dialogProps }) => {
+/** A button that runs `mutation` after a destructive confirmation. Other props go to `ConfirmDialog`. */
+const ConfirmedAction = ({ label, mutation, ...dialogProps }) => {
   const isOnline = useIsOnline();
   const [isAsking, setIsAsking] = useState(false);
 
@@ -24,12 +24,18 @@ const ConfirmedAction = ({ label, variant, mutation, ...dialogProps }) => {
     <>
       <Button
         label={label}
-        variant={variant}
+        variant="dangerText"
         disabled={!isOnline}
         onPress={() => setIsAsking(true)}
       />
+      {!isOnline && (
+        <AppText variant="caption" align="center">
+          That needs a connection.
+        </AppText>
+      )}
       <ConfirmDialog
         visible={isAsking}
+        destructive
         loading={mutation.isPending}
         error={mutation.error}
         onConfirm={handleConfirm}

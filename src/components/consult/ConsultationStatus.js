@@ -54,9 +54,9 @@ const WaitingStatus = ({ consultation }) => {
       <NotificationPrompt message="Turn them on to know as soon as the doctor replies." />
       <ConfirmedAction
         label="Cancel and get a refund"
-        variant="dangerText"
+
         mutation={useCancelConsultation(id)}
-        destructive
+
         title="Cancel this consultation?"
         message={`${doctor.name} will not reply. You get ${paidText} back.`}
         confirmLabel="Cancel and refund"

@@ -28,7 +28,10 @@ const DoctorCard = ({ doctor, ...rowProps }) => {
         title={doctor.name}
         subtitle={doctor.title}
         value={isCompact ? undefined : fee}
-        showChevron={isCompact && Boolean(rowProps.onPress)}
+        showChevron={
+          isCompact && Boolean(rowProps.onPress) && !rowProps.disabled
+        }
+        style={rowProps.disabled && styles.disabled}
         {...rowProps}
       >
         {doctor.isAvailable && (
@@ -48,6 +51,9 @@ const DoctorCard = ({ doctor, ...rowProps }) => {
   );
 };
 
-const styles = StyleSheet.create({ detail: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.7 },
+  detail: { marginTop: spacing.xs },
+});
 
 export default DoctorCard;

@@ -4,9 +4,9 @@ import ConfirmedAction from './ConfirmedAction';
 const EndConsultationButton = ({ consultation: { id, doctor } }) => (
   <ConfirmedAction
     label="End consultation"
-    variant="dangerText"
+
     mutation={useCloseConsultation(id)}
-    destructive
+
     title="End this consultation?"
     message={`You can still read it, but ${doctor.name} can no longer reply or write a prescription. The fee is not refunded.`}
     confirmLabel="End it"

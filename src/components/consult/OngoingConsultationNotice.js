@@ -10,7 +10,7 @@ const OngoingConsultationNotice = ({ doctor }) => {
   );
   return consultation ? (
     <Notice
-      title="You have an open consultation"
+      title="Your chat is still open"
       message={`You can write to ${doctor.name} there, without paying again.`}
     >
       <Button

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecords } from '../../hooks/useRecords';
@@ -80,13 +80,11 @@ const useDeletedRecordRemoval = (recordIds, onChange) => {
 const RecordAttachments = ({ recordIds, onChange }) => {
   const [isOpen, setIsOpen] = useState(false);
   const navigation = useNavigation();
+  // The sheet returns after a record is added, so that the record can be attached.
+  const isFocused = useIsFocused();
   useDeletedRecordRemoval(recordIds, onChange);
 
   const handleClose = () => setIsOpen(false);
-  const handleAddRecord = () => {
-    handleClose();
-    navigation.navigate('AddRecord');
-  };
 
   return (
     <>
@@ -101,7 +99,7 @@ const RecordAttachments = ({ recordIds, onChange }) => {
         onPress={() => setIsOpen(true)}
       />
       <Sheet
-        visible={isOpen}
+        visible={isOpen && isFocused}
         title="Attach records"
         scroll={false}
         onClose={handleClose}
@@ -109,7 +107,7 @@ const RecordAttachments = ({ recordIds, onChange }) => {
         <RecordChoices
           recordIds={recordIds}
           onChange={onChange}
-          onAddRecord={handleAddRecord}
+          onAddRecord={() => navigation.navigate('AddRecord')}
           onDone={handleClose}
         />
       </Sheet>

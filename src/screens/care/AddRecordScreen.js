@@ -29,16 +29,14 @@ const AddRecordScreen = ({ navigation }) => {
     showToast('Your last record was saved.');
   };
 
-  /** Rejects unless the record is saved or the result is unknown. */
   const sendRequest = async request => {
     updateDraft({ request });
     try {
       await createRecord.mutateAsync(request);
     } catch (error) {
-      if (error.isRetryable) {
-        return;
+      if (!error.isRetryable) {
+        updateDraft({ request: undefined });
       }
-      updateDraft({ request: undefined });
       throw error;
     }
     finishSaving();

@@ -26,11 +26,12 @@ const ChatSection = ({ thread, alertId, prefillText, onClearParams }) => {
   useMarkChatRead(query.data?.[0]?.id);
   useReplyAnnouncement(threadPath, describeManagerReply);
 
-  const { isCompact, isShort } = useDisplay();
+  const { isCompact, isShort, isTextOnly } = useDisplay();
   const isEmpty = messages.length === 0;
   const showsSuggestions =
     Boolean(query.data) &&
     !alertId &&
+    !isTextOnly &&
     (isEmpty || !isShort) &&
     allowsSuggestions(messages[0]);
 

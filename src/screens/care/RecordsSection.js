@@ -48,7 +48,7 @@ const RecordsSection = () => {
       icon="file-document-multiple-outline"
       title="No records yet"
       message="Photograph a lab result or a letter, and we will sum it up in plain words."
-      actionLabel="Add a record"
+      actionLabel="Add the first one"
       actionIcon="camera-outline"
       onAction={() => openRoute('AddRecord')}
     />
@@ -62,7 +62,6 @@ const RecordsSection = () => {
           <>
             {isShort && (
               <Button
-                compact
                 icon="plus"
                 label="Add a record"
                 onPress={() => openRoute('AddRecord')}

@@ -35,13 +35,21 @@ const UnconfirmedRecord = ({
       title={title}
       offlineMessage="You can try again when you’re back online."
       footer={
-        <Button
-          icon="refresh"
-          label="Try again"
-          loading={isSending}
-          disabled={!isOnline}
-          onPress={onRetry}
-        />
+        <>
+          <Button
+            icon="refresh"
+            label="Try again"
+            loading={isSending}
+            disabled={!isOnline}
+            onPress={onRetry}
+          />
+          <Button
+            variant="dangerText"
+            label="Discard it"
+            disabled={isSending}
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
       }
     >
       <Notice
@@ -53,18 +61,12 @@ const UnconfirmedRecord = ({
       <RowGroup>
         <RecordRow record={{ ...request, images: request.imageIds }} />
       </RowGroup>
-      <Button
-        variant="dangerText"
-        label="Start again"
-        disabled={isSending}
-        onPress={() => setIsConfirming(true)}
-      />
       <ConfirmDialog
         visible={isConfirming}
         destructive
-        title="Start again?"
-        message="We will stop trying to save this record, and give you an empty form."
-        confirmLabel="Empty the form"
+        title="Discard this record?"
+        message="We will stop trying to save it, and empty the form."
+        confirmLabel="Discard"
         cancelLabel="Keep it"
         onConfirm={onDiscard}
         onCancel={() => setIsConfirming(false)}

@@ -128,12 +128,12 @@ describe('adding a record', () => {
     });
 
     test('a refusal of the repeat restores the filled form', async () => {
-      const { api, user } = await saveWithoutResponse();
+      const { api } = await saveWithoutResponse();
       api.post('/records', () =>
         abort(422, 'image_missing', 'Please add it again.'),
       );
 
-      await user.press(getButton('Try again'));
+      fireEvent.press(getButton('Try again'));
 
       expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
       expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue(

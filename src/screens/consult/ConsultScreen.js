@@ -11,7 +11,7 @@ import {
 import AreaPicker from '../../components/consult/AreaPicker';
 import CurrentConsultationCard from '../../components/consult/CurrentConsultationCard';
 import DoctorCard from '../../components/consult/DoctorCard';
-import { suggestArea } from '../../content/consultations';
+import { GENERAL_AREA, suggestArea } from '../../content/consultations';
 import { useCurrentConsultations } from '../../hooks/useConsultations';
 import { useDoctors } from '../../hooks/useDoctors';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -32,6 +32,8 @@ const ConsultScreen = ({ navigation }) => {
         icon="doctor"
         title="No doctors here yet"
         message="Please choose another subject above."
+        actionLabel={area !== GENERAL_AREA && 'See general doctors'}
+        onAction={() => setArea(GENERAL_AREA)}
       />
     ) : (
       doctors.map(doctor => (
@@ -73,7 +75,7 @@ const ConsultScreen = ({ navigation }) => {
       ))}
       <SectionTitle>What is it about?</SectionTitle>
       <AreaPicker value={area} onChange={setArea} />
-      <SectionTitle>{area.label} doctors</SectionTitle>
+      <SectionTitle>{area.listTitle}</SectionTitle>
       <QueryState
         query={doctorsQuery}
         skeleton={<SkeletonRows count={2} />}

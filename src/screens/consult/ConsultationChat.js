@@ -40,12 +40,14 @@ const insertPrescriptions = (messages, prescriptions) => [
 
 /** Below the newest message, nothing may hide it while the consultation is open. */
 const ThreadFooter = ({ consultation, thread }) => {
-  const { doctor, emergencyAdvice } = consultation;
+  const { doctor, emergencyAdvice, prescriptions } = consultation;
+  const { isShort } = useDisplay();
+  const hidesLastMessage = isShort || prescriptions.length > 0;
   if (thread.isClosed) {
     return (
       <>
         <ConsultationStatus consultation={consultation} />
-        {thread.messages[0]?.status === 'failed' && (
+        {hidesLastMessage && thread.messages[0]?.status === 'failed' && (
           <Notice
             tone="danger"
             message="The doctor did not get your last message. It is kept above."
@@ -143,7 +145,7 @@ const ConsultationChat = ({ consultation }) => {
 };
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, marginBottom: spacing.sm },
   prescription: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
 

@@ -51,9 +51,9 @@ const UnpaidConsultation = ({ consultation, paymentState }) => {
       <PaymentSummary payment={payment} priceLabel="Consultation" />
       <ConfirmedAction
         label="Cancel this request"
-        variant="dangerText"
+
         mutation={cancellation}
-        destructive
+
         title="Cancel this request?"
         message={`${doctor.name} will not receive it, and it will cost you nothing.`}
         confirmLabel="Cancel request"
