@@ -16,6 +16,7 @@ import {
   Skeleton,
 } from '../../components/common';
 import { ALERT_KINDS, getSpokenAlert } from '../../content/alerts';
+import { SAFETY_STEPS } from '../../content/measurementSafety';
 import { useAlert, useMarkAlertSeen } from '../../hooks/useAlerts';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDisplay } from '../../theme';
@@ -50,8 +51,9 @@ const usePatientButtons = (alertId, alert) => {
   if (isShort) {
     return { leading: emergencyCall, inline: askManager, footer: acknowledge };
   }
-  // Large text, a small phone or the offline banner would push an inline call button off the screen.
-  const isCallInFooter = isLarge || isSmallPhone || !isOnline;
+  // Each of these would push an inline call button off the screen.
+  const hasSafetySteps = alert?.kind in SAFETY_STEPS;
+  const isCallInFooter = isLarge || isSmallPhone || !isOnline || hasSafetySteps;
   return {
     inline: isCallInFooter ? askManager : emergencyCall,
     footer: (
