@@ -1,5 +1,6 @@
 import { useController, useFormState } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, spacing, useDisplay } from '../../theme';
 import { AppText } from '../common';
 import { FieldFrame } from '../forms';
@@ -18,6 +19,8 @@ const NumberField = ({
   const { typography, minTapTarget, isNarrow, isVeryNarrow, isTextOnly } =
     useDisplay();
   const { field, fieldState } = useController({ control, name, rules });
+  // The keypad changes the value and the active field without moving the screen reader's focus.
+  useAnnouncement(isActive && `${label} ${field.value}`.trim());
   const visibleLabel = isNarrow ? shortLabel : label;
   const { fontSize } = typography[isVeryNarrow ? 'title' : 'metric'];
   return (

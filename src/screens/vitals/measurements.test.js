@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildMeasurement } from '../../../test/fakes/api/reports';
 import { renderScreen } from '../../../test/renderScreen';
 import { applyKey } from '../../components/measurements/measurementForm';
@@ -23,6 +24,20 @@ test('the keypad moves on to the bottom number by itself', async () => {
   expect(listPostedBodies(api)).toMatchObject([
     { systolic: 132, diastolic: 84 },
   ]);
+});
+
+test('the keypad announces the number so far, and the move to the next one', async () => {
+  const { user } = await renderScreen(MeasurementFormScreen);
+
+  await pressButtons(user, ...'1328');
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(
+    expect.arrayContaining([
+      'Top number 13',
+      'Bottom number',
+      'Bottom number 8',
+    ]),
+  );
 });
 
 test('glucose takes a decimal comma, in the unit used last time', async () => {
