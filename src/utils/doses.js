@@ -63,9 +63,9 @@ export const isScheduledOn = ({ weekdays, recurrence }, date) => {
   return dayCount >= 0 && dayCount % recurrence.intervalDays === 0;
 };
 
-/** Returns the first day of `recurrence` from `today` on. */
-export const findNextDate = ({ intervalDays, startDate }, today) => {
-  const dayCount = toWallClock(today).diff(toWallClock(startDate), 'day');
+/** Returns the first day of `recurrence` from `firstDate` on. */
+export const findNextDate = ({ intervalDays, startDate }, firstDate) => {
+  const dayCount = toWallClock(firstDate).diff(toWallClock(startDate), 'day');
   return addDays(
     startDate,
     Math.max(Math.ceil(dayCount / intervalDays), 0) * intervalDays,
@@ -114,6 +114,17 @@ export const listDoses = ({ medications, records }, date, today) =>
       );
     })
     .sort((first, second) => first.time.localeCompare(second.time));
+
+/** Returns the first date from `today` with an unanswered dose of a `medication` that has a recurrence. */
+export const findNextDoseDate = (medication, records, today) => {
+  const hasOpenDose = listDoses(
+    { medications: [medication], records },
+    today,
+    today,
+  ).some(({ status }) => status === 'open');
+  const { recurrence } = getCurrentSchedule(medication);
+  return hasOpenDose ? today : findNextDate(recurrence, addDays(today, 1));
+};
 
 /** Returns the wall-clock minutes from `now` to `dose`, negative once it is due. */
 export const getMinutesUntil = (dose, now) =>

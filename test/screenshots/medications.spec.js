@@ -100,7 +100,19 @@ test('Adding from an order', async ({ app, page, server }) => {
 
   await page.getByRole('radio', { name: 'Every few days' }).click();
   await page.getByLabel('Every how many days?').fill('2');
+  await page.getByRole('button', { name: /^When is your next dose/ }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Morning');
+  await page.getByLabel('Amount at 8:00 am').fill('1');
   await app.captureScene('medicine-form-every-few-days');
+
+  await pressButton(page, 'Add to my medicines');
+  await page
+    .getByRole('button', { name: /Every other day at 8:00 am/ })
+    .click();
+  await waitForText(page, 'Pause reminders');
+  await expect(page.getByText('Added to your medicines')).toBeHidden();
+  await app.captureScene('medicine-detail-every-other-day');
 });
 
 test('Counting a medicine that is on its way', async ({

@@ -25,14 +25,14 @@ import { useNow } from '../../hooks/useNow';
 import { formatDay, toLocalDate } from '../../utils/dates';
 import {
   findCurrentMedication,
-  findNextDate,
+  findNextDoseDate,
   getCurrentSchedule,
 } from '../../utils/doses';
 import MedicationQueryState from './MedicationQueryState';
 
 const TITLE = 'Medicine';
 
-const ScheduleRows = ({ medication, now }) => {
+const ScheduleRows = ({ medication, records, now }) => {
   const schedule = getCurrentSchedule(medication);
   const { doseTimes, recurrence } = schedule;
   return (
@@ -57,9 +57,9 @@ const ScheduleRows = ({ medication, now }) => {
       {recurrence && schedule.isActive && (
         <ListRow
           icon="calendar-refresh-outline"
-          title="Day to take it"
+          title="Next dose"
           subtitle={formatDay(
-            findNextDate(recurrence, toLocalDate(now)),
+            findNextDoseDate(medication, records, toLocalDate(now)),
             undefined,
             now,
           )}
@@ -122,7 +122,11 @@ const MedicationDetailScreen = ({ navigation, route }) => {
       >
         Reminders
       </SectionTitle>
-      <ScheduleRows medication={medication} now={now} />
+      <ScheduleRows
+        medication={medication}
+        records={query.data.records}
+        now={now}
+      />
       <SectionTitle>Supply</SectionTitle>
       <SupplyCard medication={medication} now={now} />
       <StateActions medication={medication} onStopped={handleStopped} />

@@ -131,7 +131,9 @@ const MedicationsScreen = ({ navigation, route }) => {
         query.data?.medications.length > 0 &&
         describeMedications({ ...query.data, doses, lowMedications }, now)
       }
-      offlineMessage="Reminders still work, and the doses you mark are saved."
+      offlineMessage={
+        query.data && 'Reminders still work, and the doses you mark are saved.'
+      }
       onRefresh={query.refetch}
     >
       {orderId && <OrderDrafts orderId={orderId} />}

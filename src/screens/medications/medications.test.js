@@ -6,6 +6,7 @@ import {
 import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { parseAmount } from '../../components/medications/medicationForm';
+import { listDoses } from '../../utils/doses';
 import MedicationDetailScreen from './MedicationDetailScreen';
 import MedicationFormScreen from './MedicationFormScreen';
 import MedicationsScreen from './MedicationsScreen';
@@ -313,6 +314,28 @@ test('editing an every-few-days plan keeps its days', async () => {
     intervalDays: 3,
     startDate: '2027-03-02',
   });
+});
+
+test('the next dose of an every-other-day plan is never one that was taken', async () => {
+  const recurrence = { intervalDays: 2, startDate: '2027-03-01' };
+  const medication = buildMedication({
+    schedules: [buildSchedule(['08:00'], { recurrence })],
+  });
+  const [dose] = listDoses(
+    { medications: [medication], records: [] },
+    '2027-03-01',
+    '2027-03-01',
+  );
+
+  await renderScreen(MedicationDetailScreen, {
+    params: { medicationId: MEDICATION_ID },
+    setUp: ({ api, services }) => {
+      api.state.medications = [medication];
+      return services.doseLog.recordDose(dose, 'taken');
+    },
+  });
+
+  expect(await screen.findByText('Wednesday')).toBeOnTheScreen();
 });
 
 test('a count during shipping is saved with the answer about the delivery', async () => {
