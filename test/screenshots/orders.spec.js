@@ -162,7 +162,7 @@ test('orders', async ({ page, app, server }) => {
   await app.captureScene('order-delivered');
 
   await app.setOffline(true);
-  await expect(page.getByText('may have moved on')).toBeVisible();
+  await expect(page.getByText('the last news')).toBeVisible();
   await app.captureScene('order-offline');
 });
 

@@ -40,7 +40,8 @@ const AddressPicker = ({ addresses, address, onSelect, disabled }) => {
           title={address.recipient}
           subtitle={formatAddress(address)}
           accessibilityHint="Changes the delivery address"
-          onPress={disabled ? undefined : () => setIsOpen(true)}
+          disabled={disabled}
+          onPress={() => setIsOpen(true)}
         />
       </RowGroup>
       <Sheet

@@ -1,5 +1,6 @@
 import { ORDER_STATES } from '../../content/pharmacy';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
+import { useDisplay } from '../../theme';
 import { formatCount, formatList } from '../../utils/text';
 import { AppText, ListRow } from '../common';
 
@@ -17,6 +18,7 @@ const summarizeItems = items => {
 
 const OrderRow = ({ order, detail, total }) => {
   const openRoute = useOpenRoute();
+  const { isCompact } = useDisplay();
   const { label, icon, tone } = ORDER_STATES[order.state];
   return (
     <ListRow
@@ -24,10 +26,11 @@ const OrderRow = ({ order, detail, total }) => {
       tone={tone}
       title={label}
       subtitle={summarizeItems(order.items)}
-      value={total}
+      value={!isCompact && total}
       onPress={() => openRoute('OrderStatus', { orderId: order.id })}
     >
       {detail ? <AppText variant="caption">{detail}</AppText> : null}
+      {isCompact && total ? <AppText variant="label">{total}</AppText> : null}
     </ListRow>
   );
 };

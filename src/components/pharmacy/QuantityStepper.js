@@ -32,7 +32,7 @@ const QuantityStepper = ({ drug, qty }) => {
         variant="label"
         align="center"
         aria-live="polite"
-        style={styles.count}
+        style={[styles.count, !isTextOnly && styles.countWithUnit]}
       >
         {isTextOnly ? qty : formatCount(qty, 'pack')}
       </AppText>
@@ -59,7 +59,8 @@ const styles = StyleSheet.create({
     borderColor: colors.primaryBorder,
     backgroundColor: colors.surface,
   },
-  count: { flexGrow: 1, flexShrink: 1, minWidth: 64 },
+  count: { flexGrow: 1, flexShrink: 1 },
+  countWithUnit: { minWidth: 64 },
 });
 
 export default QuantityStepper;

@@ -87,7 +87,7 @@ const OrderView = ({ query, navigation }) => {
       offlineMessage={
         isUnpaid
           ? 'You can pay when you’re back online.'
-          : 'Your order may have moved on since.'
+          : 'This is the last news we have of your order.'
       }
       readAloudText={`Your order of ${formatList(order.items.map(item => item.displayName))}: ${stateLabel}. ${order.cancellationReason ?? ''}`.trim()}
       footer={renderFooter()}
