@@ -130,7 +130,7 @@ const FollowUpDetailScreen = ({ navigation, route }) => {
       <QueryState
         query={query}
         skeleton={<FollowUpSkeleton />}
-        errorTitle="We couldn’t load this follow-up"
+        errorTitle="We couldn’t load the details"
       >
         {() => (
           <>

@@ -331,6 +331,25 @@ describe('a consultation', () => {
     );
   });
 
+  test('a cancellation refused after the doctor’s reply shows the reason', async () => {
+    const { api, user } = await renderConsultation({
+      state: 'waiting',
+      refundDueAt: PAID_AT,
+    });
+    api.post('/consultations/<consultationId>/cancel', () => {
+      api.state.consultation.state = 'active';
+      abort(409, 'consultation_active', 'The doctor has already replied.');
+    });
+
+    await user.press(await findButton('Cancel and get a refund'));
+    await user.press(await findButton('Cancel and refund'));
+
+    await findButton('End consultation');
+    expect(
+      screen.getByText('The doctor has already replied.'),
+    ).toBeOnTheScreen();
+  });
+
   test('a reply stays unread until the app is in the foreground', async () => {
     focusManager.setFocused(false);
     const { api } = await renderConsultation({
