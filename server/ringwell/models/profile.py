@@ -58,6 +58,11 @@ class Profile(Base):
         return ZoneInfo(self.time_zone)
 
     @property
+    def current_phone(self) -> str | None:
+        """The number that reaches this person, or None once it belongs to a new holder."""
+        return None if self.is_phone_released else self.phone
+
+    @property
     def display_name(self) -> str:
         """The name to show to other people, also before onboarding."""
         return self.name or f"the number ending in {self.phone[-4:]}"

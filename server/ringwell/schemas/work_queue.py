@@ -40,6 +40,12 @@ class PatientQuerySchema(PageQuerySchema):
 class PatientSchema(ProfileSchema):
     """The part of a profile that a health manager reads."""
 
+    phone = fields.String(
+        attribute="current_phone",
+        allow_none=True,
+        metadata={"description": "Null once the number belongs to a new holder"},
+    )
+
     class Meta:
         fields = (
             "id", "phone", "name", "birth_year", "sex", "conditions", "allergies", "time_zone",

@@ -65,5 +65,5 @@ def _needs_sms(alert: Alert, now: datetime) -> bool:
 def _send_alert_sms(alert: Alert) -> None:
     title, body = build_public_text(alert)
     viewer_phones = [viewer.phone for viewer in list_alert_viewers(alert) if not viewer.seen_at]
-    for phone in [alert.patient.phone, *viewer_phones]:
+    for phone in filter(None, [alert.patient.current_phone, *viewer_phones]):
         send_sms(phone, f"{title}. {body}", user_id=alert.user_id)

@@ -93,13 +93,13 @@ def announce_unread_updates(now: datetime) -> None:
             .values(is_unread_announced=True)
             .returning(Consultation)
         )
-        if consultation is not None and not consultation.patient.is_phone_released:
+        if consultation is not None and (phone := consultation.patient.current_phone):
             patient = consultation.patient
             text = (
                 f"Ringwell: {consultation.doctor.name} has written to {patient.display_name}. "
                 "Open the Consult tab in the app to read it."
             )
-            send_sms(patient.phone, text, user_id=patient.id)
+            send_sms(phone, text, user_id=patient.id)
 
     process_rows(db.session.scalars(select(Consultation.id).where(is_due)), announce_update)
 

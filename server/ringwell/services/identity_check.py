@@ -23,7 +23,7 @@ NAME_TITLES = frozenset({"dr", "miss", "mr", "mrs", "ms", "prof"})
 
 
 def is_dormant(profile: Profile) -> bool:
-    return profile.is_onboarded and profile.last_active_at < get_now() - DORMANCY_PERIOD
+    return profile.last_active_at < get_now() - DORMANCY_PERIOD
 
 
 def split_name(name: str) -> list[str]:
@@ -71,11 +71,16 @@ def check_identity(profile: Profile, first_name: str | None, birth_year: int | N
     revoke_sessions(AuthSession.user_id == profile.id)
 
 
+def revoke_sessions_and_grants(profile: Profile) -> None:
+    """Leave the next holder of the number only its pending invites, in the caller's transaction."""
+    revoke_sessions(AuthSession.user_id == profile.id)
+    delete_grants(profile, keeps_received_invites=True)
+
+
 def release_phone(profile: Profile) -> None:
     """Free the number for a new account, in the caller's transaction. The data is kept."""
     profile.is_phone_released = True
-    revoke_sessions(AuthSession.user_id == profile.id)
-    delete_grants(profile, keeps_received_invites=True)
+    revoke_sessions_and_grants(profile)
     db.session.flush()
 
 
@@ -92,4 +97,5 @@ def assign_phone(profile: Profile, phone: str) -> None:
     """Give the released account `profile` the unused number `phone`."""
     profile.phone = phone
     profile.is_phone_released = False
+    profile.identity_failure_count = 0
     db.session.commit()

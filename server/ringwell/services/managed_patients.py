@@ -60,7 +60,7 @@ def list_patients(query: dict[str, Any]) -> Page[Profile]:
     """Return onboarded patients, newest first, without accounts that only follow a relative."""
     statement = select(Profile).where(Profile.name.is_not(None), ~Profile.is_viewer_only)
     if query["phone"] is not None:
-        statement = statement.filter_by(phone=query["phone"])
+        statement = statement.filter_by(phone=query["phone"], is_phone_released=False)
     page = fetch_page(statement, cast(PageQuery, query), (Profile.created_at, Profile.id))
     record_list_read([patient.id for patient in page.items], AuditResource.PROFILE)
     return page

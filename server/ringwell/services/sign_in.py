@@ -6,7 +6,12 @@ from ringwell.clock import get_now
 from ringwell.models.auth import CodePurpose
 from ringwell.models.profile import Profile
 from ringwell.services.codes import verify_code
-from ringwell.services.identity_check import check_identity, is_dormant, release_phone
+from ringwell.services.identity_check import (
+    check_identity,
+    is_dormant,
+    release_phone,
+    revoke_sessions_and_grants,
+)
 from ringwell.services.profiles import create_profile, find_profile
 from ringwell.services.sessions import start_session
 from ringwell.services.share_grants import accept_invites
@@ -35,7 +40,10 @@ def sign_in_patient(
     stored_code = verify_code(phone, code, CodePurpose.SIGN_IN)
     profile = find_profile(phone) or create_profile(phone)
     if is_dormant(profile):
-        if is_new_holder:
+        if not profile.is_onboarded:
+            # There is no name to check, but signing in may have accepted an invite.
+            revoke_sessions_and_grants(profile)
+        elif is_new_holder:
             release_phone(profile)
             profile = create_profile(phone)
         else:

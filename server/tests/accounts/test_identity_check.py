@@ -4,7 +4,7 @@ import pytest
 
 from ringwell.clock import get_now
 from ringwell.models.share_grant import GrantState
-from tests.factories.accounts import ProfileFactory, ShareGrantFactory
+from tests.factories.accounts import ProfileFactory, ShareGrantFactory, StaffMemberFactory
 from tests.support.clients import create_client
 from tests.support.jobs import run_concurrently
 
@@ -162,6 +162,43 @@ def test_new_holder_accepts_a_pending_invite(dormant_patient, request_code):
     response = verify_code(request_code(), isNewHolder=True)
 
     assert str(grant.viewer_id) == response.json["profile"]["id"]
+
+
+def test_inactive_account_without_a_name_stops_following_relatives(app, request_code):
+    ShareGrantFactory(viewer=create_inactive_profile(name=None))
+
+    response = verify_code(request_code())
+
+    assert fetch_with_session(response, "/shared-patients").json["items"] == []
+
+
+def test_staff_do_not_see_a_released_number(dormant_patient, request_code):
+    verify_code(request_code(), isNewHolder=True)
+
+    response = create_client(StaffMemberFactory()).get(f"/staff/patients/{dormant_patient.id}")
+
+    assert response.json["phone"] is None
+
+
+def test_staff_search_by_phone_finds_only_the_current_holder(app):
+    ProfileFactory(phone=PHONE, is_phone_released=True)
+    holder = ProfileFactory(phone=PHONE)
+    manager_client = create_client(StaffMemberFactory())
+
+    page = manager_client.get("/staff/patients", query_string={"phone": PHONE}).json
+
+    assert [patient["id"] for patient in page["items"]] == [str(holder.id)]
+
+
+def test_restored_account_is_not_blocked_by_the_new_holders_wrong_answers(app, request_code):
+    other_phone = "+12025550171"
+    patient = create_inactive_profile(identity_failure_count=5, last_identity_failure_at=get_now())
+    verify_code(request_code(), isNewHolder=True)
+
+    run_command(app, "restore", str(patient.id), other_phone)
+
+    response = verify_code(request_code(other_phone), phone=other_phone, **CORRECT_ANSWERS)
+    assert response.status_code == 200
 
 
 def test_operator_restores_a_released_account_to_another_number(app, dormant_patient, request_code):

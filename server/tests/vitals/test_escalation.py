@@ -36,6 +36,14 @@ def test_the_sms_goes_once_after_ten_minutes(patient, grant, escalate_alerts):
 
 
 @pytest.mark.usefixtures("low_oxygen_alert")
+def test_no_sms_goes_to_a_released_number(patient, escalate_alerts):
+    patient.is_phone_released = True
+    db.session.commit()
+
+    assert escalate_alerts() == []
+
+
+@pytest.mark.usefixtures("low_oxygen_alert")
 def test_concurrent_jobs_send_one_sms(patient, escalate_alerts):
     run_concurrently([partial(run_job, "escalate_alerts", DUE_AT)] * 3)
 
