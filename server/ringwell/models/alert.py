@@ -119,6 +119,10 @@ class AlertCorrection(Base):
     value: Mapped[float | None]
     secondary_value: Mapped[float | None]
 
+    @property
+    def is_deletion(self) -> bool:
+        return self.value is None
+
 
 class AlertRecipient(Base):
     """An account that received the alert's last notification, or has opened the alert since."""

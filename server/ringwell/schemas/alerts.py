@@ -62,6 +62,10 @@ class AlertCorrectionSchema(ResponseSchema):
     secondary_value = fields.Float(allow_none=True)
 
 
+class ExportedAlertCorrectionSchema(AlertCorrectionSchema):
+    alert_id = fields.UUID()
+
+
 class AlertLatestReadingSchema(ResponseSchema):
     at = fields.DateTime()
     is_in_range = fields.Boolean()

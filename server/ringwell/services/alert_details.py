@@ -147,7 +147,7 @@ def _list_corrections(alert: Alert, *, includes_vitals: bool) -> list[dict[str, 
     return [
         {
             "corrected_at": correction.corrected_at,
-            "is_deletion": correction.value is None,
+            "is_deletion": correction.is_deletion,
             "previous_value": correction.previous_value,
             "previous_secondary_value": correction.previous_secondary_value,
             "value": correction.value if includes_vitals else None,

@@ -1,16 +1,16 @@
-"""Keeps a blood pressure or glucose alert in step with its readings. Nothing here commits."""
+"""Updates a blood pressure or glucose alert when its readings change. Nothing here commits."""
 
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from ringwell.clock import get_now
 from ringwell.extensions import db
-from ringwell.models.alert import Alert, AlertCorrection, AlertEpisode
+from ringwell.models.alert import Alert, AlertCorrection, AlertEpisode, AlertState
 from ringwell.models.measurement import GlucoseUnit, Measurement
 from ringwell.services.alert_episodes import copy_episode, raise_alert, should_reopen
 from ringwell.services.alert_notifications import emit_alert_event
 from ringwell.services.alerts import lock_alerts, withdraw_alert
-from ringwell.services.measurement_checks import get_alert_kind
+from ringwell.services.measurement_checks import DIASTOLIC_ALERT_LIMIT, get_alert_kind
 
 
 def record_saved_measurement(measurement: Measurement) -> None:
@@ -70,13 +70,22 @@ def _copy_measurement(episode: AlertEpisode, measurement: Measurement) -> None:
 
 def _correct_episode(episode: AlertEpisode, measurement: Measurement) -> None:
     alert = episode.alert
+    previous_diastolic = episode.secondary_value
     _copy_measurement(episode, measurement)
-    if should_reopen(episode):
+    if should_reopen(episode) or _should_reopen_for_diastolic(episode, previous_diastolic):
         # This reopens `alert`, or moves the episode to another alert that is open.
         raise_alert(alert.user_id, alert.kind, episode, get_now())
         if episode.alert is alert:
             return
     _refresh_alert(alert)
+
+
+def _should_reopen_for_diastolic(episode: AlertEpisode, previous_diastolic: float | None) -> bool:
+    """Return whether the diastolic pressure rose, and is at its limit or above."""
+    diastolic = episode.secondary_value
+    if episode.alert.state == AlertState.OPEN or diastolic is None or previous_diastolic is None:
+        return False
+    return diastolic > previous_diastolic and diastolic >= DIASTOLIC_ALERT_LIMIT
 
 
 def _remove_episode(episode: AlertEpisode) -> None:

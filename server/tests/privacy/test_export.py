@@ -10,6 +10,7 @@ from ringwell.clock import get_now
 from ringwell.services.export_archive import escape_formula
 from tests.factories.accounts import ProfileFactory, ShareGrantFactory
 from tests.factories.vitals import DeviceFactory, ReadingFactory
+from tests.reports.support import post_blood_pressure
 from tests.support.clients import create_client
 from tests.support.sample_patient import create_complete_patient
 
@@ -39,6 +40,19 @@ def test_export_holds_only_her_own_readings(client, patient):
     rows = read_csv(download_export(client), "readings.csv")
 
     assert [float(row["value"]) for row in rows] == [71]
+
+
+def test_export_holds_only_her_own_alert_corrections(client):
+    for owner_client in (client, create_client(ProfileFactory())):
+        measurement = post_blood_pressure(owner_client, 231, 85).json
+        post_blood_pressure(owner_client, 131, 85, id=measurement["id"])
+
+    archive = download_export(client)
+
+    [alert] = json.loads(archive.read("alerts.json"))
+    [correction] = json.loads(archive.read("alert-corrections.json"))
+    assert correction["alertId"] == alert["id"]
+    assert (correction["previousValue"], correction["value"]) == (231, 131)
 
 
 def test_viewers_name_cannot_become_a_formula(client, patient):

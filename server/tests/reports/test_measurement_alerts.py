@@ -118,6 +118,17 @@ def test_only_a_worse_correction_reopens_an_acknowledged_alert(
     assert (alert["state"], alert["value"]) == (expected_state, systolic)
 
 
+@pytest.mark.parametrize(("diastolic", "expected_state"), [(119, "handled"), (120, "open")])
+def test_a_diastolic_pressure_corrected_to_its_limit_reopens_the_alert(
+    client, manager_client, mistyped, diastolic, expected_state
+):
+    manager_client.post(f"/staff/alerts/{get_only_alert(client)['id']}/handle")
+
+    post_blood_pressure(client, 200, diastolic, id=mistyped["id"])
+
+    assert get_only_alert(client)["state"] == expected_state
+
+
 def test_a_worse_correction_joins_another_open_alert(client, mistyped, time_machine):
     client.post(f"/alerts/{get_only_alert(client)['id']}/acknowledge")
     time_machine.shift(MINUTE)

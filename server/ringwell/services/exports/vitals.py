@@ -1,12 +1,12 @@
 from sqlalchemy import select
 
 from ringwell.extensions import db
-from ringwell.models.alert import Alert
+from ringwell.models.alert import Alert, AlertCorrection
 from ringwell.models.device import Device
 from ringwell.models.profile import Profile
 from ringwell.models.reading import READING_UNITS, Reading
 from ringwell.schemas.alert_limits import AlertLimitsSchema
-from ringwell.schemas.alerts import AlertSchema
+from ringwell.schemas.alerts import AlertSchema, ExportedAlertCorrectionSchema
 from ringwell.schemas.devices import DeviceSchema
 from ringwell.services.alert_limits import get_alert_limits
 from ringwell.services.export_archive import ExportArchive
@@ -21,6 +21,15 @@ def write_export(archive: ExportArchive, profile: Profile) -> None:
 
     alerts = db.session.scalars(select(Alert).filter_by(user_id=profile.id).order_by(Alert.at))
     archive.add_json("alerts.json", AlertSchema(many=True).dump(alerts))
+    corrections = db.session.scalars(
+        select(AlertCorrection)
+        .join(Alert)
+        .where(Alert.user_id == profile.id)
+        .order_by(AlertCorrection.corrected_at)
+    )
+    archive.add_json(
+        "alert-corrections.json", ExportedAlertCorrectionSchema(many=True).dump(corrections)
+    )
     archive.add_json("alert-limits.json", AlertLimitsSchema().dump(get_alert_limits(profile.id)))
 
     readings = db.session.execute(
