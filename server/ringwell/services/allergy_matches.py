@@ -15,20 +15,23 @@ _DRUG_CLASSES = [
     re.compile(pattern)
     for pattern in (
         r"pcn|\w+cill?ins?",
-        r"sul(?:f|ph)(?:a(?!te)\w*|onamides?)",
+        r"sul(?:f|ph)(?:a(?!te)\w*|onamides?|[eu]r)",
         r"ce(?:f|ph)\w+",
-        r"ace|\w+pril",
+        r"ace|\w{2,}pril",
         r"(?!nystatin)\w*statins?",
-        r"nsaids?|aspirin|celecoxib|etodolac|indomethacin|ketorolac|nabumetone|naproxen|sulindac"
-        r"|\w*inflammator(?:y|ies)|\w+(?:fenac|oxicam|profen)",
+        r"nsaids?|aspirin|celecoxib|diflunisal|etodolac|indomethacin|ketorolac|nabumetone|naproxen"
+        r"|oxaprozin|salsalate|sulindac|tolmetin|\w*inflammator(?:y|ies)|\w*salicylates?"
+        r"|\w+(?:fenac|fenamate|fenamic|oxicam|profen)",
     )
 ]
 # First words that identify no substance, as in "vitamin d" and "sodium fluoride".
 _GENERIC_WORDS = frozenset(("sodium", "vitamin"))
 # Words that name no medicine. Several also start a brand, as in "Milk of Magnesia".
 _IGNORED_WORDS = frozenset(
-    ("allergic", "allergies", "allergy", "anti", "milk", "no", "rash", "severe", "to")
+    ("allergic", "allergies", "allergy", "anti", "milk", "no", "rash", "severe")
 )
+# What can precede a name, as in "Latex, Advil and Aleve" and "a bad reaction to Advil".
+_NAME_SEPARATOR = re.compile(r"[,;:/&+(]|\b(?:and|or|to|from|with)\b", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -51,22 +54,33 @@ def find_allergy_matches(drugs: Sequence[Drug], allergies: Sequence[str]) -> lis
 
 
 def _list_allergen_words(allergy: str) -> list[str]:
-    """Return the words of `allergy`, and the ingredients of the brand that it starts with."""
-    words = [word for word in extract_words(allergy) if word not in _IGNORED_WORDS]
-    brand_ingredients = find_brand_ingredients(words) if words else []
-    return words + extract_words(" ".join(brand_ingredients))
+    """Return the words of `allergy`, and the ingredients of each brand that it lists."""
+    allergen_words = []
+    for name in _NAME_SEPARATOR.split(allergy):
+        words = [word for word in extract_words(name) if word not in _IGNORED_WORDS]
+        allergen_words += words
+        if words:
+            allergen_words += extract_words(" ".join(find_brand_ingredients(words)))
+    return allergen_words
 
 
 def _names_ingredient(allergen_words: list[str], ingredient: str) -> bool:
     ingredient_words = extract_words(ingredient)
     if _GENERIC_WORDS.intersection(ingredient_words[:1]):
         return set(ingredient_words) <= set(allergen_words)
-    return any(_is_related(word, name) for word in allergen_words for name in ingredient_words[:1])
-
-
-def _is_related(allergen_word: str, name: str) -> bool:
-    """Return whether `allergen_word` is `name`, a misspelling of it, or in its drug class."""
-    max_distance = 0 if len(name) < 6 else 1 if len(name) < 9 else 2
-    return OSA.distance(allergen_word, name) <= max_distance or any(
-        pattern.fullmatch(allergen_word) and pattern.fullmatch(name) for pattern in _DRUG_CLASSES
+    if _find_drug_classes(allergen_words) & _find_drug_classes(ingredient_words):
+        return True
+    # Only the first word identifies the substance: "folic acid" is not "valproic acid".
+    return any(
+        _is_same_name(word, name) for word in allergen_words for name in ingredient_words[:1]
     )
+
+
+def _find_drug_classes(words: list[str]) -> set[re.Pattern[str]]:
+    return {pattern for pattern in _DRUG_CLASSES if any(map(pattern.fullmatch, words))}
+
+
+def _is_same_name(allergen_word: str, name: str) -> bool:
+    """Return whether `allergen_word` is `name` or a misspelling of it."""
+    max_distance = 0 if len(name) < 6 else 1 if len(name) < 9 else 2
+    return OSA.distance(allergen_word, name) <= max_distance

@@ -31,7 +31,13 @@ def test_matching_allergy_warns_without_blocking(shopper):
         ("Penicillin", "amoxicillin / clavulanate potassium", "amoxicillin"),
         ("pennicilin", "amoxicillin", "amoxicillin"),
         ("Sulfa drugs", "sulfamethoxazole / trimethoprim", "sulfamethoxazole"),
+        ("Sulfa drugs", "silver sulfadiazine", "silver sulfadiazine"),
+        ("Sulphur drugs", "sulfamethoxazole", "sulfamethoxazole"),
         ("Ibuprofen", "naproxen sodium", "naproxen"),
+        ("NSAIDs", "mefenamic acid", "mefenamic acid"),
+        ("NSAIDs", "oxaprozin", "oxaprozin"),
+        ("Aspirin", "salsalate", "salsalate"),
+        ("Aspirin", "bismuth subsalicylate", "bismuth subsalicylate"),
         ("Anti-inflammatories", "ibuprofen", "ibuprofen"),
         ("ACE inhibitors", "lisinopril", "lisinopril"),
         ("statins", "atorvastatin calcium", "atorvastatin"),
@@ -46,6 +52,7 @@ def test_allergy_matches_an_ingredient(app, allergy, generic_name, expected_ingr
     [
         ("Sulfa drugs", "ferrous sulfate"),
         ("statins", "nystatin"),
+        ("Latex, since April", "lisinopril"),
         ("Folic acid", "valproic acid"),
         ("Vitamin B12", "vitamin D3"),
         ("Hydralazine", "hydroxyzine"),
@@ -56,10 +63,14 @@ def test_similar_name_does_not_match(app, allergy, generic_name):
     assert list_matched_ingredients(allergy, generic_name) == []
 
 
-def test_brand_matches_its_generic(app):
+@pytest.mark.parametrize(
+    "allergy",
+    ["Tylenol allergy", "Latex, Tylenol", "Advil and Tylenol", "I had a bad reaction to Tylenol"],
+)
+def test_brand_matches_its_generic(app, allergy):
     OtcDrugFactory(name="Tylenol", brand_name="Tylenol PM", generic_name="acetaminophen")
 
-    assert list_matched_ingredients("Tylenol allergy", "acetaminophen") == ["acetaminophen"]
+    assert list_matched_ingredients(allergy, "acetaminophen") == ["acetaminophen"]
 
 
 def test_food_does_not_match_a_brand_with_its_name(app):
