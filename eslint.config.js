@@ -153,6 +153,11 @@ module.exports = [
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
           message: 'Colour literals belong in src/theme.',
         },
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='AppText']) > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native renders a string only inside AppText.',
+        },
       ],
     },
   },

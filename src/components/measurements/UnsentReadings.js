@@ -16,7 +16,7 @@ const UnsentReadings = ({ kind, timeZone }) => {
   }
   return (
     <>
-      <SectionTitle>Only on this phone</SectionTitle>{' '}
+      <SectionTitle>Only on this phone</SectionTitle>
       <RowGroup>
         {measurements.reverse().map(measurement => (
           <MeasurementRow

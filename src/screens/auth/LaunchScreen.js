@@ -23,7 +23,7 @@ const LaunchScreen = ({ query }) => (
           {() => null}
         </QueryState>
       )}
-    </ScrollView>{' '}
+    </ScrollView>
   </SafeAreaView>
 );
 
