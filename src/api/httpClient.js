@@ -24,6 +24,7 @@ const toApiError = ({ response, code }) => {
     code: response.data?.code ?? 'unexpected_response',
     message: response.data?.message ?? GENERIC_ERROR_MESSAGE,
     details: response.data?.details,
+    serverTime: Date.parse(response.headers?.date),
   });
 };
 

@@ -7,8 +7,21 @@ import {
   selectMeasurementChanges,
 } from '../store/measurementChangesSlice';
 import { getErrorMessage } from '../utils/errors';
+import { MINUTE_MS } from '../utils/timeUnits';
 import { cacheMeasurementChange } from './measurementCache';
 import { createSendQueue } from './sendQueue';
+
+/**
+ * Returns `measuredAt` moved from the phone's clock to the server's. Returns undefined when the
+ * clocks agree, since the phone's clock was then corrected by an unknown amount.
+ */
+const convertToServerClock = (measuredAt, serverTime) => {
+  const offsetMs = serverTime - Date.now();
+  const instant = Math.min(Date.parse(measuredAt) + offsetMs, serverTime);
+  return Math.abs(offsetMs) > MINUTE_MS
+    ? new Date(instant).toISOString()
+    : undefined;
+};
 
 /**
  * Stores new, edited and deleted blood pressure and glucose readings on the phone, and sends them
@@ -29,7 +42,11 @@ export const createMeasurementLog = ({
       if (!error.details?.fields?.measuredAt) {
         throw error;
       }
-      return postMeasurement(http, { ...measurement, measuredAt: undefined });
+      const measuredAt = convertToServerClock(
+        measurement.measuredAt,
+        error.serverTime,
+      );
+      return postMeasurement(http, { ...measurement, measuredAt });
     });
 
   // An unsent reading is deleted on the server too, since only the response to it may have been lost.

@@ -4,6 +4,7 @@ import { createTestServices } from '../../test/createTestServices';
 import { buildMeasurement } from '../../test/fakes/api/reports';
 import { abort } from '../../test/fakes/createFakeApi';
 import { selectMeasurementChanges } from '../store/measurementChangesSlice';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/timeUnits';
 import { backgroundSteps } from './background/backgroundSteps';
 import { getMeasurementsKey } from './measurementCache';
 
@@ -127,16 +128,42 @@ test('a refused reading is kept with its reason', async () => {
   ]);
 });
 
-test('a reading from a phone whose clock is ahead takes the time of the server', async () => {
-  const { services, api } = await setUpWithUnsentReading();
-  const details = { fields: { measuredAt: ['That time is in the future.'] } };
-  api.post(PATH, ({ body }) =>
-    body.measuredAt
-      ? abort(422, 'invalid_input', 'Please check it.', details)
-      : MEASUREMENT,
-  );
+describe('a time that the server refuses', () => {
+  const sendWithRefusedTime = async ({ measuredAt, clockOffsetMs }) => {
+    const { services, api } = await createTestServices();
+    const details = { fields: { measuredAt: ['That time is in the future.'] } };
+    api.clockOffsetMs = clockOffsetMs;
+    api.post(PATH, ({ body }) =>
+      body.measuredAt === measuredAt
+        ? abort(422, 'invalid_input', 'Please check it.', details)
+        : MEASUREMENT,
+    );
+    await services.measurementLog.saveMeasurement({
+      ...MEASUREMENT,
+      measuredAt,
+    });
+    await services.measurementLog.flush();
+    return listPostedBodies(api).at(-1);
+  };
 
-  await restoreConnection(services);
+  test('keeps its age when the phone’s clock is ahead', async () => {
+    const phoneTime = Date.now() - 10 * HOUR_MS;
 
-  expect(listChanges(services)).toEqual([]);
+    const { measuredAt } = await sendWithRefusedTime({
+      measuredAt: new Date(phoneTime).toISOString(),
+      clockOffsetMs: -DAY_MS,
+    });
+
+    const errorMs = Date.parse(measuredAt) - (phoneTime - DAY_MS);
+    expect(Math.abs(errorMs)).toBeLessThan(MINUTE_MS);
+  });
+
+  test('is left to the server when the phone’s clock has been corrected since', async () => {
+    const body = await sendWithRefusedTime({
+      measuredAt: new Date(Date.now() + DAY_MS).toISOString(),
+      clockOffsetMs: 0,
+    });
+
+    expect(body).not.toHaveProperty('measuredAt');
+  });
 });

@@ -1,12 +1,16 @@
 /** The error of every failed API request. `message` is written for the patient. */
 export class ApiError extends Error {
-  /** `status` is undefined when no response arrived; `code` is then "network_error" or "timeout". */
-  constructor({ code, message, status, details }) {
+  /**
+   * `status` is undefined when no response arrived; `code` is then "network_error" or "timeout".
+   * `serverTime` is the response's `Date` header in epoch milliseconds, or NaN without that header.
+   */
+  constructor({ code, message, status, details, serverTime = NaN }) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
     this.status = status;
     this.details = details;
+    this.serverTime = serverTime;
   }
 
   /** Whether the same request may succeed later. */

@@ -41,6 +41,7 @@ export const createFakeApi = () => {
     requests: [],
     contractErrors: [],
     isReachable: true,
+    clockOffsetMs: 0,
   };
 
   for (const method of ['get', 'post', 'put', 'patch', 'delete']) {
@@ -88,12 +89,13 @@ export const createFakeApi = () => {
       return { ...(await handleRequest(request)), headers: {}, config };
     } catch (error) {
       if (error instanceof HttpError) {
+        const date = new Date(Date.now() + api.clockOffsetMs).toUTCString();
         throw new AxiosError(
           error.message,
           AxiosError.ERR_BAD_REQUEST,
           config,
           null,
-          { status: error.status, data: error.body, config },
+          { status: error.status, data: error.body, headers: { date }, config },
         );
       }
       if (error instanceof AxiosError) {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MEASUREMENT_KINDS, MEASURES } from '../../content/measures';
+import { useMeasurementChanges } from '../../hooks/useMeasurements';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useRingState } from '../../hooks/useRing';
 import { colors, spacing } from '../../theme';
@@ -13,7 +14,10 @@ const getTitle = ({ kind, range, to }, today) => {
   return `No readings ${to >= today ? currentName : `that ${range}`}`;
 };
 
-const getCause = ({ kind, latestDate }, { isViewer, needsRing }) => {
+const getCause = ({ kind, latestDate }, { isViewer, needsRing, hasUnsent }) => {
+  if (hasUnsent) {
+    return 'A reading appears in the chart once it has been sent.';
+  }
   if (MEASUREMENT_KINDS.includes(kind)) {
     return latestDate || isViewer
       ? 'Nothing was entered for this time.'
@@ -33,6 +37,12 @@ const EmptyTrend = ({ trend, today, isViewer, onChangeDate }) => {
   const { status } = useRingState();
   const { kind, latestDate } = trend;
   const { icon, tone } = MEASURES[kind];
+  const changes = useMeasurementChanges();
+  const hasUnsent =
+    !isViewer &&
+    changes.some(
+      ({ measurement, isDeletion }) => measurement.kind === kind && !isDeletion,
+    );
   const needsRing =
     !isViewer &&
     !latestDate &&
@@ -48,7 +58,7 @@ const EmptyTrend = ({ trend, today, isViewer, onChangeDate }) => {
         {getTitle(trend, today)}
       </AppText>
       <AppText color={colors.textSecondary} align="center">
-        {getCause(trend, { isViewer, needsRing })}
+        {getCause(trend, { isViewer, needsRing, hasUnsent })}
       </AppText>
       {needsRing && (
         <Button

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { buildMeasurement } from '../../../test/fakes/api/reports';
+import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { applyKey } from '../../components/measurements/measurementForm';
 import MeasurementFormScreen from './MeasurementFormScreen';
@@ -145,6 +146,23 @@ test('an unsent reading is listed offline, and stays listed once it is sent', as
   await screen.findByText(/^No readings this week/);
   expect(screen.getByText('132/84 mmHg')).toBeOnTheScreen();
   expect(screen.queryByText('Not sent yet')).toBeNull();
+});
+
+test('a chart that omits an unsent reading says so', async () => {
+  const { api, services } = await renderScreen(MeasurementTrendScreen, {
+    params: { kind: 'blood_pressure' },
+  });
+  api.post('/measurements', () => abort(503, 'unavailable', 'Please wait.'));
+
+  await act(() =>
+    services.measurementLog.saveMeasurement(
+      buildMeasurement({ systolic: 132, diastolic: 84 }),
+    ),
+  );
+
+  expect(
+    await screen.findByText(/appears in the chart once it has been sent/),
+  ).toBeOnTheScreen();
 });
 
 test('typing over a saved reading replaces its numbers', async () => {
