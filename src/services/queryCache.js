@@ -13,7 +13,8 @@ const MAX_RETRY_COUNT = 2;
 const CACHE_VERSION = '1';
 // Android cannot read back a stored value of more than 2 MB, and a character can take several bytes.
 const MAX_CACHE_LENGTH = 1_000_000;
-const LARGE_QUERY_LENGTH = 10_000;
+// Launch, Home and the dose reminders need these offline, however old they are.
+const ESSENTIAL_QUERY_NAMES = ['me', 'config', 'home', 'medications'];
 
 export const createQueryClient = () =>
   new QueryClient({
@@ -51,21 +52,18 @@ const transformQueries = ({ clientState, ...cache }, transform) => ({
 const parseRecentQueries = text =>
   transformQueries(JSON.parse(text), queries => queries.filter(isRecent));
 
-// Small queries come first, since the profile and the configuration can be old and are needed at launch.
+const isEssential = ({ queryKey }) =>
+  ESSENTIAL_QUERY_NAMES.includes(queryKey[0]);
+
+const comparePriority = (first, second) =>
+  isEssential(second) - isEssential(first) ||
+  second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+
 const selectQueriesWithinLimit = queries => {
-  const entries = queries
-    .map(query => {
-      const { length } = JSON.stringify(query);
-      return { query, length, isLarge: length > LARGE_QUERY_LENGTH };
-    })
-    .sort(
-      (first, second) =>
-        first.isLarge - second.isLarge ||
-        second.query.state.dataUpdatedAt - first.query.state.dataUpdatedAt,
-    );
   const selected = [];
   let totalLength = 0;
-  for (const { query, length } of entries) {
+  for (const query of [...queries].sort(comparePriority)) {
+    const { length } = JSON.stringify(query);
     if (totalLength + length <= MAX_CACHE_LENGTH) {
       selected.push(query);
       totalLength += length;

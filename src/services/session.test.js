@@ -160,26 +160,43 @@ test('a query older than 30 days is not restored from a recently written cache',
   expect(services.queryClient.getQueryData(['kept'])).toBe('kept');
 });
 
-test('a cache over the size limit keeps its small queries and its newest large ones', async () => {
-  const context = await createTestServices();
-  const { queryClient } = context.services;
-  queryClient.setQueryDefaults(['sized'], { meta: { persist: true } });
-  const cacheText = (name, length, dayCount) =>
-    queryClient.setQueryData(['sized', name], 'x'.repeat(length), {
-      updatedAt: Date.now() - dayCount * DAY_MS,
+describe('a cache over the size limit', () => {
+  /** Caches each `[name, length, dayCount]`, and returns the names that a restart restores. */
+  const listRestoredNames = async entries => {
+    const context = await createTestServices();
+    const { queryClient } = context.services;
+    entries.forEach(([name, length, dayCount]) => {
+      queryClient.setQueryDefaults([name], { meta: { persist: true } });
+      queryClient.setQueryData([name], 'x'.repeat(length), {
+        updatedAt: Date.now() - dayCount * DAY_MS,
+      });
     });
-  cacheText('small', 100, 3);
-  cacheText('older', 600_000, 2);
-  cacheText('newer', 600_000, 1);
-  cacheText('oversized', 3_000_000, 0);
-  await cacheQueries(context.services);
+    await cacheQueries(context.services);
+    const { services } = await restartApp(context);
+    return entries
+      .map(([name]) => name)
+      .filter(name => services.queryClient.getQueryData([name]));
+  };
 
-  const { services } = await restartApp(context);
+  test('keeps the newest queries that fit', async () => {
+    const restoredNames = await listRestoredNames([
+      ['small', 100, 3],
+      ['older', 600_000, 2],
+      ['newer', 600_000, 1],
+      ['oversized', 3_000_000, 0],
+    ]);
 
-  const restoredNames = services.queryClient
-    .getQueriesData({ queryKey: ['sized'] })
-    .map(([[, name]]) => name);
-  expect(restoredNames).toEqual(['small', 'newer']);
+    expect(restoredNames).toEqual(['small', 'newer']);
+  });
+
+  test('keeps the medicines, which reminders need, before newer queries', async () => {
+    const restoredNames = await listRestoredNames([
+      ['medications', 30_000, 2],
+      ['trends', 980_000, 1],
+    ]);
+
+    expect(restoredNames).toEqual(['medications']);
+  });
 });
 
 test('sign-out erases the account from storage, offline too', async () => {
