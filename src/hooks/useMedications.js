@@ -5,7 +5,7 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 import {
   createMedication,
@@ -19,7 +19,10 @@ import {
   MEDICATIONS_KEY,
   scheduleDoseReminders,
 } from '../services/doseReminders';
-import { selectDoseRecordsByKey } from '../store/doseRecordsSlice';
+import {
+  selectDoseRecordsByKey,
+  selectRefusedDoseRecords,
+} from '../store/doseRecordsSlice';
 import { toLocalDate } from '../utils/dates';
 import { buildDosePlan, listDoses, listLowMedications } from '../utils/doses';
 import { useNow } from './useNow';
@@ -54,9 +57,7 @@ export const useMedicationsToday = () => {
 
 /** Returns this phone's dose records that the server refused. */
 export const useRefusedDoseRecords = () =>
-  Object.values(useSelector(selectDoseRecordsByKey)).filter(
-    ({ isRefused }) => isRefused,
-  );
+  useSelector(selectRefusedDoseRecords, shallowEqual);
 
 /** Stays idle without an `orderId` or a `prescriptionId`. */
 export const useMedicationDrafts = ({ orderId, prescriptionId }) => {

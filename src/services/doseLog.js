@@ -2,6 +2,7 @@ import { putDoseRecord } from '../api/medications';
 import {
   doseRecorded,
   doseRecordSettled,
+  selectRefusedDoseRecords,
   selectUnsentDoseRecords,
 } from '../store/doseRecordsSlice';
 import { createSendQueue } from './sendQueue';
@@ -52,6 +53,7 @@ export const createDoseLog = ({ http, store, persistor, reportError }) => {
       await flush();
     },
 
-    countUnsent: () => listUnsent().length,
+    countUnsent: () =>
+      listUnsent().length + selectRefusedDoseRecords(store.getState()).length,
   };
 };

@@ -5,6 +5,7 @@ import {
   buildSchedule,
 } from '../../test/fakes/api/medications';
 import { abort } from '../../test/fakes/createFakeApi';
+import { selectUnsentDoseRecords } from '../store/doseRecordsSlice';
 import * as dates from '../utils/dates';
 import { listDoses } from '../utils/doses';
 import {
@@ -238,6 +239,19 @@ describe('scheduled reminders', () => {
 
     await services.doseLog.recordDose(dose, 'taken');
 
-    expect(await services.session.countUnsentItems()).toBe(expectedCount);
+    expect(selectUnsentDoseRecords(services.store.getState())).toHaveLength(
+      expectedCount,
+    );
+  });
+
+  test('a refused dose counts toward the sign-out warning', async () => {
+    const { api, services, dose } = await setUpPhone();
+    api.put('/medications/<medicationId>/dose-record', () =>
+      abort(422, 'invalid_input', 'There is no dose on that day.'),
+    );
+
+    await services.doseLog.recordDose(dose, 'taken');
+
+    expect(await services.session.countUnsentItems()).toBe(1);
   });
 });

@@ -7,20 +7,32 @@ const RETENTION_DAY_COUNT = 14;
 const isSameAnswer = (first, second) =>
   first?.recordedAt === second.recordedAt && first.status === second.status;
 
+const isLastTaken = (record, records) =>
+  record.status === 'taken' &&
+  !records.some(
+    ({ medicationId, status, date }) =>
+      medicationId === record.medicationId &&
+      status === 'taken' &&
+      date > record.date,
+  );
+
 /**
  * The dose records made on this phone, by dose key. A confirmed record is kept for a while, so
- * that a stale or cached list can never show a taken dose as due again.
+ * that a stale or cached list can never show a taken dose as due again. Each medicine's last
+ * taken dose is kept for the interval check, since the server lists only seven days.
  */
 const doseRecordsSlice = createSlice({
   name: 'doseRecords',
   initialState: {},
   reducers: {
     doseRecorded(recordsByKey, { payload: record }) {
-      const cutoffDate = addDays(record.date, -RETENTION_DAY_COUNT);
-      Object.entries(recordsByKey)
-        .filter(([, { isUnsent, date }]) => !isUnsent && date < cutoffDate)
-        .forEach(([key]) => delete recordsByKey[key]);
       recordsByKey[getDoseKey(record)] = { ...record, isUnsent: true };
+      const records = Object.values(recordsByKey);
+      const cutoffDate = addDays(record.date, -RETENTION_DAY_COUNT);
+      records
+        .filter(({ isUnsent, date }) => !isUnsent && date < cutoffDate)
+        .filter(oldRecord => !isLastTaken(oldRecord, records))
+        .forEach(oldRecord => delete recordsByKey[getDoseKey(oldRecord)]);
     },
     /**
      * Replaces `sent` with `stored`. Without `stored`, the server refused it: it stays on this
@@ -56,4 +68,9 @@ export const selectDoseRecordsByKey = state => state.account.doseRecords;
 export const selectUnsentDoseRecords = state =>
   Object.values(selectDoseRecordsByKey(state)).filter(
     ({ isUnsent }) => isUnsent,
+  );
+
+export const selectRefusedDoseRecords = state =>
+  Object.values(selectDoseRecordsByKey(state)).filter(
+    ({ isRefused }) => isRefused,
   );
