@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo, Keyboard } from 'react-native';
+import { getButton } from '../../../test/buttons';
 import { renderScreen } from '../../../test/renderScreen';
 import { ApiError } from '../../utils/errors';
 import { createSubmitHandler, FormError, TextField } from '../forms';
@@ -11,7 +12,6 @@ const FAILURE = new ApiError({
   message: 'That was refused.',
 });
 
-const getButton = name => screen.getByRole('button', { name });
 const listAnnouncements = () =>
   AccessibilityInfo.announceForAccessibility.mock.calls.flat();
 

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { getButton } from '../../../test/buttons';
 import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { useProfileSync } from '../../hooks/useProfileSync';
@@ -8,8 +9,6 @@ import EditProfileScreen from './EditProfileScreen';
 import MeScreen from './MeScreen';
 
 const ORDER_ID = '00000000-0000-4000-8000-0000000000b1';
-
-const getButton = name => screen.getByRole('button', { name });
 
 const SyncedMeScreen = props => {
   useProfileSync();

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getButton } from '../../../test/buttons';
 import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import ConsentScreen from './ConsentScreen';
@@ -7,7 +8,6 @@ import VerifyCodeScreen from './VerifyCodeScreen';
 
 const PHONE = '+12025550101';
 
-const getButton = name => screen.getByRole('button', { name });
 const renderCodeScreen = () =>
   renderScreen(VerifyCodeScreen, {
     isSignedIn: false,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createFakePhoto } from '../../../dev/fakes/fakePickers';
+import { getButton } from '../../../test/buttons';
 import { buildManagerMessage } from '../../../test/fakes/api/care';
 import { buildAlert } from '../../../test/fakes/api/vitals';
 import { abort } from '../../../test/fakes/createFakeApi';
@@ -24,7 +25,6 @@ const renderChat = async options => {
 
 const typeMessage = text =>
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-const getButton = name => screen.getByRole('button', { name });
 
 // The message list and the navigator render again from timers, which would fire outside act().
 beforeEach(() => jest.useFakeTimers());

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image, Linking } from 'react-native';
+import { getButton } from '../../../test/buttons';
 import {
   buildFollowUp,
   buildImage,
@@ -11,8 +12,6 @@ import { restartScreen } from '../../../test/restartScreen';
 import AddRecordScreen from './AddRecordScreen';
 import FollowUpDetailScreen from './FollowUpDetailScreen';
 import RecordDetailScreen from './RecordDetailScreen';
-
-const getButton = name => screen.getByRole('button', { name });
 
 describe('adding a record', () => {
   const fillForm = async user => {

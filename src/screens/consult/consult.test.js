@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { findButton } from '../../../test/buttons';
 import {
   buildConsultation,
   buildPrescription,
@@ -18,8 +19,6 @@ import NewConsultationScreen from './NewConsultationScreen';
 const COMPLAINT_LABEL = 'What do you need help with?';
 const OTHER_ID = '00000000-0000-4000-8000-0000000000c2';
 const PAID_AT = '2026-03-02T09:00:00Z';
-
-const findButton = name => screen.findByRole('button', { name });
 
 // The message list renders again from timers, which would fire outside act().
 beforeEach(() => jest.useFakeTimers());

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { v4 as createUuid } from 'uuid';
+import { pressButton } from '../../../test/buttons';
 import { buildAlert } from '../../../test/fakes/api/vitals';
 import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
@@ -12,9 +13,6 @@ import SharedPatientScreen from './SharedPatientScreen';
 const OWNER_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 const HOME_ROUTE = '/shared-patients/<ownerId>/home';
 const ENCOURAGEMENT_PATH = `/shared-patients/${OWNER_ID}/encouragements`;
-
-const pressButton = (user, name) =>
-  user.press(screen.getByRole('button', { name }));
 
 describe('inviting', () => {
   const enterPhone = async user => {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { findButton } from '../../../test/buttons';
 import {
   buildMedication,
   buildSchedule,
@@ -13,8 +14,6 @@ import MedicationsScreen from './MedicationsScreen';
 
 const { id: MEDICATION_ID, drugId: DRUG_ID } = buildMedication();
 const PRESCRIPTION_ID = '00000000-0000-4000-8000-0000000000d4';
-
-const findButton = name => screen.findByRole('button', { name });
 
 const listSentStatuses = api =>
   api

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/buttons';
 import { buildReport, buildStats } from '../../../test/fakes/api/reports';
 import { abort } from '../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../test/renderScreen';
@@ -16,9 +17,6 @@ const renderReport = async (overrides, { ownerId, alerts = [] } = {}) => {
   await screen.findByText('6 to 12 January 2025');
   return context;
 };
-
-const pressButton = (user, name) =>
-  user.press(screen.getByRole('button', { name }));
 
 test('a report shows its explanation, and the disclaimer once', async () => {
   await renderReport();

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/buttons';
 import { buildPoint, buildStats } from '../../../test/fakes/api/reports';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOxygenDips } from '../../content/trends';
@@ -26,9 +27,6 @@ const renderVitals = (trends, params) =>
     params,
     setUp: ({ api }) => Object.assign(api.state.trends, trends),
   });
-
-const pressButton = (user, name) =>
-  user.press(screen.getByRole('button', { name }));
 
 test('dragging across the chart shows the nearest value and its time', async () => {
   await renderVitals(buildHeartRateDay(TODAY));

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { findButton } from '../../../../test/buttons';
 import { buildAlert } from '../../../../test/fakes/api/vitals';
 import { abort } from '../../../../test/fakes/createFakeApi';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -18,8 +19,6 @@ const renderDetail = ({ ownerId, setUp, ...options } = {}) =>
     },
     ...options,
   });
-
-const findButton = name => screen.findByRole('button', { name });
 
 describe('the patient', () => {
   test('acknowledges an alert', async () => {

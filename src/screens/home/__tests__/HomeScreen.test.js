@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
+import { findButton } from '../../../../test/buttons';
 import { buildAlert, EMPTY_VITALS } from '../../../../test/fakes/api/vitals';
 import { renderScreen } from '../../../../test/renderScreen';
 import { DAY_MS } from '../../../utils/timeUnits';
@@ -46,8 +47,6 @@ const renderHome = ({
       Object.assign(api.state, { vitals, alerts, sharedPatients }),
     ...options,
   });
-
-const findButton = name => screen.findByRole('button', { name });
 
 test('a patient without a ring is offered pairing', async () => {
   const { user, getOpenedRoute } = await renderHome({ vitals: EMPTY_VITALS });

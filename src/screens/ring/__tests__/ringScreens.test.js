@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { getButton } from '../../../../test/buttons';
 import { FAKE_RING_DEVICE } from '../../../../test/fakes/fakeRingService';
 import { renderScreen } from '../../../../test/renderScreen';
 import RingNotices from '../../../components/ring/RingNotices';
@@ -6,8 +7,6 @@ import { RingError } from '../../../services/ring/RingError';
 import { ApiError } from '../../../utils/errors';
 import DevicesScreen from '../DevicesScreen';
 import RingPairingScreen from '../RingPairingScreen';
-
-const getButton = name => screen.getByRole('button', { name });
 
 const renderPaired = (Component, ringState, options) =>
   renderScreen(Component, {
