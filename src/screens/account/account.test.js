@@ -126,3 +126,12 @@ test('a wrong deletion code keeps the account signed in', async () => {
   expect(await screen.findByText('That code is wrong.')).toBeOnTheScreen();
   expect(services.session.getState().status).toBe('signedIn');
 });
+
+test('a saved profile closes its form', async () => {
+  const { user, hasGoneBack } = await renderScreen(EditProfileScreen);
+  await user.paste(screen.getByDisplayValue('Ruth Adler'), 'Ruth Baum');
+
+  await user.press(getButton('Save'));
+
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
+});

@@ -70,6 +70,30 @@ describe('adding a record', () => {
     expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['expire', 'Blood test'],
+    ['signOut', ''],
+  ])(
+    'after session.%s and a new sign-in, the name is %j',
+    async (method, expectedName) => {
+      const context = await renderScreen(AddRecordScreen);
+      await fillForm(context.user);
+      screen.unmount();
+
+      await context.services.session[method]();
+      await context.services.persistor.flush();
+      context.services.dispose();
+      await renderScreen(AddRecordScreen, {
+        api: context.api,
+        adapters: context.adapters,
+      });
+
+      expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue(
+        expectedName,
+      );
+    },
+  );
+
   test('the form and its photo survive a restart', async () => {
     const context = await renderScreen(AddRecordScreen);
     await fillForm(context.user);

@@ -9,6 +9,7 @@ import { useSharedAccess } from '../../hooks/useSharedAccess';
 import EncouragementsScreen from './EncouragementsScreen';
 import InviteFamilyScreen from './InviteFamilyScreen';
 import SharedPatientScreen from './SharedPatientScreen';
+import ShareGrantScreen from './ShareGrantScreen';
 
 const OWNER_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 const HOME_ROUTE = '/shared-patients/<ownerId>/home';
@@ -32,6 +33,15 @@ describe('inviting', () => {
     expect(api.findRequests('POST', '/share-grants')).toEqual([]);
   });
 
+  test('a sent invitation closes the form', async () => {
+    const { user, hasGoneBack } = await renderScreen(InviteFamilyScreen);
+
+    await enterPhone(user);
+    await pressButton(user, 'Send invitation');
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+  });
+
   test('the server’s refusal is shown on the form', async () => {
     const { api, user } = await renderScreen(InviteFamilyScreen);
     api.post('/share-grants', () =>
@@ -46,6 +56,34 @@ describe('inviting', () => {
     );
     expect(screen.getByText('Already invited.')).toBeOnTheScreen();
   });
+});
+
+test('saved scopes close their form', async () => {
+  const grant = {
+    id: createUuid(),
+    ownerId: OWNER_ID,
+    viewerId: null,
+    viewerName: null,
+    viewerPhone: '+12025550147',
+    scopes: ['vitals', 'alerts'],
+    state: 'pending',
+    invitedAt: new Date().toISOString(),
+    acceptedAt: null,
+  };
+  const { user, hasGoneBack } = await renderScreen(ShareGrantScreen, {
+    params: { grantId: grant.id },
+    setUp: ({ api }) => {
+      api.state.shareGrants.push(grant);
+      api.patch('/share-grants/<grantId>', ({ body }) =>
+        Object.assign(grant, body),
+      );
+    },
+  });
+  await user.press(await screen.findByRole('checkbox', { name: /Reports/ }));
+
+  await pressButton(user, 'Save changes');
+
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
 });
 
 describe('the viewer’s dashboard', () => {
