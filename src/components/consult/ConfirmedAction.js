@@ -24,7 +24,8 @@ const ConfirmedAction = ({ label, mutation, ...dialogProps }) => {
     <>
       <Button
         label={label}
-        variant="dangerText"
+        // Disabled, a text button would look like a heading.
+        variant={isOnline ? 'dangerText' : 'dangerOutline'}
         disabled={!isOnline}
         onPress={() => setIsAsking(true)}
       />

@@ -60,9 +60,14 @@ const ThreadFooter = ({ consultation, thread }) => {
     return <EmergencyAdvice advice={emergencyAdvice} />;
   }
   return (
-    thread.isAwaitingReply && (
-      <ReplyWait>{`We will tell you when ${getShortDoctorName(doctor.name)} replies.`}</ReplyWait>
-    )
+    <>
+      {prescriptions.some(({ status }) => status === 'revoked') && (
+        <Notice tone="danger" message="A prescription above was withdrawn." />
+      )}
+      {thread.isAwaitingReply && (
+        <ReplyWait>{`We will tell you when ${getShortDoctorName(doctor.name)} replies.`}</ReplyWait>
+      )}
+    </>
   );
 };
 

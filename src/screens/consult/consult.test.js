@@ -310,6 +310,17 @@ describe('a consultation', () => {
     expect(await screen.findByText('One tablet each morning')).toBeVisible();
   });
 
+  test('a withdrawal is repeated at the end of an active thread', async () => {
+    await renderConsultation({
+      state: 'active',
+      prescriptions: [buildPrescription({ status: 'revoked' })],
+    });
+
+    expect(
+      await screen.findByText('A prescription above was withdrawn.'),
+    ).toBeVisible();
+  });
+
   test('text typed before the doctor closed can go to the health manager', async () => {
     const { api, services, user } = await renderConsultation({
       state: 'active',
