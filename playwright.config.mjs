@@ -56,7 +56,10 @@ export default defineConfig({
     },
     {
       ...serverOptions,
-      command: 'vite build --logLevel error && vite preview --logLevel silent',
+      // Only a development build reports errors that crash a phone, such as text outside <Text>.
+      env: { ...serverOptions.env, NODE_ENV: 'development' },
+      command:
+        'vite build --mode development --logLevel error && vite preview --logLevel silent',
       url: `http://127.0.0.1:${testPreviewPort}`,
     },
   ],
