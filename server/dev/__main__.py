@@ -75,6 +75,8 @@ def main() -> None:
             seed_database()
         simulation_state.is_automatic = environment.is_care_team_automatic
         start_background_threads(app)
+        # Tasks that are running at exit fail when a temporary database is dropped.
+        exit_stack.callback(logging.disable)
         socketio.run(app, host="127.0.0.1", port=environment.api_port, allow_unsafe_werkzeug=True)
 
 
