@@ -14,7 +14,9 @@ const VERY_NARROW_WIDTH = 235;
 const TEXT_ONLY_WIDTH = 140;
 const SHORT_HEIGHT = 450;
 
-const BOLD_CHARACTER_WIDTH_IN_EM = 0.57;
+// Widths of bold letters, in em.
+const LETTER_WIDTH = 0.57;
+const WIDE_LETTER_WIDTH = 0.87;
 
 /**
  * @typedef {object} Display
@@ -54,8 +56,12 @@ const scaleTypography = (variants, typeScale) =>
     ]),
   );
 
-const getLongestWordLength = text =>
-  Math.max(...text.split(/[ -]/).map(word => word.length));
+const estimateWordWidth = word =>
+  [...word].reduce(
+    (width, letter) =>
+      width + (/[mw]/i.test(letter) ? WIDE_LETTER_WIDTH : LETTER_WIDTH),
+    0,
+  );
 
 /** @returns {Display} */
 const getDisplay = ({ displayMode, width, height, fontScale }) => {
@@ -78,8 +84,7 @@ const getDisplay = ({ displayMode, width, height, fontScale }) => {
     isShort: height / combinedScale < SHORT_HEIGHT,
     typography: scaleTypography(variants, typeScale),
     estimateMinWidth: (text, variant) =>
-      getLongestWordLength(text) *
-      BOLD_CHARACTER_WIDTH_IN_EM *
+      Math.max(...text.split(/[ -]/).map(estimateWordWidth)) *
       variants[variant].fontSize *
       combinedScale,
   };

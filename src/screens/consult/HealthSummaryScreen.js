@@ -15,7 +15,7 @@ import {
   useShareHealthSummary,
 } from '../../hooks/useHealthSummary';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { colors, radii, useDisplay } from '../../theme';
+import { colors, radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
 
 const SummarySkeleton = () => (
@@ -29,14 +29,13 @@ const SummarySkeleton = () => (
 );
 
 const HealthSummaryScreen = () => {
-  const { isTextOnly } = useDisplay();
   const isOnline = useIsOnline();
   const query = useHealthSummary();
   const sharing = useShareHealthSummary();
 
   return (
     <Screen
-      title={isTextOnly ? 'Health' : 'Health summary'}
+      title="Health summary"
       offlineMessage="You can share the PDF when you’re back online."
       onRefresh={query.refetch}
       footer={
