@@ -7,10 +7,9 @@ import {
   setPaymentMode,
 } from '../playwright/consultations';
 import { expect, test } from '../playwright/fixtures';
+import { pressButton } from '../playwright/locators';
 
 const COMPLAINT = 'I need my amlodipine again.';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 const getCreditBalance = async (server, account) =>
   (await server.get('/me', account)).creditBalance;

@@ -4,11 +4,8 @@ import {
   runDoctorAction,
 } from '../playwright/consultations';
 import { expect, test } from '../playwright/fixtures';
-import {
-  deliverOrders,
-  listDoseReminders,
-  waitForText,
-} from '../playwright/medications';
+import { waitForText } from '../playwright/locators';
+import { deliverOrders, listDoseReminders } from '../playwright/medications';
 import { pressButton } from '../playwright/signUp';
 
 const pressMatchingButton = (page, name) =>

@@ -5,6 +5,7 @@ import {
   setPaymentMode,
 } from '../playwright/consultations';
 import { expect, test } from '../playwright/fixtures';
+import { getPayButton } from '../playwright/locators';
 import {
   fillCart,
   findDrug,
@@ -13,8 +14,6 @@ import {
   searchMedicines,
 } from '../playwright/pharmacy';
 import { pressButton } from '../playwright/signUp';
-
-const getPayButton = page => page.getByRole('button', { name: /^Pay / });
 
 const expectHeading = (page, name) =>
   expect(page.getByRole('heading', { name, exact: true })).toBeVisible();

@@ -1,13 +1,8 @@
-import { expect } from './fixtures';
-
 /** Sets the page's clock to `time` ('HH:mm') of today, from where it keeps running. */
 export const setClock = (page, time) =>
   page.clock.setSystemTime(
     `${new Date().toISOString().slice(0, 10)}T${time}:00Z`,
   );
-
-export const waitForText = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 export const listDoseReminders = async app =>
   (await app.getFakeState('notifications')).scheduled.filter(

@@ -8,15 +8,11 @@ import {
   transformResponses,
 } from '../playwright/consultations';
 import { expect, test } from '../playwright/fixtures';
+import { pressButton, waitForText } from '../playwright/locators';
 
 const LONG_DOCTOR_NAME = 'Dr. Maria-Guadalupe Wojciechowski';
 const LONG_DRUG_NAME =
   'Amlodipine / Valsartan / Hydrochlorothiazide 10 mg / 320 mg / 25 mg';
-
-const waitForText = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('Consult tab and list', async ({ app, page, server }) => {
   const ruth = await server.createPatient({ seeds: ['consultations'] });

@@ -1,6 +1,7 @@
 import { transformResponses } from '../playwright/consultations';
 import { expect, test } from '../playwright/fixtures';
-import { setClock, waitForText } from '../playwright/medications';
+import { waitForText } from '../playwright/locators';
+import { setClock } from '../playwright/medications';
 import { findDrug } from '../playwright/pharmacy';
 import { pressButton } from '../playwright/signUp';
 

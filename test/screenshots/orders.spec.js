@@ -1,5 +1,6 @@
 import { setPaymentMode } from '../playwright/consultations';
 import { expect, test } from '../playwright/fixtures';
+import { getPayButton } from '../playwright/locators';
 import {
   createOrder,
   fillCart,
@@ -7,8 +8,6 @@ import {
   prescribeLines,
   runPharmacist,
 } from '../playwright/pharmacy';
-
-const getPayButton = page => page.getByRole('button', { name: /^Pay / });
 
 /** Returns a patient with an address, and the lines of a cart that her prescription covers. */
 const createShopper = async server => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from '../playwright/fixtures';
+import { test } from '../playwright/fixtures';
+import { waitUntilVisible } from '../playwright/locators';
 
 // Every request to `path` is intercepted, so the ids need not exist.
 const ID = randomUUID();
@@ -89,9 +90,6 @@ const ROUTES = [
     path: '/medications',
   },
 ];
-
-const waitUntilVisible = locator =>
-  expect(locator.filter({ visible: true }).first()).toBeVisible();
 
 for (const { scene, name, params, path } of ROUTES) {
   test(`${name} before its data has loaded`, async ({ app, page, server }) => {

@@ -1,4 +1,5 @@
 import { expect, test } from '../playwright/fixtures';
+import { pressButton } from '../playwright/locators';
 import { SYNC_TIMEOUT, pairRing } from '../ring/pairRing';
 
 const captureWhenVisible = async (app, text, sceneName) => {
@@ -7,8 +8,6 @@ const captureWhenVisible = async (app, text, sceneName) => {
   ).toBeVisible(SYNC_TIMEOUT);
   await app.captureScene(sceneName);
 };
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 const setScenario = (app, name) =>
   app.callService('bluetooth', 'setScenario', name);
