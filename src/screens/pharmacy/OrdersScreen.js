@@ -4,7 +4,7 @@ import { useFormatMoney } from '../../hooks/useConfig';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useOrders } from '../../hooks/useOrders';
 import { useProfile } from '../../hooks/useProfile';
-import { formatDay } from '../../utils/dates';
+import { formatAge } from '../../utils/dates';
 
 const OrdersScreen = () => {
   const openRoute = useOpenRoute();
@@ -18,7 +18,7 @@ const OrdersScreen = () => {
         renderItem={({ item: order }) => (
           <OrderRow
             order={order}
-            detail={formatDay(order.createdAt, timeZone)}
+            detail={`Ordered ${formatAge(order.createdAt, timeZone)}`}
             total={formatMoney(order.total)}
           />
         )}
