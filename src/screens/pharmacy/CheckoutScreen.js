@@ -42,6 +42,20 @@ const PreviewError = ({ query }) => (
   </Notice>
 );
 
+/** Returns the action that enables Pay, or null when the patient has none to take. */
+const getMissingStep = ({ cart, blockedLines, addressQuery }) => {
+  if (blockedLines.length > 0) {
+    return 'To pay, first sort out the medicines at the top.';
+  }
+  if (cart.previewQuery.isLoadingError || addressQuery.isLoadingError) {
+    return 'To pay, first tap “Try again” above.';
+  }
+  if (addressQuery.data?.length === 0) {
+    return 'Add a delivery address to pay.';
+  }
+  return null;
+};
+
 /** Orders the cart, except for the lines in `params.excludedDrugIds`. */
 const CheckoutScreen = ({ navigation, route }) => {
   const { addressId, excludedDrugIds = [] } = route.params ?? {};
@@ -78,10 +92,7 @@ const CheckoutScreen = ({ navigation, route }) => {
   }
 
   const blockedLines = cart.lines.filter(line => line.block);
-  const missingStep =
-    blockedLines.length > 0
-      ? 'To pay, first sort out the medicines at the top.'
-      : addressQuery.data?.length === 0 && 'Add a delivery address to pay.';
+  const missingStep = getMissingStep({ cart, blockedLines, addressQuery });
 
   return (
     <Screen

@@ -79,6 +79,23 @@ describe('Checkout', () => {
     expect(await findPayButton()).toBeDisabled();
   });
 
+  test('a failed preview disables Pay and names the next step', async () => {
+    await renderScreen(CheckoutScreen, {
+      setUp: ({ api, services: { store } }) => {
+        api.state.addresses = [buildAddress()];
+        api.post('/checkout-previews', () =>
+          abort(500, 'internal_error', 'Something went wrong on our side.'),
+        );
+        store.dispatch(cartFilled([{ drug: aspirin, qty: 2 }]));
+      },
+    });
+
+    expect(
+      await screen.findByText('To pay, first tap “Try again” above.'),
+    ).toBeVisible();
+    expect(await findPayButton()).toBeDisabled();
+  });
+
   test('a short stock offers the quantity that is left', async () => {
     const { services, user } = await renderWithCart(CheckoutScreen, {
       checkoutPreview: { blocks: [buildBlock()] },
