@@ -28,7 +28,7 @@ const DevicesScreen = ({ navigation }) => {
       return (
         <ErrorState
           title="We couldn’t check for your ring"
-          message="Check your connection and try again."
+          message="We can’t reach Ringwell just now. Please try again."
           onRetry={ring.sync}
         />
       );

@@ -69,7 +69,7 @@ const PairedRing = ({ ringState, onPair }) => {
       )}
       <Button
         label="Unpair this ring"
-        variant="dangerText"
+        variant={isOnline ? 'dangerText' : 'dangerOutline'}
         disabled={!isOnline}
         onPress={() => setIsConfirming(true)}
       />
