@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from collections.abc import Collection, Iterable
+from collections.abc import Callable, Collection, Iterable
 from itertools import groupby
 from operator import itemgetter
 
@@ -76,7 +76,7 @@ def _is_keystroke_error(word: str, candidate: str) -> bool:
 
 
 class SpellingCorrector:
-    """Corrects words to the nearest word of a small `vocabulary`, except for `known_words`.
+    """Corrects words to the nearest word of a small `vocabulary`, unless `is_exempt(word)`.
 
     Failing that, it corrects one keystroke error to a word of the larger `fallback_vocabulary`.
     """
@@ -84,10 +84,11 @@ class SpellingCorrector:
     def __init__(
         self,
         vocabulary: Collection[str],
-        known_words: Iterable[str] = (),
+        is_exempt: Callable[[str], bool] = lambda _: False,
         fallback_vocabulary: Iterable[str] = (),
     ) -> None:
-        self._known_words = _PROTECTED_WORDS.union(vocabulary, known_words)
+        self._known_words = _PROTECTED_WORDS.union(vocabulary)
+        self._is_exempt = is_exempt
         self._candidates = _group_by_initial(vocabulary)
         self._fallback_candidates = _group_by_initial(
             word for word in fallback_vocabulary if len(word) >= MIN_FALLBACK_LENGTH
@@ -97,10 +98,13 @@ class SpellingCorrector:
         """Return the lower-case words of `text`, with "." at each clause boundary."""
         return [self._correct_word(word) for word in _split_words(text)]
 
+    def _is_known_word(self, word: str) -> bool:
+        return word in self._known_words or self._is_exempt(word)
+
     def _correct_word(self, word: str) -> str:
-        if word in self._known_words:
+        if self._is_known_word(word):
             return word
-        if word.endswith("in") and f"{word}g" in self._known_words:
+        if word.endswith("in") and self._is_known_word(f"{word}g"):
             return f"{word}g"
         return self._find_nearest(word) or self._find_fallback(word) or word
 

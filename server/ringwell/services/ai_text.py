@@ -7,7 +7,7 @@ discards the text. Its data is in `text_rules/ai_text.toml`. It never edits a te
 import re
 import unicodedata
 
-from ringwell.text_rules.lexicon import EVERYDAY_WORDS, inflect_words
+from ringwell.text_rules.lexicon import EVERYDAY_WORDS, WordList
 from ringwell.text_rules.syntax import Rule, compile_pattern, read_definition
 
 DISCLAIMER = (
@@ -16,8 +16,8 @@ DISCLAIMER = (
 )
 
 _DEFINITION = read_definition("ai_text")
-_RESTRICTED_WORDS = inflect_words(_DEFINITION["restricted_words"])
-_ALLOWED_WORDS = (EVERYDAY_WORDS | inflect_words(_DEFINITION["extra_words"])) - _RESTRICTED_WORDS
+_RESTRICTED_WORDS = WordList(_DEFINITION["restricted_words"])
+_EXTRA_WORDS = WordList(_DEFINITION["extra_words"])
 _PERMITTED_PHRASES = [compile_pattern(rule) for rule in _DEFINITION["permitted_phrases"]]
 _FORBIDDEN_RULES = [Rule(rule) for rule in _DEFINITION["forbidden"]]
 _INSTRUCTION = compile_pattern(_DEFINITION["instruction"])
@@ -37,10 +37,14 @@ def _split_sentences(text: str) -> list[str]:
     ]
 
 
+def _is_allowed_word(word: str) -> bool:
+    return (word in EVERYDAY_WORDS or word in _EXTRA_WORDS) and word not in _RESTRICTED_WORDS
+
+
 def _has_only_allowed_words(sentence: str) -> bool:
     for phrase in _PERMITTED_PHRASES:
         sentence = phrase.sub("_", sentence)
-    return all(word in _ALLOWED_WORDS for word in sentence.split() if word.isalpha())
+    return all(_is_allowed_word(word) for word in sentence.split() if word.isalpha())
 
 
 def _is_safe_sentence(sentence: str) -> bool:

@@ -17,7 +17,7 @@ def _list_words(text: str) -> list[str]:
 def is_routine_message(text: str) -> bool:
     """Return whether `text` has a routine subject, no complaint, and few unknown words."""
     unknown_word_count = sum(
-        word.isalpha() and word not in _TOPIC_RULES.known_words for word in _list_words(text)
+        word.isalpha() and not _TOPIC_RULES.is_known_word(word) for word in _list_words(text)
     )
     return (
         unknown_word_count <= MAX_UNKNOWN_WORD_COUNT
@@ -31,4 +31,4 @@ def is_answerable_message(text: str) -> bool:
 
     Any other word or number may report something that an in-range reading would seem to dismiss.
     """
-    return QUESTION_WORDS.issuperset(_list_words(text))
+    return all(word in QUESTION_WORDS for word in _list_words(text))

@@ -20,11 +20,13 @@ class RuleSet:
         ]
         rule_patterns = (pattern for _, rule in self._rules for pattern in rule.patterns)
         source = " ".join(pattern.pattern for pattern in (*self._exclusions, *rule_patterns))
-        rule_words = set(re.findall(r"(?<!\\)[a-z]+", source))
-        self.known_words = EVERYDAY_WORDS | rule_words
+        self._rule_words = set(re.findall(r"(?<!\\)[a-z]+", source))
         self.corrector = SpellingCorrector(
-            definition["spellings"].split(), self.known_words, fallback_vocabulary=rule_words
+            definition["spellings"].split(), self.is_known_word, self._rule_words
         )
+
+    def is_known_word(self, word: str) -> bool:
+        return word in self._rule_words or word in EVERYDAY_WORDS
 
     def find_label(self, text: str) -> str | None:
         """Return the label of the first rule that matches `text`, or None."""
