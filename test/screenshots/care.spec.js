@@ -48,6 +48,13 @@ test('chat', async ({ page, app, server }) => {
   await app.captureScene('care-chat-emergency');
 });
 
+test('a complaint without a red flag', async ({ page, app, server }) => {
+  await app.open(await server.createPatient(), 'Care');
+  await sendMessage(page, 'My knee is stiff');
+  await expect(page.getByText('a drooping face')).toBeVisible();
+  await app.captureScene('care-chat-warning-signs');
+});
+
 test('chat photos and unsent messages', async ({ page, app, server }) => {
   await app.open(await server.createPatient(), 'Care');
   await pressButton(page, 'Add a photo');
