@@ -142,14 +142,22 @@ const describeEpisode = (alert, context) => {
   return `It was ${comparison} ${limit}${duration}, starting ${time}, and went ${direction} to ${formatValue(alert)}.`;
 };
 
-const describeLatestReading = ({ kind, latest, endAt }, context) => {
+// After a dated `episodeAt`, a time without a day would be read as belonging to that date.
+const formatLatestTime = (latestAt, episodeAt, context) => {
+  const isToday = instant =>
+    getDayOffset(instant, context.timeZone, context.now) >= 0;
+  const time = formatMeasurementTime(latestAt, context);
+  return isToday(latestAt) && !isToday(episodeAt) ? `today ${time}` : time;
+};
+
+const describeLatestReading = ({ kind, latest, at, endAt }, context) => {
   if (kind === 'no_data' || latest === undefined) {
     return '';
   }
   if (!latest || new Date(latest.at) <= new Date(endAt)) {
     return 'There has been no newer reading.';
   }
-  const time = formatMeasurementTime(latest.at, context);
+  const time = formatLatestTime(latest.at, at, context);
   const { metric, level, formatValue } = ALERT_KINDS[kind];
   // A blood pressure or glucose value inside the alert limit can still be far from normal.
   const recovery = metric ? 'back in range' : `no longer ${level}`;

@@ -21,6 +21,21 @@ test.each([
 });
 
 test.each([
+  ['2026-03-10T13:55:00Z', '96% today at 1:55 pm.'],
+  ['2026-03-09T13:55:00Z', '96% yesterday at 1:55 pm.'],
+])(
+  'after an earlier day’s episode, a reading at %s is "%s"',
+  (at, expectedText) => {
+    const alert = buildAlert({ at: '2026-03-08T15:00:00Z' });
+    const latest = { ...LATEST, at };
+
+    expect(describeAlert({ ...alert, latest }, CONTEXT)).toContain(
+      expectedText,
+    );
+  },
+);
+
+test.each([
   [{}, 'Down to 87% at 3:00 am'],
   [{ kind: 'hr_high', value: 134 }, 'Up to 134 bpm at 3:00 am'],
   [
