@@ -15,7 +15,7 @@ import { useDisplay } from '../../theme';
 
 const RecordsSection = () => {
   const openRoute = useOpenRoute();
-  const { isShort } = useDisplay();
+  const { isNarrow, isShort } = useDisplay();
   const [type, setType] = useState();
   const query = useRecords(type);
   const showsFilter = Boolean(type || query.data?.length);
@@ -39,7 +39,7 @@ const RecordsSection = () => {
       icon={RECORD_TYPES[type].icon}
       tone={RECORD_TYPES[type].tone}
       title="No records of this kind"
-      message="Your other records are under All."
+      message="Choose another kind, or see them all."
       actionLabel="Show all records"
       onAction={() => setType(undefined)}
     />
@@ -76,7 +76,7 @@ const RecordsSection = () => {
       renderItem={({ item: record }) => (
         <RecordRow
           record={record}
-          showChevron={false}
+          showChevron={!isNarrow}
           onPress={() => openRoute('RecordDetail', { recordId: record.id })}
         >
           <RecordStatus record={record} />
