@@ -43,7 +43,12 @@ const AiContent = ({ message: { text, replyKind } }) => {
         ) : (
           <AppText variant="caption">{disclaimer}</AppText>
         ))}
-      {hasCallButton && <EmergencyCallButton prompt="" />}
+      {hasCallButton && (
+        <EmergencyCallButton
+          prompt=""
+          variant={isEmergency ? 'danger' : 'dangerOutline'}
+        />
+      )}
     </>
   );
 };
