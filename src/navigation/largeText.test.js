@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions, ScrollView, StyleSheet } from 'react-native';
 import { renderScreen } from '../../test/renderScreen';
 import { Button, ListRow, Screen } from '../components/common';
+import SignInScreen from '../screens/auth/SignInScreen';
 import { TAB_NAMES } from '../utils/routes';
 import TabBar from './TabBar';
 
@@ -39,4 +40,10 @@ test('at 320 pt, 200% system font and large mode, the footer scrolls with the co
   expect(
     screen.UNSAFE_getByType(ScrollView).findAllByProps({ label: 'Pay' }),
   ).toHaveLength(1);
+});
+
+test('at 320 pt, 200% system font and large mode, the sign-in field has a visible label', async () => {
+  await renderAtLargestScale(SignInScreen);
+
+  expect(screen.getByText('Phone number')).toBeOnTheScreen();
 });

@@ -39,6 +39,8 @@ const PhoneField = ({
   });
   const config = useConfig();
   const { isTextOnly } = useDisplay();
+  // A placeholder cannot wrap, so the text-only layout always shows the label.
+  const isLabelHidden = hideLabel && !isTextOnly;
   const [entry, setEntry] = useState({
     text: '',
     region: undefined,
@@ -86,7 +88,7 @@ const PhoneField = ({
 
   return (
     <FieldFrame
-      label={hideLabel ? undefined : label}
+      label={isLabelHidden ? undefined : label}
       hint={hint}
       error={fieldState.error?.message}
     >
@@ -94,7 +96,7 @@ const PhoneField = ({
       <InputBox
         ref={field.ref}
         aria-label={label}
-        placeholder={hideLabel && !isTextOnly ? label : undefined}
+        placeholder={isLabelHidden ? label : undefined}
         value={text}
         invalid={fieldState.invalid}
         onBlur={field.onBlur}
