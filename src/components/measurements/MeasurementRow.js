@@ -1,18 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { formatMeasurement, MEAL_TIMINGS } from '../../content/measures';
+import {
+  formatMeasurement,
+  MEAL_TIMINGS,
+  MEASURES,
+} from '../../content/measures';
 import { getAlertKind } from '../../content/measurementSafety';
 import { spacing, useDisplay } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { ListRow, StatusPill } from '../common';
 import UnsentPill from './UnsentPill';
 
-const MeasurementRow = ({ measurement, timeZone, onPress }) => {
+const MeasurementRow = ({ measurement, timeZone, showsKind, onPress }) => {
   const { isCompact } = useDisplay();
   const alertKind = getAlertKind(measurement);
   return (
     <ListRow
       title={formatMeasurement(measurement)}
       subtitle={[
+        showsKind && MEASURES[measurement.kind].title,
         formatDateTime(measurement.measuredAt, timeZone),
         MEAL_TIMINGS[measurement.mealTiming],
       ]

@@ -23,6 +23,7 @@ const UnsentReadings = ({ kind, timeZone }) => {
             key={measurement.id}
             measurement={measurement}
             timeZone={timeZone}
+            showsKind={!kind}
             onPress={() => openRoute('EditMeasurement', { measurement })}
           />
         ))}

@@ -6,6 +6,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { applyKey } from '../../components/measurements/measurementForm';
 import MeasurementFormScreen from './MeasurementFormScreen';
 import MeasurementTrendScreen from './MeasurementTrendScreen';
+import VitalsScreen from './VitalsScreen';
 
 const pressButtons = async (user, ...names) => {
   for (const name of names) {
@@ -146,6 +147,15 @@ test('an unsent reading is listed offline, and stays listed once it is sent', as
   await screen.findByText(/^No readings this week/);
   expect(screen.getByText('132/84 mmHg')).toBeOnTheScreen();
   expect(screen.queryByText('Not sent yet')).toBeNull();
+});
+
+test('Vitals names the kind of an unsent reading', async () => {
+  const { services } = await renderScreen(VitalsScreen, { isOnline: false });
+  const measurement = buildMeasurement({ systolic: 132, diastolic: 84 });
+
+  await act(() => services.measurementLog.saveMeasurement(measurement));
+
+  expect(screen.getByText(/^Blood pressure .*\d:\d\d/)).toBeOnTheScreen();
 });
 
 test('a chart that omits an unsent reading says so', async () => {
