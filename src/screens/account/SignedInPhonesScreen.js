@@ -20,7 +20,7 @@ const SignedInPhonesScreen = () => {
   const query = useSignedInPhones();
   const signOutPhone = useSignOutPhone();
   const isOnline = useIsOnline();
-  const { isSmallPhone } = useDisplay();
+  const { isSmallPhone, isVeryNarrow } = useDisplay();
   const [chosenPhone, setChosenPhone] = useState(null);
 
   const handleChoose = phone => {
@@ -67,7 +67,7 @@ const SignedInPhonesScreen = () => {
 
   return (
     <Screen
-      title="Signed-in phones"
+      title={isVeryNarrow ? 'Phones' : 'Signed-in phones'}
       scroll={false}
       offlineMessage="You can sign a phone out when you’re back online."
     >
