@@ -51,7 +51,7 @@ const ReportsScreen = ({ route, context }) => {
           <EmptyState
             icon="calendar-clock"
             title="No reports yet"
-            message={`Once there are readings, a new one arrives ${SCHEDULES[period ?? 'day']}.`}
+            message={`Once there are readings, a new report arrives ${SCHEDULES[period ?? 'day']}.`}
             actionLabel={period && 'Show all reports'}
             onAction={() => setPeriod(undefined)}
           />
