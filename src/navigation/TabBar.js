@@ -9,7 +9,7 @@ const MAX_LABEL_SIZE = 15;
 const useNoBadge = () => 0;
 
 const Tab = ({ tab, isSelected, onPress }) => {
-  const { typeScale, fontScale, width } = useDisplay();
+  const { isLarge, typeScale, fontScale, width } = useDisplay();
   const { useTabBadge = useNoBadge } = tab.area;
   const badgeCount = useTabBadge();
   const fontSize = Math.min(
@@ -33,7 +33,7 @@ const Tab = ({ tab, isSelected, onPress }) => {
           size={22}
           color={isSelected ? colors.primaryDark : colors.onPrimaryMuted}
         />
-        <CountBadge count={badgeCount} />
+        <CountBadge count={badgeCount} style={isLarge && styles.largeBadge} />
       </View>
       <Text
         allowFontScaling={false}
@@ -91,6 +91,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   selectedPill: { backgroundColor: colors.accentLight },
+  // At the default offset, the large-mode badge covers half of the icon.
+  largeBadge: { top: -spacing.xs, right: -spacing.sm },
   label: { color: colors.onPrimaryMuted, fontWeight: '500' },
   selectedLabel: { color: colors.onPrimary, fontWeight: '700' },
 });
