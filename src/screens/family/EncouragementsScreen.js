@@ -9,7 +9,7 @@ import {
   Screen,
 } from '../../components/common';
 import { useEncouragements, useShareGrants } from '../../hooks/useFamily';
-import { spacing } from '../../theme';
+import { spacing, useDisplay } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { getFirstName } from '../../utils/text';
 
@@ -22,6 +22,7 @@ const describeMessages = messages =>
     .join('\n');
 
 const EncouragementsScreen = ({ navigation }) => {
+  const { isTextOnly } = useDisplay();
   const messages = useEncouragements();
   const grants = useShareGrants();
 
@@ -38,12 +39,12 @@ const EncouragementsScreen = ({ navigation }) => {
       >
         {grant && id === newestOfSender?.id && (
           <Button
-            compact
+            compact={!isTextOnly}
             variant="outline"
             icon="phone"
             label={`Call ${getFirstName(senderName)}`}
             onPress={() => callPhone(grant.viewerPhone)}
-            style={styles.callButton}
+            style={[styles.callButton, !isTextOnly && styles.compactButton]}
           />
         )}
       </ListRow>
@@ -76,7 +77,8 @@ const EncouragementsScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  callButton: { alignSelf: 'flex-start', marginTop: spacing.sm },
+  callButton: { marginTop: spacing.sm },
+  compactButton: { alignSelf: 'flex-start' },
 });
 
 export default EncouragementsScreen;
