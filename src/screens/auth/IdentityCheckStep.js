@@ -76,6 +76,7 @@ const IdentityCheckStep = ({ phone, code, needsBirthYear, onCodeExpired }) => {
         message="Someone may have had this number before you. You get an empty account, and the old one can no longer be opened with this number."
         confirmLabel="Start a new account"
         cancelLabel="Go back"
+        destructive
         loading={signUp.isPending}
         error={signUp.error}
         onConfirm={() => signUp.mutate({ phone, code, isNewHolder: true })}
