@@ -42,7 +42,7 @@ const ExportScreen = () => {
       }
     >
       <AppText color={colors.textSecondary}>
-        You get one download with everything Ringwell holds about you.
+        You get one file with everything Ringwell holds about you.
       </AppText>
       <RowGroup>
         <ListRow

@@ -76,7 +76,7 @@ const InviteFamilyScreen = ({ navigation }) => {
       <ConfirmDialog
         visible={isConfirming}
         title="Is this the right number?"
-        message={`Whoever has this phone will see your ${formatList(scopes)}.`}
+        message={`Whoever has this number will see your ${formatList(scopes)}.`}
         confirmLabel="Send invitation"
         cancelLabel="Change it"
         loading={form.formState.isSubmitting}
