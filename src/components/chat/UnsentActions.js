@@ -59,7 +59,7 @@ const UnsentActions = ({ message }) => {
         visible={isConfirming}
         destructive
         title="Delete this message?"
-        message="We will stop trying to send it."
+        message="It will not be sent."
         confirmLabel="Delete message"
         cancelLabel="Keep it"
         onConfirm={() => outbox.deleteMessage(id)}
