@@ -19,8 +19,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   // With a cold cache, the first test of a worker also waits for libraries to be transformed.
   testTimeout: 90_000,
-  // `npm test` runs pytest beside Jest, so more workers would only compete with it.
-  maxWorkers: 2,
+  // `npm test` runs pytest beside Jest, and under that load a worker misses Jest's 500 ms exit timeout.
+  maxWorkers: 1,
   testMatch: ['**/*.test.js'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/reference/'],
   modulePathIgnorePatterns: ['<rootDir>/server/.venv/'],
