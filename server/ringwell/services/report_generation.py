@@ -134,7 +134,8 @@ def _save_reports(
             report_to_announce = report
 
     # One notification per morning, for the longest period that has just ended.
-    if report_to_announce is not None:
+    # Older history arrives during pairing, which a notification would interrupt.
+    if report_to_announce and _was_ring_paired(devices, periods[-1], profile.time_zone):
         notify_user(
             profile.id,
             kind="report",

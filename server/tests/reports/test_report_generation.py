@@ -1,5 +1,8 @@
 import pytest
+from sqlalchemy import update
 
+from ringwell.extensions import db
+from ringwell.models.device import Device
 from ringwell.models.report import Report
 from ringwell.services import report_generation
 from ringwell.tasks import reports as report_tasks
@@ -23,6 +26,11 @@ from tests.support.readings import HOUR, RingClient, build_sleep
 
 def list_notification_titles(client):
     return [item["title"] for item in client.get("/notifications").json["items"]]
+
+
+def set_pairing_date(date):
+    db.session.execute(update(Device).values(paired_at=parse_instant(f"{date}T00:00")))
+    db.session.commit()
 
 
 def create_patient_with_data():
@@ -69,6 +77,7 @@ def test_the_first_of_the_month_adds_last_months_report(client, ring):
 
 
 def test_a_second_run_changes_nothing(client, ring):
+    set_pairing_date("2026-03-08")
     upload_heart_rate(ring, "2026-03-08")
     generate_reports()
     first_reports = list_reports(client)
@@ -80,6 +89,7 @@ def test_a_second_run_changes_nothing(client, ring):
 
 
 def test_concurrent_workers_create_each_report_once(client, patient, ring):
+    set_pairing_date("2026-03-08")
     upload_heart_rate(ring, "2026-03-08")
     user_id = patient.id
 
@@ -89,6 +99,7 @@ def test_concurrent_workers_create_each_report_once(client, patient, ring):
 
 
 def test_a_run_after_downtime_catches_up_with_one_notification(client, ring):
+    set_pairing_date("2026-03-03")
     for date in ("2026-03-03", "2026-03-04", "2026-03-05"):
         upload_heart_rate(ring, date)
     generate_reports("2026-03-03T08:00")
@@ -157,7 +168,16 @@ def test_overlapping_readings_count_once_toward_wear_time(client, ring):
     assert list_reports(client, "day")[0]["wearMinutes"] == 4 * 60
 
 
+def test_a_report_from_before_pairing_is_not_announced(client, ring):
+    upload_heart_rate(ring, "2026-03-08")
+
+    generate_reports()
+
+    assert (count_rows(Report), list_notification_titles(client)) == (2, [])
+
+
 def test_a_report_is_announced_when_a_late_sync_completes_it(client, ring):
+    set_pairing_date("2026-03-08")
     upload_heart_rate(ring, "2026-03-08", sample_count=10)
     generate_reports()
     assert list_notification_titles(client) == []
