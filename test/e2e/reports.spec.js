@@ -83,6 +83,7 @@ test('swapped blood pressure is corrected, alerts, and can be edited', async ({
   await pressButton(page, 'Save reading');
 
   await pressButton(page, 'Yes, save 186/98 mmHg');
+  await expect(page.getByText(/sit quietly for five minutes/)).toBeVisible();
   await expect(page.getByText('Sent as an alert')).toBeVisible();
   expect((await server.get('/alerts', patient)).items).toMatchObject([
     { kind: 'bp_high', value: 186, secondaryValue: 98 },
