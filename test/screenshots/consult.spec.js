@@ -14,6 +14,11 @@ const LONG_DOCTOR_NAME = 'Dr. Maria-Guadalupe Wojciechowski';
 const LONG_DRUG_NAME =
   'Amlodipine / Valsartan / Hydrochlorothiazide 10 mg / 320 mg / 25 mg';
 
+const findClosedConsultation = async (server, patient) => {
+  const { items } = await server.get('/consultations', patient);
+  return items.find(({ state }) => state === 'closed');
+};
+
 test('Consult tab and list', async ({ app, page, server }) => {
   const ruth = await server.createPatient({ seeds: ['consultations'] });
   await payConsultation(server, ruth, await createConsultation(server, ruth));
@@ -122,8 +127,7 @@ for (const [status, label] of [
     server,
   }) => {
     const ruth = await server.createPatient({ seeds: ['consultations'] });
-    const { items } = await server.get('/consultations', ruth);
-    const { id } = items.find(({ state }) => state === 'closed');
+    const { id } = await findClosedConsultation(server, ruth);
     await transformResponses(
       page,
       `/consultations/${id}`,
@@ -153,8 +157,7 @@ test('a prescription in an active consultation', async ({
   server,
 }) => {
   const ruth = await server.createPatient({ seeds: ['consultations'] });
-  const { items } = await server.get('/consultations', ruth);
-  const { id } = items.find(({ state }) => state === 'closed');
+  const { id } = await findClosedConsultation(server, ruth);
   await transformResponses(page, `/consultations/${id}`, fields => ({
     ...fields,
     state: 'active',
